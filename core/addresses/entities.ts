@@ -1,0 +1,4 @@
+import type { Entity } from '../records/entity';
+import { address } from './address';
+
+export const addressEntities: readonly Entity[] = [address];

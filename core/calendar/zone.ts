@@ -1,0 +1,73 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const DEFAULT_TIME_ZONE = 'Europe/Zurich';
+
+const STRETCH_MS = 14 * DAY_MS;
+
+interface Zone {
+  format: Intl.DateTimeFormat;
+  /** The offset at the start of each stretch of two weeks, since asking `Intl` is slow. */
+  offsets: Map<number, number>;
+}
+const zones = new Map<string, Zone>();
+
+function zoneOf(timeZone: string): Zone {
+  let zone = zones.get(timeZone);
+  if (!zone) {
+    const n = 'numeric';
+    const parts = { year: n, month: n, day: n, hour: n, minute: n, second: n, hourCycle: 'h23' } as const;
+    zone = { format: new Intl.DateTimeFormat('en-US', { timeZone, ...parts }), offsets: new Map() };
+    zones.set(timeZone, zone);
+  }
+  return zone;
+}
+
+function askOffset({ format }: Zone, ms: number): number {
+  const [month, day, year, hour, minute, second] = format.format(ms).match(/\d+/g)!.map(Number) as number[];
+  return Date.UTC(year!, month! - 1, day, hour! % 24, minute, second) - Math.floor(ms / 1000) * 1000;
+}
+
+function stretchOffset(zone: Zone, stretch: number): number {
+  if (!zone.offsets.has(stretch)) zone.offsets.set(stretch, askOffset(zone, stretch * STRETCH_MS));
+  return zone.offsets.get(stretch)!;
+}
+
+function offsetAt(ms: number, timeZone: string): number {
+  const zone = zoneOf(timeZone);
+  const stretch = Math.floor(ms / STRETCH_MS);
+  const offset = stretchOffset(zone, stretch);
+  return offset === stretchOffset(zone, stretch + 1) ? offset : askOffset(zone, ms);
+}
+
+export const toInstant = (ms: number): string => new Date(ms).toISOString();
+
+function wallClock(instant: string | number, timeZone: string): string {
+  const ms = typeof instant === 'string' ? Date.parse(instant) : instant;
+  return toInstant(ms + offsetAt(ms, timeZone));
+}
+
+/** The `YYYY-MM-DD` of an instant in that zone, whatever the device's own. */
+export const dateIn = (instant: string | number, timeZone: string): string => wallClock(instant, timeZone).slice(0, 10);
+
+/** The `HH:mm` of an instant in that zone. */
+export const timeIn = (instant: string | number, timeZone: string): string =>
+  wallClock(instant, timeZone).slice(11, 16);
+
+/** Whether an instant is so far from both ends of its month that no zone, and no 16 hours, can move it out. */
+export function isMidMonth(instant: string): boolean {
+  const day = instant.slice(8, 10);
+  return day > '02' && day < '27';
+}
+
+/** The `YYYY-MM` of an instant in that zone. */
+export function monthIn(instant: string, timeZone: string): string {
+  return (isMidMonth(instant) ? instant : wallClock(instant, timeZone)).slice(0, 7);
+}
+
+/** The instant of a wall-clock time. One that occurs twice is the first; one that is skipped moves forward. */
+export function instantAt(date: string, time: string, timeZone: string): string {
+  const wall = Date.parse(`${date}T${time}Z`);
+  const [early, late] = [wall - DAY_MS, wall + DAY_MS].map((near) => wall - offsetAt(near, timeZone));
+  return toInstant([early!, late!].find((ms) => ms + offsetAt(ms, timeZone) === wall) ?? early!);
+}

@@ -1,0 +1,62 @@
+import type { EntityName } from '../records/types';
+import type { Canton } from './company';
+
+/** Starting names are stored in English. The app shows them in its user's language until a manager renames them. */
+const SPECIES = [
+  'Spruce',
+  'Silver fir',
+  'Larch',
+  'Scots pine',
+  'Douglas fir',
+  'Stone pine',
+  'Beech',
+  'Oak',
+  'Ash',
+  'Maple',
+  'Chestnut',
+  'Other conifer',
+  'Other broadleaf',
+] as const;
+const ASSORTMENTS = ['Sawlog', 'Industrial wood', 'Energy wood', 'Firewood', 'Poles and posts'] as const;
+const COST_CENTRES = [
+  ['100', 'Timber harvest (example)', 85],
+  ['200', 'Young forest care (example)', 70],
+  ['300', 'Road upkeep (example)', 75],
+  ['400', 'Work for others (example)', 90],
+  ['900', 'Administration (example)', 60],
+] as const;
+const EMERGENCY_NUMBERS = [
+  ['Ambulance', '144'],
+  ['Air rescue', '1414'],
+  ['European emergency number', '112'],
+  ['Police', '117'],
+  ['Fire brigade', '118'],
+  ['Poisoning', '145'],
+] as const;
+
+export type StarterName =
+  | (typeof SPECIES)[number]
+  | (typeof ASSORTMENTS)[number]
+  | (typeof COST_CENTRES)[number][1]
+  | (typeof EMERGENCY_NUMBERS)[number][0];
+
+export type Starter = [entity: EntityName, values: Record<string, unknown>];
+
+/** In Valais, 144 sends the helicopter too. */
+export function starterEmergencyNumbers(canton?: Canton): { label: string; number: string; position: number }[] {
+  return EMERGENCY_NUMBERS.map(([label, number], position) => ({
+    label,
+    number: canton === 'VS' && number === '1414' ? '144' : number,
+    position,
+  }));
+}
+
+/** The records that a new company starts with. */
+export function starterRecords(canton?: Canton): Starter[] {
+  return [
+    ...SPECIES.map((name, position): Starter => ['species', { name, position }]),
+    ...ASSORTMENTS.map((name, position): Starter => ['assortment', { name, position }]),
+    ...COST_CENTRES.map(([code, name, rate]): Starter => ['costCentre', { code, name, rate, active: true }]),
+    ...starterEmergencyNumbers(canton).map((values): Starter => ['emergencyNumber', values]),
+  ];
+}

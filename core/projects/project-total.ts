@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { defineEntity } from '../records/entity';
+import { id } from '../records/fields';
+import { nobody } from '../records/permissions';
+import type { RecordWith } from '../records/types';
+
+const fields = { projectId: id, workedMs: z.number(), cost: z.number() };
+
+/** A project's time and cost over all people, so that a worker sees them without seeing colleagues' entries. */
+export type ProjectTotal = RecordWith<typeof fields>;
+declare module '../records/types' {
+  interface Records {
+    projectTotal: ProjectTotal;
+  }
+}
+
+export const projectTotalId = (projectId: string): string => `total:${projectId}`;
+
+export const projectTotal = defineEntity('projectTotal', { fields, computed: true, permit: nobody });

@@ -1,0 +1,24 @@
+import { defineEntity, uses } from '../records/entity';
+import { id, latitude, longitude, name, text } from '../records/fields';
+import { crewWrites } from '../records/permissions';
+import type { RecordWith } from '../records/types';
+
+const fields = { projectId: id, name, lat: latitude, lon: longitude, note: text.nullish() };
+
+export type Site = RecordWith<typeof fields>;
+declare module '../records/types' {
+  interface Records {
+    site: Site;
+  }
+}
+
+export const site = defineEntity('site', {
+  fields,
+  together: [['lat', 'lon']],
+  refs: { projectId: uses('project') },
+  lookups: ['projectId'],
+  essential: true,
+  search: (site) => [site.name],
+  sortName: (site) => site.name,
+  permit: crewWrites,
+});

@@ -1,0 +1,24 @@
+import type { Actor } from './types';
+
+/** Who may read a record: `EVERYONE`, or user ids and `MANAGERS` between bars, which SQL can match. */
+export type Audience = string;
+
+export const EVERYONE: Audience = '';
+export const MANAGERS = '*';
+
+export const only = (...readers: string[]): Audience => `|${readers.join('|')}|`;
+
+export function mayRead(audience: Audience, actor: Actor): boolean {
+  return (
+    audience === EVERYONE ||
+    audience.includes(only(actor.id)) ||
+    (actor.role === 'manager' && audience.includes(only(MANAGERS)))
+  );
+}
+
+/** Those who are in both audiences. */
+export function narrow(own: Audience, parent: Audience): Audience {
+  if (parent === EVERYONE) return own;
+  if (own === EVERYONE) return parent;
+  return only(...own.split('|').filter((reader) => reader && parent.includes(only(reader))));
+}

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { LIMITS } from '../wire/limits';
+
+/** No control characters, no lone surrogates and no `|`: ids are stored in text columns and in lists. */
+// eslint-disable-next-line no-control-regex
+const ID_PATTERN = /^[^\u0000-\u001f|\ud800-\udfff]+$/u;
+const CANONICAL_INSTANT_LENGTH = '2027-01-01T00:00:00.000Z'.length;
+
+export const isId = (value: unknown): value is string =>
+  typeof value === 'string' && value.length <= LIMITS.idLength && ID_PATTERN.test(value);
+
+export const id = z.string().max(LIMITS.idLength).regex(ID_PATTERN);
+export const text = z.string().max(LIMITS.textLength);
+export const name = text.trim().min(1);
+export const date = z.iso.date();
+export const timeOfDay = z.iso.time({ precision: -1 });
+export const yearMonth = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
+export const francs = z.number().min(0).max(1e9);
+export const latitude = z.number().min(-90).max(90);
+export const longitude = z.number().min(-180).max(180);
+export const fileKey = z.string().regex(/^[0-9a-f]{64}$/);
+
+/** Kept in UTC with milliseconds, so that instants compare and sort as text. */
+export const instant = z.iso
+  .datetime({ offset: true, abort: true })
+  .regex(/^(19|2\d)/)
+  .overwrite((value) =>
+    value.length === CANONICAL_INSTANT_LENGTH && value.endsWith('Z') ? value : new Date(value).toISOString(),
+  );
+
+export const listOf = <T extends z.ZodType>(item: T): z.ZodArray<T> => z.array(item).max(LIMITS.listLength);

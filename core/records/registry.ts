@@ -1,0 +1,40 @@
+import { addressEntities } from '../addresses/entities';
+import { company } from '../company/company';
+import { user } from '../company/user';
+import { documentEntities } from '../documents/entities';
+import { photo } from '../documents/photo';
+import { conflict } from '../merge/conflict';
+import { projectEntities } from '../projects/entities';
+import { taskEntities } from '../tasks/entities';
+import { timberEntities } from '../timber/entities';
+import { timeEntities } from '../time/entities';
+import type { Entity, Reference } from './entity';
+import type { EntityName } from './types';
+
+/** Every record type. As far as possible, a type comes after those that it refers to. */
+export const ENTITIES: readonly Entity[] = [
+  company,
+  user,
+  ...addressEntities,
+  ...projectEntities,
+  ...timeEntities,
+  ...timberEntities,
+  ...taskEntities,
+  ...documentEntities,
+  photo,
+  conflict,
+];
+
+const byName = new Map<string, Entity>(ENTITIES.map((entity) => [entity.name, entity]));
+
+export const findEntity = (name: string): Entity | undefined => byName.get(name);
+export const entityOf = (name: EntityName): Entity => byName.get(name)!;
+
+/** The fields, of any type, that refer to `target` in that way. */
+export function referrersOf(target: EntityName, kind: Reference['kind']): { entity: Entity; field: string }[] {
+  return ENTITIES.flatMap((entity) =>
+    entity.references
+      .filter(([, reference]) => reference.kind === kind && reference.to.includes(target))
+      .map(([field]) => ({ entity, field })),
+  );
+}

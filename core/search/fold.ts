@@ -1,0 +1,36 @@
+const LIGATURES: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o' };
+const PHONE_LIKE = /^[+(]*\d[\d\s()./-]{5,}$/;
+
+/** Lower case, without accents. It is the order of an A to Z list, where Ä goes with A. */
+export function foldName(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßæœø]/g, (letter) => LIGATURES[letter]!);
+}
+
+/** Also reads ae, oe and ue as umlauts, so that Müller, Mueller and muller are one. */
+export const fold = (text: string): string => foldName(text).replace(/([aou])e+/g, '$1');
+
+/** A Swiss number as its digits, in both the national and the international way. */
+function phoneDigits(text: string): string {
+  const digits = text.replace('(0)', '').replace(/\D/g, '');
+  const national = /^(?:0041|41|0)(\d{9})$/.exec(digits)?.[1];
+  return national ? `0${national} 0041${national}` : digits;
+}
+
+/** What is stored for search. The spelling with ae, oe and ue is kept too, so that "el" finds Michael. */
+export function searchText(texts: readonly (string | null | undefined)[]): string {
+  const present = texts.filter((text): text is string => Boolean(text));
+  const plain = foldName(present.join('\n'));
+  const respelt = plain.match(/\S+/g)?.filter((word) => /[aou]e/.test(word)) ?? [];
+  return [fold(plain), ...respelt, ...present.filter((text) => PHONE_LIKE.test(text)).map(phoneDigits)].join('\n');
+}
+
+/** The pieces that must all occur in a record's search text. Groups of digits are one number: "555 01". */
+export function searchTerms(query: string): string[][] {
+  const text = query.trim();
+  if (/^[+(]*\d[\d\s()/]*$/.test(text)) return [[text.replace('(0)', '').replace(/\D/g, ''), text]];
+  return (fold(text).match(/\S+/g) ?? []).map((word) => [word]);
+}

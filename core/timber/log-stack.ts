@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { roundedProduct } from '../numbers/decimal';
+import { defineEntity, uses, type Change } from '../records/entity';
+import { latitude, listOf, longitude } from '../records/fields';
+import { crewWrites } from '../records/permissions';
+import type { Problem } from '../records/problem';
+import type { Actor, RecordWith } from '../records/types';
+import { allowedSteps, nextStatus, STACK_STATUSES } from './status';
+import { DEFAULT_CONVERSION_FACTOR, MAX_ESTIMATE_M3, sectionVolume } from './volume';
+import { timberFields } from './wood-list';
+
+const metres = z.number().positive().max(1000);
+
+const fields = {
+  ...timberFields,
+  method: z.enum(['section', 'estimate']),
+  lengthM: metres.nullish(),
+  widthM: metres.nullish(),
+  heightsM: listOf(z.number().positive().max(20)).nullish(),
+  conversionFactor: z.number().positive().max(1).nullish(),
+  volumeM3: z.number().nullish(),
+  lat: latitude.nullish(),
+  lon: longitude.nullish(),
+  status: z.enum(STACK_STATUSES).default('new'),
+};
+
+export type LogStack = RecordWith<typeof fields, { volumeM3: number; photoIds: string[] }>;
+declare module '../records/types' {
+  interface Records {
+    logStack: LogStack;
+  }
+}
+
+type Measurements = Partial<Pick<LogStack, 'method' | 'lengthM' | 'widthM' | 'heightsM' | 'conversionFactor'>> & {
+  volumeM3?: number | null;
+};
+
+/** The stack's solid volume, or nothing while a measurement is missing. */
+export function stackVolume(stack: Measurements): number | undefined {
+  const { method, lengthM, widthM, heightsM, conversionFactor, volumeM3 } = stack;
+  if (method === 'estimate') return volumeM3 ? roundedProduct([volumeM3]) : (volumeM3 ?? undefined);
+  if (!lengthM || !widthM || !heightsM?.length) return undefined;
+  return sectionVolume(lengthM, widthM, heightsM, conversionFactor ?? DEFAULT_CONVERSION_FACTOR);
+}
+
+function checkMeasurements({ method, lengthM, widthM, heightsM, volumeM3 }: LogStack): Problem | undefined {
+  if (method === 'section') {
+    const field = !lengthM ? 'lengthM' : !widthM ? 'widthM' : !heightsM?.length ? 'heightsM' : undefined;
+    return field && { code: 'required', field };
+  }
+  if (volumeM3 === undefined) return { code: 'required', field: 'volumeM3' };
+  if (volumeM3 <= 0) return { code: 'out_of_range', field: 'volumeM3', min: 0 };
+  return volumeM3 > MAX_ESTIMATE_M3 ? { code: 'out_of_range', field: 'volumeM3', max: MAX_ESTIMATE_M3 } : undefined;
+}
+
+function isValidStep({ before, after, unseen, offer }: Change<LogStack>, actor: Actor): boolean {
+  const from = before?.status ?? 'new';
+  if (after.status === from) return true;
+  if (offer) return actor.role === 'manager' || STACK_STATUSES.indexOf(after.status) > STACK_STATUSES.indexOf(from);
+  if (!before) return false;
+  // A step forward from a stale device can look like a manager's step back.
+  if (unseen.includes('status')) return after.status === nextStatus(from);
+  return allowedSteps(from, actor.role).includes(after.status);
+}
+
+export const logStack = defineEntity('logStack', {
+  fields,
+  together: [
+    ['method', 'lengthM', 'widthM', 'heightsM', 'conversionFactor', 'volumeM3'],
+    ['lat', 'lon'],
+  ],
+  stepwise: ['status'],
+  refs: { woodListId: uses('woodList') },
+  lookups: ['woodListId'],
+  derive({ after }) {
+    after.photoIds ??= [];
+    after.conversionFactor ??= DEFAULT_CONVERSION_FACTOR;
+    after.volumeM3 = stackVolume(after)!;
+  },
+  permit: crewWrites,
+  check(change, { actor }) {
+    if (change.op === 'delete') return change.after.status === 'new' ? undefined : { code: 'stack_not_new' };
+    return isValidStep(change, actor) ? checkMeasurements(change.after) : { code: 'status_step', field: 'status' };
+  },
+});

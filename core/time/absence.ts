@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { daysBetween, monthsOf } from '../calendar/dates';
+import { MANAGERS, only } from '../records/audience';
+import { defineEntity, uses } from '../records/entity';
+import { date, id, text } from '../records/fields';
+import type { RecordWith } from '../records/types';
+import { monthIdOf, permitInMonths } from './month';
+
+export const ABSENCE_TYPES = ['holiday', 'sick', 'training', 'other'] as const;
+const MAX_ABSENCE_DAYS = 731;
+
+const fields = {
+  userId: id.nullish(),
+  type: z.enum(ABSENCE_TYPES),
+  from: date,
+  to: date,
+  halfDay: z.boolean().default(false),
+  /** Time off in lieu: it meets no target, so it uses up flexitime. */
+  inLieu: z.boolean().nullish(),
+  note: text.nullish(),
+};
+
+export type Absence = RecordWith<typeof fields, { userId: string }>;
+declare module '../records/types' {
+  interface Records {
+    absence: Absence;
+  }
+}
+
+const overlaps = (a: Absence, b: Absence): boolean => a.id !== b.id && a.from <= b.to && b.from <= a.to;
+
+/** Only two half days fit on one day. */
+function findExcess(absence: Absence, all: readonly Absence[]): Absence | undefined {
+  const others = all.filter((other) => overlaps(absence, other));
+  return others.find((other) => !absence.halfDay || !other.halfDay || others.some((third) => overlaps(other, third)));
+}
+
+export const absence = defineEntity('absence', {
+  fields,
+  together: [
+    ['from', 'to', 'halfDay'],
+    ['type', 'inLieu'],
+  ],
+  fixed: ['userId'],
+  refs: { userId: uses('user') },
+  lookups: ['userId'],
+  essential: true,
+  readers: (absence) => only(absence.userId, MANAGERS),
+  derive({ after }, { actor }) {
+    after.userId ??= actor.id;
+    if (after.inLieu && after.type !== 'other') after.inLieu = false;
+  },
+  permit({ before, after, offer }, context) {
+    if (daysBetween(after.from, after.to) >= MAX_ABSENCE_DAYS) {
+      return { code: 'out_of_range', field: 'to', max: MAX_ABSENCE_DAYS };
+    }
+    const months = [before, after].flatMap((absence) => (absence ? monthsOf(absence.from, absence.to) : []));
+    const monthIds = months.map((month) => monthIdOf(after.userId, month));
+    return permitInMonths({ ownerId: after.userId, monthIds, offer }, context);
+  },
+  async check({ after }, context) {
+    if (after.to < after.from) return { code: 'end_before_start', field: 'to' };
+    const other = !after.deleted && findExcess(after, await context.find('absence', 'userId', after.userId));
+    return other ? { code: 'absence_overlap', field: 'from', otherId: other.id } : undefined;
+  },
+});

@@ -1,0 +1,8 @@
+import type { Entity } from '../records/entity';
+import { absence } from './absence';
+import { costCentre } from './cost-centre';
+import { month } from './month';
+import { qrCode } from './qr-code';
+import { timeEntry } from './time-entry';
+
+export const timeEntities: readonly Entity[] = [costCentre, qrCode, timeEntry, absence, month];

@@ -1,0 +1,20 @@
+const MB = 1024 * 1024;
+
+export const LIMITS = {
+  outboxItems: 1000,
+  outboxBytes: 5 * MB,
+  pageRecords: 5000,
+  waitSeconds: 30,
+  idLength: 100,
+  textLength: 10_000,
+  listLength: 100,
+  fileBytes: 100 * MB,
+  importBytes: 20 * MB,
+  importUnpackedBytes: 100 * MB,
+  importRecords: 50_000,
+  failedSignIns: 10,
+  failedSignInMinutes: 15,
+  passwordMinLength: 8,
+  sessionIdleDays: 90,
+  trashDays: 30,
+} as const;

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { id, instant } from '../records/fields';
+import type { RecordOf, Stamps, StoredRecord } from '../records/types';
+import { LIMITS } from './limits';
+
+export type Op = 'create' | 'update' | 'delete';
+
+export interface OutboxItem {
+  id?: string;
+  entity: string;
+  recordId: string;
+  op: Op;
+  payload: Record<string, unknown>;
+  baseVersion?: number;
+  /** The stamps of the values that the author had on screen. */
+  seen?: Stamps;
+  /** In a delete: the version up to which the author had received everything. */
+  seenUpTo?: number;
+  /** Keys of other unsent records that must be accepted first. */
+  needs?: string[];
+  /** A record that a restored server has lost, sent back whole with its original stamps. */
+  offer?: boolean;
+}
+
+export const outboxEnvelope = z.object({
+  items: z.custom<unknown[]>(Array.isArray, 'must be a list'),
+  deviceId: id.nullish(),
+  sentAt: instant.nullish(),
+  epoch: id.nullish(),
+  /** Asks the server to hold back items that follow a rejected one that they depend on. */
+  ordered: z.boolean().nullish(),
+});
+export type OutboxEnvelope = z.infer<typeof outboxEnvelope>;
+
+export const pullRequest = z.object({
+  since: z.string().default('0'),
+  wait: z.coerce.number().min(0).default(0),
+  /** The epoch that the caller knows of. With it, a cursor from before a restore starts again from the beginning. */
+  epoch: id.optional(),
+});
+export type PullRequest = z.infer<typeof pullRequest>;
+
+export interface Verdict {
+  id: string;
+  status: 'ok' | 'conflict' | 'rejected';
+  version?: number;
+  record?: StoredRecord;
+  code?: string;
+  message?: string;
+  field?: string;
+}
+
+export interface OutboxReply {
+  results: Verdict[];
+  serverTime: string;
+}
+
+const secret = z.string().max(1000);
+export const signInRequest = z.object({ email: z.string().max(320), password: secret });
+export const newPassword = secret.min(LIMITS.passwordMinLength);
+export const setPasswordRequest = z.object({ password: newPassword, currentPassword: secret.optional() });
+export type SetPasswordRequest = z.infer<typeof setPasswordRequest>;
+
+export interface MapTiles {
+  urlTemplate: string;
+  attribution: string;
+}
+
+export interface SignInReply {
+  token: string;
+  user: RecordOf<'user'>;
+  subscription: { active: boolean };
+  epoch: string;
+  map?: MapTiles;
+}
+
+/** The body of a 409 `epoch_changed`: the server kept everything up to `keptVersion`. */
+export interface EpochChange {
+  epoch: string;
+  keptVersion: number;
+}

@@ -1,0 +1,45 @@
+import { startTimer, stopTimer } from '@forestry/sync/actions/timer';
+
+const HOUR = 3_600_000;
+const work = async ({ id }) => ({ projectId: await id('project'), costCentreId: await id('costCentre') });
+const note = ({ word }) => ({ note: word() });
+
+/** Hours around the end of February, so that entries overlap and fall into two months. */
+function span({ below }) {
+  const start = Date.UTC(2027, 1, 28) + below(48) * HOUR;
+  return { start: new Date(start).toISOString(), end: new Date(start + (1 + below(6)) * HOUR).toISOString() };
+}
+
+function range({ below, chance }) {
+  const day = 1 + below(7);
+  return { from: `2027-02-0${day}`, to: `2027-02-0${day + below(2)}`, halfDay: chance(0.5) };
+}
+
+const step = ({ engine, firm, user, pick }) =>
+  engine.update('month', `${pick([user.id, firm.worker.id])}:2027-02`, {
+    state: pick(['submitted', 'submitted', 'approved', 'returned']),
+  });
+
+export const time = {
+  costCentre: {
+    make: ({ word }) => ({ code: '500', name: word(), rate: 80 }),
+    edits: [({ word }) => ({ name: word() }), ({ below }) => ({ rate: 60 + below(40) })],
+  },
+  qrCode: { make: work },
+  timeEntry: {
+    make: async (hand) => ({
+      ...(await work(hand)),
+      ...span(hand),
+      ...note(hand),
+      userId: hand.pick([hand.user.id, hand.firm.worker.id]),
+    }),
+    edits: [note, span, work],
+    acts: [
+      async (hand) => startTimer(hand.engine, { ...(await work(hand)), ...note(hand) }),
+      ({ engine }) => stopTimer(engine),
+      step,
+    ],
+  },
+  absence: { make: (hand) => ({ type: 'holiday', ...range(hand), ...note(hand) }), edits: [note, range] },
+  month: { acts: [step] },
+};

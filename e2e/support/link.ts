@@ -1,0 +1,54 @@
+import { setImmediate } from 'node:timers/promises';
+import { getAdapter } from 'axios';
+
+/**
+ * A device's way to a Fastify app, with no socket. `link.meddle(request, deliver)` stands in the middle:
+ * it can drop a request or its reply, repeat it, or answer in the server's place.
+ */
+export function linkTo(getApp) {
+  const link = {
+    meddle: undefined,
+    requests: [],
+    adapter: getAdapter(async (config) => {
+      const query = new URLSearchParams(Object.entries(config.params ?? {}).filter(([, value]) => value !== undefined));
+      const headers = { authorization: config.headers.authorization ?? '', 'content-type': 'application/json' };
+      let payload = config.data;
+      if (payload instanceof FormData) {
+        const encoded = new Response(payload);
+        headers['content-type'] = encoded.headers.get('content-type');
+        payload = Buffer.from(await encoded.arrayBuffer());
+      }
+      const request = { method: config.method.toUpperCase(), path: config.url, payload, config };
+      const deliver = async () => {
+        await setImmediate();
+        const reply = await getApp().inject({
+          method: request.method,
+          url: `${config.url}?${query}`,
+          headers,
+          payload,
+        });
+        return {
+          status: reply.statusCode,
+          data: config.responseType === 'arraybuffer' ? reply.rawPayload : reply.body,
+        };
+      };
+      link.requests.push(request);
+      const aborted = new Promise((_, reject) =>
+        config.signal.addEventListener('abort', () => reject(new Error('aborted'))),
+      );
+      aborted.catch(() => undefined);
+      return {
+        headers: {},
+        config,
+        ...(await Promise.race([link.meddle ? link.meddle(request, deliver) : deliver(), aborted])),
+      };
+    }),
+  };
+  return link;
+}
+
+export const noSignal = () => Promise.reject(new Error('no signal'));
+export const loseReply = (_request, deliver) => deliver().then(noSignal);
+export const answer = (status, data) => async () => ({ status, data });
+export const onlyFor = (path, meddle) => (request, deliver) =>
+  request.path === path ? meddle(request, deliver) : deliver();

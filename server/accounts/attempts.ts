@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@forestry/core/calendar/zone';
+import { LIMITS } from '@forestry/core/wire/limits';
+import { Failure } from '../failure';
+import type { Storage } from '../storage/storage';
+import { verifyPassword } from './passwords';
+import { sha256 } from './sessions';
+
+export interface Guess {
+  account: string;
+  address: string;
+  password: string;
+}
+
+/** Checks a password within the limit on failures. A guess counts from its start, so that many at once gain nothing. */
+export async function checkGuess(
+  { db, now }: Storage,
+  guess: Guess,
+  hash: string | null | undefined,
+): Promise<boolean> {
+  const { failedSignIns, failedSignInMinutes } = LIMITS;
+  const attempt = { id: randomUUID(), who: sha256(`${guess.address} ${guess.account}`), at: now() };
+  const attempts = db.deleteFrom('sign_in_attempts');
+  await attempts.where('at', '<=', attempt.at - failedSignInMinutes * MINUTE_MS).execute();
+  await db.insertInto('sign_in_attempts').values(attempt).execute();
+  const recent = await db.selectFrom('sign_in_attempts').select('id').where('who', '=', attempt.who).execute();
+  const blocked = recent.length > failedSignIns;
+  const right = !blocked && (await verifyPassword(guess.password, hash));
+  if (blocked || right) await attempts.where('id', '=', attempt.id).execute();
+  if (!blocked) return right;
+  const message = `The limit is ${failedSignIns} failed sign-ins in ${failedSignInMinutes} minutes. Try again later.`;
+  throw new Failure(429, 'too_many_attempts', message);
+}

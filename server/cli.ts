@@ -1,0 +1,24 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { backupCommands } from './commands/backup';
+import { companyCommands } from './commands/company';
+import { serveCommand } from './commands/serve';
+import { userCommands } from './commands/user';
+
+const program = new Command('forestry-time-timber')
+  .description('The server of Forestry Time Timber. DATABASE_URL selects PostgreSQL.')
+  .option('--data <dir>', 'the folder of the SQLite database and the media (default: "data")')
+  .showSuggestionAfterError(false)
+  .configureHelp({ showGlobalOptions: true });
+
+serveCommand(program);
+companyCommands(program);
+userCommands(program);
+backupCommands(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  const { message, code } = error as NodeJS.ErrnoException;
+  program.error(`error: ${(message || code || String(error)).replace(/\s*\n\s*/g, ' ')}`);
+}

@@ -1,0 +1,20 @@
+import type { Command } from 'commander';
+import { typedPath, withStorage } from './command';
+
+export function backupCommands(program: Command): void {
+  program
+    .command('backup <file>')
+    .description('write the database and the media into one file')
+    .action(async (file: string, _options: unknown, command: Command) => {
+      const { backup } = await import('../storage/backup');
+      await withStorage(command, (storage) => backup(storage, typedPath(file)));
+    });
+  program
+    .command('restore <file>')
+    .description('load a backup and end all sign-ins; stop the server first')
+    .option('--force', 'replace what the store holds')
+    .action(async (file: string, { force = false }: { force?: boolean }, command: Command) => {
+      const { restore } = await import('../storage/backup');
+      await withStorage(command, (storage) => restore(storage, typedPath(file), force));
+    });
+}

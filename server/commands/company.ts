@@ -1,0 +1,28 @@
+import { CANTONS, type Canton } from '@forestry/core/company/company';
+import { Argument, InvalidArgumentError, type Command } from 'commander';
+import { addCompany, setSubscription } from '../accounts/accounts';
+import { withStorage } from './command';
+
+function cantonOption(typed: string): Canton {
+  const canton = CANTONS.find((code) => code === typed.toUpperCase());
+  if (!canton) throw new InvalidArgumentError(`It must be one of ${CANTONS.join(', ')}.`);
+  return canton;
+}
+
+export function companyCommands(program: Command): void {
+  const company = program.command('company').description('add a company, or set its subscription');
+  company
+    .command('add <name>')
+    .description('add a company and print its id')
+    .option('--canton <code>', 'the canton, for public holidays and emergency numbers', cantonOption)
+    .action(async (name: string, { canton }: { canton?: Canton }, command: Command) => {
+      console.log(await withStorage(command, (storage) => addCompany(storage, { name, canton })));
+    });
+  company
+    .command('subscription <id>')
+    .description('let the company in, or shut it out')
+    .addArgument(new Argument('<state>').choices(['active', 'inactive']))
+    .action((id: string, state: string, _options: unknown, command: Command) =>
+      withStorage(command, (storage) => setSubscription(storage, id, state === 'active')),
+    );
+}

@@ -1,0 +1,61 @@
+import { text } from 'node:stream/consumers';
+import { ROLES, type User } from '@forestry/core/company/user';
+import { Option, type Command } from 'commander';
+import { addUser, findAccount, setPassword } from '../accounts/accounts';
+import { generatePassword } from '../accounts/passwords';
+import { Failure } from '../failure';
+import { numberOption, withStorage } from './command';
+
+interface PasswordOptions {
+  passwordStdin?: boolean;
+}
+interface AddOptions extends PasswordOptions, Pick<User, 'name' | 'email' | 'role'> {
+  company: string;
+  weeklyHours: number;
+  holidayDays: number;
+}
+
+/** A generated password is shown only once it has been set. */
+async function withPassword(
+  { passwordStdin }: PasswordOptions,
+  set: (password: string) => Promise<void>,
+): Promise<void> {
+  const password = passwordStdin ? (await text(process.stdin)).replace(/\r?\n$/, '') : generatePassword();
+  await set(password);
+  if (!passwordStdin) console.error(password);
+}
+
+export function userCommands(program: Command): void {
+  const user = program.command('user').description('add a person, or set their password');
+  const fromStdin = new Option('--password-stdin', 'read the password from standard input; otherwise one is generated');
+  user
+    .command('add')
+    .description('add a person and print their id')
+    .requiredOption('--company <id>')
+    .requiredOption('--email <address>')
+    .requiredOption('--name <name>')
+    .addOption(new Option('--role <role>').choices(ROLES).makeOptionMandatory())
+    .option('--weekly-hours <hours>', 'the weekly target', numberOption, 42)
+    .option('--holiday-days <days>', 'holiday days a year', numberOption, 25)
+    .addOption(fromStdin)
+    .action((options: AddOptions, command: Command) =>
+      withPassword(options, async (password) => {
+        const { company, name, email, role, weeklyHours, holidayDays } = options;
+        const details = { name, email, role, weeklyTargetHours: weeklyHours, holidayDaysPerYear: holidayDays };
+        console.log(await withStorage(command, (storage) => addUser(storage, company, details, password)));
+      }),
+    );
+  user
+    .command('password <email>')
+    .description("set a new password, which ends all of that person's sign-ins")
+    .addOption(fromStdin)
+    .action((email: string, options: PasswordOptions, command: Command) =>
+      withPassword(options, (password) =>
+        withStorage(command, async (storage) => {
+          const account = await findAccount(storage, email);
+          if (!account) throw new Failure(404, 'not_found', `There is no account for ${email}`);
+          await setPassword(storage, account.company, account.user_id, password);
+        }),
+      ),
+    );
+}

@@ -1,0 +1,68 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import type { MapTiles } from '@forestry/core/wire/messages';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { authenticate } from '../accounts/sessions';
+import { Failure } from '../failure';
+import type { Storage } from '../storage/storage';
+import { passwordRoutes, signInRoutes } from './auth-routes';
+import { sendError } from './errors';
+import { mediaRoutes } from './media-routes';
+import { tokenOf } from './request';
+import { syncRoutes } from './sync-routes';
+import { webRoutes } from './web-routes';
+
+/** A connection that says nothing for this long is dropped. A slow one that keeps sending is not. */
+const IDLE_CONNECTION_MS = 120_000;
+
+export interface AppOptions {
+  webRoot?: string;
+  map?: MapTiles;
+  /** The addresses of proxies whose `X-Forwarded-For` is believed. */
+  trustProxy?: string;
+}
+
+export async function buildApp(
+  storage: Storage,
+  { webRoot, map, trustProxy }: AppOptions = {},
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: { level: 'warn', stream: process.stderr },
+    connectionTimeout: IDLE_CONNECTION_MS,
+    frameworkErrors: sendError,
+    trustProxy,
+    routerOptions: { maxParamLength: 1000 },
+  });
+  app.decorateRequest('session');
+  app.decorateRequest('arrivedAt', 0);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((_request, reply) =>
+    reply.code(404).send({ code: 'not_found', message: 'There is no such path' }),
+  );
+  app.addHook('onRequest', async (request, reply) => {
+    request.arrivedAt = storage.now();
+    reply.header('x-content-type-options', 'nosniff').header('cache-control', 'no-store');
+  });
+  // Any page may call, since a call needs a token and there are no cookies.
+  await app.register(cors, { maxAge: 86_400, methods: '*', exposedHeaders: '*' });
+
+  app.get('/health', async () => {
+    const companies = storage.db.selectFrom('companies').select('company').limit(1);
+    await companies
+      .execute()
+      .catch(() => Promise.reject(new Failure(503, 'unavailable', 'The database does not answer')));
+    return { status: 'ok' };
+  });
+  signInRoutes(app, storage, map);
+  await app.register(async (signedIn) => {
+    signedIn.addHook('onRequest', async (request) => {
+      request.session = await authenticate(storage, tokenOf(request));
+    });
+    await signedIn.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1, chunkSize: 256 * 1024 } });
+    passwordRoutes(signedIn, storage);
+    syncRoutes(signedIn, storage);
+    await signedIn.register((scope) => mediaRoutes(scope, storage));
+  });
+  if (webRoot) await app.register((scope) => webRoutes(scope, webRoot));
+  return app;
+}

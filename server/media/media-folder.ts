@@ -1,0 +1,57 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
+export interface StoredFile {
+  key: string;
+  size: number;
+}
+
+/** Files by company, each named after the SHA-256 of its bytes. */
+export class MediaFolder {
+  constructor(readonly root: string) {}
+
+  pathOf(companyId: string, key: string): string {
+    return join(this.root, companyId, key.slice(0, 2), key);
+  }
+
+  /** Streams the bytes to disk. The file gets its name only once it is whole, durable and passed by `accept`. */
+  async store(
+    companyId: string,
+    bytes: AsyncIterable<Uint8Array>,
+    accept?: (file: StoredFile) => void,
+  ): Promise<StoredFile> {
+    const partial = join(this.root, 'incoming', randomUUID());
+    await mkdir(dirname(partial), { recursive: true });
+    const hash = createHash('sha256');
+    let size = 0;
+    async function* measured(): AsyncIterable<Uint8Array> {
+      for await (const chunk of bytes) {
+        hash.update(chunk);
+        size += chunk.length;
+        yield chunk;
+      }
+    }
+    try {
+      await pipeline(measured, createWriteStream(partial, { flush: true }));
+      const file = { key: hash.digest('hex'), size };
+      accept?.(file);
+      const path = this.pathOf(companyId, file.key);
+      await mkdir(dirname(path), { recursive: true });
+      await rename(partial, path);
+      await flushFolder(dirname(path));
+      return file;
+    } finally {
+      await rm(partial, { force: true });
+    }
+  }
+}
+
+/** A rename survives a power cut only once its folder is flushed. Windows has no such call. */
+async function flushFolder(path: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const folder = await open(path);
+  await folder.sync().finally(() => folder.close());
+}

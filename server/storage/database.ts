@@ -1,0 +1,13 @@
+import type { Db } from './tables';
+
+/** What differs between SQLite and PostgreSQL. */
+export interface Database {
+  db: Db;
+  /** Runs reads that all see the same moment. */
+  snapshot<T>(read: (db: Db) => Promise<T>): Promise<T>;
+  /** Tells other processes that a company changed, once the transaction commits. */
+  announce(transaction: Db, company: number): Promise<void>;
+  /** Calls back when another process changed that company, or with nothing if it may have been any. */
+  listen(onChange: (company?: number) => void): Promise<void>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,62 @@
+import { Migrator, sql, type CreateTableBuilder, type Kysely, type Migration } from 'kysely';
+
+type Column = [name: string, type: 'text' | 'integer' | 'bigint', nullable?: 'nullable'];
+
+function table(
+  db: Kysely<unknown>,
+  name: string,
+  key: string[],
+  columns: Column[],
+): CreateTableBuilder<string, string> {
+  let builder: CreateTableBuilder<string, string> = db.schema.createTable(name);
+  for (const [column, type, nullable] of columns) {
+    builder = builder.addColumn(column, type, (definition) => (nullable ? definition : definition.notNull()));
+  }
+  return builder.addPrimaryKeyConstraint(`${name}_key`, key);
+}
+
+async function createTables(db: Kysely<unknown>): Promise<void> {
+  const company: Column = ['company', 'integer'];
+  const userId: Column = ['user_id', 'text'];
+  // prettier-ignore
+  const tables = [
+    table(db, 'companies', ['company'], [company, ['id', 'text'], ['time_zone', 'text'], ['active', 'integer'],
+      ['version', 'bigint'], ['epoch', 'text'], ['past_epochs', 'text'], ['restored_version', 'bigint', 'nullable']]),
+    table(db, 'records', ['company', 'entity', 'id'], [company, ['entity', 'text'], ['id', 'text'], ['version', 'bigint'],
+      ['deleted', 'integer'], ['audience', 'text'], ['key1', 'text', 'nullable'], ['key2', 'text', 'nullable'],
+      ['outside', 'text', 'nullable'], ['body', 'text'], ['history', 'text']]),
+    table(db, 'receipts', ['company', 'user_id', 'item_id'], [company, userId, ['item_id', 'text'], ['verdict', 'text']]),
+    table(db, 'accounts', ['company', 'user_id'], [company, userId, ['email', 'text', 'nullable'],
+      ['password_hash', 'text', 'nullable'], ['role', 'text'], ['active', 'integer'], ['scope', 'bigint']]),
+    table(db, 'sessions', ['token_hash'], [['token_hash', 'text'], company, userId, ['used_at', 'bigint']]),
+    table(db, 'sign_in_attempts', ['id'], [['id', 'text'], ['who', 'text'], ['at', 'bigint']]),
+    table(db, 'uploads', ['company', 'key', 'user_id'], [company, ['key', 'text'], userId, ['size', 'bigint'], ['at', 'bigint']]),
+    table(db, 'file_refs', ['company', 'entity', 'record_id', 'key'], [company, ['key', 'text'], ['entity', 'text'], ['record_id', 'text']]),
+  ];
+  for (const builder of tables) await builder.execute();
+  for (const index of [
+    'unique index companies_id on companies (id)',
+    'index records_version on records (company, version)',
+    'index records_key1 on records (company, entity, key1) where key1 is not null',
+    'index records_key2 on records (company, entity, key2) where key2 is not null',
+    'unique index accounts_email on accounts (email)',
+    'index sessions_user on sessions (company, user_id)',
+    'index sign_in_attempts_who on sign_in_attempts (who)',
+    'index file_refs_file on file_refs (company, key)',
+  ]) {
+    await sql.raw(`create ${index}`).execute(db);
+  }
+}
+
+/** Forward only. One that has been released is never changed. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-tables': { up: createTables },
+};
+
+export const SCHEMA_VERSION = Object.keys(MIGRATIONS).length;
+
+export async function migrate<T>(db: Kysely<T>): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

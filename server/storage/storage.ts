@@ -1,0 +1,39 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { MediaFolder } from '../media/media-folder';
+import { WakeUps } from '../sync/wake-ups';
+import type { Database } from './database';
+import type { Db } from './tables';
+
+/** All that the server keeps, and its clock. */
+export interface Storage {
+  db: Db;
+  database: Database;
+  media: MediaFolder;
+  wakeUps: WakeUps;
+  now(): number;
+  close(): Promise<void>;
+}
+
+export interface StorageOptions {
+  dataDir: string;
+  /** A `postgres://` address. Without one, the data is in a SQLite file. */
+  databaseUrl?: string;
+  sqliteFile?: string;
+  now?(): number;
+}
+
+export async function openStorage({ dataDir, databaseUrl, sqliteFile, now }: StorageOptions): Promise<Storage> {
+  await mkdir(join(dataDir, 'media'), { recursive: true, mode: 0o700 });
+  const database = databaseUrl
+    ? await (await import('./postgres')).openPostgres(databaseUrl)
+    : await (await import('./sqlite')).openSqlite(sqliteFile ?? join(dataDir, 'server.db'));
+  return {
+    db: database.db,
+    database,
+    media: new MediaFolder(join(dataDir, 'media')),
+    wakeUps: new WakeUps(),
+    now: now ?? Date.now,
+    close: () => database.close(),
+  };
+}

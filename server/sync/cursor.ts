@@ -1,0 +1,37 @@
+import { date, instant } from '@forestry/core/records/fields';
+import { Failure } from '../failure';
+
+/**
+ * `essentials`, then `rest`: the two passes of a first download, over the records up to `top`.
+ * `recheck`: a pass over the same, after the user's role changed. `live`: the changes as they come.
+ */
+const STAGES = ['essentials', 'rest', 'recheck', 'live'] as const;
+export type Stage = (typeof STAGES)[number];
+
+export interface Position {
+  stage: Stage;
+  after: number;
+  top: number;
+}
+
+export interface Cursor extends Position {
+  epoch: string;
+  scope: number;
+}
+
+export const encodeCursor = ({ epoch, scope, stage, after, top }: Cursor): string =>
+  [epoch, scope, STAGES.indexOf(stage), after, top].join('_');
+
+/** `since` is 0, an instant (given here as the version before it), or a cursor. */
+export function decodeSince(since: string): number | Cursor {
+  if (since === '0' || since === '') return 0;
+  const parts = /^([0-9a-f]+)_(\d{1,16})_([0-3])_(\d{1,16})_(\d{1,16})$/.exec(since);
+  if (parts) {
+    const [scope, stage, after, top] = parts.slice(2).map(Number) as [number, number, number, number];
+    return { epoch: parts[1]!, scope, stage: STAGES[stage]!, after, top };
+  }
+  // A `+` that was not escaped in the query arrives as a space.
+  const moment = instant.or(date).safeParse(since.replace(' ', '+')).data;
+  if (moment) return Math.max(0, Math.min(Date.parse(moment) * 1000 - 1, Number.MAX_SAFE_INTEGER));
+  throw new Failure(400, 'invalid_cursor', '`since` must be 0, an ISO 8601 instant or the last `next`');
+}

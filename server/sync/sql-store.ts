@@ -1,0 +1,86 @@
+import type { Receipt, Row, Store } from '@forestry/core/merge/store';
+import type { Entity } from '@forestry/core/records/entity';
+import type { Actor } from '@forestry/core/records/types';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { mayReadFile } from '../media/access';
+import type { Db, Tables } from '../storage/tables';
+import { holds } from './visibility';
+
+type RowColumns = Pick<Tables['records'], 'body' | 'audience' | 'outside' | 'history'>;
+const ROW_COLUMNS = ['body', 'audience', 'outside', 'history'] as const;
+
+function toRow(entity: Entity, { body, audience, outside, history }: RowColumns): Row {
+  return {
+    entity: entity.name,
+    record: JSON.parse(body),
+    audience,
+    narrowed: outside !== null,
+    history: JSON.parse(history),
+  };
+}
+
+function keyColumnOf(entity: Entity, field: string): 'key1' | 'key2' | undefined {
+  return (['key1', 'key2'] as const)[entity.lookups?.indexOf(field) ?? -1];
+}
+
+/** Finds a field that has no key column in the stored JSON. Quotes inside a text are escaped, so none can pose as it. */
+function bodyHolds(field: string, value: string): RawBuilder<boolean> {
+  return holds('body', `"${field}":${JSON.stringify(value)}`);
+}
+
+/** One company's rows, as the merge reads them. */
+export class SqlStore implements Store {
+  constructor(
+    private readonly db: Db,
+    private readonly company: number,
+    private readonly actor: Actor,
+  ) {}
+
+  async load(entity: Entity, ids: readonly string[]): Promise<Row[]> {
+    const rows = await this.recordsOf(entity).select(ROW_COLUMNS).where('id', 'in', ids).execute();
+    return rows.map((row) => toRow(entity, row));
+  }
+
+  async loadBy(entity: Entity, field: string, values: readonly string[]): Promise<Row[]> {
+    const column = keyColumnOf(entity, field);
+    const query = this.recordsOf(entity).select(ROW_COLUMNS);
+    const rows = await (
+      column
+        ? query.where(column, 'in', values).where(column, 'is not', null)
+        : query.where((where) => where.or(values.map((value) => bodyHolds(field, value))))
+    ).execute();
+    return rows.map((row) => toRow(entity, row));
+  }
+
+  async sampleBy(entity: Entity, field: string, value: string, limit: number): Promise<string[]> {
+    const column = keyColumnOf(entity, field);
+    const match = column ? sql<boolean>`${sql.ref(column)} = ${value}` : bodyHolds(field, value);
+    const rows = await this.recordsOf(entity).select('id').where('deleted', '=', 0).where(match).limit(limit).execute();
+    return rows.map(({ id }) => id);
+  }
+
+  async loadReceipts(itemIds: readonly string[]): Promise<Receipt[]> {
+    if (itemIds.length === 0) return [];
+    const rows = await this.db
+      .selectFrom('receipts')
+      .select(['item_id', 'verdict'])
+      .where('company', '=', this.company)
+      .where('user_id', '=', this.actor.id)
+      .where('item_id', 'in', itemIds)
+      .execute();
+    return rows.map(({ item_id, verdict }) => ({ id: item_id, ...JSON.parse(verdict) }));
+  }
+
+  mayUseFile(key: string): Promise<boolean> {
+    return mayReadFile(this.db, this.company, this.actor, key);
+  }
+
+  async isEmailTaken(email: string, userId: string): Promise<boolean> {
+    const account = await this.db.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
+    return !!account && (account.company !== this.company || account.user_id !== userId);
+  }
+
+  private recordsOf(entity: Entity): SelectQueryBuilder<Tables, 'records', object> {
+    return this.db.selectFrom('records').where('company', '=', this.company).where('entity', '=', entity.name);
+  }
+}

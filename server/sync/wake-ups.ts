@@ -1,0 +1,17 @@
+/** Wakes the requests that are waiting for a company to change. */
+export class WakeUps {
+  private readonly waiting = new Map<number, Set<() => void>>();
+
+  /** Calls back on each change, until the returned function is called. */
+  watch(company: number, onChange: () => void): () => void {
+    const watchers = this.waiting.get(company) ?? this.waiting.set(company, new Set()).get(company)!;
+    watchers.add(onChange);
+    return () => watchers.delete(onChange);
+  }
+
+  /** With no company, wakes all. */
+  wake(company?: number): void {
+    const groups = company === undefined ? this.waiting.values() : [this.waiting.get(company) ?? []];
+    for (const watchers of groups) for (const onChange of watchers) onChange();
+  }
+}

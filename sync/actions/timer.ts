@@ -1,0 +1,41 @@
+import { toInstant } from '@forestry/core/calendar/zone';
+import type { Input } from '@forestry/core/records/types';
+import { hasOverrun } from '@forestry/core/time/span';
+import type { TimeEntry } from '@forestry/core/time/time-entry';
+import type { Engine } from '../engine';
+import type { Writer } from '../local/writer';
+
+export type Work = Pick<Input<'timeEntry'>, 'source' | 'lat' | 'lon' | 'note'> & {
+  projectId: string;
+  costCentreId: string;
+};
+
+/** A timer always stops. If the time since its start is no valid entry, it gets no end, and its owner is asked. */
+async function stopRunning(writer: Writer): Promise<TimeEntry[]> {
+  const { actor, now } = writer.context;
+  const stopped: TimeEntry[] = [];
+  for (const { id, start } of await writer.context.find('timeEntry', 'runningFor', actor.id)) {
+    const end = toInstant(now);
+    const ending = end <= start || hasOverrun(start, now) ? { overrun: true } : { end };
+    stopped.push(await writer.update('timeEntry', id, ending, { regardless: true }));
+  }
+  return stopped;
+}
+
+/** Ends the running timer at the instant that the new one starts. It starts even in a locked month. */
+export function startTimer(engine: Engine, work: Work): Promise<TimeEntry> {
+  return engine.write(async (writer) => {
+    await stopRunning(writer);
+    await writer.keep(LAST_WORK, { projectId: work.projectId, costCentreId: work.costCentreId });
+    const entry = { ...work, source: work.source ?? 'timer', start: toInstant(writer.context.now) };
+    return writer.create('timeEntry', entry, { regardless: true });
+  });
+}
+
+/** Returns the entry that was running, if any. */
+export async function stopTimer(engine: Engine): Promise<TimeEntry | undefined> {
+  return (await engine.write(stopRunning))[0];
+}
+
+/** The key under which the device keeps the project and cost centre that were used last. */
+export const LAST_WORK = 'last:work';

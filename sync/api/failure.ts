@@ -1,0 +1,30 @@
+import type { EpochChange } from '@forestry/core/wire/messages';
+import { ApiError } from './api';
+
+/** What our server says with each status. The same status from a proxy or a hotel's network is a network error. */
+const OWN_CODES: Record<number, readonly string[]> = {
+  400: ['bad_request', 'invalid', 'invalid_cursor', 'file_empty'],
+  401: ['unauthorized', 'invalid_credentials'],
+  403: ['subscription_inactive', 'forbidden', 'wrong_password'],
+  404: ['not_found'],
+  409: ['epoch_changed'],
+  429: ['too_many_attempts'],
+};
+
+function readBody(data: unknown): { code?: string } & Partial<EpochChange> {
+  try {
+    return JSON.parse(typeof data === 'string' ? data : new TextDecoder().decode(data as ArrayBuffer)) ?? {};
+  } catch {
+    return {};
+  }
+}
+
+export function failureOf(status: number, data: unknown): ApiError {
+  const { code = '', epoch, keptVersion } = readBody(data);
+  if (status === 413) return new ApiError('refused', 'too_large', status);
+  if (!OWN_CODES[status]?.includes(code)) return new ApiError('network', 'network', status);
+  if (code === 'epoch_changed')
+    return new ApiError('epoch', code, status, { epoch: epoch!, keptVersion: keptVersion! });
+  const kind = code === 'unauthorized' ? 'unauthorized' : code === 'subscription_inactive' ? 'inactive' : 'refused';
+  return new ApiError(kind, code, status);
+}

@@ -1,0 +1,162 @@
+import { toInstant } from '@forestry/core/calendar/zone';
+import { tombstoneOf, viewFor } from '@forestry/core/merge/views';
+import { recordKey, type Actor } from '@forestry/core/records/types';
+import { LIMITS } from '@forestry/core/wire/limits';
+import type {
+  OutboxItem,
+  OutboxReply,
+  PullRequest,
+  SetPasswordRequest,
+  SignInReply,
+  Verdict,
+} from '@forestry/core/wire/messages';
+import { decodePage, encodePage, type Page } from '@forestry/core/wire/page';
+import { v4 as newToken } from 'uuid';
+import type { FileStore } from '../files/file-store';
+import { ApiError, encodePush, type Api, type PushRequest, type Transfer } from './api';
+import type { MemoryServer } from './memory-server';
+
+export interface Switches {
+  offline: boolean;
+  /** Each call takes this long. */
+  slowMs: number;
+  /** Every call answers 401. */
+  unauthorized: boolean;
+  /** Every call answers 403 `subscription_inactive`. */
+  inactive: boolean;
+  /** Every change to an existing record loses to the server's. */
+  conflict: boolean;
+}
+
+/** The `Api` with no network, and with switches for what a network and a server can do. */
+export class MemoryApi implements Api {
+  readonly switches: Switches = { offline: false, slowMs: 0, unauthorized: false, inactive: false, conflict: false };
+  private token = '';
+
+  constructor(private readonly server: MemoryServer) {}
+
+  async signIn(email: string, password: string): Promise<SignInReply> {
+    await this.travel();
+    const user = this.server.users().find((user) => user.email === email.trim().toLowerCase() && user.active);
+    if (!user || this.server.passwords.get(user.id) !== password)
+      throw new ApiError('refused', 'invalid_credentials', 401);
+    this.checkSubscription();
+    return { token: this.startSession(user.id), user, subscription: { active: true }, epoch: 'memory' };
+  }
+
+  async signOut(): Promise<void> {
+    await this.travel();
+    this.server.sessions.delete(this.token);
+  }
+
+  async setPassword(userId: string, { password, currentPassword }: SetPasswordRequest): Promise<{ token?: string }> {
+    const { passwords, sessions } = this.server;
+    const actor = await this.enter();
+    const own = actor.id === userId;
+    if (!own && actor.role !== 'manager') throw new ApiError('refused', 'forbidden', 403);
+    if (own && passwords.get(userId) !== currentPassword) throw new ApiError('refused', 'wrong_password', 403);
+    passwords.set(userId, password);
+    for (const [token, owner] of sessions) if (owner === userId) sessions.delete(token);
+    return own ? { token: this.startSession(userId) } : {};
+  }
+
+  async pull(request: PullRequest, transfer: Transfer = {}): Promise<Page> {
+    const actor = await this.enter();
+    const [version, role = actor.role] = request.since.split(' ');
+    // After a change of role everything comes again, so that the device gains and drops what it should.
+    const recheck = role !== actor.role;
+    const after = recheck ? 0 : Number(version);
+    const bodies = new Map<string, string[]>();
+    let count = 0;
+    for (const row of this.server.rows.values()) {
+      const view = row.record.version > after && (viewFor(row, actor) ?? (recheck && tombstoneOf(row.record)));
+      if (!view) continue;
+      (bodies.get(row.entity) ?? bodies.set(row.entity, []).get(row.entity)!).push(JSON.stringify(view));
+      count++;
+    }
+    if (count === 0 && request.wait > 0 && (await this.nextChange(request.wait, transfer)))
+      return this.pull(request, transfer);
+    const upTo = this.server.version;
+    const head = { next: `${upTo} ${actor.role}`, more: false, serverTime: this.time(), upTo, count };
+    return decodePage(encodePage(head, bodies));
+  }
+
+  async push(request: PushRequest): Promise<OutboxReply> {
+    const actor = await this.enter();
+    if (request.items.length > LIMITS.outboxItems) throw new ApiError('refused', 'too_large', 413);
+    const envelope: { items: OutboxItem[] } = JSON.parse(encodePush(request));
+    const lost = new Map<string | undefined, Verdict>();
+    for (const { id, entity, recordId } of this.switches.conflict ? envelope.items : []) {
+      const row = this.server.rows.get(recordKey(entity, recordId));
+      const record = row && viewFor(row, actor);
+      if (record) lost.set(id, { id: id!, status: 'conflict', version: record.version, record });
+    }
+    const applied = await this.server.push(actor, {
+      ...envelope,
+      items: envelope.items.filter(({ id }) => !lost.has(id)),
+    });
+    const results = envelope.items.map(({ id }) => lost.get(id) ?? applied.shift());
+    return JSON.parse(JSON.stringify({ results, serverTime: this.time() }));
+  }
+
+  async upload(files: FileStore, key: string, transfer?: Transfer): Promise<string> {
+    const actor = await this.enter();
+    const bytes = await files.read(key);
+    if (bytes.length === 0) throw new ApiError('refused', 'file_empty', 400);
+    if (bytes.length > LIMITS.fileBytes) throw new ApiError('refused', 'too_large', 413);
+    const remoteKey = await files.digest(bytes);
+    const uploaders = this.server.files.get(remoteKey)?.uploaders ?? new Set();
+    this.server.files.set(remoteKey, { bytes, uploaders: uploaders.add(actor.id) });
+    transfer?.onProgress?.(bytes.length);
+    return remoteKey;
+  }
+
+  async download(key: string): Promise<Uint8Array> {
+    if (!this.server.mayReadFile(await this.enter(), key)) throw new ApiError('refused', 'not_found', 404);
+    return this.server.files.get(key)!.bytes;
+  }
+
+  private nextChange(seconds: number, { signal }: Transfer): Promise<boolean> {
+    return new Promise((resolve) => {
+      const finish = (changed: boolean): void => {
+        cancel();
+        this.server.watchers.delete(onChange);
+        resolve(changed);
+      };
+      const onChange = (): void => finish(true);
+      const cancel = this.server.clock.after(seconds * 1000, () => finish(false));
+      this.server.watchers.add(onChange);
+      signal?.addEventListener('abort', () => finish(false));
+      if (signal?.aborted) finish(false);
+    });
+  }
+
+  private async enter(): Promise<Actor> {
+    await this.travel();
+    const userId = this.server.sessions.get(this.token);
+    const user = this.server.users().find(({ id, active }) => id === userId && active);
+    if (!user || this.switches.unauthorized) throw new ApiError('unauthorized', 'unauthorized', 401);
+    this.checkSubscription();
+    return { id: user.id, companyId: user.companyId, role: user.role };
+  }
+
+  private async travel(): Promise<void> {
+    const { slowMs } = this.switches;
+    if (slowMs) await new Promise<void>((resolve) => this.server.clock.after(slowMs, resolve));
+    if (this.switches.offline) throw new ApiError('network');
+  }
+
+  private checkSubscription(): void {
+    if (this.switches.inactive) throw new ApiError('inactive', 'subscription_inactive', 403);
+  }
+
+  private startSession(userId: string): string {
+    this.token = newToken();
+    this.server.sessions.set(this.token, userId);
+    return this.token;
+  }
+
+  private time(): string {
+    return toInstant(this.server.clock.now());
+  }
+}

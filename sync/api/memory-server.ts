@@ -1,0 +1,100 @@
+import { DEFAULT_TIME_ZONE } from '@forestry/core/calendar/zone';
+import { starterRecords } from '@forestry/core/company/starters';
+import type { User } from '@forestry/core/company/user';
+import { applyBatch } from '@forestry/core/merge/apply-batch';
+import { Ledger } from '@forestry/core/merge/ledger';
+import type { Receipt, Row, Store } from '@forestry/core/merge/store';
+import { mayRead } from '@forestry/core/records/audience';
+import { entityOf } from '@forestry/core/records/registry';
+import { recordKey, type Actor, type Input } from '@forestry/core/records/types';
+import type { OutboxEnvelope, OutboxItem, Verdict } from '@forestry/core/wire/messages';
+import { v7 as newId } from 'uuid';
+import { systemClock, type Clock } from '../clock';
+
+/** One company in memory, under the same merge and rules as the real server. Each device reaches it by a `MemoryApi`. */
+export class MemoryServer {
+  readonly companyId = newId();
+  readonly rows = new Map<string, Row>();
+  readonly passwords = new Map<string, string>();
+  /** The user of each token. */
+  readonly sessions = new Map<string, string>();
+  readonly files = new Map<string, { bytes: Uint8Array; uploaders: Set<string> }>();
+  readonly watchers = new Set<() => void>();
+  version = 0;
+  private readonly receipts = new Map<string, Receipt>();
+  private readonly self: Actor = { id: 'server', companyId: this.companyId, role: 'manager' };
+  private queue: Promise<unknown> = Promise.resolve();
+
+  private constructor(readonly clock: Clock) {}
+
+  static async start(name: string, clock = systemClock): Promise<MemoryServer> {
+    const server = new MemoryServer(clock);
+    const { self, companyId } = server;
+    await server.write(self, (ledger) => ledger.put('company', companyId, { name, timeZone: DEFAULT_TIME_ZONE }));
+    await server.push(self, { items: starterRecords().map(([entity, values]) => creation(entity, values)) });
+    return server;
+  }
+
+  async addUser(user: Input<'user'>, password: string): Promise<string> {
+    const item = creation('user', user);
+    const [verdict] = await this.push(this.self, { items: [item] });
+    if (verdict!.status !== 'ok') throw new Error(verdict!.message);
+    this.passwords.set(item.recordId, password);
+    return item.recordId;
+  }
+
+  users(): User[] {
+    return [...this.rows.values()].filter(({ entity }) => entity === 'user').map(({ record }) => record as User);
+  }
+
+  push(actor: Actor, envelope: OutboxEnvelope): Promise<Verdict[]> {
+    return this.write(actor, async (ledger) => {
+      const { results, receipts } = await applyBatch(envelope, ledger, ledger.now);
+      for (const receipt of receipts) this.receipts.set(recordKey(actor.id, receipt.id), receipt);
+      return results;
+    });
+  }
+
+  mayReadFile(actor: Actor, key: string): boolean {
+    const refers = ({ entity, record }: Row): boolean =>
+      !!entityOf(entity).files?.some((field) => record[field] === key);
+    return (
+      !!this.files.get(key)?.uploaders.has(actor.id) ||
+      [...this.rows.values()].some((row) => refers(row) && mayRead(row.audience, actor))
+    );
+  }
+
+  private write<T>(actor: Actor, work: (ledger: Ledger) => Promise<T>): Promise<T> {
+    const result = this.queue.then(async () => {
+      const setting = { timeZone: DEFAULT_TIME_ZONE, lastVersion: this.version, restoredVersion: undefined, newId };
+      const ledger = new Ledger({ store: this.storeFor(actor), actor, now: this.clock.now(), ...setting });
+      const value = await work(ledger);
+      for (const row of ledger.rows.changedRows()) this.rows.set(recordKey(row.entity, row.record.id), row);
+      this.version = ledger.lastVersion;
+      for (const wake of this.watchers) wake();
+      return value;
+    });
+    this.queue = result.catch(() => undefined);
+    return result;
+  }
+
+  private storeFor(actor: Actor): Store {
+    const loadBy: Store['loadBy'] = async ({ name }, field, values) =>
+      [...this.rows.values()].filter(
+        ({ entity, record }) => entity === name && values.includes(record[field] as string),
+      );
+    return {
+      load: async ({ name }, ids) => ids.flatMap((id) => this.rows.get(recordKey(name, id)) ?? []),
+      loadBy,
+      sampleBy: async (entity, field, value) =>
+        (await loadBy(entity, field, [value])).flatMap(({ record }) => (record.deleted ? [] : record.id)),
+      loadReceipts: async (ids) => ids.flatMap((id) => this.receipts.get(recordKey(actor.id, id)) ?? []),
+      mayUseFile: async (key) => this.mayReadFile(actor, key),
+      isEmailTaken: async () => false,
+    };
+  }
+}
+
+function creation(entity: string, payload: OutboxItem['payload']): OutboxItem {
+  return { entity, recordId: newId(), op: 'create', payload };
+}

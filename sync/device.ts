@@ -1,0 +1,20 @@
+import type { Actor } from '@forestry/core/records/types';
+import type { Api } from './api/api';
+import type { Clock } from './clock';
+import type { FileStore } from './files/file-store';
+import type { LocalDatabase } from './local/database';
+import type { StatusBoard } from './status';
+
+/** What the engine's parts work with. */
+export interface Device {
+  /** As at sign-in. The role in the user's own record is newer. */
+  user: Actor;
+  database: LocalDatabase;
+  api: Api;
+  fileStore: FileStore;
+  clock: Clock;
+  status: StatusBoard;
+  newId(): string;
+  /** Whether files may travel now. A setting can keep them for Wi-Fi. */
+  mayMoveFiles(): boolean;
+}

@@ -1,0 +1,12 @@
+/** The app's own folder of files. Each is named by its key alone, so the folder may move. */
+export interface FileStore {
+  /** The SHA-256 of the bytes in hex, which is their key here and on the server. */
+  digest(bytes: Uint8Array): Promise<string>;
+  /** Resolves once the file is whole on disk. */
+  write(key: string, bytes: Uint8Array): Promise<void>;
+  has(key: string): Promise<boolean>;
+  read(key: string): Promise<Uint8Array>;
+  /** The file as a value for `FormData`, without loading it. */
+  formPart(key: string): Promise<Blob>;
+  remove(key: string): Promise<void>;
+}

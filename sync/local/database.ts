@@ -1,0 +1,82 @@
+import type { EntityName } from '@forestry/core/records/types';
+
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. */
+export interface SqlDriver {
+  all<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]>;
+  run(sql: string, parameters?: readonly SqlValue[]): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** What a write changed, for live queries. */
+export type Topic = EntityName | 'outbox' | 'attempts' | 'files' | 'kept';
+
+export interface Transaction extends Pick<SqlDriver, 'all' | 'run'> {
+  touch(...topics: Topic[]): void;
+}
+export type Reading = Pick<SqlDriver, 'all'>;
+
+/** The device has no room left. Nothing of the save was written. */
+export class DiskFullError extends Error {
+  constructor(cause: unknown) {
+    super('The device has no space left', { cause });
+  }
+}
+
+const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|quota/i;
+
+export const explainStorageError = (error: unknown): unknown =>
+  DISK_FULL.test(String(error)) ? new DiskFullError(error) : error;
+
+/** One connection and one queue, so that no read sees half of a write and no two transactions mix. */
+export class LocalDatabase implements Reading {
+  private queue: Promise<unknown> = Promise.resolve();
+  private readonly listeners = new Set<(topics: ReadonlySet<Topic>) => void>();
+
+  constructor(private readonly driver: SqlDriver) {}
+
+  all<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]> {
+    return this.enqueue(() => this.driver.all<Row>(sql, parameters));
+  }
+
+  /** Inside `work`, use only the transaction: a call on the database itself would wait for ever. */
+  write<T>(work: (transaction: Transaction) => Promise<T>): Promise<T> {
+    const { driver } = this;
+    return this.enqueue(async () => {
+      const topics = new Set<Topic>();
+      let result: T;
+      try {
+        await driver.run('BEGIN IMMEDIATE');
+        result = await work({
+          all: (sql, parameters) => driver.all(sql, parameters),
+          run: (sql, parameters) => driver.run(sql, parameters),
+          touch: (...touched) => touched.forEach((topic) => topics.add(topic)),
+        });
+        await driver.run('COMMIT');
+      } catch (error) {
+        // After some errors SQLite has rolled back by itself, and this fails too.
+        await driver.run('ROLLBACK').catch(() => undefined);
+        throw explainStorageError(error);
+      }
+      if (topics.size > 0) for (const listener of this.listeners) listener(topics);
+      return result;
+    });
+  }
+
+  /** Calls back after each commit. Returns the function that stops it. */
+  subscribe(listener: (topics: ReadonlySet<Topic>) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  close(): Promise<void> {
+    return this.enqueue(() => this.driver.close());
+  }
+
+  private enqueue<T>(task: () => Promise<T>): Promise<T> {
+    const result = this.queue.then(task);
+    this.queue = result.catch(() => undefined);
+    return result;
+  }
+}

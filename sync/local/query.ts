@@ -1,0 +1,80 @@
+import type { EntityName, RecordOf } from '@forestry/core/records/types';
+import { searchTerms } from '@forestry/core/search/fold';
+import type { SqlValue } from './database';
+
+type Scalar = string | number | boolean;
+export type FieldOf<E extends EntityName> = (keyof RecordOf<E> & string) | 'sortName';
+
+/** A value, `null` for "not set", or a range. `undefined` leaves the field unfiltered. */
+export type Condition =
+  | Scalar
+  | null
+  | undefined
+  | { in?: readonly Scalar[]; not?: Scalar | null; gte?: Scalar; gt?: Scalar; lte?: Scalar; lt?: Scalar; has?: Scalar };
+
+export interface Filter<E extends EntityName> {
+  where?: { [F in FieldOf<E>]?: Condition };
+  /** What someone typed into a search field. */
+  search?: string;
+  /** Lists the deleted records in place of the others. */
+  deleted?: boolean;
+}
+
+export interface Query<E extends EntityName> extends Filter<E> {
+  /** A leading `-` sorts downwards. Ids sort by the time at which they were made. */
+  orderBy?: readonly (FieldOf<E> | `-${FieldOf<E>}`)[];
+  limit?: number;
+  offset?: number;
+}
+
+const COLUMNS: Record<string, string> = { id: 'id', version: 'version', sortName: 'sort' };
+const OPERATORS = { not: 'IS NOT', gte: '>=', gt: '>', lte: '<=', lt: '<' } as const;
+
+function checkedName(name: string): string {
+  if (!/^\w+$/.test(name)) throw new Error(`Not a name: ${name}`);
+  return name;
+}
+
+/** The SQL for a field. An index serves a query only if both spell it this way. */
+export const columnOf = (field: string): string => COLUMNS[field] ?? `(body ->> '$.${checkedName(field)}')`;
+
+const toSql = (value: Scalar | null): SqlValue => (typeof value === 'boolean' ? Number(value) : value);
+
+function conditionSql(field: string, condition: Exclude<Condition, undefined>, parameters: SqlValue[]): string[] {
+  const column = columnOf(field);
+  const bind = (value: Scalar | null): string => (parameters.push(toSql(value)), '?');
+  if (condition === null) return [`${column} IS NULL`];
+  if (typeof condition !== 'object') return [`${column} = ${bind(condition)}`];
+  return Object.entries(condition).flatMap(([operator, value]) => {
+    if (value === undefined) return [];
+    if (operator === 'in')
+      return `${column} IS NOT NULL AND ${column} IN (SELECT value FROM json_each(${bind(JSON.stringify(value))}))`;
+    if (operator === 'has') return `${bind(value as Scalar)} IN (SELECT value FROM json_each(${column}))`;
+    if (value === null) return `${column} IS NOT NULL`;
+    return `${column} ${OPERATORS[operator as keyof typeof OPERATORS]} ${bind(value as Scalar)}`;
+  });
+}
+
+/** The `FROM` and `WHERE` of a filter. Its values are added to `parameters`. */
+export function filterSql<E extends EntityName>(entity: E, filter: Filter<E>, parameters: SqlValue[]): string {
+  // The entity is spelt out, since SQLite picks a partial index only for a literal.
+  const terms = [`entity = '${checkedName(entity)}'`];
+  terms.push(filter.deleted ? `deleted = 1 AND ${columnOf('hidden')} IS NULL` : 'deleted = 0');
+  for (const [field, condition] of Object.entries<Condition>(filter.where ?? {})) {
+    if (condition !== undefined) terms.push(...conditionSql(field, condition, parameters));
+  }
+  for (const spellings of searchTerms(filter.search ?? '').slice(0, 20)) {
+    terms.push(`(${spellings.map(() => 'instr(search, ?)').join(' OR ')})`);
+    parameters.push(...spellings);
+  }
+  return `FROM records WHERE ${terms.join(' AND ')}`;
+}
+
+export function querySql<E extends EntityName>(entity: E, query: Query<E>, parameters: SqlValue[]): string {
+  const order = query.orderBy?.map((field) =>
+    field[0] === '-' ? `${columnOf(field.slice(1))} DESC` : columnOf(field),
+  );
+  const from = filterSql(entity, query, parameters);
+  parameters.push(query.limit ?? -1, query.offset ?? 0);
+  return `${from}${order?.length ? ` ORDER BY ${order.join(', ')}` : ''} LIMIT ? OFFSET ?`;
+}

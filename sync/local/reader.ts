@@ -1,0 +1,80 @@
+import type { EntityName, RecordOf } from '@forestry/core/records/types';
+import type { Reading, SqlValue } from './database';
+import { columnOf, filterSql, querySql, type FieldOf, type Filter, type Query } from './query';
+
+export type SyncState = 'pending' | 'synced' | 'conflict';
+
+/** A record as the screen shows it: the server's, with this device's unsent changes on top. */
+export type Local<E extends EntityName> = RecordOf<E> & { syncState: SyncState };
+
+const OWN_ITEMS = 'SELECT 1 FROM outbox o WHERE o.entity = r.entity AND o.record_id = r.id';
+const SYNC_STATE = `CASE
+  WHEN EXISTS (${OWN_ITEMS} AND o.problem IS NOT NULL) OR EXISTS (
+    SELECT 1 FROM records c WHERE c.entity = 'conflict' AND c.deleted = 0 AND (c.body ->> '$.recordId') = +r.id
+  ) THEN 'conflict'
+  WHEN EXISTS (${OWN_ITEMS}) THEN 'pending' ELSE 'synced' END`;
+
+/** Reads records from the local database. Nothing here waits for the network. */
+export class Reader {
+  constructor(readonly sql: Reading) {}
+
+  /** Finds a deleted record too, but not one that this user may no longer see. */
+  async get<E extends EntityName>(entity: E, id: string): Promise<Local<E> | undefined> {
+    const [record] = await this.select<E>('FROM records WHERE entity = ? AND id = ?', [entity, id]);
+    return record?.hidden ? undefined : record;
+  }
+
+  list<E extends EntityName>(entity: E, query: Query<E> = {}): Promise<Local<E>[]> {
+    const parameters: SqlValue[] = [];
+    return this.select(querySql(entity, query, parameters), parameters);
+  }
+
+  /** Only some fields of each record, which is much quicker for many. */
+  async pluck<E extends EntityName, F extends keyof RecordOf<E> & string>(
+    entity: E,
+    fields: readonly F[],
+    query: Query<E> = {},
+  ): Promise<Pick<RecordOf<E>, F>[]> {
+    const parameters: SqlValue[] = [];
+    const pairs = fields.map((field) => `'${field}', ${field === 'id' ? 'id' : columnOf(field).replace('->>', '->')}`);
+    const rows = `SELECT json_object(${pairs.join(', ')}) AS row ${querySql(entity, query, parameters)}`;
+    return this.parseRows(rows, parameters);
+  }
+
+  async count<E extends EntityName>(entity: E, filter: Filter<E> = {}): Promise<number> {
+    const parameters: SqlValue[] = [];
+    const [row] = await this.sql.all<{ n: number }>(
+      `SELECT count(*) AS n ${filterSql(entity, filter, parameters)}`,
+      parameters,
+    );
+    return row!.n;
+  }
+
+  /** The count and the sum of a field with two decimals, for each value of `by`. */
+  async totals<E extends EntityName>(
+    entity: E,
+    { sum, by, ...filter }: Filter<E> & { sum: FieldOf<E>; by: FieldOf<E> },
+  ): Promise<Map<string, { count: number; sum: number }>> {
+    const parameters: SqlValue[] = [];
+    const rows = await this.sql.all<{ key: string; count: number; sum: number }>(
+      `SELECT ${columnOf(by)} AS key, count(*) AS count, total(round(${columnOf(sum)} * 100)) / 100 AS sum
+       ${filterSql(entity, filter, parameters)} GROUP BY 1`,
+      parameters,
+    );
+    return new Map(rows.map(({ key, ...totals }) => [key, totals]));
+  }
+
+  private select<E extends EntityName>(from: string, parameters: SqlValue[]): Promise<Local<E>[]> {
+    const row = `json_set(r.body, '$.syncState', ${SYNC_STATE})`;
+    return this.parseRows(`SELECT ${row} AS row FROM (SELECT entity, id, body ${from}) r`, parameters);
+  }
+
+  /** All rows come as one text, since each row that crosses to the browser's SQLite worker is costly. */
+  private async parseRows<T>(rows: string, parameters: SqlValue[]): Promise<T[]> {
+    const [all] = await this.sql.all<{ text: string | null }>(
+      `SELECT group_concat(row) AS text FROM (${rows})`,
+      parameters,
+    );
+    return JSON.parse(`[${all!.text ?? ''}]`);
+  }
+}

@@ -1,0 +1,118 @@
+import type { Values } from '@forestry/core/records/parse';
+import { findEntity, referrersOf } from '@forestry/core/records/registry';
+import type { EntityName, StoredRecord } from '@forestry/core/records/types';
+import type { Device } from '../device';
+import type { Transaction } from './database';
+import { deviceContext } from './device-context';
+import { dequeue, enqueue, itemsOf, type Item, type Queued } from './outbox';
+import { freshRecord, rebuild } from './overlay';
+import { Reader } from './reader';
+import { removeRows, storeBases, type Key } from './rows';
+
+const isOwnRefusal = ({ item, problem }: Queued): boolean => !!problem && !item.offer;
+
+/**
+ * Puts a new item in the place of a refused one: its input, with the `fix` on top.
+ * Items behind it lose the fields that the fix has just overwritten, and follow.
+ */
+export async function fixRefused(
+  device: Device,
+  transaction: Transaction,
+  fix: Item,
+  view: StoredRecord,
+): Promise<void> {
+  const key: Key = [fix.entity, fix.recordId];
+  const items = await itemsOf(transaction, [key]);
+  const refused = items.find(isOwnRefusal)!;
+  const earlier = refused.item;
+  const needs = [...(earlier.needs ?? []).filter((need) => stillNeeded(need, view)), ...(fix.needs ?? [])];
+  const payload =
+    earlier.op === 'delete' ? fix.payload : { ...earlier.payload, ...fix.payload, deleted: earlier.payload.deleted };
+  const item: Item = { ...fix, op: earlier.op === 'create' ? 'create' : 'update', payload, needs };
+  const replaced = [{ seq: refused.seq, item }];
+  const emptied: number[] = [];
+  for (const { seq, item: behind } of items.filter(
+    (queued) => queued.seq > refused.seq && queued.item.op === 'update',
+  )) {
+    const rest = Object.entries(behind.payload).filter(([field]) => fix.payload[field] === undefined);
+    if (rest.length === 0) emptied.push(seq);
+    else if (rest.length < Object.keys(behind.payload).length - 1) {
+      const left: Values = { ...Object.fromEntries(rest), updatedAt: behind.payload.updatedAt };
+      replaced.push({ seq, item: { ...behind, id: device.newId(), payload: left } });
+    }
+  }
+  await dequeue(transaction, emptied);
+  await enqueue(transaction, replaced);
+  if (item.op === 'create' && view.version === 0) await rebaseOnCreate(device, transaction, item);
+  await rebuild(device, transaction, [key]);
+}
+
+const stillNeeded = (need: string, view: StoredRecord): boolean =>
+  Object.values(view).includes(need.slice(need.indexOf(':') + 1));
+
+async function rebaseOnCreate(
+  device: Device,
+  transaction: Transaction,
+  { entity, recordId, payload }: Item,
+): Promise<void> {
+  const context = await deviceContext(device, new Reader(transaction));
+  const after = { ...freshRecord(recordId, payload.updatedAt as string, context), ...payload };
+  await findEntity(entity)?.derive?.(
+    { op: 'create', before: undefined, after, given: payload, unseen: [], offer: false },
+    context,
+  );
+  await storeBases(transaction, [{ entity, record: after }]);
+}
+
+/** Drops a record's refused item. If that was to make the record, the record goes too, with its unsent parts. */
+export async function discardRefused(device: Device, transaction: Transaction, key: Key): Promise<void> {
+  const items = await itemsOf(transaction, [key]);
+  const refused = items.find(({ problem }) => problem);
+  if (refused) await drop(device, transaction, key, refused.item.op === 'create' ? items : [refused]);
+}
+
+/** Drops all of a record's unsent items from the refused one on. Returns whether the record went with them. */
+export async function discardAll(device: Device, transaction: Transaction, key: Key): Promise<boolean> {
+  const items = await itemsOf(transaction, [key]);
+  return drop(device, transaction, key, items.slice(items.findIndex(isOwnRefusal)));
+}
+
+async function drop(device: Device, transaction: Transaction, key: Key, items: readonly Queued[]): Promise<boolean> {
+  const [entity, id] = key;
+  const reader = new Reader(transaction);
+  await dequeue(
+    transaction,
+    items.map(({ seq }) => seq),
+  );
+  const [row] = await transaction.all<{ version: number }>(
+    'SELECT version FROM records WHERE entity = ? AND id = ?',
+    key,
+  );
+  const made =
+    items.some(({ item }) => item.op === 'create') ||
+    (findEntity(entity)?.implicit && (await itemsOf(transaction, [key])).length === 0);
+  if (row?.version !== 0 || !made) {
+    await rebuild(device, transaction, [key]);
+    return false;
+  }
+  await removeRows(transaction, 'records', [key]);
+  await removeRows(transaction, 'bases', [key]);
+  for (const { entity: type, field } of referrersOf(entity as EntityName, 'partOf')) {
+    for (const part of await reader.list(type.name, { where: { [field]: id, version: 0 } })) {
+      const partKey: Key = [type.name, part.id];
+      await drop(device, transaction, partKey, await itemsOf(transaction, [partKey]));
+    }
+  }
+  return true;
+}
+
+/** Sends a record's refused item once more, as a new item, for when its cause has gone: a month was reopened, say. */
+export async function resendRefused(device: Device, transaction: Transaction, key: Key): Promise<void> {
+  const refused = (await itemsOf(transaction, [key])).filter(({ problem }) => problem);
+  await enqueue(
+    transaction,
+    refused.map(({ seq, item }) => ({ seq, item: { ...item, id: device.newId() } })),
+  );
+  transaction.touch(key[0] as EntityName);
+  await rebuild(device, transaction, [key]);
+}

@@ -1,0 +1,63 @@
+import type { Entity } from '@forestry/core/records/entity';
+import { ENTITIES } from '@forestry/core/records/registry';
+import type { LocalDatabase, Transaction } from './database';
+import { columnOf } from './query';
+
+/** Forward only. One that has been released is never changed. */
+export const MIGRATIONS: readonly (readonly string[])[] = [
+  [
+    // `body` is what the screen shows. `local` is 1 if unsent changes have been laid over the server's record.
+    `CREATE TABLE records (
+      entity TEXT NOT NULL, id TEXT NOT NULL, version INTEGER NOT NULL, deleted INTEGER NOT NULL,
+      local INTEGER NOT NULL, sort TEXT, search TEXT, body BLOB NOT NULL, PRIMARY KEY (entity, id))`,
+    // A record as it is without its unsent changes.
+    `CREATE TABLE bases (entity TEXT NOT NULL, id TEXT NOT NULL, body TEXT NOT NULL, PRIMARY KEY (entity, id))`,
+    `CREATE TABLE outbox (
+      seq INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL, entity TEXT NOT NULL, record_id TEXT NOT NULL,
+      op TEXT NOT NULL, needs TEXT, files TEXT, attempts INTEGER NOT NULL DEFAULT 0, problem TEXT,
+      retry INTEGER NOT NULL DEFAULT 0, item TEXT NOT NULL)`,
+    'CREATE INDEX outbox_record ON outbox (entity, record_id)',
+    'CREATE INDEX outbox_flagged ON outbox (seq) WHERE problem IS NOT NULL',
+    `CREATE TABLE files (
+      key TEXT PRIMARY KEY, size INTEGER NOT NULL, state TEXT NOT NULL,
+      attempts INTEGER NOT NULL DEFAULT 0, used_at INTEGER NOT NULL)`,
+    'CREATE INDEX files_state ON files (state)',
+    'CREATE TABLE kept (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
+  ],
+];
+
+/** The indexes that a record type's declaration asks for, by name. */
+function indexesOf({ name, lookups = [], files = [], indexes = [], sortName }: Entity): [string, string][] {
+  const single = [...lookups, ...files].filter((field) => !indexes.some(([first]) => first === field));
+  const index = (fields: readonly string[], where = ''): [string, string] => [
+    `by_${name}_${fields.join('_')}`,
+    `ON records (entity, ${fields.map(columnOf).join(', ')}) WHERE entity = '${name}'${where}`,
+  ];
+  return [
+    ...single.map((field) => index([field], ` AND ${columnOf(field)} IS NOT NULL`)),
+    ...indexes.map((fields) => index(fields, ' AND deleted = 0')),
+    ...(sortName ? [index(['sortName', 'id'], ' AND deleted = 0')] : []),
+  ];
+}
+
+async function alignIndexes(transaction: Transaction): Promise<void> {
+  const wanted = new Set(ENTITIES.flatMap(indexesOf).map(([name, on]) => `CREATE INDEX ${name} ${on}`));
+  const present = await transaction.all<{ name: string; sql: string }>(
+    "SELECT name, sql FROM sqlite_master WHERE type = 'index' AND name GLOB 'by_*'",
+  );
+  for (const { name, sql } of present) if (!wanted.delete(sql)) await transaction.run(`DROP INDEX ${name}`);
+  for (const sql of wanted) await transaction.run(sql);
+}
+
+/** Brings the database up to date in one transaction, so that a failure leaves it as it was. */
+export function migrate(database: LocalDatabase, migrations = MIGRATIONS): Promise<void> {
+  return database.write(async (transaction) => {
+    const [{ user_version: done } = { user_version: 0 }] = await transaction.all<{ user_version: number }>(
+      'PRAGMA user_version',
+    );
+    if (done > migrations.length) throw new Error('The data on this device is from a newer release of the app');
+    for (const statement of migrations.slice(done).flat()) await transaction.run(statement);
+    if (done < migrations.length) await transaction.run(`PRAGMA user_version = ${migrations.length}`);
+    await alignIndexes(transaction);
+  });
+}

@@ -1,0 +1,108 @@
+import { tombstoneOf } from '@forestry/core/merge/views';
+import type { EntityName } from '@forestry/core/records/types';
+import type { Verdict } from '@forestry/core/wire/messages';
+import type { Device } from '../device';
+import type { Transaction } from '../local/database';
+import { readProgress } from '../local/kept';
+import { rebuild } from '../local/overlay';
+import { joinKeys, removeRows, type Entry, type Key } from '../local/rows';
+
+export interface Sendable {
+  seq: number;
+  id: string;
+  entity: string;
+  recordId: string;
+  text: string;
+}
+
+export interface Answered {
+  item: Sendable;
+  verdict: Verdict;
+}
+
+/** Takes accepted items out of the outbox, flags refused ones, and shows what the server made of each record. */
+export async function applyVerdicts(
+  device: Device,
+  answered: readonly Answered[],
+  epoch: string | undefined,
+): Promise<void> {
+  if (answered.length === 0) return;
+  await device.database.write(async (transaction) => {
+    // A reply from before a restore says nothing about the server as it is now.
+    if ((await readProgress(transaction))!.epoch !== epoch) return;
+    const keys = new Map<string, Key>();
+    const received: Entry[] = [];
+    const accepted: Sendable[] = [];
+    const unreadable: Key[] = [];
+    for (const { item, verdict } of answered) {
+      if (verdict.status !== 'rejected') accepted.push(item);
+      else if (verdict.code !== 'held') await flag(transaction, item, verdict);
+      if (verdict.record) received.push({ entity: item.entity, record: verdict.record });
+      if (verdict.record || verdict.status === 'rejected')
+        keys.set(`${item.entity} ${item.recordId}`, [item.entity, item.recordId]);
+      else if (verdict.version === undefined) unreadable.push([item.entity, item.recordId]);
+    }
+
+    const pairs = [JSON.stringify(accepted.map(({ seq }) => seq)), JSON.stringify(accepted.map(({ id }) => id))];
+    const leaving = 'o.seq IN (SELECT value FROM json_each(?)) AND o.id IN (SELECT value FROM json_each(?))';
+    const based = await transaction.all<{ entity: string; id: string }>(
+      `SELECT b.entity, b.id FROM outbox o CROSS JOIN bases b ON b.entity = o.entity AND b.id = o.record_id
+       WHERE EXISTS (SELECT 1 FROM bases) AND ${leaving}`,
+      pairs,
+    );
+    for (const { entity, id } of based) keys.set(`${entity} ${id}`, [entity, id]);
+    await transaction.run(`DELETE FROM outbox AS o WHERE ${leaving}`, pairs);
+    await rebuild(device, transaction, [...keys.values()], await notOlder(transaction, received));
+    await hide(transaction, unreadable);
+    transaction.touch('outbox', ...new Set(answered.map(({ item }) => item.entity as EntityName)));
+  });
+}
+
+/** A lower version never replaces a higher. */
+async function notOlder(transaction: Transaction, received: readonly Entry[]): Promise<Entry[]> {
+  if (received.length === 0) return [];
+  const rows = await transaction.all<{ key: number; version: number }>(
+    `SELECT k.key, t.version FROM ${joinKeys('records')}`,
+    [JSON.stringify(received.map(({ entity, record }) => [entity, record.id]))],
+  );
+  const held = new Map(rows.map(({ key, version }) => [key, version]));
+  return received.filter(({ record }, index) => record.version > (held.get(index) ?? -1));
+}
+
+/** The server has these records, and this user may not read them. */
+async function hide(transaction: Transaction, keys: readonly Key[]): Promise<void> {
+  for (const key of keys) {
+    const [row] = await transaction.all<{ body: string }>(
+      'SELECT json(body) AS body FROM records WHERE entity = ? AND id = ?',
+      key,
+    );
+    if (!row) continue;
+    const tombstone = JSON.stringify(tombstoneOf(JSON.parse(row.body)));
+    await transaction.run(
+      'UPDATE records SET deleted = 1, sort = NULL, search = NULL, body = jsonb(?) WHERE entity = ? AND id = ?',
+      [tombstone, ...key],
+    );
+  }
+  await removeRows(transaction, 'bases', keys);
+}
+
+async function flag(
+  transaction: Transaction,
+  { seq, id }: Sendable,
+  { code = 'invalid', field }: Verdict,
+): Promise<void> {
+  if (code === 'file_missing') {
+    // The server has lost the file, as after a restore. If this device has it, it sends it again and flags nothing.
+    const requeued = await transaction.all(
+      `UPDATE files SET state = 'waiting' WHERE state <> 'refused'
+       AND key IN (SELECT j.value FROM outbox o, json_each(o.files) j WHERE o.seq = ?) RETURNING key`,
+      [seq],
+    );
+    if (requeued.length > 0) return transaction.touch('files');
+  }
+  await transaction.run('UPDATE outbox SET problem = ?, retry = 0, attempts = attempts + 1 WHERE seq = ? AND id = ?', [
+    JSON.stringify({ code, field }),
+    seq,
+    id,
+  ]);
+}

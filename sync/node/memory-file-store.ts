@@ -1,0 +1,14 @@
+import { createHash } from 'node:crypto';
+import type { FileStore } from '../files/file-store';
+
+export function memoryFileStore(files = new Map<string, Uint8Array>()): FileStore & { files: typeof files } {
+  return {
+    files,
+    digest: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
+    write: async (key, bytes) => void files.set(key, bytes),
+    has: async (key) => files.has(key),
+    read: async (key) => files.get(key)!,
+    formPart: async (key) => new Blob([files.get(key) as Uint8Array<ArrayBuffer>]),
+    remove: async (key) => void files.delete(key),
+  };
+}

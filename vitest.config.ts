@@ -1,0 +1,27 @@
+import { defineConfig } from 'vitest/config';
+
+const timeouts = { testTimeout: 120_000, hookTimeout: 120_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'node',
+          include: ['{core,sync,server,e2e}/**/*.test.ts'],
+          exclude: ['e2e/{browser,postgres}/**', '**/node_modules/**'],
+          ...timeouts,
+        },
+      },
+      {
+        test: {
+          name: 'postgres',
+          include: ['server/**/*.test.ts', 'e2e/{sync,postgres}/**/*.test.ts'],
+          globalSetup: 'e2e/support/postgres.ts',
+          ...timeouts,
+        },
+      },
+      { test: { name: 'browser', include: ['e2e/browser/**/*.test.ts'], ...timeouts, testTimeout: 300_000 } },
+    ],
+  },
+});
