@@ -6,7 +6,7 @@ import type { OutboxEnvelope, Verdict } from '../wire/messages';
 import { applyEdit, type Outcome } from './apply-edit';
 import type { Sender } from './contest';
 import type { Ledger } from './ledger';
-import { itemIdOf, readItem, recordIdOf, type Edit } from './read-item';
+import { entityNameOf, itemIdOf, readItem, recordIdOf, type Edit } from './read-item';
 import type { Receipt } from './store';
 import { viewFor } from './views';
 
@@ -52,7 +52,7 @@ export async function applyBatch(envelope: OutboxEnvelope, ledger: Ledger, arriv
       }
     }
     if (envelope.ordered && receipt.status === 'rejected') {
-      stuck.add(recordKey(String((items[index] as { entity?: unknown } | null)?.entity), recordIdOf(items[index])));
+      stuck.add(recordKey(entityNameOf(items[index]), recordIdOf(items[index])));
     }
     const row = edit && (await ledger.rows.row(edit.entity, edit.recordId));
     const record = row && viewFor(row, actor);

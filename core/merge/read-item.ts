@@ -47,6 +47,7 @@ const isCount = (value: unknown): value is number => Number.isSafeInteger(value)
 const countOf = (value: unknown): number | undefined => (isCount(value) ? value : undefined);
 
 export const itemIdOf = (item: unknown): string | undefined => (isObject(item) && isId(item.id) ? item.id : undefined);
+export const entityNameOf = (item: unknown): string => (isObject(item) && isId(item.entity) ? item.entity : '');
 export const recordIdOf = (item: unknown): string => (isObject(item) && isId(item.recordId) ? item.recordId : '');
 
 function readStamps(entity: Entity, value: unknown, latest: number): Stamps | undefined {

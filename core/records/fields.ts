@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { LIMITS } from '../wire/limits';
 
 /** No control characters, no lone surrogates and no `|`: ids are stored in text columns and in lists. */
-// eslint-disable-next-line no-control-regex
 const ID_PATTERN = /^[^\u0000-\u001f|\ud800-\udfff]+$/u;
 const CANONICAL_INSTANT_LENGTH = '2027-01-01T00:00:00.000Z'.length;
 

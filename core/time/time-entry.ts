@@ -159,10 +159,9 @@ export const timeEntry = defineEntity('timeEntry', {
     await addToTotal(after, 1, context);
     if (!after.runningFor) return;
     for (const earlier of await otherTimers(after, context)) {
-      await context.put('timeEntry', earlier.id, {
-        ...(await endingAt(earlier, after.start, context)),
-        runningFor: undefined,
-      });
+      const ended = { ...earlier, ...(await endingAt(earlier, after.start, context)), runningFor: undefined };
+      await context.put('timeEntry', earlier.id, ended);
+      await addToTotal(ended, 1, context);
     }
   },
 });

@@ -25,7 +25,7 @@ async function heldBy({ engine }) {
 async function shownBy({ engine }) {
   const [shown] = await engine.sql.all(
     `SELECT (SELECT group_concat(json(body)) FROM records WHERE deleted = 0 AND entity <> 'conflict') AS records,
-       (SELECT group_concat(item) FROM outbox WHERE problem IS NOT NULL) AS refused`,
+       (SELECT group_concat(item) FROM outbox WHERE problem IS NOT NULL AND item ->> 'offer' IS NULL) AS refused`,
   );
   return wordsIn(shown);
 }

@@ -28,7 +28,7 @@ export async function startPostgres() {
   };
 }
 
-export default async function setup(project) {
+export default async function setup(project: { provide(key: string, value: string): void }) {
   const postgres = await startPostgres();
   project.provide('postgresUrl', postgres.url);
   return postgres.stop;

@@ -209,6 +209,7 @@ describe('18. rules outrank the later write', () => {
         { id: a.id, end: b.start, syncState: 'synced' },
         { id: b.id, end: null },
       ]);
+      expect(await phone.list('projectTotal')).toMatchObject([{ workedMs: Date.parse(b.start) - Date.parse(a.start) }]);
     },
   );
 

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { dateIn, DEFAULT_TIME_ZONE } from '@forestry/core/calendar/zone';
 import { Option, type Command } from 'commander';
 import { numberOption, storageOf } from './command';
 
@@ -22,6 +23,8 @@ async function serve({ port, host, sample }: ServeOptions, command: Command): Pr
   });
   app.addHook('onClose', () => storage.close());
   await storage.database.listen((company) => storage.wakeUps.wake(company));
+  // The first use of a time zone loads its data, which would otherwise hold up the first write.
+  dateIn(storage.now(), DEFAULT_TIME_ZONE);
   const address = await app.listen({ port, host });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
   console.log(`Forestry Time Timber is at ${address}`);

@@ -31,6 +31,9 @@ export async function buildApp(
     connectionTimeout: IDLE_CONNECTION_MS,
     frameworkErrors: sendError,
     trustProxy,
+    // Such a key is dropped like any unknown field, and does not fail the other items.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
     routerOptions: { maxParamLength: 1000 },
   });
   app.decorateRequest('session');

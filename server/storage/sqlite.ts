@@ -9,7 +9,8 @@ const CACHED_STATEMENTS = 500;
 
 export async function openSqlite(file: string): Promise<Database> {
   const handle = new Sqlite(file, { timeout: 30_000 });
-  handle.pragma('page_size = 16384');
+  handle.pragma('page_size = 8192');
+  handle.pragma('wal_autocheckpoint = 4000');
   handle.pragma('journal_mode = WAL');
   handle.pragma('synchronous = FULL');
   const statements = new Map<string, Sqlite.Statement>();

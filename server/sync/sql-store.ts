@@ -3,6 +3,7 @@ import type { Entity } from '@forestry/core/records/entity';
 import type { Actor } from '@forestry/core/records/types';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { mayReadFile } from '../media/access';
+import { isAmong } from '../storage/lists';
 import type { Db, Tables } from '../storage/tables';
 import { holds } from './visibility';
 
@@ -15,7 +16,10 @@ function toRow(entity: Entity, { body, audience, outside, history }: RowColumns)
     record: JSON.parse(body),
     audience,
     narrowed: outside !== null,
-    history: JSON.parse(history),
+    // Most rows are loaded only for a rule to look at.
+    get history() {
+      return JSON.parse(history);
+    },
   };
 }
 
@@ -37,7 +41,10 @@ export class SqlStore implements Store {
   ) {}
 
   async load(entity: Entity, ids: readonly string[]): Promise<Row[]> {
-    const rows = await this.recordsOf(entity).select(ROW_COLUMNS).where('id', 'in', ids).execute();
+    const rows = await this.recordsOf(entity)
+      .select(ROW_COLUMNS)
+      .where(isAmong(this.db, 'id', ids))
+      .execute();
     return rows.map((row) => toRow(entity, row));
   }
 
@@ -46,7 +53,7 @@ export class SqlStore implements Store {
     const query = this.recordsOf(entity).select(ROW_COLUMNS);
     const rows = await (
       column
-        ? query.where(column, 'in', values).where(column, 'is not', null)
+        ? query.where(isAmong(this.db, column, values)).where(column, 'is not', null)
         : query.where((where) => where.or(values.map((value) => bodyHolds(field, value))))
     ).execute();
     return rows.map((row) => toRow(entity, row));
@@ -66,7 +73,7 @@ export class SqlStore implements Store {
       .select(['item_id', 'verdict'])
       .where('company', '=', this.company)
       .where('user_id', '=', this.actor.id)
-      .where('item_id', 'in', itemIds)
+      .where(isAmong(this.db, 'item_id', itemIds))
       .execute();
     return rows.map(({ item_id, verdict }) => ({ id: item_id, ...JSON.parse(verdict) }));
   }

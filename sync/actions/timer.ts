@@ -3,6 +3,7 @@ import type { Input } from '@forestry/core/records/types';
 import { hasOverrun } from '@forestry/core/time/span';
 import type { TimeEntry } from '@forestry/core/time/time-entry';
 import type { Engine } from '../engine';
+import { lastChoiceKey } from '../local/kept';
 import type { Writer } from '../local/writer';
 
 export type Work = Pick<Input<'timeEntry'>, 'source' | 'lat' | 'lon' | 'note'> & {
@@ -26,7 +27,7 @@ async function stopRunning(writer: Writer): Promise<TimeEntry[]> {
 export function startTimer(engine: Engine, work: Work): Promise<TimeEntry> {
   return engine.write(async (writer) => {
     await stopRunning(writer);
-    await writer.keep(LAST_WORK, { projectId: work.projectId, costCentreId: work.costCentreId });
+    for (const field of ['projectId', 'costCentreId'] as const) await writer.keep(lastChoiceKey(field), work[field]);
     const entry = { ...work, source: work.source ?? 'timer', start: toInstant(writer.context.now) };
     return writer.create('timeEntry', entry, { regardless: true });
   });
@@ -36,6 +37,3 @@ export function startTimer(engine: Engine, work: Work): Promise<TimeEntry> {
 export async function stopTimer(engine: Engine): Promise<TimeEntry | undefined> {
   return (await engine.write(stopRunning))[0];
 }
-
-/** The key under which the device keeps the project and cost centre that were used last. */
-export const LAST_WORK = 'last:work';

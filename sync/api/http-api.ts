@@ -77,8 +77,10 @@ export class HttpApi implements Api {
   async upload(files: FileStore, key: string, transfer?: Transfer): Promise<string> {
     const data = new FormData();
     data.append('file', await files.formPart(key));
+    // Each platform adds the boundary. Left to itself, axios would give React Native a type that Android refuses.
+    const headers = { 'content-type': 'multipart/form-data' };
     const read = replyWith<{ remoteKey: string }>('remoteKey');
-    return (await this.call({ url: '/media', method: 'POST', data }, read, transfer)).remoteKey;
+    return (await this.call({ url: '/media', method: 'POST', data, headers }, read, transfer)).remoteKey;
   }
 
   download(key: string, transfer?: Transfer): Promise<Uint8Array> {

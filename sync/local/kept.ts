@@ -13,6 +13,9 @@ export function writeKept(transaction: Transaction, key: string, value: unknown)
     : transaction.run('INSERT OR REPLACE INTO kept VALUES (?, ?)', [key, JSON.stringify(value)]);
 }
 
+/** The key of what was last chosen in a field of that name, in any form. */
+export const lastChoiceKey = (field: string): string => `last:${field}`;
+
 export interface Progress {
   deviceId: string;
   epoch?: string;

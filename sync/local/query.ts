@@ -76,5 +76,5 @@ export function querySql<E extends EntityName>(entity: E, query: Query<E>, param
   );
   const from = filterSql(entity, query, parameters);
   parameters.push(query.limit ?? -1, query.offset ?? 0);
-  return `${from}${order?.length ? ` ORDER BY ${order.join(', ')}` : ''} LIMIT ? OFFSET ?`;
+  return `${from}${order?.length ? ` ORDER BY ${order.join(', ')}` : ''} LIMIT +? OFFSET +?`;
 }

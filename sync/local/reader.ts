@@ -16,15 +16,21 @@ const SYNC_STATE = `CASE
 
 /** Reads records from the local database. Nothing here waits for the network. */
 export class Reader {
-  constructor(readonly sql: Reading) {}
+  /** `onRead` hears of each record type that is read, so that a live query knows what to watch. */
+  constructor(
+    readonly sql: Reading,
+    private readonly onRead?: (entity: EntityName) => void,
+  ) {}
 
   /** Finds a deleted record too, but not one that this user may no longer see. */
   async get<E extends EntityName>(entity: E, id: string): Promise<Local<E> | undefined> {
-    const [record] = await this.select<E>('FROM records WHERE entity = ? AND id = ?', [entity, id]);
+    this.onRead?.(entity);
+    const [record] = await this.select<E>('FROM records WHERE entity = +? AND id = ?', [entity, id]);
     return record?.hidden ? undefined : record;
   }
 
   list<E extends EntityName>(entity: E, query: Query<E> = {}): Promise<Local<E>[]> {
+    this.onRead?.(entity);
     const parameters: SqlValue[] = [];
     return this.select(querySql(entity, query, parameters), parameters);
   }
@@ -35,6 +41,7 @@ export class Reader {
     fields: readonly F[],
     query: Query<E> = {},
   ): Promise<Pick<RecordOf<E>, F>[]> {
+    this.onRead?.(entity);
     const parameters: SqlValue[] = [];
     const pairs = fields.map((field) => `'${field}', ${field === 'id' ? 'id' : columnOf(field).replace('->>', '->')}`);
     const rows = `SELECT json_object(${pairs.join(', ')}) AS row ${querySql(entity, query, parameters)}`;
@@ -42,6 +49,7 @@ export class Reader {
   }
 
   async count<E extends EntityName>(entity: E, filter: Filter<E> = {}): Promise<number> {
+    this.onRead?.(entity);
     const parameters: SqlValue[] = [];
     const [row] = await this.sql.all<{ n: number }>(
       `SELECT count(*) AS n ${filterSql(entity, filter, parameters)}`,
@@ -55,6 +63,7 @@ export class Reader {
     entity: E,
     { sum, by, ...filter }: Filter<E> & { sum: FieldOf<E>; by: FieldOf<E> },
   ): Promise<Map<string, { count: number; sum: number }>> {
+    this.onRead?.(entity);
     const parameters: SqlValue[] = [];
     const rows = await this.sql.all<{ key: string; count: number; sum: number }>(
       `SELECT ${columnOf(by)} AS key, count(*) AS count, total(round(${columnOf(sum)} * 100)) / 100 AS sum

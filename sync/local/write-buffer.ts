@@ -44,7 +44,7 @@ export class WriteBuffer {
       `SELECT json(r.body) AS body, EXISTS (SELECT 1 FROM bases b WHERE b.entity = r.entity AND b.id = r.id) AS hasBase,
          EXISTS (${ITEMS}) AS unsent, EXISTS (${ITEMS} AND o.op = 'create') AS unborn,
          EXISTS (${ITEMS} AND o.problem IS NOT NULL AND o.item ->> 'offer' IS NULL) AS refused
-       FROM json_each(?) k CROSS JOIN records r ON r.entity = ? AND r.id = k.value`,
+       FROM json_each(?) k CROSS JOIN records r ON r.entity = +? AND r.id = k.value`,
       [JSON.stringify(missing), entity],
     );
     for (const id of missing) this.slots.set(recordKey(entity, id), {});

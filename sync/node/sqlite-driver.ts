@@ -1,10 +1,10 @@
 import Sqlite from 'better-sqlite3';
-import type { SqlDriver, SqlValue } from '../local/database';
+import { SQLITE_SETTINGS, WAL_SETTINGS, type SqlDriver, type SqlValue } from '../local/database';
 
 /** The engine's database under Node, with the settings that it has on a phone. */
 export function sqliteDriver(file = ':memory:'): SqlDriver & { handle: Sqlite.Database } {
   const handle = new Sqlite(file);
-  for (const setting of ['page_size = 16384', 'journal_mode = WAL', 'synchronous = FULL']) handle.pragma(setting);
+  for (const setting of [...SQLITE_SETTINGS, ...WAL_SETTINGS]) handle.pragma(setting);
   const statements = new Map<string, Sqlite.Statement>();
   const prepare = (sql: string): Sqlite.Statement =>
     statements.get(sql) ?? statements.set(sql, handle.prepare(sql)).get(sql)!;

@@ -1,0 +1,85 @@
+import { fileURLToPath } from 'node:url';
+import type { Locator, Page } from 'playwright-core';
+
+const SHOTS = fileURLToPath(new URL('../shots/', import.meta.url));
+
+/** The app as a person uses it: by the words on the screen. */
+export class AppPage {
+  constructor(
+    readonly page: Page,
+    readonly url: string,
+  ) {}
+
+  /** A button by its exact label, or by a pattern. A row is a button whose label is its text. */
+  button(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true }).last();
+  }
+
+  text(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  field(label: string): Locator {
+    return this.page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
+  }
+
+  tap(name: string | RegExp): Promise<void> {
+    return this.button(name).click();
+  }
+
+  tab(name: string | RegExp): Promise<void> {
+    return this.page.getByRole('tab', { name }).last().click();
+  }
+
+  check(name: string): Promise<void> {
+    const [radio, checkbox] = (['radio', 'checkbox'] as const).map((role) =>
+      this.page.getByRole(role, { name, exact: true }),
+    );
+    return radio!.or(checkbox!).last().click();
+  }
+
+  async fill(values: Record<string, string>): Promise<void> {
+    for (const [label, value] of Object.entries(values)) await this.field(label).fill(value);
+  }
+
+  async select(label: string, option: string): Promise<void> {
+    await this.tap(new RegExp(`^${label}: `));
+    await this.page.getByRole('dialog').last().getByRole('button', { name: option }).first().click();
+  }
+
+  async chooseFiles(button: string, files: Parameters<Page['setInputFiles']>[1]): Promise<void> {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(button)]);
+    await chooser.setFiles(files);
+  }
+
+  async sees(...texts: (string | RegExp)[]): Promise<void> {
+    for (const text of texts) await this.text(text).first().waitFor();
+  }
+
+  seesNo(text: string | RegExp): Promise<void> {
+    return this.text(text).first().waitFor({ state: 'detached' });
+  }
+
+  async open(path = '/'): Promise<void> {
+    await this.page.goto(this.url + path);
+  }
+
+  /** It works in any language. */
+  async submitSignIn(email: string, password: string): Promise<void> {
+    await this.page.locator('input[inputmode=email]').fill(email);
+    await this.page.locator('input[type=password]').fill(password);
+    await this.page.keyboard.press('Enter');
+  }
+
+  /** Returns once Today is there and the app can start offline. */
+  async signIn(email: string, password: string): Promise<void> {
+    await this.open();
+    await this.submitSignIn(email, password);
+    await this.page.getByRole('tab').first().waitFor();
+    await this.page.evaluate('navigator.serviceWorker.ready.then(() => undefined)');
+  }
+
+  async shot(name: string): Promise<void> {
+    await this.page.screenshot({ path: `${SHOTS}${name}.png` });
+  }
+}

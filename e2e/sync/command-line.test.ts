@@ -1,0 +1,71 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { scratchDatabaseUrl, scratchDir } from '@forestry/server/testing/scratch';
+import { create, testServer } from '@forestry/server/testing/test-server';
+import { HttpApi } from '@forestry/sync/api/http-api';
+import { expect, onTestFinished, test } from 'vitest';
+import { runCli, serve } from '../support/server-process';
+
+const emptyPlace = async () => ({ dataDir: scratchDir(), databaseUrl: await scratchDatabaseUrl() });
+
+async function served(place, options) {
+  const server = await serve(place, options);
+  onTestFinished(() => server.stop());
+  return { ...server, api: new HttpApi({ baseUrl: server.url }) };
+}
+
+test('a company and its people are added beside a running server', async () => {
+  const place = await emptyPlace();
+  const { api } = await served(place);
+  const company = (await runCli(place, ['company', 'add', 'Forêt du Trient', '--canton', 'vs'])).stdout.trim();
+  const add = (email) =>
+    runCli(place, ['user', 'add', '--company', company, '--email', email, '--name', 'Zoé', '--role', 'manager']);
+  const { stdout, stderr } = await add('zoe@example.ch');
+  expect((await api.signIn('zoe@example.ch', stderr.trim())).user).toMatchObject({
+    id: stdout.trim(),
+    companyId: company,
+  });
+  expect(await add('ZOE@example.ch')).toMatchObject({
+    code: 1,
+    stdout: '',
+    stderr: expect.stringMatching(/^error: .*already has an account\n$/),
+  });
+
+  const { next, lists } = await api.pull({ since: '0', wait: 0 });
+  expect(Object.fromEntries(lists).emergencyNumber).not.toContain('"1414"');
+  const waiting = api.pull({ since: next, wait: 30 });
+  await add('luc@example.ch');
+  expect((await waiting).count).toBe(1);
+});
+
+test('a SQLite backup is restored whole, into either database', async () => {
+  const source = await testServer();
+  const fileKey = await source.as(source.worker).upload('permit');
+  await source.as(source.worker).send(create('document', { title: 'Permit', fileKey }));
+  const file = join(scratchDir(), 'backup.tar.gz');
+  await runCli(source.place, ['user', 'password', source.worker.email, '--password-stdin'], 'a long password\n');
+  await runCli(source.place, ['backup', file]);
+  const sqlite = { dataDir: scratchDir() };
+  await runCli(sqlite, ['restore', file]);
+  await runCli(sqlite, ['backup', file]);
+
+  const target = await emptyPlace();
+  expect((await runCli(target, ['restore', file])).code).toBe(0);
+  expect((await runCli(target, ['restore', file])).stderr).toContain('not empty');
+  writeFileSync(file, 'no backup');
+  expect((await runCli(target, ['restore', file, '--force'])).stderr).toContain('not a whole backup');
+  const { api } = await served(target);
+  await api.signIn(source.worker.email, 'a long password');
+  expect(Buffer.from(await api.download(fileKey)).toString()).toBe('permit');
+});
+
+test('the sample company is made once, with sign-ins that work', async () => {
+  const place = await emptyPlace();
+  const { api, output, stop } = await served(place, { args: ['--sample'] });
+  await api.signIn(...output.match(/(worker@\S+) +(\S+)/).slice(1));
+  expect((await api.pull({ since: '0', wait: 0 })).lists.map(([entity]) => entity)).toEqual(
+    expect.arrayContaining(['timeEntry', 'logStack']),
+  );
+  await stop();
+  expect((await served(place, { args: ['--sample'] })).output).not.toContain('@');
+});

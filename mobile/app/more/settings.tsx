@@ -1,0 +1,44 @@
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+import { Choice, Toggle } from '@/components/ui/chips';
+import { Labelled } from '@/components/ui/input';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useText } from '@/hooks/use-text';
+import { LANGUAGES } from '@/locales/phrase';
+import { session } from '@/locales/session';
+import { changeSettings, useSettings } from '@/stores/settings';
+
+const LANGUAGE_NAMES = { en: 'English', de: 'Deutsch', fr: 'Français', it: 'Italiano' };
+
+export function SettingsScreen(): ReactElement {
+  const t = useText();
+  const { language, filesOnWifiOnly, server } = useSettings();
+  const languages = [
+    { value: null, label: t(session.deviceLanguage) },
+    ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
+  ];
+  return (
+    <Screen title={t(session.settings)}>
+      <Labelled label={t(session.language)}>
+        <Choice
+          label={t(session.language)}
+          options={languages}
+          value={language}
+          onChange={(value) => changeSettings({ language: value })}
+        />
+      </Labelled>
+      <Toggle
+        label={t(session.wifiOnly)}
+        value={filesOnWifiOnly}
+        onChange={(value) => changeSettings({ filesOnWifiOnly: value })}
+      />
+      <Labelled label={t(session.server)}>
+        <Text>{server}</Text>
+      </Labelled>
+      <Labelled label={t(session.version)}>
+        <Text>{Constants.expoConfig?.version}</Text>
+      </Labelled>
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { createStaticNavigation, type StaticParamList, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import type { ReactElement, ReactNode } from 'react';
+import { ErrorBoundary } from '@/components/session/error-boundary';
+import { FlagSheet } from '@/components/sync/flag-sheet';
+import { common } from '@/locales/common';
+import { useSession } from '@/stores/session';
+import { EmergencyScreen } from './emergency/emergency';
+import { SettingsScreen } from './more/settings';
+import { projectRoutes } from './projects/routes';
+import { GateScreen } from './session/gate';
+import { SyncScreen } from './sync/sync';
+import { Tabs } from './tabs';
+import { timberRoutes } from './timber/routes';
+import { timeRoutes } from './time/routes';
+
+const useIsReady = (): boolean => useSession(({ phase }) => phase === 'ready');
+const useIsNotReady = (): boolean => !useIsReady();
+
+function Frame({ children }: { children: ReactNode }): ReactElement {
+  const ready = useIsReady();
+  return (
+    <>
+      {children}
+      {ready && <FlagSheet />}
+    </>
+  );
+}
+
+const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  layout: ({ children }) => <Frame>{children}</Frame>,
+  screenLayout: ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>,
+  groups: {
+    SignedIn: {
+      if: useIsReady,
+      screens: {
+        Tabs,
+        Sync: SyncScreen,
+        Settings: SettingsScreen,
+        ...timeRoutes,
+        ...timberRoutes,
+        ...projectRoutes,
+      },
+    },
+    SignedOut: { if: useIsNotReady, screens: { Gate: { screen: GateScreen, linking: 'sign-in' } } },
+    Always: { screens: { Emergency: EmergencyScreen } },
+  },
+});
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StaticParamList<typeof RootStack> {}
+  }
+}
+
+const Container = createStaticNavigation(RootStack);
+const TITLE = { formatter: (): string => common.appName[0] };
+
+/** In the browser every screen has an address under `/app`, clear of the API's paths. */
+export function Navigation({ theme }: { theme: Theme }): ReactElement {
+  const initialRouteName = useIsReady() ? 'Tabs' : 'Gate';
+  return (
+    <Container
+      theme={theme}
+      documentTitle={TITLE}
+      linking={{ enabled: 'auto', prefixes: [createURL('/')], config: { path: 'app', initialRouteName } }}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { useFonts } from 'expo-font';
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from '@/components/session/error-boundary';
+import { Toast } from '@/components/ui/toast';
+import { THEMES } from '@/constants/themes';
+import { useLanguage } from '@/hooks/use-text';
+import { useScheme } from '@/hooks/use-theme';
+import { announceLanguage } from '@/lib/host';
+import { useSession } from '@/stores/session';
+import { startApp } from '@/stores/session-actions';
+import { Navigation } from './navigation';
+
+void preventAutoHideAsync();
+
+export function Root(): ReactElement {
+  const { paper, navigation } = THEMES[useScheme()];
+  const language = useLanguage();
+  const [fontsLoaded, fontError] = useFonts(MaterialIcons.font);
+  const started = useSession(({ phase }) => phase !== 'starting') && (fontsLoaded || !!fontError);
+  useEffect(() => void startApp(), []);
+  useEffect(() => void (started && hideAsync()), [started]);
+  useEffect(() => announceLanguage(language), [language]);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <PaperProvider theme={paper}>
+          <ErrorBoundary>{started && <Navigation theme={navigation} />}</ErrorBoundary>
+          <Toast />
+          <StatusBar style="auto" />
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

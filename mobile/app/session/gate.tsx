@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { Breakdown } from '@/components/session/error-boundary';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { EmptyState, Notice } from '@/components/ui/notice';
+import { StepList } from '@/components/ui/progress';
+import { Screen } from '@/components/ui/screen';
+import { useText } from '@/hooks/use-text';
+import { takeOver } from '@/lib/host';
+import { common } from '@/locales/common';
+import { explainError } from '@/locales/problems';
+import { session } from '@/locales/session';
+import { useSession } from '@/stores/session';
+import { signOut, startApp } from '@/stores/session-actions';
+import { SignInScreen } from './sign-in';
+
+/** Whatever stands between the user and the tabs. */
+export function GateScreen(): ReactElement {
+  const t = useText();
+  const phase = useSession((state) => state.phase);
+  const error = useSession((state) => state.error);
+  if (phase === 'signedOut') return <SignInScreen />;
+  if (phase === 'downloading') return <DownloadScreen />;
+  if (phase === 'inactive') {
+    return (
+      <Screen
+        title={t(session.inactiveTitle)}
+        footer={<Button kind="primary" label={t(session.signOut)} onPress={signOut} />}
+      >
+        <EmptyState icon="lock" text={t(session.inactive)} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t(common.appName)}
+      footer={phase === 'elsewhere' && <Button kind="primary" label={t(session.takeOver)} onPress={takeOver} />}
+    >
+      {phase === 'elsewhere' && <EmptyState icon="tab" text={t(session.elsewhere)} />}
+      {phase === 'insecure' && <EmptyState icon="no-encryption" text={t(session.insecure)} />}
+      {phase === 'broken' && <Breakdown error={error} onRetry={startApp} />}
+    </Screen>
+  );
+}
+
+function DownloadScreen(): ReactElement {
+  const t = useText();
+  const { connection, download, fault } = useSession((state) => state.status);
+  const fraction = download?.total ? download.done / download.total : 0;
+  return (
+    <Screen title={t(session.download)} footer={<Button label={t(session.signOut)} onPress={signOut} />}>
+      <Card>
+        <StepList
+          steps={[
+            { label: t(session.stepSignedIn), state: 'done' },
+            { label: t(session.stepEssentials), state: 'current', fraction },
+            { label: t(session.stepRest), state: 'waiting' },
+          ]}
+        />
+      </Card>
+      {connection === 'offline' && <Notice tone="warning" text={t(session.downloadOffline)} />}
+      {fault ? <Notice tone="danger" text={explainError(t, fault)} /> : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { ApiError } from '@forestry/sync/api/api';
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { TextField } from '@/components/form/fields';
+import { Form, FormError, useFormHandle } from '@/components/form/form';
+import { Button } from '@/components/ui/button';
+import { Column, Inline } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { RADIUS } from '@/constants/tokens';
+import { useText } from '@/hooks/use-text';
+import { readServerAddress } from '@/lib/server-address';
+import { common } from '@/locales/common';
+import { Complaint, problems } from '@/locales/problems';
+import { session } from '@/locales/session';
+import { useSession } from '@/stores/session';
+import { signIn } from '@/stores/session-actions';
+import { useSettings } from '@/stores/settings';
+
+const EXACT = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+function reword(error: unknown): never {
+  throw error instanceof ApiError && error.kind === 'network' ? new Complaint(session.connectOnce) : error;
+}
+
+export function SignInScreen(): ReactElement {
+  const t = useText();
+  const expired = useSession((state) => state.expired);
+  const { server, lastEmail } = useSettings();
+  const [busy, setBusy] = useState(false);
+  const handle = useFormHandle({ server, email: lastEmail, password: '' }, async (typed) => {
+    const address = readServerAddress(typed.server ?? '');
+    if (!typed.email) throw new Complaint(problems.required, 'email');
+    if (!typed.password) throw new Complaint(problems.required, 'password');
+    if (!address) throw new Complaint(session.badServer, 'server');
+    setBusy(true);
+    await signIn(address, typed.email, typed.password)
+      .catch(reword)
+      .finally(() => setBusy(false));
+  });
+  return (
+    <Form handle={handle}>
+      <Screen
+        title={t(common.appName)}
+        footer={
+          <>
+            <FormError />
+            <Button
+              kind="primary"
+              icon="login"
+              label={t(busy ? session.signingIn : session.signIn)}
+              onPress={handle.submit}
+            />
+          </>
+        }
+      >
+        <Inline gap="md">
+          <Image source={require('@/assets/icon.png')} accessibilityLabel={t(common.appName)} style={styles.mark} />
+          <Column grow>
+            <Text variant="large">{t(session.tagline)}</Text>
+          </Column>
+        </Inline>
+        {expired && <Notice tone="warning" text={t(session.expired)} />}
+        <TextField name="email" label={t(common.email)} inputMode="email" autoComplete="username" {...EXACT} />
+        <TextField
+          name="password"
+          label={t(session.password)}
+          secureTextEntry
+          autoComplete="current-password"
+          {...EXACT}
+        />
+        <TextField name="server" label={t(session.server)} inputMode="url" {...EXACT} />
+      </Screen>
+    </Form>
+  );
+}
+
+const styles = StyleSheet.create({ mark: { width: 96, height: 96, borderRadius: RADIUS.card } });

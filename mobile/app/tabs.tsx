@@ -1,0 +1,82 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Badge } from '@/components/ui/badge';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { OUTLINE, SIZE, SPACE } from '@/constants/tokens';
+import { useText } from '@/hooks/use-text';
+import { themedStyles } from '@/hooks/use-theme';
+import { tapFeedback } from '@/lib/haptics';
+import { common } from '@/locales/common';
+import { MoreScreen } from './more/more';
+import { ProjectsScreen } from './projects/projects';
+import { WoodListsScreen } from './timber/wood-lists';
+import { TodayScreen } from './time/today';
+
+const LOOKS = {
+  Time: { icon: 'timer', label: common.time },
+  Timber: { icon: 'forest', label: common.timber },
+  Projects: { icon: 'assignment', label: common.projects },
+  More: { icon: 'menu', label: common.more },
+} as const;
+
+function TabBar({ state, navigation, insets, descriptors }: BottomTabBarProps): ReactElement {
+  const t = useText();
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name }, index) => {
+        const { icon, label } = LOOKS[name as keyof typeof LOOKS];
+        const selected = index === state.index;
+        const color = selected ? 'onPrimary' : 'text';
+        const count = descriptors[key]?.options.tabBarBadge;
+        return (
+          <Pressable
+            key={key}
+            role="tab"
+            aria-selected={selected}
+            onPressIn={tapFeedback}
+            onPress={() => navigation.navigate(name)}
+            style={({ pressed }) => [styles.tab, pressed && styles.pressed, selected && styles.selected]}
+          >
+            <Icon name={icon} color={color} />
+            <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {t(label)}
+            </Text>
+            {count ? (
+              <View style={styles.count}>
+                <Badge tone="danger" label={String(count)} />
+              </View>
+            ) : null}
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+export const Tabs = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screens: { Time: TodayScreen, Timber: WoodListsScreen, Projects: ProjectsScreen, More: MoreScreen },
+});
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: OUTLINE.thick,
+    borderColor: colors.outline,
+    backgroundColor: colors.background,
+  },
+  tab: {
+    flex: 1,
+    minHeight: SIZE.mainAction,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACE.sm,
+  },
+  pressed: { backgroundColor: colors.sunken },
+  selected: { backgroundColor: colors.primary },
+  count: { position: 'absolute', top: SPACE.xs, left: '60%' },
+}));

@@ -1,0 +1,82 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StackRow, StemRow } from '@/components/timber/timber-rows';
+import { readTotals, type ListTotals } from '@/components/timber/totals';
+import { Button, IconButton } from '@/components/ui/button';
+import { Card, Figure } from '@/components/ui/card';
+import { Column, Columns } from '@/components/ui/layout';
+import { List } from '@/components/ui/list';
+import { EmptyState } from '@/components/ui/notice';
+import { AbsentScreen, Screen } from '@/components/ui/screen';
+import { useLive, usePaged, useRecord } from '@/hooks/use-live';
+import { useFormat, useText } from '@/hooks/use-text';
+import { common } from '@/locales/common';
+import { timber } from '@/locales/timber';
+
+export function WoodListScreen({ route }: StaticScreenProps<{ id: string }>): ReactElement {
+  return <WoodListDetail id={route.params.id} />;
+}
+
+export function WoodListDetail({ id: woodListId }: { id: string }): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const list = useRecord('woodList', woodListId);
+  const totals = useLive([woodListId], (read) => readTotals(read, [woodListId]))?.[0];
+  const { rows, loadMore } = usePaged([woodListId], async (read, limit) => {
+    const query = { where: { woodListId }, orderBy: ['-id'], limit } as const;
+    return [...(await read.list('logStack', query)), ...(await read.list('stem', query))].slice(0, limit);
+  });
+  if (!list) return <AbsentScreen title={t(timber.woodList)} record={list} />;
+  return (
+    <Screen
+      title={list.name}
+      typedTitle
+      layout="fill"
+      actions={
+        <IconButton
+          icon="edit"
+          label={t(common.edit)}
+          onPress={() => navigation.navigate('WoodListForm', { id: woodListId })}
+        />
+      }
+      footer={
+        <Columns>
+          <Button
+            kind="primary"
+            label={t(timber.addStack)}
+            onPress={() => navigation.navigate('StackForm', { woodListId })}
+          />
+          <Button
+            kind="primary"
+            label={t(timber.addStem)}
+            onPress={() => navigation.navigate('StemForm', { woodListId })}
+          />
+        </Columns>
+      }
+    >
+      <List
+        rows={rows}
+        loadMore={loadMore}
+        header={totals && <VolumeTotals totals={totals} />}
+        empty={<EmptyState icon="forest" text={t(timber.emptyList)} />}
+        renderRow={(piece) => ('method' in piece ? <StackRow stack={piece} /> : <StemRow stem={piece} />)}
+      />
+    </Screen>
+  );
+}
+
+function VolumeTotals({ totals: { stacks, stems, volumeM3 } }: { totals: ListTotals }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  return (
+    <Column padded>
+      <Card>
+        <Figure size="display" label={t(common.total)} value={format.volume(volumeM3)} />
+        <Columns min={120}>
+          <Figure size="figure" label={t(timber.stacks, { n: stacks.count })} value={format.volume(stacks.sum)} />
+          <Figure size="figure" label={t(timber.stems, { n: stems.count })} value={format.volume(stems.sum)} />
+        </Columns>
+      </Card>
+    </Column>
+  );
+}

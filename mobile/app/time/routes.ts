@@ -1,0 +1,3 @@
+import { EntryFormScreen } from './entry-form';
+
+export const timeRoutes = { EntryForm: EntryFormScreen };

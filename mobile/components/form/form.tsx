@@ -1,0 +1,101 @@
+import { RuleError } from '@forestry/core/records/problem';
+import { createContext, use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  FormProvider,
+  useController,
+  useForm,
+  useFormContext,
+  useFormState,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { Notice } from '@/components/ui/notice';
+import { useText } from '@/hooks/use-text';
+import { common } from '@/locales/common';
+import { Complaint, explainError, explainProblem } from '@/locales/problems';
+
+export interface FormHandle<Values extends FieldValues> {
+  methods: UseFormReturn<Values>;
+  /** Runs `onSubmit`. If that fails, the cause is shown at its field, or else in `FormError`, and the input stays. */
+  submit(): Promise<void>;
+  shownFields: Set<string>;
+}
+
+const FormContext = createContext<Pick<FormHandle<FieldValues>, 'submit' | 'shownFields'> | undefined>(undefined);
+
+/** The rules are not declared here: `onSubmit` throws what the record's declaration, or the server, has to say. */
+export function useFormHandle<Values extends FieldValues>(
+  initial: Values,
+  onSubmit: (values: Values, reset: (values: Values) => void) => Promise<unknown>,
+): FormHandle<Values> {
+  const t = useText();
+  const methods = useForm<FieldValues>({ defaultValues: initial });
+  const [shownFields] = useState(() => new Set<string>());
+  const busy = useRef(false);
+
+  function show(error: unknown): void {
+    const messages =
+      error instanceof RuleError
+        ? error.problems.map((problem) => ({ field: problem.field, message: explainProblem(t, problem) }))
+        : [{ field: error instanceof Complaint ? error.field : undefined, message: explainError(t, error) }];
+    const unplaced = messages.find(({ field }) => !field || !shownFields.has(field));
+    for (const { field, message } of messages.reverse())
+      if (field) methods.setError(field, { message }, { shouldFocus: true });
+    methods.setError('root', { message: unplaced?.message ?? t(common.checkFields) });
+  }
+
+  async function submit(): Promise<void> {
+    if (busy.current) return;
+    busy.current = true;
+    methods.clearErrors();
+    await onSubmit(methods.getValues() as Values, methods.reset).catch(show);
+    busy.current = false;
+  }
+  return { methods: methods as UseFormReturn<Values>, submit, shownFields };
+}
+
+export function Form<Values extends FieldValues>({
+  handle,
+  children,
+}: {
+  handle: FormHandle<Values>;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <FormProvider {...handle.methods}>
+      <FormContext value={handle}>{children}</FormContext>
+    </FormProvider>
+  );
+}
+
+export const useSubmit = (): (() => Promise<void>) => use(FormContext)!.submit;
+
+export interface Field<T> {
+  value: T | null | undefined;
+  onChange(value: T | null): void;
+  error: string | undefined;
+  /** For the input that takes the focus when the field is at fault. */
+  attach(input: unknown): void;
+}
+
+/** One value of the surrounding form. */
+export function useField<T>(name: string): Field<T> {
+  const { shownFields } = use(FormContext)!;
+  const { clearErrors } = useFormContext();
+  const { field, fieldState } = useController({ name });
+  useEffect(() => {
+    shownFields.add(name);
+    return () => void shownFields.delete(name);
+  }, [shownFields, name]);
+  const onChange = (value: T | null): void => {
+    field.onChange(value);
+    clearErrors([name, 'root']);
+  };
+  return { value: field.value, onChange, error: fieldState.error?.message, attach: field.ref };
+}
+
+/** Why the last save failed. It goes beside the save button, which is always in view. */
+export function FormError(): ReactElement | null {
+  const message = useFormState().errors.root?.message;
+  return message ? <Notice tone="danger" text={message} /> : null;
+}

@@ -1,0 +1,92 @@
+import { readNumber } from '@forestry/core/numbers/typed-number';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '@/components/ui/button';
+import { Input, Labelled, type InputProps } from '@/components/ui/input';
+import { Inline } from '@/components/ui/layout';
+import { useFormat } from '@/hooks/use-text';
+import type { FieldProps } from './fields';
+import { useField, useSubmit } from './form';
+
+/** A number, or the text as it was typed if it is none. The record's rules then refuse it at its field. */
+export type Typed = number | string | null;
+
+function read(text: string): Typed {
+  const number = readNumber(text);
+  return Number.isNaN(number) ? text : number;
+}
+
+interface NumberInputProps extends Omit<InputProps, 'value' | 'onChange'> {
+  value: Typed | undefined;
+  onChange(value: Typed): void;
+  /** The decimal keypad has no minus. */
+  signed?: boolean;
+}
+
+function NumberInput({ value = null, onChange, signed, ...props }: NumberInputProps): ReactElement {
+  const separator = useFormat().number(0.5)[1]!;
+  const submit = useSubmit();
+  const [typed, setTyped] = useState('');
+  // What is being typed stays as it is ("1,"), until the value is changed from outside.
+  const text = read(typed) === value ? typed : String(value ?? '').replace('.', separator);
+  return (
+    <Input
+      inputMode={signed ? 'text' : 'decimal'}
+      value={text}
+      onChangeText={(next) => (setTyped(next), onChange(read(next)))}
+      onSubmitEditing={submit}
+      selectTextOnFocus
+      {...props}
+    />
+  );
+}
+
+export function NumberField({
+  name,
+  hint,
+  ...props
+}: FieldProps & Omit<NumberInputProps, 'value' | 'onChange'>): ReactElement {
+  const { value, onChange, error, attach } = useField<Typed>(name);
+  return (
+    <Labelled label={props.label} error={error} hint={hint}>
+      <NumberInput ref={attach} value={value} onChange={onChange} invalid={!!error} {...props} />
+    </Labelled>
+  );
+}
+
+interface ListProps extends FieldProps, Pick<InputProps, 'onSubmitEditing' | 'submitBehavior' | 'blurOnSubmit'> {
+  itemLabel(position: number): string;
+  addLabel: string;
+  /** How many boxes there are at first. */
+  boxes: number;
+}
+
+/** Several measurements of one kind. Empty boxes stay in the value as `null`; `filled` leaves them out. */
+export function NumberListField({ name, label, hint, itemLabel, addLabel, boxes, ...props }: ListProps): ReactElement {
+  const { value, onChange, error, attach } = useField<Typed[]>(name);
+  const values = Array.from({ length: Math.max(boxes, value?.length ?? 0) }, (_, index) => value?.[index] ?? null);
+  return (
+    <Labelled label={label} error={error} hint={hint}>
+      <Inline wrap>
+        {values.map((item, index) => (
+          <NumberInput
+            key={index}
+            ref={index === 0 ? attach : undefined}
+            label={itemLabel(index + 1)}
+            value={item}
+            onChange={(next) => onChange(values.map((other, at) => (at === index ? next : other)))}
+            invalid={!!error}
+            style={styles.box}
+            {...props}
+          />
+        ))}
+        <IconButton icon="add" label={addLabel} onPress={() => onChange([...values, null])} />
+      </Inline>
+    </Labelled>
+  );
+}
+
+export const filled = (values: readonly Typed[] | null | undefined): number[] =>
+  (values ?? []).filter((value) => value !== null) as number[];
+
+const styles = StyleSheet.create({ box: { width: 80 } });

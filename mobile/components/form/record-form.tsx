@@ -1,0 +1,117 @@
+import { pick } from '@forestry/core/records/parse';
+import type { EntityName, Input, RecordOf } from '@forestry/core/records/types';
+import { lastChoiceKey } from '@forestry/sync/local/kept';
+import type { Local } from '@forestry/sync/local/reader';
+import type { Writer } from '@forestry/sync/local/writer';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { FlagNotice } from '@/components/sync/flag-notice';
+import { Button, IconButton } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { AbsentScreen, Screen } from '@/components/ui/screen';
+import { useLeave } from '@/components/ui/split';
+import { useRemove } from '@/hooks/use-action';
+import { useRecord } from '@/hooks/use-live';
+import { useText } from '@/hooks/use-text';
+import { common } from '@/locales/common';
+import { useEngine } from '@/stores/session';
+import { Form, FormError, useFormHandle } from './form';
+import { useDraft, useDraftSaving, type Draft, type DraftOptions } from './use-draft';
+
+export interface RecordFormProps<E extends EntityName> extends DraftOptions<E> {
+  title: string;
+  /** The record's fields, if they are not simply the form's values. It may throw a `Complaint`. */
+  toInput?(values: FieldValues, seen: RecordOf<E> | undefined): Input<E>;
+  /** Further writes, in the same transaction. */
+  alsoSave?(writer: Writer, record: RecordOf<E>, values: FieldValues): Promise<unknown>;
+  /** In place of leaving the screen. If it returns values, the form stays open and starts again with them. */
+  onSaved?(record: RecordOf<E>, values: FieldValues): FieldValues | void;
+  /** Whether the header offers Delete. The record's rules still decide. */
+  deletable?: boolean;
+  onDeleted?(): void;
+  /** Shown above the save button, such as a running total. */
+  summary?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen that makes or edits one record. What is typed is kept as a draft until it is saved or discarded. */
+export function RecordForm<E extends EntityName>(props: RecordFormProps<E>): ReactElement {
+  const { draft, discard } = useDraft(props);
+  if (!draft) return <AbsentScreen title={props.title} record={draft} />;
+  return <OpenForm key={`${draft.key} ${draft.restored}`} {...props} draft={draft} discard={discard} />;
+}
+
+function OpenForm<E extends EntityName>(
+  props: RecordFormProps<E> & { draft: Draft<E>; discard(): Promise<void> },
+): ReactElement {
+  const {
+    entity,
+    id,
+    title,
+    remember = [],
+    toInput,
+    alsoSave,
+    onSaved,
+    deletable,
+    onDeleted,
+    summary,
+    children,
+    draft,
+    discard,
+  } = props;
+  const t = useText();
+  const engine = useEngine();
+  const leave = useLeave();
+  const remove = useRemove();
+  const record = useRecord(entity, id) as Local<EntityName> | null | undefined;
+  const [restored, setRestored] = useState(draft.restored);
+
+  const handle = useFormHandle(draft.values, async (values, reset) => {
+    const { seen } = draft;
+    const input = toInput?.(values, seen) ?? (values as Input<E>);
+    const saved = await engine.write(async (writer) => {
+      const written = id ? await writer.update(entity, id, input, { seen }) : await writer.create(entity, input);
+      await alsoSave?.(writer, written, values);
+      await writer.keep(draft.key, undefined);
+      for (const [field, value] of Object.entries(pick(values, id ? [] : remember)))
+        await writer.keep(lastChoiceKey(field), value);
+      return written;
+    });
+    const next = onSaved ? onSaved(saved, values) : leave();
+    if (next) reset(next);
+    setRestored(false);
+  });
+  useDraftSaving(draft, handle.methods);
+
+  async function onDelete(): Promise<void> {
+    if (!(await remove(entity, id!))) return;
+    await engine.keep(draft.key, undefined);
+    (onDeleted ?? leave)();
+  }
+
+  return (
+    <Form handle={handle}>
+      <Screen
+        title={title}
+        actions={
+          id && deletable && <IconButton icon="delete" color="danger" label={t(common.delete)} onPress={onDelete} />
+        }
+        footer={
+          <>
+            <FormError />
+            {summary}
+            <Button kind="primary" icon="check" label={t(common.save)} onPress={handle.submit} />
+          </>
+        }
+      >
+        {record && <FlagNotice entity={entity} record={record} />}
+        {restored && (
+          <Notice icon="history" text={t(common.draftRestored)}>
+            <Button kind="quiet" label={t(common.discard)} onPress={discard} />
+          </Notice>
+        )}
+        {children}
+      </Screen>
+    </Form>
+  );
+}

@@ -1,0 +1,62 @@
+import { CameraView, useCameraPermissions, type CameraViewProps } from 'expo-camera';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { AppState, StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import { useText } from '@/hooks/use-text';
+import { openAppSettings } from '@/lib/app-settings';
+import { common } from '@/locales/common';
+import { photos } from '@/locales/photos';
+
+interface CameraProps extends CameraViewProps {
+  ref?: Ref<CameraView>;
+  /** Why the camera is needed, and another way on, for when it is denied. */
+  denied?: { text: string; otherWay: ReactNode };
+}
+
+/** The camera's picture, once it is allowed. Otherwise an explanation and the way to the settings. */
+export function Camera({ denied, ...props }: CameraProps): ReactElement | null {
+  const t = useText();
+  const [permission, ask, check] = useCameraPermissions({ get: false, request: true });
+  useEffect(() => {
+    const foreground = AppState.addEventListener('change', (state) => void (state === 'active' && check()));
+    return () => foreground.remove();
+  }, [check]);
+  if (!permission) return null;
+  if (permission.granted) return <CameraView facing="back" style={styles.picture} {...props} />;
+  return (
+    <EmptyState icon="no-photography" text={[denied?.text, t(photos.cameraDenied)].filter(Boolean).join(' ')}>
+      <Button icon="settings" label={t(common.openSettings)} onPress={() => openAppSettings(ask)} />
+      {denied?.otherWay}
+    </EmptyState>
+  );
+}
+
+/** Takes photos until its owner stops rendering it. */
+export function CameraSheet({
+  onPhoto,
+  onClose,
+  title,
+}: {
+  onPhoto(uri: string): Promise<void>;
+  onClose(): void;
+  title?: string;
+}): ReactElement {
+  const t = useText();
+  const camera = useRef<CameraView>(null);
+  const [ready, setReady] = useState(false);
+  const take = async (): Promise<void> => onPhoto((await camera.current!.takePictureAsync()).uri);
+  return (
+    <Sheet
+      title={title ?? t(photos.camera)}
+      layout="fill"
+      onClose={onClose}
+      footer={ready && <Button kind="primary" icon="photo-camera" label={t(photos.take)} onPress={take} />}
+    >
+      <Camera ref={camera} onCameraReady={() => setReady(true)} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ picture: { flex: 1 } });

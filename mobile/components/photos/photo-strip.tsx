@@ -1,0 +1,138 @@
+import { toInstant } from '@forestry/core/calendar/zone';
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Column, Columns, Inline } from '@/components/ui/layout';
+import { EmptyState } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import { OUTLINE, RADIUS } from '@/constants/tokens';
+import { attempt } from '@/hooks/use-action';
+import { useFileUri } from '@/hooks/use-file-uri';
+import { useText } from '@/hooks/use-text';
+import { themedStyles } from '@/hooks/use-theme';
+import { compressPhoto, pickPhotos } from '@/lib/photos';
+import { common } from '@/locales/common';
+import { photos as text } from '@/locales/photos';
+import { Complaint } from '@/locales/problems';
+import { useEngine } from '@/stores/session';
+import { CameraSheet } from './camera';
+
+export interface Shot {
+  /** Its photo record, once there is one. */
+  id?: string;
+  remoteKey?: string | null;
+  takenAt?: string | null;
+}
+
+interface Props {
+  shots: readonly Shot[];
+  max: number;
+  /** The file is in the app's own folder by the time that this is called. */
+  onAdd(shot: Shot): unknown;
+  onRemove(shot: Shot): unknown;
+}
+
+const stamp = (): string => toInstant(Date.now());
+
+/** Thumbnails that open large, and the buttons that add to them. */
+export function PhotoStrip({ shots, max, onAdd, onRemove }: Props): ReactElement {
+  const t = useText();
+  const engine = useEngine();
+  const [shooting, setShooting] = useState(false);
+  const [openIndex, open] = useState(-1);
+  const opened = shots[openIndex];
+  const room = max - shots.length;
+
+  async function add(uri: string): Promise<void> {
+    const bytes = await compressPhoto(uri).catch(() => Promise.reject(new Complaint(text.unreadable)));
+    await onAdd({ remoteKey: await engine.files.add(bytes), takenAt: stamp() });
+  }
+  async function addFromLibrary(): Promise<void> {
+    const uris = await pickPhotos(room);
+    const failures: unknown[] = uris.length > room ? [new Complaint(text.tooMany, undefined, { n: max })] : [];
+    for (const uri of uris.slice(0, room)) await add(uri).catch((error: unknown) => failures.push(error));
+    if (failures.length > 0) throw failures.at(-1);
+  }
+
+  return (
+    <Column gap="sm">
+      {shots.length > 0 && (
+        <Inline wrap>
+          {shots.map((shot, index) => (
+            <Thumbnail
+              key={`${index} ${shot.remoteKey}`}
+              shot={shot}
+              label={t(text.numbered, { n: index + 1 })}
+              onPress={() => open(index)}
+            />
+          ))}
+        </Inline>
+      )}
+      <Columns>
+        <Button icon="photo-camera" label={t(text.camera)} disabled={room <= 0} onPress={() => setShooting(true)} />
+        <Button
+          icon="photo-library"
+          label={t(text.library)}
+          disabled={room <= 0}
+          onPress={() => void attempt(addFromLibrary)}
+        />
+      </Columns>
+      {shooting && (
+        <CameraSheet onClose={() => setShooting(false)} onPhoto={(uri) => add(uri).then(() => setShooting(false))} />
+      )}
+      {opened && (
+        <Sheet
+          title={t(text.numbered, { n: openIndex + 1 })}
+          layout="fill"
+          onClose={() => open(-1)}
+          footer={
+            <Button kind="warn" icon="delete" label={t(common.delete)} onPress={() => (open(-1), onRemove(opened))} />
+          }
+        >
+          <LargePhoto shot={opened} />
+        </Sheet>
+      )}
+    </Column>
+  );
+}
+
+function Thumbnail({ shot, label, onPress }: { shot: Shot; label: string; onPress(): void }): ReactElement {
+  const styles = useStyles();
+  const uri = useFileUri(shot.remoteKey);
+  return (
+    <Pressable role="button" aria-label={label} onPress={onPress} style={styles.thumbnail}>
+      {uri ? (
+        <Image source={{ uri }} accessibilityLabel={label} style={styles.picture} />
+      ) : (
+        <Icon name={uri === null ? 'cloud-download' : 'image'} color="secondaryText" />
+      )}
+    </Pressable>
+  );
+}
+
+function LargePhoto({ shot }: { shot: Shot }): ReactElement | null {
+  const t = useText();
+  const styles = useStyles();
+  const uri = useFileUri(shot.remoteKey, true);
+  if (uri === null) return <EmptyState icon="cloud-download" text={t(text.notHere)} />;
+  return uri ? (
+    <Image source={{ uri }} accessibilityLabel={t(text.photo)} contentFit="contain" style={styles.picture} />
+  ) : null;
+}
+
+const useStyles = themedStyles((colors) => ({
+  thumbnail: {
+    width: 96,
+    height: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderWidth: OUTLINE.thin,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.sunken,
+  },
+  picture: { width: '100%', height: '100%' },
+}));

@@ -1,0 +1,68 @@
+import { date, instant } from '@forestry/core/records/fields';
+import { findEntity } from '@forestry/core/records/registry';
+import type { StoredRecord } from '@forestry/core/records/types';
+import type { Reader } from '@forestry/sync/local/reader';
+import type { ReactElement } from 'react';
+import { Column } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { useLive } from '@/hooks/use-live';
+import { useFormat, useText } from '@/hooks/use-text';
+import { common } from '@/locales/common';
+import { starterName } from '@/locales/starters';
+import { sync } from '@/locales/sync';
+import type { Wording } from './kind';
+import { describeRecord, kindOf } from './kinds';
+
+function plainText(entity: string, value: unknown, wording: Wording): string {
+  const { t, format } = wording;
+  if (typeof value === 'boolean') return t(value ? common.yes : common.no);
+  if (typeof value === 'number') return format.number(value, 6);
+  if (typeof value === 'string') {
+    const words = kindOf(entity)?.values ?? {};
+    if (Object.hasOwn(words, value)) return t(words[value]!);
+    if (instant.safeParse(value).success) return format.dateTime(value);
+    return date.safeParse(value).success ? format.date(value) : starterName(t, value);
+  }
+  const parts = Object.values(value ?? {}).map((part) => plainText(entity, part, wording));
+  return parts.filter(Boolean).join(Array.isArray(value) ? ' / ' : ' ');
+}
+
+async function valueText(
+  read: Reader,
+  entity: string,
+  field: string,
+  value: unknown,
+  wording: Wording,
+): Promise<string> {
+  const type = findEntity(entity);
+  if (typeof value === 'string' && type?.files?.includes(field)) return `${wording.t(sync.file)} ${value.slice(0, 6)}`;
+  for (const name of (typeof value === 'string' && type?.refs?.[field]?.to) || []) {
+    const target = await read.get(name, value as string);
+    if (target) return describeRecord(name, target as StoredRecord, wording).title;
+  }
+  return plainText(entity, value, wording) || '–';
+}
+
+/** Some fields of a record of any type, as a person would read them. */
+export function FieldValues({ entity, values }: { entity: string; values: Record<string, unknown> }): ReactElement {
+  const wording = { t: useText(), format: useFormat() };
+  const labelled = Object.entries(kindOf(entity)?.fields ?? {}).filter(([field]) => values[field] !== undefined);
+  const lines = useLive([entity, values, wording.format.locale], (read) =>
+    Promise.all(
+      labelled.map(async ([field, label]) => ({
+        field,
+        label: wording.t(label!),
+        text: await valueText(read, entity, field, values[field], wording),
+      })),
+    ),
+  );
+  return (
+    <Column gap="xs">
+      {lines?.map(({ field, label, text }) => (
+        <Text key={field} variant="detail">
+          {label}: <Text variant="strong">{text}</Text>
+        </Text>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,25 @@
+import type { EntityName, RecordOf } from '@forestry/core/records/types';
+import type { NavigationProp } from '@react-navigation/native';
+import type { Format } from '@/lib/format';
+import type { Phrase, Translate } from '@/locales/phrase';
+
+export type Navigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
+
+export interface Wording {
+  t: Translate;
+  format: Format;
+}
+
+/** How a record type reads wherever records of any type are shown: the Sync screen, the conflict sheet, the trash. */
+export interface Kind<R> {
+  label: Phrase;
+  title?(record: R, wording: Wording): string;
+  /** The labels of its fields. A field with none is not shown. */
+  fields: { [F in keyof R]?: Phrase };
+  /** The words for values that are codes, such as a status. */
+  values?: Record<string, Phrase>;
+  /** Goes to the form in which it can be fixed. */
+  edit?(navigation: Navigation, record: R): void;
+}
+
+export type Kinds = { [E in EntityName]?: Kind<RecordOf<E>> };

@@ -1,0 +1,38 @@
+import type { StoredRecord } from '@forestry/core/records/types';
+import { addressKinds } from '@/components/addresses/kinds';
+import { documentKinds } from '@/components/documents/kinds';
+import { projectKinds } from '@/components/projects/kinds';
+import { taskKinds } from '@/components/tasks/kinds';
+import { timberKinds } from '@/components/timber/kinds';
+import { timeKinds } from '@/components/time/kinds';
+import { photos } from '@/locales/photos';
+import type { Kind, Kinds, Wording } from './kind';
+
+const KINDS: Kinds = {
+  ...timeKinds,
+  ...timberKinds,
+  ...projectKinds,
+  ...addressKinds,
+  ...taskKinds,
+  ...documentKinds,
+  photo: {
+    label: photos.photo,
+    title: (photo, { format }) => format.dateTime(photo.takenAt ?? photo.createdAt),
+    fields: { takenAt: photos.takenAt },
+  },
+};
+
+export const kindOf = (entity: string): Kind<StoredRecord> | undefined =>
+  (KINDS as Record<string, Kind<StoredRecord>>)[entity];
+
+/** A record's type and name, in the user's language. */
+export function describeRecord(
+  entity: string,
+  record: StoredRecord | undefined,
+  wording: Wording,
+): { label: string; title: string } {
+  const kind = kindOf(entity);
+  const label = kind ? wording.t(kind.label) : entity;
+  const title = record && (kind?.title?.(record, wording) ?? record.name ?? record.title);
+  return { label, title: typeof title === 'string' && title ? title : label };
+}

@@ -1,0 +1,88 @@
+import type { LocalFile } from '@forestry/sync/files/files';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { describeRecord } from '@/components/records/kinds';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Column, Inline } from '@/components/ui/layout';
+import { ProgressBar } from '@/components/ui/progress';
+import { SectionHeading } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
+import { useFormat, useText } from '@/hooks/use-text';
+import { common } from '@/locales/common';
+import { explainProblem } from '@/locales/problems';
+import { sync } from '@/locales/sync';
+import { showFlags } from '@/stores/notices';
+import { useEngine, useSession } from '@/stores/session';
+import { CONFLICT_KINDS } from './conflict-choice';
+import type { QueueLine } from './queue';
+import { SyncMark } from './sync-mark';
+
+export function QueueCard({ line }: { line: QueueLine }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  if (line.type === 'heading') return <SectionHeading title={t(line.title)} />;
+  if (line.type === 'file') return <FileCard file={line.file} />;
+
+  const { label, title } = describeRecord(line.ref.entity, line.record, { t, format });
+  const queued = line.type === 'change' ? line.queued : undefined;
+  const reason =
+    line.type === 'conflict'
+      ? t(CONFLICT_KINDS[line.conflict.kind])
+      : queued?.problem && explainProblem(t, queued.problem);
+  const details = queued
+    ? [t(queued.item.offer ? sync.offer : sync[queued.item.op]), t(sync.attempts, { n: queued.attempts })]
+    : [];
+  return (
+    <Frame label={label} title={title} flagged={!!reason}>
+      <Text variant="detail">{reason ?? details.join(' · ')}</Text>
+      {reason && <Button label={t(common.open)} onPress={() => showFlags(line.ref)} />}
+    </Frame>
+  );
+}
+
+function FileCard({ file: { key, size, attempts } }: { file: LocalFile }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const { device } = useEngine();
+  const sent = useSession(({ status }) => Math.min(size, status.transfers[key] ?? 0));
+  const held = useSession(() => !device.mayMoveFiles());
+  return (
+    <Frame label={t(sync.file)} title={`${format.bytes(sent)} / ${format.bytes(size)}`}>
+      <ProgressBar label={t(sync.file)} fraction={sent / size} />
+      <Text variant="detail">{held ? t(sync.waitsForWifi) : t(sync.attempts, { n: attempts })}</Text>
+    </Frame>
+  );
+}
+
+function Frame({
+  label,
+  title,
+  flagged,
+  children,
+}: {
+  label: string;
+  title: string;
+  flagged?: boolean;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Column style={styles.frame}>
+      <Card plain>
+        <Inline>
+          <Column grow>
+            <Text variant="label" color="secondaryText">
+              {label}
+            </Text>
+            <Text variant="strong">{title}</Text>
+          </Column>
+          <SyncMark state={flagged ? 'conflict' : 'pending'} />
+        </Inline>
+        {children}
+      </Card>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm } });

@@ -1,0 +1,81 @@
+import { MINUTE_MS } from '@forestry/core/calendar/zone';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { TONES } from '@/components/ui/badge';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { FONT, SIZE, SPACE } from '@/constants/tokens';
+import { useOutboxCounts } from '@/hooks/use-live';
+import { useFormat, useText } from '@/hooks/use-text';
+import { useColors } from '@/hooks/use-theme';
+import { explainError } from '@/locales/problems';
+import { sync } from '@/locales/sync';
+import { useSession } from '@/stores/session';
+
+const CLOCK_WARNING_MINUTES = 3;
+/** Online, a change is gone before this is over, and the screen does not jump. */
+const PATIENCE_MS = 2500;
+
+function useLasting(condition: boolean): boolean {
+  const [lasted, setLasted] = useState(false);
+  useEffect(() => {
+    if (!condition) return;
+    const timer = setTimeout(() => setLasted(true), PATIENCE_MS);
+    return () => (clearTimeout(timer), setLasted(false));
+  }, [condition]);
+  return condition && lasted;
+}
+
+/** Says what is not yet on the server, and leads to the Sync screen. When all is well it is not there. */
+export function SyncBanner(): ReactElement | null {
+  const t = useText();
+  const format = useFormat();
+  const colors = useColors();
+  const navigation = useNavigation();
+  const offline = useSession(({ status }) => status.connection === 'offline');
+  const download = useSession(({ status }) => status.download);
+  const fault = useSession(({ status }) => status.fault);
+  const minutesOff = useSession(({ status }) => Math.round(Math.abs(status.clockErrorMs) / MINUTE_MS));
+  const { unsent = 0, refused = 0, conflicts = 0 } = useOutboxCounts() ?? {};
+  const flagged = refused + conflicts;
+  const waiting = useLasting(unsent > refused);
+
+  const parts = [
+    offline && t(sync.offline),
+    unsent > 0 && (offline || waiting) && t(sync.unsent, { n: unsent }),
+    flagged > 0 && t(sync.flaggedCount, { n: flagged }),
+    download?.total &&
+      t(sync.downloading, { done: format.number(download.done), total: format.number(download.total) }),
+    minutesOff >= CLOCK_WARNING_MINUTES && t(sync.clockOff, { n: minutesOff }),
+    !!fault && explainError(t, fault),
+  ].filter(Boolean);
+  if (parts.length === 0) return null;
+  const urgent = flagged > 0 || !!fault;
+  const [fill, color] = TONES[urgent ? 'danger' : download && !offline ? 'info' : 'warning'];
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Sync')}
+      style={({ pressed }) => [styles.banner, { backgroundColor: colors[fill], opacity: pressed ? 0.8 : 1 }]}
+    >
+      <Icon name={urgent ? 'error' : offline ? 'cloud-off' : 'sync'} color={color} size={FONT.xl} />
+      <Text variant="strong" color={color} style={styles.text}>
+        {parts.join(' · ')}
+      </Text>
+      <Icon name="chevron-right" color={color} size={FONT.xl} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: SIZE.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.sm,
+  },
+  text: { flex: 1, fontSize: FONT.sm, paddingVertical: SPACE.xs },
+});

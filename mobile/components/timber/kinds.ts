@@ -1,0 +1,45 @@
+import { STACK_STATUSES } from '@forestry/core/timber/status';
+import type { Kinds, Wording } from '@/components/records/kind';
+import { common } from '@/locales/common';
+import { starterName } from '@/locales/starters';
+import { timber } from '@/locales/timber';
+
+const { species, assortment, grade, method, lengthM, widthM, heightsM, diametersCm, conversionFactor, volumeM3 } =
+  timber;
+const shared = { woodListId: timber.woodList, species, assortment, grade, lengthM };
+
+const title = (piece: { species: string; volumeM3: number }, { t, format }: Wording): string =>
+  `${starterName(t, piece.species)} ${format.volume(piece.volumeM3)}`;
+
+export const timberKinds: Kinds = {
+  woodList: {
+    label: timber.woodList,
+    fields: { name: common.name, projectId: common.project },
+    edit: (navigation, { id }) => navigation.navigate('WoodListForm', { id }),
+  },
+  logStack: {
+    label: timber.stack,
+    title,
+    fields: {
+      ...shared,
+      method,
+      widthM,
+      heightsM,
+      conversionFactor,
+      volumeM3,
+      status: common.status,
+      lat: common.latitude,
+      lon: common.longitude,
+    },
+    values: Object.fromEntries(
+      [...STACK_STATUSES, 'section' as const, 'estimate' as const].map((code) => [code, timber[code]]),
+    ),
+    edit: (navigation, { id }) => navigation.navigate('StackForm', { id }),
+  },
+  stem: {
+    label: timber.stem,
+    title,
+    fields: { ...shared, diametersCm },
+    edit: (navigation, { id }) => navigation.navigate('StemForm', { id }),
+  },
+};

@@ -1,0 +1,61 @@
+import { stopTimer, type Work } from '@forestry/sync/actions/timer';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { Card, Figure } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useRecord } from '@/hooks/use-live';
+import { useNow } from '@/hooks/use-now';
+import { useFormat, useText } from '@/hooks/use-text';
+import { time } from '@/locales/time';
+import { useEngine } from '@/stores/session';
+import { costCentreName } from './cost-centre-field';
+
+/** The running timer, or the work that Resume would start. */
+export function TimerCard({
+  work,
+}: {
+  work: Partial<Pick<Work, 'projectId' | 'costCentreId'>> & { start?: string };
+}): ReactElement {
+  const t = useText();
+  const project = useRecord('project', work.projectId);
+  const centre = useRecord('costCentre', work.costCentreId);
+  return (
+    <Card>
+      {work.start ? (
+        <Stopwatch start={work.start} />
+      ) : (
+        <Text variant="label" color="secondaryText">
+          {t(time.notRunning)}
+        </Text>
+      )}
+      {project && <Text variant="name">{project.name}</Text>}
+      {project && centre && <Text variant="detail">{costCentreName(t, centre)}</Text>}
+    </Card>
+  );
+}
+
+function Stopwatch({ start }: { start: string }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const now = useNow(1000);
+  return (
+    <Figure
+      size="display"
+      label={t(time.running, { time: format.time(start) })}
+      value={format.stopwatch(now - Date.parse(start))}
+    />
+  );
+}
+
+/** If the timer ran for too long, this goes on to ask when the work really ended. */
+export function StopButton(): ReactElement {
+  const t = useText();
+  const engine = useEngine();
+  const navigation = useNavigation();
+  async function stop(): Promise<void> {
+    const entry = await stopTimer(engine);
+    if (entry?.overrun) navigation.navigate('EntryForm', { id: entry.id });
+  }
+  return <Button kind="danger" icon="stop" label={t(time.stop)} onPress={stop} />;
+}

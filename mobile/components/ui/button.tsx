@@ -1,0 +1,126 @@
+import { useRef, type ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { FONT, hardShadow, OUTLINE, RADIUS, SHADOW_OFFSET, SIZE, SPACE, type Colors } from '@/constants/tokens';
+import { attempt } from '@/hooks/use-action';
+import { themedStyles } from '@/hooks/use-theme';
+import { tapFeedback } from '@/lib/haptics';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+interface Props {
+  label: string;
+  /** If it fails, the user is told. While it runs, further taps are ignored. */
+  onPress(): unknown;
+  icon?: IconName;
+  disabled?: boolean;
+}
+
+const TEXT_COLORS = {
+  primary: 'onPrimary',
+  outline: 'primary',
+  danger: 'onDanger',
+  quiet: 'primary',
+  warn: 'danger',
+} as const;
+
+/** A gloved finger often taps twice, which must not save twice. */
+function useSinglePress(onPress: Props['onPress']): () => void {
+  const busy = useRef(false);
+  return () => {
+    if (busy.current) return;
+    busy.current = true;
+    tapFeedback();
+    void attempt(async () => onPress()).then(() => (busy.current = false));
+  };
+}
+
+/** `primary` is a screen's main action, and `danger` the same in red. `warn` is a quiet one in red. */
+export function Button({
+  label,
+  onPress,
+  icon,
+  disabled,
+  kind = 'outline',
+}: Props & { kind?: keyof typeof TEXT_COLORS }): ReactElement {
+  const styles = useStyles();
+  const color = TEXT_COLORS[kind];
+  const filled = kind === 'primary' || kind === 'danger';
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={useSinglePress(onPress)}
+      style={({ pressed }) => [
+        styles.button,
+        styles[kind],
+        pressed && (filled ? styles.sunk : styles.pressed),
+        disabled && styles.disabled,
+      ]}
+    >
+      {icon && <Icon name={icon} color={color} size={FONT.xl} />}
+      <Text variant="heading" color={color} style={[styles.label, filled && styles.mainLabel]}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function IconButton({
+  label,
+  onPress,
+  icon,
+  disabled,
+  color = 'primary',
+}: Props & { icon: IconName; color?: keyof Colors }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={useSinglePress(onPress)}
+      style={({ pressed }) => [styles.iconButton, pressed && styles.pressed, disabled && styles.disabled]}
+    >
+      <Icon name={icon} color={color} />
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles((colors) => {
+  const main = {
+    minHeight: SIZE.mainAction,
+    borderWidth: OUTLINE.thick,
+    borderColor: colors.text,
+    ...hardShadow(colors.outline),
+  };
+  return {
+    button: {
+      minHeight: SIZE.touch,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: SPACE.sm,
+      paddingHorizontal: SPACE.sm,
+      paddingVertical: SPACE.xs,
+      borderRadius: RADIUS.control,
+    },
+    primary: { ...main, backgroundColor: colors.primary },
+    danger: { ...main, backgroundColor: colors.danger },
+    outline: { borderWidth: OUTLINE.thin, borderColor: colors.outline, backgroundColor: colors.background },
+    quiet: {},
+    warn: {},
+    label: { flexShrink: 1, textAlign: 'center' },
+    mainLabel: { fontSize: FONT.md },
+    sunk: { boxShadow: 'none', transform: [{ translateX: SHADOW_OFFSET }, { translateY: SHADOW_OFFSET }] },
+    pressed: { backgroundColor: colors.sunken },
+    disabled: { opacity: 0.45 },
+    iconButton: {
+      width: SIZE.touch,
+      height: SIZE.touch,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADIUS.control,
+    },
+  };
+});

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { hardShadow, OUTLINE, RADIUS, SHADOW_OFFSET, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/use-theme';
+import { Text } from './text';
+
+/** For summaries. `plain` has a thin outline and no shadow, for where there are several. */
+export function Card({ children, plain }: { children: ReactNode; plain?: boolean }): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.card, !plain && styles.bold]}>{children}</View>;
+}
+
+/** A figure under its label. */
+export function Figure({
+  label,
+  value,
+  size = 'large',
+}: {
+  label: string;
+  value: string;
+  size?: 'figure' | 'large' | 'display';
+}): ReactElement {
+  return (
+    <View>
+      <Text variant="label" color="secondaryText">
+        {label}
+      </Text>
+      <Text variant={size} maxFontSizeMultiplier={size === 'display' ? 1.2 : undefined}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    gap: SPACE.sm,
+    padding: SPACE.md,
+    borderWidth: OUTLINE.thin,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.raised,
+  },
+  bold: { borderWidth: OUTLINE.thick, marginBottom: SHADOW_OFFSET, ...hardShadow(colors.outline) },
+}));

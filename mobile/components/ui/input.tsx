@@ -1,0 +1,102 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { FONT, OUTLINE, RADIUS, SIZE, SPACE, type Colors } from '@/constants/tokens';
+import { useText } from '@/hooks/use-text';
+import { useColors } from '@/hooks/use-theme';
+import { common } from '@/locales/common';
+import { IconButton } from './button';
+import { Icon } from './icon';
+import { Column, Inline } from './layout';
+import { Text } from './text';
+
+/** The box that every kind of input shares. */
+export const boxStyle = (colors: Colors, invalid?: boolean): TextStyle => ({
+  minHeight: SIZE.touch,
+  minWidth: 0,
+  paddingHorizontal: SPACE.sm,
+  paddingVertical: SPACE.sm,
+  borderWidth: OUTLINE.thin,
+  borderColor: invalid ? colors.danger : colors.outline,
+  borderRadius: RADIUS.control,
+  backgroundColor: colors.background,
+  color: colors.text,
+  fontSize: FONT.lg,
+});
+
+export interface InputProps extends TextInputProps {
+  label: string;
+  invalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function Input({ label, invalid, style, ...props }: InputProps): ReactElement {
+  const colors = useColors();
+  return (
+    <TextInput
+      aria-label={label}
+      aria-invalid={invalid}
+      placeholderTextColor={colors.secondaryText}
+      {...props}
+      style={[boxStyle(colors, invalid), props.multiline && { minHeight: SIZE.touch * 2, verticalAlign: 'top' }, style]}
+    />
+  );
+}
+
+/** A control under its label, with its error or hint below. */
+export function Labelled({
+  label,
+  error,
+  hint,
+  children,
+}: {
+  label: string;
+  error?: string;
+  hint?: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Column gap="xs">
+      <Text variant="label">{label}</Text>
+      {children}
+      {error ? (
+        <Inline gap="xs" role="alert">
+          <Icon name="error" size={SIZE.smallIcon} color="danger" />
+          <Text variant="detail" color="danger" style={{ flex: 1 }}>
+            {error}
+          </Text>
+        </Inline>
+      ) : hint ? (
+        <Text variant="detail">{hint}</Text>
+      ) : null}
+    </Column>
+  );
+}
+
+export function SearchInput({
+  value,
+  onChange,
+  autoFocus,
+}: {
+  value: string;
+  onChange(value: string): void;
+  autoFocus?: boolean;
+}): ReactElement {
+  const t = useText();
+  const label = t(common.search);
+  return (
+    <Inline>
+      <Input
+        label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        autoFocus={autoFocus}
+        inputMode="search"
+        autoCorrect={false}
+        autoCapitalize="none"
+        style={{ flex: 1 }}
+      />
+      {value ? <IconButton icon="close" label={t(common.clear, { name: label })} onPress={() => onChange('')} /> : null}
+    </Inline>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { SPACE } from '@/constants/tokens';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof SPACE;
+  /** Takes the room that is left in its row or column. */
+  grow?: boolean;
+  padded?: boolean;
+}
+
+export function Column({ gap, grow, padded, style, ...props }: Props): ReactElement {
+  return <View {...props} style={[gap && { gap: SPACE[gap] }, grow && styles.grow, padded && styles.padded, style]} />;
+}
+
+export function Inline({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: boolean }): ReactElement {
+  return <Column {...props} gap={gap} style={[styles.inline, wrap && styles.wrap, style]} />;
+}
+
+/** Equal columns that fall under each other when there is no room. */
+export function Columns({ children, min = 140 }: { children: readonly ReactNode[]; min?: number }): ReactElement {
+  return (
+    <View style={styles.columns}>
+      {children.map(
+        (child, index) =>
+          child && (
+            <View key={index} style={[styles.cell, { flexBasis: min }]}>
+              {child}
+            </View>
+          ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  padded: { padding: SPACE.md },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  cell: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,39 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+
+interface Props<T> extends Omit<FlashListProps<T>, 'data' | 'renderItem'> {
+  /** `undefined` while they load, when nothing is shown in their place. */
+  rows: readonly T[] | undefined;
+  renderRow(row: T): ReactElement;
+  loadMore?(): void;
+  header?: ReactElement;
+  empty?: ReactElement;
+}
+
+const IN_PLACE = { disabled: true };
+
+/** A long list. Only the rows in view are drawn. */
+export function List<T extends { id: string }>({
+  rows,
+  renderRow,
+  loadMore,
+  header,
+  empty,
+  ...props
+}: Props<T>): ReactElement {
+  return (
+    <FlashList
+      data={rows}
+      renderItem={({ item }) => renderRow(item)}
+      keyExtractor={({ id }) => id}
+      onEndReached={loadMore}
+      onEndReachedThreshold={2}
+      ListHeaderComponent={header}
+      ListEmptyComponent={rows && empty}
+      keyboardShouldPersistTaps="handled"
+      // A row that is added at the top must come into view.
+      maintainVisibleContentPosition={IN_PLACE}
+      {...props}
+    />
+  );
+}

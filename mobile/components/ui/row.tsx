@@ -1,0 +1,121 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { OUTLINE, SIZE, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/use-theme';
+import { Icon, type IconName } from './icon';
+import { Column, Inline } from './layout';
+import { Text } from './text';
+
+export interface RowProps {
+  title: string;
+  /** Empty parts are left out, and the others joined with a dot. */
+  detail?: string | readonly (string | null | undefined | false)[];
+  icon?: IconName;
+  /** A figure on the right. */
+  value?: string;
+  /** A badge or mark, under the figure. */
+  mark?: ReactNode;
+  /** More lines under the detail. */
+  children?: ReactNode;
+  /** Controls of their own, to the left and right of the part that opens the row. */
+  before?: ReactNode;
+  after?: ReactNode;
+  selected?: boolean;
+  onPress?(): void;
+  onLongPress?(): void;
+}
+
+/** A line of a list. It reaches the screen's edges. */
+export function Row({
+  title,
+  detail,
+  icon,
+  value,
+  mark,
+  children,
+  before,
+  after,
+  selected,
+  onPress,
+  onLongPress,
+}: RowProps): ReactElement {
+  const styles = useStyles();
+  const details = typeof detail === 'string' ? detail : detail?.filter(Boolean).join(' · ');
+  const content = (
+    <>
+      {icon && <Icon name={icon} color="primary" />}
+      <Column grow gap="xs">
+        <Text variant="strong" numberOfLines={3}>
+          {title}
+        </Text>
+        {details ? (
+          <Text variant="detail" numberOfLines={3}>
+            {details}
+          </Text>
+        ) : null}
+        {children}
+      </Column>
+      {(value || mark) && (
+        <Column gap="xs" style={styles.end}>
+          {value ? <Text variant="figure">{value}</Text> : null}
+          {mark && <View>{mark}</View>}
+        </Column>
+      )}
+    </>
+  );
+  return (
+    <Inline style={[styles.row, selected && styles.selected]}>
+      {before}
+      {onPress ? (
+        <Pressable
+          role="button"
+          onPress={onPress}
+          onLongPress={onLongPress}
+          style={({ pressed }) => [styles.main, pressed && styles.selected]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {after}
+    </Inline>
+  );
+}
+
+/** The heading over some rows. */
+export function SectionHeading({ title, value }: { title: string; value?: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Inline style={styles.heading}>
+      <Text variant="heading" role="heading" aria-level={2} style={styles.headingTitle}>
+        {title}
+      </Text>
+      {value ? <Text variant="figure">{value}</Text> : null}
+    </Inline>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { gap: 0, borderBottomWidth: OUTLINE.rule, borderColor: colors.rule },
+  main: {
+    flex: 1,
+    minHeight: SIZE.mainAction,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+  },
+  selected: { backgroundColor: colors.sunken },
+  end: { alignItems: 'flex-end', maxWidth: '45%' },
+  heading: {
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.sm,
+    borderBottomWidth: OUTLINE.thin,
+    borderColor: colors.outline,
+    backgroundColor: colors.background,
+  },
+  headingTitle: { flex: 1 },
+}));

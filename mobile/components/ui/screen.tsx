@@ -1,0 +1,137 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SyncBanner } from '@/components/sync/sync-banner';
+import { OUTLINE, RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { useText } from '@/hooks/use-text';
+import { themedStyles } from '@/hooks/use-theme';
+import { common } from '@/locales/common';
+import { useSession } from '@/stores/session';
+import { IconButton } from './button';
+import { Column, Inline } from './layout';
+import { EmptyState } from './notice';
+import { useIsPane, useLeave } from './split';
+import { Text } from './text';
+
+export interface ScreenProps {
+  title: string;
+  /** The title is something that people typed, and is shown as they typed it. */
+  typedTitle?: boolean;
+  /** Icon buttons in the header. */
+  actions?: ReactNode;
+  /** `padded` and `rows` scroll. `fill` is for a `List`, a map or a camera. */
+  layout?: 'padded' | 'rows' | 'fill';
+  /** The main action, within reach of the thumb. */
+  footer?: ReactNode;
+  /** Parts of the frame to leave out, on the screen that they would lead to. */
+  without?: 'banner' | 'emergency';
+  children?: ReactNode;
+}
+
+/** The frame of every screen: header, emergency button, sync banner, content and main action. */
+export function Screen({
+  title,
+  typedTitle,
+  actions,
+  layout = 'padded',
+  footer,
+  without,
+  children,
+}: ScreenProps): ReactElement {
+  const t = useText();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const inTabs = use(BottomTabBarHeightContext) !== undefined;
+  const inPane = useIsPane();
+  const leave = useLeave();
+  const ready = useSession((state) => state.phase === 'ready');
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Column
+        grow
+        style={{ paddingTop: top, paddingBottom: inTabs ? 0 : bottom, paddingLeft: left, paddingRight: right }}
+      >
+        <Inline gap="xs" style={styles.header}>
+          {!inTabs && !inPane && navigation.canGoBack() && (
+            <IconButton icon="arrow-back" label={t(common.back)} onPress={leave} />
+          )}
+          <Text
+            variant={typedTitle ? 'name' : 'title'}
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {actions}
+          {!inPane && without !== 'emergency' && (
+            <Pressable
+              role="button"
+              aria-label={`${t(common.sos)} ${t(common.emergency)}`}
+              onPress={() => navigation.navigate('Emergency')}
+              style={({ pressed }) => [styles.emergency, pressed && styles.pressed]}
+            >
+              <Text variant="heading" color="onDanger">
+                {t(common.sos)}
+              </Text>
+            </Pressable>
+          )}
+        </Inline>
+        {ready && !inPane && !without && <SyncBanner />}
+        {layout === 'fill' ? (
+          <Column grow>{children}</Column>
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, layout === 'padded' && styles.padded]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && (
+          <View style={styles.footer}>
+            <Column gap="sm" style={[styles.content, styles.footerContent]}>
+              {footer}
+            </Column>
+          </View>
+        )}
+      </Column>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** In place of a record's screen: blank while it loads (`undefined`), and an explanation if it is gone (`null`). */
+export function AbsentScreen({ title, record }: { title: string; record: null | undefined }): ReactElement {
+  const t = useText();
+  return <Screen title={title}>{record === null && <EmptyState icon="search-off" text={t(common.gone)} />}</Screen>;
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    minHeight: 64,
+    paddingLeft: SPACE.xs,
+    paddingRight: SPACE.sm,
+    borderBottomWidth: OUTLINE.thick,
+    borderColor: colors.outline,
+  },
+  title: { flex: 1, paddingLeft: SPACE.sm },
+  emergency: {
+    minWidth: SIZE.mainAction,
+    minHeight: SIZE.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.danger,
+  },
+  pressed: { opacity: 0.7 },
+  content: { width: '100%', maxWidth: SIZE.content, alignSelf: 'center' },
+  padded: { padding: SPACE.md, gap: SPACE.md },
+  footer: { borderTopWidth: OUTLINE.rule, borderColor: colors.rule },
+  footerContent: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, paddingBottom: SPACE.sm + SPACE.xs },
+}));

@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OUTLINE, RADIUS, SPACE } from '@/constants/tokens';
+import { useText } from '@/hooks/use-text';
+import { themedStyles, useIsWide } from '@/hooks/use-theme';
+import { common } from '@/locales/common';
+import { IconButton } from './button';
+import { Column, Inline } from './layout';
+import { Text } from './text';
+import { Toast } from './toast';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+  /** `padded` and `rows` scroll. `fill` takes the whole height, for a list or a picture of its own. */
+  layout?: 'padded' | 'rows' | 'fill';
+  footer?: ReactNode;
+}
+
+/** Rises over the screen for as long as it is rendered. */
+export function Sheet({ title, onClose, children, layout = 'padded', footer }: Props): ReactElement {
+  const t = useText();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const wide = useIsWide();
+  return (
+    <Modal
+      transparent
+      visible
+      onRequestClose={onClose}
+      aria-label={title}
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          style={[styles.sheet, layout === 'fill' && styles.fill, { marginTop: top + SPACE.lg, paddingBottom: bottom }]}
+        >
+          <Inline style={styles.header}>
+            <Text variant="title" role="heading" style={styles.fill}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t(common.close)} onPress={onClose} />
+          </Inline>
+          {layout === 'fill' ? (
+            <Column grow>{children}</Column>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={layout === 'padded' && styles.padded}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer && (
+            <Column padded gap="md">
+              {footer}
+            </Column>
+          )}
+        </View>
+        <Toast inSheet />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
+  centred: { justifyContent: 'center', paddingBottom: SPACE.lg },
+  sheet: {
+    width: '100%',
+    maxWidth: 600,
+    flexShrink: 1,
+    borderWidth: OUTLINE.thick,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.background,
+  },
+  fill: { flex: 1 },
+  header: {
+    paddingLeft: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderBottomWidth: OUTLINE.thin,
+    borderColor: colors.outline,
+  },
+  padded: { padding: SPACE.md, gap: SPACE.md },
+}));

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { createContext, use, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { OUTLINE, SIZE } from '@/constants/tokens';
+import { useText } from '@/hooks/use-text';
+import { themedStyles, useIsWide } from '@/hooks/use-theme';
+import { common } from '@/locales/common';
+import { EmptyState } from './notice';
+
+const PaneContext = createContext<(() => void) | undefined>(undefined);
+
+export const useIsPane = (): boolean => use(PaneContext) !== undefined;
+
+/** Leaves the screen, or empties the pane that it is shown in. */
+export function useLeave(): () => void {
+  const navigation = useNavigation();
+  return use(PaneContext) ?? (() => navigation.canGoBack() && navigation.goBack());
+}
+
+interface Props {
+  list(open: (id: string) => void, selectedId?: string): ReactElement;
+  detail(id: string): ReactElement;
+  /** Goes to the detail's own screen, where there is no room beside the list. */
+  navigate(id: string): void;
+}
+
+/** A list, with its detail beside it on a wide screen. */
+export function Split({ list, detail, navigate }: Props): ReactElement {
+  const t = useText();
+  const styles = useStyles();
+  const wide = useIsWide();
+  const [selectedId, select] = useState<string>();
+  return (
+    <View style={styles.split}>
+      <View style={wide ? styles.list : styles.fill}>{wide ? list(select, selectedId) : list(navigate)}</View>
+      {wide && (
+        <View key={selectedId} style={styles.fill}>
+          <PaneContext value={() => select(undefined)}>
+            {selectedId ? detail(selectedId) : <EmptyState icon="west" text={t(common.chooseFromList)} />}
+          </PaneContext>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  split: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
+  list: { width: SIZE.listPane, borderRightWidth: OUTLINE.thick, borderColor: colors.outline },
+  fill: { flex: 1, minWidth: 0 },
+}));

@@ -1,0 +1,52 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { create } from 'zustand';
+import { SIZE, SPACE } from '@/constants/tokens';
+import { attempt } from '@/hooks/use-action';
+import { useText } from '@/hooks/use-text';
+import { common } from '@/locales/common';
+import { useOverlays } from '@/stores/notices';
+
+const SHOWN_MS = 7000;
+const useOpenSheets = create(() => 0);
+const dismiss = (): void => useOverlays.setState({ notice: undefined });
+
+/** Shows what `notify` said. A sheet covers the app's own, so it brings one with it. */
+export function Toast({ inSheet = false }: { inSheet?: boolean }): ReactElement | null {
+  const t = useText();
+  const notice = useOverlays((overlays) => overlays.notice);
+  const covered = useOpenSheets((count) => count > 0) && !inSheet;
+  useEffect(() => {
+    if (!inSheet) return;
+    useOpenSheets.setState((count) => count + 1, true);
+    return () => useOpenSheets.setState((count) => count - 1, true);
+  }, [inSheet]);
+  useEffect(() => {
+    const timer = notice && setTimeout(dismiss, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  if (!notice || covered) return null;
+  const { text, undo } = notice;
+  const action = undo && { label: t(common.undo), onPress: () => void attempt(undo), labelStyle: styles.action };
+  return (
+    <Snackbar
+      visible
+      duration={Infinity}
+      onDismiss={dismiss}
+      action={action}
+      wrapperStyle={styles.place}
+      style={styles.toast}
+    >
+      {text}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clear of the tab bar and the main action.
+  place: { bottom: 3 * SIZE.mainAction, alignItems: 'center' },
+  toast: { width: '92%', maxWidth: 560 },
+  action: { fontWeight: '900', textTransform: 'uppercase', marginVertical: SPACE.md },
+});

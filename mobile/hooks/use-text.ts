@@ -1,0 +1,34 @@
+import { getLocales, useLocales, type Locale } from 'expo-localization';
+import { Format } from '@/lib/format';
+import { LANGUAGES, translatorFor, type Language, type Translate } from '@/locales/phrase';
+import { useTimeZone } from '@/stores/session';
+import { useSettings } from '@/stores/settings';
+
+function languageOf(locales: readonly Locale[]): Language {
+  return locales.flatMap(({ languageCode }) => LANGUAGES.filter((language) => language === languageCode))[0] ?? 'en';
+}
+
+export function useLanguage(): Language {
+  const locales = useLocales();
+  return useSettings((settings) => settings.language) ?? languageOf(locales);
+}
+
+/** `t(phrase, values)` gives a phrase of the catalogue in the user's language. */
+export const useText = (): Translate => translatorFor(useLanguage());
+
+/** The same, outside a component. */
+export const currentText = (): Translate => translatorFor(useSettings.getState().language ?? languageOf(getLocales()));
+
+const formats = new Map<string, Format>();
+
+function formatFor(locale: string, timeZone: string): Format {
+  const key = `${locale} ${timeZone}`;
+  return formats.get(key) ?? formats.set(key, new Format(locale, timeZone)).get(key)!;
+}
+
+/** The device's locale, or the Swiss one of the app's language if the device speaks another. */
+export function useFormat(): Format {
+  const [device] = useLocales();
+  const language = useLanguage();
+  return formatFor(device.languageCode === language ? device.languageTag : `${language}-CH`, useTimeZone());
+}

@@ -1,0 +1,29 @@
+import { SQLITE_SETTINGS, type SqlDriver, type SqlValue } from '@forestry/sync/local/database';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { JOURNAL_SETTINGS } from './sqlite-settings';
+
+export { deleteDatabaseAsync as deleteDatabase } from 'expo-sqlite';
+
+export async function openDriver(name: string): Promise<SqlDriver> {
+  const database = await openDatabaseAsync(name, { useNewConnection: true });
+  const settings = [...SQLITE_SETTINGS, ...JOURNAL_SETTINGS];
+  await database.execAsync(settings.map((setting) => `PRAGMA ${setting};`).join(''));
+
+  async function execute<Row>(sql: string, parameters: readonly SqlValue[], readRows: boolean): Promise<Row[]> {
+    const statement = await database.prepareAsync(sql);
+    try {
+      const result = await statement.executeAsync<Row>([...parameters]);
+      return readRows ? await result.getAllAsync() : [];
+    } finally {
+      // After a failed statement this fails too, with a message that would hide the cause.
+      await statement.finalizeAsync().catch(() => undefined);
+    }
+  }
+
+  return {
+    all: (sql, parameters = []) => execute(sql, parameters, true),
+    run: async (sql, parameters) =>
+      void (await (parameters ? execute(sql, parameters, false) : database.execAsync(sql))),
+    close: () => database.closeAsync(),
+  };
+}

@@ -1,0 +1,3 @@
+import { phrases } from './phrase';
+
+export const addresses = phrases({ address: ['Address', 'Adresse', 'Adresse', 'Indirizzo'] });

@@ -1,0 +1,239 @@
+import { RuleError, type Problem, type ProblemCode } from '@forestry/core/records/problem';
+import { ApiError } from '@forestry/sync/api/api';
+import { DiskFullError } from '@forestry/sync/local/database';
+import { phrases, type Phrase, type Translate } from './phrase';
+
+export const problems = phrases<ProblemCode>({
+  invalid: [
+    'This cannot be read. Check how it is written.',
+    'Das ist nicht lesbar. Prüfen Sie die Schreibweise.',
+    'Ceci est illisible. Vérifiez la saisie.',
+    'Non è leggibile. Controlli com’è scritto.',
+  ],
+  required: ['Fill this in.', 'Bitte ausfüllen.', 'À remplir.', 'Da compilare.'],
+  too_long: ['This is too long.', 'Das ist zu lang.', 'C’est trop long.', 'È troppo lungo.'],
+  out_of_range: [
+    'This number is out of range.',
+    'Diese Zahl liegt ausserhalb des Bereichs.',
+    'Ce nombre est hors limites.',
+    'Questo numero è fuori dai limiti.',
+  ],
+  unknown_entity: [
+    'The server is older than this app. Ask for it to be updated.',
+    'Der Server ist älter als diese App. Lassen Sie ihn aktualisieren.',
+    'Le serveur est plus ancien que l’application. Faites-le mettre à jour.',
+    'Il server è più vecchio dell’app. Lo faccia aggiornare.',
+  ],
+  not_found: [
+    'The record no longer exists.',
+    'Den Eintrag gibt es nicht mehr.',
+    'L’élément n’existe plus.',
+    'L’elemento non esiste più.',
+  ],
+  forbidden: [
+    'You may not do this. Ask a manager.',
+    'Dazu fehlt Ihnen die Berechtigung. Fragen Sie die Leitung.',
+    'Vous n’y êtes pas autorisé. Demandez à un responsable.',
+    'Non è autorizzato. Chieda a un responsabile.',
+  ],
+  immutable: [
+    'This cannot be changed afterwards.',
+    'Das lässt sich nachträglich nicht ändern.',
+    'Ceci ne peut plus être modifié.',
+    'Non si può più modificare.',
+  ],
+  missing_reference: [
+    'It belongs to something that the server does not have.',
+    'Es gehört zu etwas, das der Server nicht hat.',
+    'Ceci dépend d’un élément que le serveur n’a pas.',
+    'Dipende da qualcosa che il server non ha.',
+  ],
+  file_missing: [
+    'Its file is not on the server.',
+    'Die Datei dazu ist nicht auf dem Server.',
+    'Son fichier n’est pas sur le serveur.',
+    'Il suo file non è sul server.',
+  ],
+  file_refused: [
+    'The server refused the file. It may be too large.',
+    'Der Server hat die Datei abgelehnt. Sie ist vielleicht zu gross.',
+    'Le serveur a refusé le fichier. Il est peut-être trop grand.',
+    'Il server ha rifiutato il file. Forse è troppo grande.',
+  ],
+  file_empty: ['The file is empty.', 'Die Datei ist leer.', 'Le fichier est vide.', 'Il file è vuoto.'],
+  file_too_large: [
+    'A file may have at most {max} MB.',
+    'Eine Datei darf höchstens {max} MB gross sein.',
+    'Un fichier peut avoir {max} Mo au plus.',
+    'Un file può avere al massimo {max} MB.',
+  ],
+  held: [
+    'It waits for an earlier change.',
+    'Es wartet auf eine frühere Änderung.',
+    'Ceci attend une modification antérieure.',
+    'Attende una modifica precedente.',
+  ],
+  too_large: [
+    'The change is too large to send. Shorten it.',
+    'Die Änderung ist zu gross zum Senden. Kürzen Sie sie.',
+    'La modification est trop grande. Raccourcissez-la.',
+    'La modifica è troppo grande. La accorci.',
+  ],
+  in_use: [
+    'It cannot be deleted, because other records use it.',
+    'Löschen geht nicht, weil andere Einträge es verwenden.',
+    'Suppression impossible : d’autres éléments l’utilisent.',
+    'Non si può eliminare: altri elementi lo usano.',
+  ],
+  email_taken: [
+    'This e-mail address already has an account.',
+    'Diese E-Mail-Adresse hat schon ein Konto.',
+    'Cette adresse e-mail a déjà un compte.',
+    'Questo indirizzo e-mail ha già un conto.',
+  ],
+  last_manager: [
+    'The company needs at least one active manager.',
+    'Der Betrieb braucht mindestens eine aktive Leitung.',
+    'L’entreprise doit garder au moins un responsable actif.',
+    'L’azienda deve avere almeno un responsabile attivo.',
+  ],
+  end_before_start: [
+    'The end must be after the start.',
+    'Das Ende muss nach dem Beginn liegen.',
+    'La fin doit suivre le début.',
+    'La fine deve seguire l’inizio.',
+  ],
+  time_too_long: [
+    'An entry may not be longer than 16 hours.',
+    'Ein Eintrag darf nicht länger als 16 Stunden sein.',
+    'Une saisie ne peut pas dépasser 16 heures.',
+    'Una registrazione non può superare le 16 ore.',
+  ],
+  time_overlap: [
+    'This overlaps another time entry. Change its start or end.',
+    'Das überschneidet sich mit einem anderen Zeiteintrag. Ändern Sie Beginn oder Ende.',
+    'Ceci chevauche une autre saisie. Modifiez le début ou la fin.',
+    'Si sovrappone a un’altra registrazione. Cambi l’inizio o la fine.',
+  ],
+  absence_overlap: [
+    'There is already an absence on one of these days.',
+    'An einem dieser Tage gibt es schon eine Abwesenheit.',
+    'Il y a déjà une absence l’un de ces jours.',
+    'In uno di questi giorni c’è già un’assenza.',
+  ],
+  month_locked: [
+    'The month is submitted or approved. Ask a manager to return it.',
+    'Der Monat ist eingereicht oder genehmigt. Bitten Sie die Leitung, ihn zurückzugeben.',
+    'Le mois est soumis ou approuvé. Demandez à un responsable de le renvoyer.',
+    'Il mese è inviato o approvato. Chieda a un responsabile di restituirlo.',
+  ],
+  month_transition: [
+    'The month is no longer in a state that allows this.',
+    'Der Stand des Monats lässt das nicht mehr zu.',
+    'L’état du mois ne le permet plus.',
+    'Lo stato del mese non lo consente più.',
+  ],
+  month_unfinished: [
+    'The month has a running timer or an entry that needs attention.',
+    'Der Monat hat einen laufenden Timer oder einen ungeklärten Eintrag.',
+    'Le mois a un minuteur en cours ou une saisie à régler.',
+    'Il mese ha un timer in corso o una registrazione da chiarire.',
+  ],
+  status_step: [
+    'A stack’s status moves forward one step at a time.',
+    'Der Status eines Polters geht Schritt für Schritt vorwärts.',
+    'Le statut d’une pile avance d’une étape à la fois.',
+    'Lo stato di una catasta avanza un passo alla volta.',
+  ],
+  stack_not_new: [
+    'A stack can only be deleted while it is new.',
+    'Ein Polter lässt sich nur im Status Neu löschen.',
+    'Une pile ne peut être supprimée qu’au statut Nouveau.',
+    'Una catasta si può eliminare solo finché è nuova.',
+  ],
+  photo_limit: [
+    'A stack has at most 10 photos.',
+    'Ein Polter hat höchstens 10 Fotos.',
+    'Une pile a 10 photos au plus.',
+    'Una catasta ha al massimo 10 foto.',
+  ],
+});
+
+const failures = phrases({
+  atMost: ['The most is {max}.', 'Höchstens {max}.', 'Au plus {max}.', 'Al massimo {max}.'],
+  tooSmall: [
+    'This number is too small.',
+    'Diese Zahl ist zu klein.',
+    'Ce nombre est trop petit.',
+    'Questo numero è troppo piccolo.',
+  ],
+  diskFull: [
+    'Not saved: this device has no space left. Free some, then save again.',
+    'Nicht gespeichert: Das Gerät hat keinen Platz mehr. Schaffen Sie Platz und speichern Sie nochmals.',
+    'Non enregistré : l’appareil est plein. Libérez de la place, puis réessayez.',
+    'Non salvato: il dispositivo è pieno. Liberi spazio e salvi di nuovo.',
+  ],
+  network: [
+    'This needs a connection, and the server does not answer.',
+    'Dafür braucht es eine Verbindung, und der Server antwortet nicht.',
+    'Il faut une connexion, et le serveur ne répond pas.',
+    'Serve una connessione e il server non risponde.',
+  ],
+  invalid_credentials: [
+    'The e-mail or the password is wrong.',
+    'E-Mail oder Passwort ist falsch.',
+    'L’e-mail ou le mot de passe est faux.',
+    'L’e-mail o la password è errata.',
+  ],
+  wrong_password: [
+    'The current password is wrong.',
+    'Das bisherige Passwort ist falsch.',
+    'Le mot de passe actuel est faux.',
+    'La password attuale è errata.',
+  ],
+  too_many_attempts: [
+    'Too many wrong passwords. Try again in 15 minutes.',
+    'Zu viele falsche Passwörter. Versuchen Sie es in 15 Minuten wieder.',
+    'Trop de mots de passe faux. Réessayez dans 15 minutes.',
+    'Troppe password errate. Riprovi tra 15 minuti.',
+  ],
+  other: [
+    'That did not work: {cause}',
+    'Das hat nicht geklappt: {cause}',
+    'Cela n’a pas fonctionné : {cause}',
+    'Non ha funzionato: {cause}',
+  ],
+});
+
+const byCode: Record<string, Phrase | undefined> = { ...problems, ...failures };
+
+/** A failure that is worded already. */
+export class Complaint extends Error {
+  constructor(
+    readonly phrase: Phrase,
+    readonly field?: string,
+    readonly values?: Parameters<Translate>[1],
+  ) {
+    super(phrase[0]);
+  }
+}
+
+export function explainProblem(
+  t: Translate,
+  { code, min, max }: Pick<Problem, 'min' | 'max'> & { code: string },
+): string {
+  if (min !== undefined) return t(failures.tooSmall);
+  const sentence = t(byCode[code] ?? failures.other, { cause: code, max: max ?? '' });
+  return max !== undefined && (code === 'too_long' || code === 'out_of_range')
+    ? `${sentence} ${t(failures.atMost, { max })}`
+    : sentence;
+}
+
+/** What happened and what to do, for any error. */
+export function explainError(t: Translate, error: unknown): string {
+  if (error instanceof Complaint) return t(error.phrase, error.values);
+  if (error instanceof RuleError) return explainProblem(t, error.problem);
+  if (error instanceof DiskFullError) return t(failures.diskFull);
+  if (error instanceof ApiError) return explainProblem(t, error);
+  return t(failures.other, { cause: error instanceof Error ? error.message : String(error) });
+}

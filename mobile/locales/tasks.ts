@@ -1,0 +1,3 @@
+import { phrases } from './phrase';
+
+export const tasks = phrases({ task: ['Task', 'Aufgabe', 'Tâche', 'Compito'] });

@@ -1,0 +1,49 @@
+import { DEFAULT_TIME_ZONE } from '@forestry/core/calendar/zone';
+import type { Company } from '@forestry/core/company/company';
+import type { User } from '@forestry/core/company/user';
+import type { MapTiles } from '@forestry/core/wire/messages';
+import type { Engine } from '@forestry/sync/engine';
+import type { SyncStatus } from '@forestry/sync/status';
+import { create } from 'zustand';
+import type { AppFileStore } from '@/lib/file-store';
+import type { Obstacle } from '@/lib/host';
+
+/** What the sign-in gave, without the token. */
+export interface Account {
+  server: string;
+  user: User;
+  epoch: string;
+  map?: MapTiles;
+}
+
+export interface OpenSession {
+  account: Account;
+  engine: Engine;
+  fileStore: AppFileStore;
+  /** The user's and the company's records, kept current. */
+  user: User;
+  company?: Company;
+}
+
+export type Phase = 'starting' | Obstacle | 'broken' | 'signedOut' | 'downloading' | 'inactive' | 'ready';
+
+interface SessionState {
+  phase: Phase;
+  session?: OpenSession;
+  status: SyncStatus;
+  /** The server ended the last sign-in. */
+  expired?: boolean;
+  /** Why the app could not start. */
+  error?: unknown;
+}
+
+export const useSession = create<SessionState>(() => ({
+  phase: 'starting',
+  status: { connection: 'unknown', clockErrorMs: 0, transfers: {} },
+}));
+
+/** These are for screens behind the sign-in, which leave the tree before the session does. */
+export const useEngine = (): Engine => useSession((state) => state.session?.engine)!;
+export const useMe = (): User => useSession((state) => state.session?.user)!;
+export const useIsManager = (): boolean => useSession((state) => state.session?.user.role === 'manager');
+export const useTimeZone = (): string => useSession((state) => state.session?.company?.timeZone ?? DEFAULT_TIME_ZONE);
