@@ -2,7 +2,9 @@
 import { Command } from 'commander';
 import { backupCommands } from './commands/backup';
 import { companyCommands } from './commands/company';
+import { importCommand } from './commands/import';
 import { serveCommand } from './commands/serve';
+import { timesheetCommand } from './commands/timesheet';
 import { userCommands } from './commands/user';
 
 const program = new Command('forestry-time-timber')
@@ -14,6 +16,8 @@ const program = new Command('forestry-time-timber')
 serveCommand(program);
 companyCommands(program);
 userCommands(program);
+importCommand(program);
+timesheetCommand(program);
 backupCommands(program);
 
 try {

@@ -2,16 +2,24 @@ import { createStaticNavigation, type StaticParamList, type Theme } from '@react
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import type { ReactElement, ReactNode } from 'react';
+import { OfflineKeeper } from '@/components/documents/offline-keeper';
 import { ErrorBoundary } from '@/components/session/error-boundary';
 import { FlagSheet } from '@/components/sync/flag-sheet';
+import { TaskReminders } from '@/components/tasks/task-reminders';
 import { common } from '@/locales/common';
 import { useSession } from '@/stores/session';
+import { addressRoutes } from './addresses/routes';
+import { documentRoutes } from './documents/routes';
 import { EmergencyScreen } from './emergency/emergency';
+import { importRoutes } from './imports/routes';
+import { mapRoutes } from './map/routes';
 import { SettingsScreen } from './more/settings';
 import { projectRoutes } from './projects/routes';
+import { reportRoutes } from './reports/routes';
 import { GateScreen } from './session/gate';
 import { SyncScreen } from './sync/sync';
 import { Tabs } from './tabs';
+import { taskRoutes } from './tasks/routes';
 import { timberRoutes } from './timber/routes';
 import { timeRoutes } from './time/routes';
 
@@ -23,7 +31,13 @@ function Frame({ children }: { children: ReactNode }): ReactElement {
   return (
     <>
       {children}
-      {ready && <FlagSheet />}
+      {ready && (
+        <ErrorBoundary>
+          <FlagSheet />
+          <TaskReminders />
+          <OfflineKeeper />
+        </ErrorBoundary>
+      )}
     </>
   );
 }
@@ -42,6 +56,12 @@ const RootStack = createNativeStackNavigator({
         ...timeRoutes,
         ...timberRoutes,
         ...projectRoutes,
+        ...mapRoutes,
+        ...reportRoutes,
+        ...addressRoutes,
+        ...taskRoutes,
+        ...documentRoutes,
+        ...importRoutes,
       },
     },
     SignedOut: { if: useIsNotReady, screens: { Gate: { screen: GateScreen, linking: 'sign-in' } } },

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useTaskCount } from '@/components/tasks/use-task-count';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -21,16 +22,17 @@ const LOOKS = {
   More: { icon: 'menu', label: common.more },
 } as const;
 
-function TabBar({ state, navigation, insets, descriptors }: BottomTabBarProps): ReactElement {
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const t = useText();
   const styles = useStyles();
+  const taskCount = useTaskCount();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
         const { icon, label } = LOOKS[name as keyof typeof LOOKS];
         const selected = index === state.index;
         const color = selected ? 'onPrimary' : 'text';
-        const count = descriptors[key]?.options.tabBarBadge;
+        const count = name === 'More' ? taskCount : 0;
         return (
           <Pressable
             key={key}

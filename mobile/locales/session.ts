@@ -94,6 +94,7 @@ export const session = phrases({
     'Un problème est survenu. Rien de ce qui est enregistré n’est perdu.',
     'Qualcosa non ha funzionato. Nulla di ciò che è salvato va perso.',
   ],
+  thisDevice: ['This device', 'Dieses Gerät', 'Cet appareil', 'Questo dispositivo'],
   settings: ['Settings', 'Einstellungen', 'Réglages', 'Impostazioni'],
   language: ['Language', 'Sprache', 'Langue', 'Lingua'],
   deviceLanguage: ['As the device', 'Wie das Gerät', 'Comme l’appareil', 'Come il dispositivo'],

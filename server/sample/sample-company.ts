@@ -1,9 +1,15 @@
+import { Readable } from 'node:stream';
 import { dateIn, DEFAULT_TIME_ZONE } from '@forestry/core/calendar/zone';
 import { plusDays } from '@forestry/core/calendar/dates';
 import { addCompany, addUser, findCompany } from '../accounts/accounts';
 import { generatePassword } from '../accounts/passwords';
+import { noteUpload } from '../media/access';
 import type { Storage } from '../storage/storage';
 import { applyAll, createItem, writeCompany } from '../sync/write';
+import { sampleAddresses } from './addresses';
+import { sampleDocuments, sampleFiles } from './documents';
+import { samplePlaces } from './places';
+import { sampleTasks } from './tasks';
 import type { Sample } from './sample';
 import { sampleTimber } from './timber';
 import { sampleTime, SAMPLE_DAYS } from './time';
@@ -12,6 +18,8 @@ const PEOPLE = [
   { name: 'Sample manager', email: 'manager@example.ch', role: 'manager' },
   { name: 'Sample worker', email: 'worker@example.ch', role: 'worker' },
 ] as const;
+
+const MANAGED = [samplePlaces, sampleAddresses, sampleTasks, sampleDocuments];
 
 function sampleProjects(today: string): Sample['projects'] {
   const project = (name: string, from: number, to: number, more: object): Sample['projects'][number] =>
@@ -39,15 +47,20 @@ export async function offerSample(storage: Storage): Promise<void> {
   const [managerId, workerId] = userIds as [string, string];
   const { company } = await findCompany(storage, companyId);
   const projects = sampleProjects(today);
-  for (const actor of [
-    { id: managerId, companyId, role: 'manager' },
-    { id: workerId, companyId, role: 'worker' },
-  ] as const) {
+  const manager = { company, actor: { id: managerId, companyId, role: 'manager' } } as const;
+  const fileKeys: string[] = [];
+  for (const bytes of await sampleFiles()) {
+    const file = await storage.media.store(companyId, Readable.from([bytes]));
+    await noteUpload(storage, manager, file);
+    fileKeys.push(file.key);
+  }
+  for (const actor of [manager.actor, { id: workerId, companyId, role: 'worker' }] as const) {
     await writeCompany(storage, { company, actor }, async (ledger) => {
       const costCentres = await ledger.find('costCentre', 'companyId', companyId);
       const costCentreIds = [...costCentres].sort((a, b) => a.code.localeCompare(b.code)).map(({ id }) => id);
-      const sample: Sample = { today, now: ledger.now, managerId, workerId, projects, costCentreIds };
-      const shared = actor.role === 'manager' ? projects : sampleTimber(sample);
+      const sample: Sample = { today, fileKeys, now: ledger.now, managerId, workerId, projects, costCentreIds };
+      const shared =
+        actor.role === 'manager' ? [...projects, ...MANAGED.flatMap((part) => part(sample))] : sampleTimber(sample);
       await applyAll([...shared, ...sampleTime(sample, actor)], ledger);
     });
   }

@@ -8,4 +8,6 @@ export interface Sample {
   workerId: string;
   projects: OutboxItem[];
   costCentreIds: string[];
+  /** The keys of `sampleFiles`, in order. */
+  fileKeys: string[];
 }

@@ -1,10 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { AddressMoreRows } from '@/components/addresses/more-rows';
+import { DocumentMoreRows } from '@/components/documents/more-rows';
+import { MapMoreRows } from '@/components/map/more-rows';
+import { ReportMoreRows } from '@/components/reports/more-rows';
+import { TaskMoreRows } from '@/components/tasks/more-rows';
+import { TimberMoreRows } from '@/components/timber/more-rows';
+import { TimeMoreRows } from '@/components/time/more-rows';
 import { SignOutSheet } from '@/components/session/sign-out-sheet';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
-import { Row } from '@/components/ui/row';
+import { Row, SectionHeading } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useText } from '@/hooks/use-text';
@@ -28,6 +35,14 @@ export function MoreScreen(): ReactElement {
           {company?.sample && <Badge tone="info" label={t(session.sample)} />}
         </Card>
       </Column>
+      <AddressMoreRows />
+      <TaskMoreRows />
+      <DocumentMoreRows />
+      <ReportMoreRows />
+      <TimeMoreRows />
+      <TimberMoreRows />
+      <MapMoreRows />
+      <SectionHeading title={t(session.thisDevice)} />
       <Row icon="sync" title={t(sync.title)} onPress={() => navigation.navigate('Sync')} />
       <Row icon="settings" title={t(session.settings)} onPress={() => navigation.navigate('Settings')} />
       <Row icon="logout" title={t(session.signOut)} onPress={() => setLeaving(true)} />

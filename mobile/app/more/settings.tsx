@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
+import { StorageSettings } from '@/components/documents/storage-settings';
 import { Choice, Toggle } from '@/components/ui/chips';
 import { Labelled } from '@/components/ui/input';
 import { Screen } from '@/components/ui/screen';
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement {
         value={filesOnWifiOnly}
         onChange={(value) => changeSettings({ filesOnWifiOnly: value })}
       />
+      <StorageSettings />
       <Labelled label={t(session.server)}>
         <Text>{server}</Text>
       </Labelled>

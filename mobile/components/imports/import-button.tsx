@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function ImportButton(_props: { entity: 'address' | 'task' }): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Kinds } from '@/components/records/kind';
+
+export const mapKinds: Kinds = {};

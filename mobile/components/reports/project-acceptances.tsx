@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function ProjectAcceptances(_props: { projectId: string }): ReactElement | null {
+  return null;
+}

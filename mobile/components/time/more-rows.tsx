@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function TimeMoreRows(): ReactElement | null {
+  return null;
+}
