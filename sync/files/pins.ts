@@ -1,0 +1,18 @@
+import type { Engine } from '../engine';
+import type { Reading } from '../local/database';
+import { readKept } from '../local/kept';
+
+export type Pinnable = 'document' | 'project';
+
+/** A pin belongs to this device, so it is a kept value and not a record. */
+const pinKey = (entity: Pinnable, id: string): string => `pin:${entity}:${id}`;
+
+/** SQL for whether the record whose id is in `column` is pinned. */
+export const pinnedSql = (entity: Pinnable, column: string): string =>
+  `EXISTS (SELECT 1 FROM kept WHERE kept.key = '${pinKey(entity, '')}' || ${column})`;
+
+export const isPinned = async (sql: Reading, entity: Pinnable, id: string): Promise<boolean> =>
+  (await readKept(sql, pinKey(entity, id))) === true;
+
+export const setPinned = (engine: Engine, entity: Pinnable, id: string, pinned: boolean): Promise<void> =>
+  engine.keep(pinKey(entity, id), pinned || undefined);
