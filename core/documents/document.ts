@@ -1,17 +1,26 @@
 import { z } from 'zod';
 import { EVERYONE, MANAGERS, only } from '../records/audience';
 import { defineEntity, links } from '../records/entity';
-import { fileKey, id, name, text } from '../records/fields';
+import { date, id, name, text } from '../records/fields';
 import { crewWrites, isManager } from '../records/permissions';
 import { FORBIDDEN } from '../records/problem';
 import type { RecordWith } from '../records/types';
+import { keptVersionId } from './document-version';
+import { FILE_FIELDS, fileFields, fileOf } from './file-fields';
 
 const fields = {
   projectId: id.nullish(),
   kind: z.enum(['file', 'acceptance']).default('file'),
   title: name.normalize('NFC'),
-  fileKey,
-  mime: text.default('application/octet-stream'),
+  ...fileFields,
+  /** One of `STANDARD_TYPES`, or the name of a `documentType`. */
+  type: text.normalize('NFC').nullish(),
+  date: date.nullish(),
+  notes: text.nullish(),
+  addressId: id.nullish(),
+  taskId: id.nullish(),
+  stackId: id.nullish(),
+  expiresOn: date.nullish(),
   managersOnly: z.boolean().nullish(),
 };
 
@@ -24,12 +33,34 @@ declare module '../records/types' {
 
 export const document = defineEntity('document', {
   fields,
-  together: [['fileKey', 'mime']],
-  refs: { projectId: links('project') },
+  together: [FILE_FIELDS],
+  // The file that loses stays in the history, so there is nothing to settle.
+  incidental: FILE_FIELDS,
+  refs: { projectId: links('project'), addressId: links('address'), taskId: links('task'), stackId: links('logStack') },
   files: ['fileKey'],
-  search: (document) => [document.title],
+  lookups: ['projectId'],
+  indexes: [['projectId', 'createdAt'], ['createdAt'], ['date'], ['expiresOn'], ['addressId'], ['taskId'], ['stackId']],
+  search: (document) => [document.title, document.fileName, document.notes],
   sortName: (document) => document.title,
   readers: (document) => (document.managersOnly ? only(MANAGERS) : EVERYONE),
   permit: (change, context) =>
     change.after.managersOnly && !isManager(context.actor) ? FORBIDDEN : crewWrites(change, context),
+
+  /** A client that sends only a new `fileKey` must not keep the old file's name and size. */
+  derive({ before, after, given }, { side }) {
+    if (side === 'device' || !before || before.fileKey === after.fileKey) return;
+    if (given.fileName === undefined) after.fileName = undefined;
+    if (given.size === undefined) after.size = undefined;
+  },
+
+  /** The app sends the versions itself. For a client that only replaces the key, the server keeps the history. */
+  async effects({ before, after, offer }, context) {
+    if (offer || !before || before.fileKey === after.fileKey) return;
+    const versions = await context.find('documentVersion', 'documentId', after.id);
+    for (const state of [before, after]) {
+      if (versions.some(({ fileKey }) => fileKey === state.fileKey)) continue;
+      const values = { documentId: after.id, ...fileOf(state), original: state === before };
+      await context.put('documentVersion', keptVersionId(after.id, state.fileKey), values);
+    }
+  },
 });
