@@ -1,27 +1,115 @@
 import { z } from 'zod';
-import { defineEntity, links } from '../records/entity';
-import { date, id, name } from '../records/fields';
+import { toInstant } from '../calendar/zone';
+import { defineEntity, links, type Change, type RuleContext } from '../records/entity';
+import { date, id, instant, name, text, timeOfDay } from '../records/fields';
 import { crewWrites } from '../records/permissions';
 import type { RecordWith } from '../records/types';
+import { isRule } from './rule';
+
+export const PRIORITIES = ['high', 'normal', 'low'] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
+/** What a task hands on to its next occurrence, and what a template keeps of it. */
+export const workFields = {
+  title: name,
+  notes: text.nullish(),
+  dueTime: timeOfDay.nullish(),
+  priority: z.enum(PRIORITIES).nullish(),
+  /** An RRULE without its name and without DTSTART: `FREQ=WEEKLY;BYDAY=MO`. COUNT includes this occurrence. */
+  repeat: z.string().max(500).refine(isRule).nullish(),
+  repeatFromCompletion: z.boolean().nullish(),
+};
 
 const fields = {
+  ...workFields,
   projectId: id.nullish(),
-  title: name,
   dueDate: date.nullish(),
   assigneeId: id.nullish(),
   done: z.boolean().default(false),
+  doneAt: instant.nullish(),
+  doneBy: id.nullish(),
+  siteId: id.nullish(),
+  stackId: id.nullish(),
+  addressId: id.nullish(),
+  /** The date from which a fixed schedule runs, so that a short month or a postponement does not shift it. */
+  repeatStart: date.nullish(),
+  /** The id of the series' first task, on every later one. */
+  seriesId: id.nullish(),
+  previousId: id.nullish(),
+  /**
+   * The due date as counted from the completion of the previous occurrence. Two people who finish that one on
+   * different days count two dates, which is no conflict, whereas two typed due dates are.
+   */
+  countedDate: date.nullish(),
 };
 
-export type Task = RecordWith<typeof fields>;
+type Derived = {
+  /** Open tasks sort by it: date, time, priority. */
+  rank: string;
+  /** When the server learnt that someone else had given the task to its assignee. */
+  assignedAt?: string;
+};
+
+export type Task = RecordWith<typeof fields, Derived>;
 declare module '../records/types' {
   interface Records {
     task: Task;
   }
 }
 
+/** It sorts after every date and time. */
+const LAST = '~';
+
+function deriveDue({ before, after, given }: Change<Task>): void {
+  const untouched = !after.dueDate || after.dueDate === before?.countedDate;
+  if (given.countedDate && untouched) after.dueDate = given.countedDate;
+  after.rank = `${after.dueDate ?? LAST} ${after.dueTime ?? LAST} ${PRIORITIES.indexOf(after.priority ?? 'normal')}`;
+}
+
+function derivePeople({ before, after }: Change<Task>, { actor, now }: RuleContext): void {
+  if (after.done) {
+    after.doneAt ??= after.updatedAt;
+    // Whoever imports a finished task did not finish it.
+    if (before && !before.done) after.doneBy ??= actor.id;
+  } else after.doneAt = after.doneBy = undefined;
+  if (after.assigneeId !== before?.assigneeId) {
+    after.assignedAt = after.assigneeId && after.assigneeId !== actor.id ? toInstant(now) : undefined;
+  }
+}
+
 export const task = defineEntity('task', {
   fields,
-  refs: { projectId: links('project'), assigneeId: links('user') },
-  search: (task) => [task.title],
-  permit: crewWrites,
+  together: [
+    ['done', 'doneAt', 'doneBy'],
+    ['repeat', 'repeatFromCompletion'],
+  ],
+  incidental: ['doneAt', 'doneBy', 'repeatStart', 'countedDate'],
+  refs: {
+    projectId: links('project'),
+    assigneeId: links('user'),
+    doneBy: links('user'),
+    siteId: links('site'),
+    stackId: links('logStack'),
+    addressId: links('address'),
+  },
+  lookups: ['seriesId'],
+  indexes: [
+    ['done', 'rank', 'id'],
+    ['done', 'assigneeId', 'rank', 'id'],
+    ['done', 'projectId', 'rank', 'id'],
+    ['done', 'doneAt'],
+  ],
+  search: (task) => [task.title, task.notes],
+  derive(change, context) {
+    deriveDue(change);
+    derivePeople(change, context);
+  },
+
+  /** Whoever reopens a task may take back the occurrence that its tick made. */
+  async permit(change, context) {
+    const refusal = crewWrites(change, context);
+    const { previousId, done } = change.after;
+    if (!refusal || !previousId || done) return refusal;
+    return (await context.get('task', previousId))?.done === false ? undefined : refusal;
+  },
 });

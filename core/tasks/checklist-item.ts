@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { defineEntity, partOf } from '../records/entity';
+import { id, name } from '../records/fields';
+import type { RecordWith } from '../records/types';
+
+const fields = { taskId: id, title: name, done: z.boolean().default(false), position: z.number().default(0) };
+
+export type ChecklistItem = RecordWith<typeof fields>;
+declare module '../records/types' {
+  interface Records {
+    checklistItem: ChecklistItem;
+  }
+}
+
+/** Each step is a record of its own, so that two people's ticks never meet. */
+export const checklistItem = defineEntity('checklistItem', {
+  fields,
+  fixed: ['taskId'],
+  incidental: ['position'],
+  refs: { taskId: partOf('task') },
+  lookups: ['taskId'],
+  // Taking a step off the list is editing the task, which anyone may do.
+  permit: () => undefined,
+});
