@@ -1,4 +1,5 @@
 import type { Entity } from '../records/entity';
 import { address } from './address';
+import { addressFavourite } from './favourite';
 
-export const addressEntities: readonly Entity[] = [address];
+export const addressEntities: readonly Entity[] = [address, addressFavourite];

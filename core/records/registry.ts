@@ -1,4 +1,5 @@
 import { addressEntities } from '../addresses/entities';
+import { projectContact } from '../addresses/project-contact';
 import { company } from '../company/company';
 import { user } from '../company/user';
 import { documentEntities } from '../documents/entities';
@@ -17,6 +18,7 @@ export const ENTITIES: readonly Entity[] = [
   user,
   ...addressEntities,
   ...projectEntities,
+  projectContact,
   ...timeEntities,
   ...timberEntities,
   ...taskEntities,

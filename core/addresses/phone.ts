@@ -1,0 +1,13 @@
+/** A mobile or landline number of Switzerland has nine digits after its 0 or its +41. */
+const SWISS = /^(?:0041|41)?0?([2-9]\d{8})$/;
+
+/**
+ * The same for every spelling of a number: `079 555 01 02`, `+41 (0)79 555 01 02` and Excel's `795550102`.
+ * It is empty for text without digits.
+ */
+export function phoneKey(number: string): string {
+  const text = number.replace('(0)', '');
+  const digits = `${/^\D*\+/.test(text) ? '00' : ''}${text.replace(/\D/g, '')}`;
+  const national = SWISS.exec(digits)?.[1];
+  return national ? `0041${national}` : digits;
+}
