@@ -1,10 +1,13 @@
 import { z } from 'zod';
+import { dateIn } from '../calendar/zone';
 import { MANAGERS, only } from '../records/audience';
 import { defineEntity } from '../records/entity';
-import { date, name } from '../records/fields';
+import { date, listOf, name } from '../records/fields';
+import { sameValue } from '../records/parse';
 import { managersOnly } from '../records/permissions';
 import { FORBIDDEN } from '../records/problem';
 import type { RecordWith } from '../records/types';
+import { datedTarget, isInOrder, weeklyHours, withWeeklyTarget } from './weekly-target';
 
 export const ROLES = ['worker', 'manager'] as const;
 
@@ -19,7 +22,9 @@ const fields = {
     .regex(/^\P{Cc}+$/u)
     .nullish(),
   role: z.enum(ROLES),
-  weeklyTargetHours: z.number().min(0).max(80).default(42),
+  weeklyTargetHours: weeklyHours.default(42),
+  /** Each target with its first day, once there has been a change. The last one is `weeklyTargetHours`. */
+  weeklyTargets: listOf(datedTarget).refine(isInOrder).nullish(),
   holidayDaysPerYear: z.number().min(0).max(366).default(25),
   startDate: date.nullish(),
   leavingDate: date.nullish(),
@@ -37,11 +42,25 @@ const manages = (user: User | undefined): boolean => user?.role === 'manager' &&
 
 export const user = defineEntity('user', {
   fields,
-  together: [['startDate', 'leavingDate']],
+  together: [
+    ['startDate', 'leavingDate'],
+    ['weeklyTargetHours', 'weeklyTargets'],
+  ],
   essential: true,
   sortName: (user) => user.name,
   readers: (user) => only(user.id, MANAGERS),
   publicFields: ['name', 'role', 'active'],
+  /** A new target that comes without a date holds from today. */
+  derive({ before, after, offer }, { now, timeZone }) {
+    const dated = after.weeklyTargets?.at(-1);
+    if (dated && !sameValue(after.weeklyTargets, before?.weeklyTargets)) after.weeklyTargetHours = dated.hours;
+    else if (before && !offer) {
+      after.weeklyTargets =
+        before.weeklyTargetHours === after.weeklyTargetHours
+          ? before.weeklyTargets
+          : withWeeklyTarget(before, after.weeklyTargetHours, dateIn(now, timeZone));
+    }
+  },
   permit: (change, context) => (change.op === 'delete' ? FORBIDDEN : managersOnly(change, context)),
   async check({ before, after }, context) {
     if (after.id === MANAGERS) return { code: 'invalid', field: 'id' };

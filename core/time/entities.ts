@@ -2,7 +2,17 @@ import type { Entity } from '../records/entity';
 import { absence } from './absence';
 import { costCentre } from './cost-centre';
 import { month } from './month';
+import { openingBalance } from './opening-balance';
+import { publicHoliday } from './public-holiday';
 import { qrCode } from './qr-code';
 import { timeEntry } from './time-entry';
 
-export const timeEntities: readonly Entity[] = [costCentre, qrCode, timeEntry, absence, month];
+export const timeEntities: readonly Entity[] = [
+  costCentre,
+  qrCode,
+  timeEntry,
+  absence,
+  month,
+  publicHoliday,
+  openingBalance,
+];

@@ -9,6 +9,7 @@ import { newPassword, type SignInReply } from '@forestry/core/wire/messages';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { Failure } from '../failure';
+import { starterHolidays } from '../holidays';
 import type { Storage } from '../storage/storage';
 import type { Db, Tables } from '../storage/tables';
 import { applyAll, createItem, serverActor, writeCompany, writeWithin, type Writer } from '../sync/write';
@@ -27,6 +28,7 @@ export interface NewCompany {
 export async function addCompany(storage: Storage, details: NewCompany): Promise<string> {
   if (!companyName.safeParse(details.name).success) throw new Failure(400, 'invalid', 'The company needs a name');
   const id = newId();
+  const starters = [...starterRecords(details.canton), ...(await starterHolidays(details.canton))];
   await storage.db.transaction().execute(async (transaction) => {
     const { company } = await transaction
       .insertInto('companies')
@@ -43,8 +45,10 @@ export async function addCompany(storage: Storage, details: NewCompany): Promise
       .executeTakeFirstOrThrow();
     await writeWithin(transaction, storage, { company, actor: serverActor(id) }, async (ledger) => {
       await ledger.put('company', id, { ...details, timeZone: DEFAULT_TIME_ZONE });
-      const starters = starterRecords(details.canton).map(([entity, values]) => createItem(entity, values));
-      await applyAll(starters, ledger);
+      await applyAll(
+        starters.map(([entity, values]) => createItem(entity, values)),
+        ledger,
+      );
     });
   });
   return id;

@@ -1,3 +1,94 @@
-import type { Command } from 'commander';
+import { dateIn } from '@forestry/core/calendar/zone';
+import { date, yearMonth } from '@forestry/core/records/fields';
+import { entityOf } from '@forestry/core/records/registry';
+import type { EntityName, RecordOf } from '@forestry/core/records/types';
+import { hoursAndMinutes, wholeMinutes } from '@forestry/core/time/minutes';
+import { TimeAccount } from '@forestry/core/time/time-account';
+import { timesheetOf, type Timesheet } from '@forestry/core/time/timesheet';
+import { InvalidArgumentError, type Command } from 'commander';
+import { findAccount } from '../accounts/accounts';
+import { Failure } from '../failure';
+import type { Storage } from '../storage/storage';
+import { SqlStore } from '../sync/sql-store';
+import { serverActor } from '../sync/write';
+import { withStorage } from './command';
 
-export function timesheetCommand(_program: Command): void {}
+interface Options {
+  today?: string;
+  json?: boolean;
+}
+
+async function loadTimesheet(storage: Storage, email: string, month: string, today?: string): Promise<Timesheet> {
+  const account = await findAccount(storage, email);
+  if (!account) throw new Failure(404, 'not_found', `There is no account for ${email}`);
+  const { company, user_id: userId } = account;
+  const { id: companyId, time_zone: timeZone } = await storage.db
+    .selectFrom('companies')
+    .select(['id', 'time_zone'])
+    .where('company', '=', company)
+    .executeTakeFirstOrThrow();
+  const store = new SqlStore(storage.db, company, serverActor(companyId));
+  async function find<E extends EntityName>(entity: E, field: string, value: string): Promise<RecordOf<E>[]> {
+    const rows = await store.loadBy(entityOf(entity), field, [value]);
+    return rows.flatMap(({ record }) => (!record.deleted && record[field] === value ? [record as RecordOf<E>] : []));
+  }
+  const records = {
+    user: (await find('user', 'id', userId))[0]!,
+    timeZone,
+    entries: await find('timeEntry', 'userId', userId),
+    absences: await find('absence', 'userId', userId),
+    holidays: await find('publicHoliday', 'companyId', companyId),
+    openings: await find('openingBalance', 'userId', userId),
+  };
+  return timesheetOf(new TimeAccount(records, today ?? dateIn(storage.now(), timeZone)), month);
+}
+
+function asJson({ days, flexitimeMinutes, holidayDaysLeft }: Timesheet): string {
+  return JSON.stringify({
+    days: days.map((day) => ({
+      date: day.date,
+      targetMinutes: wholeMinutes(day.targetMinutes),
+      workedMinutes: wholeMinutes(day.workedMinutes),
+      differenceMinutes: wholeMinutes(day.differenceMinutes),
+    })),
+    flexitimeMinutes: wholeMinutes(flexitimeMinutes),
+    holidayDaysLeft,
+  });
+}
+
+function asTable({ days, total, flexitimeMinutes, holidayDaysLeft }: Timesheet): string {
+  const line = (label: string, cells: string[]): string =>
+    label.padEnd(10) + cells.map((cell) => cell.padStart(12)).join('');
+  return [
+    line('Date', ['Target', 'Worked', 'Absent', 'Difference']),
+    ...[...days, { ...total, date: 'Total' }].map((day) =>
+      line(
+        day.date,
+        [day.targetMinutes, day.workedMinutes, day.absentMinutes, day.differenceMinutes].map(hoursAndMinutes),
+      ),
+    ),
+    `Flexitime: ${hoursAndMinutes(flexitimeMinutes)}`,
+    `Holiday days left: ${holidayDaysLeft}`,
+  ].join('\n');
+}
+
+const spelt =
+  (schema: typeof date | typeof yearMonth, form: string) =>
+  (typed: string): string => {
+    if (!schema.safeParse(typed).success || !/^[12]/.test(typed)) throw new InvalidArgumentError(`It must be ${form}.`);
+    return typed;
+  };
+
+export function timesheetCommand(program: Command): void {
+  program
+    .command('timesheet')
+    .description("print a person's days of a month, and their balances")
+    .argument('<email>')
+    .argument('<month>', 'YYYY-MM', spelt(yearMonth, 'a month, as YYYY-MM'))
+    .option('--today <date>', 'the day of the balances', spelt(date, 'a date, as YYYY-MM-DD'))
+    .option('--json', 'print JSON')
+    .action(async (email: string, month: string, { today, json }: Options, command: Command) => {
+      const sheet = await withStorage(command, (storage) => loadTimesheet(storage, email, month, today));
+      console.log(json ? asJson(sheet) : asTable(sheet));
+    });
+}

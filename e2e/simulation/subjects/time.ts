@@ -42,4 +42,12 @@ export const time = {
   },
   absence: { make: (hand) => ({ type: 'holiday', ...range(hand), ...note(hand) }), edits: [note, range] },
   month: { acts: [step] },
+  publicHoliday: {
+    make: ({ word, below }) => ({ name: word(), dates: [`2027-02-0${1 + below(9)}`] }),
+    edits: [({ word }) => ({ name: word() }), ({ chance }) => ({ halfDay: chance(0.5) })],
+  },
+  openingBalance: {
+    make: ({ firm, below }) => ({ id: `${firm.worker.id}:${2026 + below(2)}`, flexitimeMinutes: below(600) - 300 }),
+    edits: [({ below }) => ({ holidayDays: below(10) })],
+  },
 };

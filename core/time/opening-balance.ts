@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { MANAGERS, only } from '../records/audience';
+import { defineEntity, uses } from '../records/entity';
+import { managersOnly } from '../records/permissions';
+import type { RecordWith } from '../records/types';
+
+const MAX_FLEXITIME_MINUTES = 5000 * 60;
+
+const fields = {
+  flexitimeMinutes: z.number().min(-MAX_FLEXITIME_MINUTES).max(MAX_FLEXITIME_MINUTES).default(0),
+  /** Days on top of the year's allowance. */
+  holidayDays: z.number().min(-366).max(366).default(0),
+};
+
+export type OpeningBalance = RecordWith<typeof fields, { userId: string; year: number }>;
+declare module '../records/types' {
+  interface Records {
+    openingBalance: OpeningBalance;
+  }
+}
+
+export const openingBalanceId = (userId: string, year: number): string => `${userId}:${year}`;
+
+export const openingBalance = defineEntity('openingBalance', {
+  fields,
+  refs: { userId: uses('user') },
+  indexes: [['userId']],
+  essential: true,
+  readers: (balance) => only(balance.userId, MANAGERS),
+  derive({ after }) {
+    after.userId = after.id.slice(0, -':YYYY'.length);
+    after.year = Number(after.id.slice(-'YYYY'.length));
+  },
+  permit: (change, context) =>
+    /.:[12]\d{3}$/.test(change.after.id) ? managersOnly(change, context) : { code: 'invalid', field: 'id' },
+});
