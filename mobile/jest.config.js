@@ -4,6 +4,7 @@ const project = (platform) => {
     ...preset,
     transform: { ...preset.transform, '\\.([jt]sx?|mjs)$': 'babel-jest' },
     resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup', '<rootDir>/testing/native-parts.ts'],
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
     // Many packages ship only ES modules, so all but the large CommonJS ones are compiled.

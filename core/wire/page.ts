@@ -8,7 +8,7 @@ const pageHead = z.object({
   upTo: z.number(),
   /** How many records this page holds. */
   count: z.number(),
-  /** On the first page of a download: how many records the whole of it holds. */
+  /** On the first page of a download: how many records the whole of it holds at most. */
   total: z.number().optional(),
   /** True while records that Today and Emergency need are still to come. */
   essentialsPending: z.boolean().optional(),

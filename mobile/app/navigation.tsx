@@ -1,4 +1,9 @@
-import { createStaticNavigation, type StaticParamList, type Theme } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  createStaticNavigation,
+  type StaticParamList,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import type { ReactElement, ReactNode } from 'react';
@@ -76,6 +81,8 @@ declare global {
   }
 }
 
+export const navigationRef = createNavigationContainerRef();
+
 const Container = createStaticNavigation(RootStack);
 const TITLE = { formatter: (): string => common.appName[0] };
 
@@ -84,6 +91,7 @@ export function Navigation({ theme }: { theme: Theme }): ReactElement {
   const initialRouteName = useIsReady() ? 'Tabs' : 'Gate';
   return (
     <Container
+      ref={navigationRef}
       theme={theme}
       documentTitle={TITLE}
       linking={{ enabled: 'auto', prefixes: [createURL('/')], config: { path: 'app', initialRouteName } }}

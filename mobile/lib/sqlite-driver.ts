@@ -4,6 +4,10 @@ import { JOURNAL_SETTINGS } from './sqlite-settings';
 
 export { deleteDatabaseAsync as deleteDatabase } from 'expo-sqlite';
 
+/** Loads SQLite itself, which in a browser takes longer than the first page of a download. */
+export const preloadDriver = (): Promise<void> =>
+  openDatabaseAsync(':memory:').then((database) => database.closeAsync());
+
 export async function openDriver(name: string): Promise<SqlDriver> {
   const database = await openDatabaseAsync(name, { useNewConnection: true });
   const settings = [...SQLITE_SETTINGS, ...JOURNAL_SETTINGS];

@@ -8,7 +8,7 @@ import { sha256 } from '@/lib/digest';
 import { openFileStore } from '@/lib/file-store';
 import { claimData } from '@/lib/host';
 import { isOnMeteredNetwork, watchNetwork } from '@/lib/network';
-import { deleteDatabase, openDriver } from '@/lib/sqlite-driver';
+import { deleteDatabase, openDriver, preloadDriver } from '@/lib/sqlite-driver';
 import { readToken, writeToken } from '@/lib/token';
 import { useSession, type Account, type Phase } from './session';
 import { mirrorRecords } from './session-mirror';
@@ -18,6 +18,7 @@ const ACCOUNT = 'account';
 
 let metered = true;
 let starting: Promise<void> | undefined;
+let preloading: Promise<void> | undefined;
 let stopWatching: (() => void)[] = [];
 
 /** One database and one folder for each server and user, so that a shared tablet never mixes people's data. */
@@ -31,6 +32,8 @@ const phaseOf = ({ connection, download }: SyncStatus): Phase =>
 async function open(account: Account, token: string): Promise<void> {
   const name = await storeNameOf(account);
   const fileStore = openFileStore(name);
+  // The browser's SQLite must not be started twice at once.
+  await preloading;
   const engine = await Engine.open({
     user: account.user,
     epoch: account.epoch,
@@ -74,8 +77,9 @@ async function resume(): Promise<void> {
   await useSettings.persist.rehydrate();
   await claimData({ onObstacle: (phase) => useSession.setState({ phase }), release: () => close('elsewhere') });
   const [account, token] = await Promise.all([AsyncStorage.getItem(ACCOUNT), readToken()]);
-  if (account && token) await open(JSON.parse(account), token);
-  else useSession.setState({ phase: 'signedOut' });
+  if (account && token) return open(JSON.parse(account), token);
+  useSession.setState({ phase: 'signedOut' });
+  preloading = preloadDriver().catch(console.warn);
 }
 
 /** Opens the last session, with no network. After a failure, calling it again tries again. */

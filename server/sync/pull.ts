@@ -37,7 +37,8 @@ async function countRecords(db: Db, session: Session): Promise<number> {
     .selectFrom('records')
     .select((records) => records.fn.countAll<number>().as('count'))
     .where(range(session, 0, session.version))
-    .where(filterOf('live', session))
+    // A manager gets nearly everything, and the index alone counts that.
+    .$if(session.actor.role !== 'manager', (query) => query.where(filterOf('live', session)))
     .executeTakeFirstOrThrow();
   return count;
 }

@@ -3,8 +3,8 @@ import type { EntityName } from '@forestry/core/records/types';
 export type SqlValue = string | number | null;
 
 /** Every driver sets these pragmas. A commit is on the disk before it returns. */
-export const SQLITE_SETTINGS = ['page_size = 8192', 'synchronous = FULL', 'temp_store = MEMORY', 'cache_size = -4000'];
-export const WAL_SETTINGS = ['journal_mode = WAL', 'wal_autocheckpoint = 8000', 'journal_size_limit = 8000000'];
+export const SQLITE_SETTINGS = ['page_size = 16384', 'synchronous = FULL', 'temp_store = MEMORY', 'cache_size = -6000'];
+export const WAL_SETTINGS = ['journal_mode = WAL', 'wal_autocheckpoint = 4000', 'journal_size_limit = 8000000'];
 
 /** One SQLite connection. */
 export interface SqlDriver {

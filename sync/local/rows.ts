@@ -42,9 +42,10 @@ export async function storeReceived(transaction: Transaction, entity: string, js
     const entries = (JSON.parse(json) as StoredRecord[]).map((record) => ({ entity, record }));
     return upsert(transaction, entries, 0, NO_OLDER);
   }
-  // The bulk of a download goes to SQLite unparsed. `OFFSET` makes it work out each `body` once.
+  // The bulk of a download goes to SQLite unparsed. `OFFSET` makes it work out each `body` once,
+  // and `OR FAIL` spares it a journal for the statement, since a failure rolls back the whole page anyway.
   await transaction.run(
-    `INSERT INTO records SELECT ?, body ->> '$.id', body ->> '$.version', body ->> '$.deleted' IS 1, 0, NULL, NULL, body
+    `INSERT OR FAIL INTO records SELECT ?, body ->> '$.id', body ->> '$.version', body ->> '$.deleted' IS 1, 0, NULL, NULL, body
      FROM (SELECT jsonb(value) AS body FROM json_each(?) LIMIT -1 OFFSET 0) WHERE true ${UPSERT} ${NO_OLDER}`,
     [entity, json],
   );
