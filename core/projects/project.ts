@@ -5,6 +5,7 @@ import { managersOnly } from '../records/permissions';
 import type { RecordWith } from '../records/types';
 
 export const OUTPUT_UNITS = ['m3', 'h', 'piece'] as const;
+export const PROJECT_STATUSES = ['active', 'closed'] as const;
 
 const fields = {
   name,
@@ -16,7 +17,7 @@ const fields = {
   /** The recorded output of a project that counts pieces. */
   pieceCount: z.number().int().min(0).max(1e9).nullish(),
   budget: francs.nullish(),
-  status: z.enum(['active', 'closed']).default('active'),
+  status: z.enum(PROJECT_STATUSES).default('active'),
 };
 
 export type Project = RecordWith<typeof fields>;

@@ -1,14 +1,26 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { ProjectContacts } from '@/components/addresses/project-contacts';
+import { LinkedDocuments } from '@/components/documents/linked-documents';
+import { PinToggle } from '@/components/documents/pin-toggle';
+import { ProjectSites } from '@/components/map/project-sites';
+import { ProjectSummary } from '@/components/projects/project-summary';
+import { ProjectAcceptances } from '@/components/reports/project-acceptances';
+import { FlagNotice } from '@/components/sync/flag-notice';
+import { LinkedTasks } from '@/components/tasks/linked-tasks';
 import { ProjectTimer } from '@/components/time/project-timer';
 import { IconButton } from '@/components/ui/button';
+import { Column } from '@/components/ui/layout';
 import { AbsentScreen, Screen } from '@/components/ui/screen';
 import { Tabs } from '@/components/ui/tabs';
 import { useRecord } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
-import { time } from '@/locales/time';
+import { projects } from '@/locales/projects';
 import { useIsManager } from '@/stores/session';
+
+const TABS = ['timer', 'sites', 'contacts', 'documents', 'acceptances', 'tasks'] as const;
+type Tab = (typeof TABS)[number];
 
 export function ProjectScreen({ route }: StaticScreenProps<{ id: string }>): ReactElement {
   return <ProjectDetail id={route.params.id} />;
@@ -19,15 +31,31 @@ export function ProjectDetail({ id }: { id: string }): ReactElement {
   const navigation = useNavigation();
   const isManager = useIsManager();
   const project = useRecord('project', id);
-  const [tab, setTab] = useState('timer');
+  const [tab, setTab] = useState<Tab>('timer');
   if (!project) return <AbsentScreen title={t(common.project)} record={project} />;
   const edit = isManager && (
     <IconButton icon="edit" label={t(common.edit)} onPress={() => navigation.navigate('ProjectForm', { id })} />
   );
   return (
     <Screen title={project.name} typedTitle layout="rows" actions={edit}>
-      <Tabs tabs={[{ value: 'timer', label: t(time.timer) }]} value={tab} onChange={setTab} />
+      <Column padded gap="md">
+        <FlagNotice entity="project" record={project} />
+        <ProjectSummary project={project} />
+      </Column>
+      <Tabs<Tab> tabs={TABS.map((value) => ({ value, label: t(projects[value]) }))} value={tab} onChange={setTab} />
       {tab === 'timer' && <ProjectTimer project={project} />}
+      {tab === 'sites' && <ProjectSites projectId={id} />}
+      {tab === 'contacts' && <ProjectContacts projectId={id} />}
+      {tab === 'documents' && (
+        <>
+          <LinkedDocuments link={{ projectId: id }} kind="file" />
+          <Column padded>
+            <PinToggle entity="project" id={id} />
+          </Column>
+        </>
+      )}
+      {tab === 'acceptances' && <ProjectAcceptances projectId={id} />}
+      {tab === 'tasks' && <LinkedTasks link={{ projectId: id }} />}
     </Screen>
   );
 }

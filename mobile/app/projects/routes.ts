@@ -1,4 +1,11 @@
+import { ProjectMapScreen } from '../map/project-map';
+import { SiteFormScreen } from '../map/site-form';
 import { ProjectScreen } from './project';
 import { ProjectFormScreen } from './project-form';
 
-export const projectRoutes = { Project: ProjectScreen, ProjectForm: ProjectFormScreen };
+export const projectRoutes = {
+  Project: ProjectScreen,
+  ProjectForm: ProjectFormScreen,
+  ProjectMap: ProjectMapScreen,
+  SiteForm: SiteFormScreen,
+};

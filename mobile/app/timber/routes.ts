@@ -1,3 +1,5 @@
+import { CaliperScreen } from './caliper';
+import { ListedNameFormScreen, ListedNamesScreen } from './listed-names';
 import { StackFormScreen } from './stack-form';
 import { StemFormScreen } from './stem-form';
 import { WoodListScreen } from './wood-list';
@@ -8,4 +10,7 @@ export const timberRoutes = {
   WoodListForm: WoodListFormScreen,
   StackForm: StackFormScreen,
   StemForm: StemFormScreen,
+  Caliper: CaliperScreen,
+  ListedNames: ListedNamesScreen,
+  ListedNameForm: ListedNameFormScreen,
 };

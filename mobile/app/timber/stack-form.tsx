@@ -9,6 +9,7 @@ import { ChoiceField } from '@/components/form/fields';
 import { filled, NumberField, NumberListField } from '@/components/form/number-fields';
 import { RecordForm } from '@/components/form/record-form';
 import { PhotosField, savePhotos } from '@/components/photos/photos-field';
+import { LinkedRecords } from '@/components/projects/linked-records';
 import { CLASS_FIELDS, ClassFields } from '@/components/timber/class-fields';
 import { LocationField } from '@/components/timber/location-field';
 import { areMeasurements, VolumeSummary } from '@/components/timber/volume-summary';
@@ -68,6 +69,7 @@ export function StackFormScreen({ route }: StaticScreenProps<{ id?: string; wood
       <Measurements />
       <PhotosField ownerId={id} max={MAX_STACK_PHOTOS} />
       <LocationField automatic={!id} />
+      {id && <LinkedRecords link={{ stackId: id }} />}
     </RecordForm>
   );
 }

@@ -3,26 +3,35 @@ import type { ReactElement } from 'react';
 import { TextField } from '@/components/form/fields';
 import { RecordForm } from '@/components/form/record-form';
 import { ProjectField } from '@/components/projects/project-field';
+import { readTotals } from '@/components/timber/totals';
+import { Text } from '@/components/ui/text';
+import { useLive } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { timber } from '@/locales/timber';
 
-export function WoodListFormScreen({ route }: StaticScreenProps<{ id?: string } | undefined>): ReactElement {
+export function WoodListFormScreen({
+  route,
+}: StaticScreenProps<{ id?: string; projectId?: string } | undefined>): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const id = route.params?.id;
+  const totals = useLive([id], (read) => readTotals(read, id ? [id] : []))?.[0];
+  const inUse = !!totals && totals.stacks.count + totals.stems.count > 0;
   return (
     <RecordForm
       entity="woodList"
       id={id}
       title={t(id ? timber.woodList : timber.addList)}
       remember={['projectId']}
-      deletable
+      deletable={!inUse}
+      defaults={{ projectId: route.params?.projectId }}
       onDeleted={() => navigation.dispatch(StackActions.popToTop())}
       onSaved={id ? undefined : (list) => navigation.dispatch(StackActions.replace('WoodList', { id: list.id }))}
     >
       <TextField name="name" label={t(common.name)} autoFocus={!id} />
       <ProjectField />
+      {inUse && <Text variant="detail">{t(timber.onlyEmpty)}</Text>}
     </RecordForm>
   );
 }

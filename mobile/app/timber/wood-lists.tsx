@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { RecordRow } from '@/components/records/record-row';
-import { readTotals } from '@/components/timber/totals';
+import { ListFilterBar } from '@/components/timber/list-filter';
+import { readWoodLists, type ListFilter } from '@/components/timber/totals';
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
 import { EmptyState } from '@/components/ui/notice';
@@ -18,14 +20,9 @@ export function WoodListsScreen(): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
   const projects = useLookup('project');
-  const { rows, loadMore } = usePaged([], async (read, limit) => {
-    const lists = await read.list('woodList', { orderBy: ['-id'], limit });
-    const totals = await readTotals(
-      read,
-      lists.map(({ id }) => id),
-    );
-    return lists.map((list, index) => ({ ...list, ...totals[index]! }));
-  });
+  const [filter, setFilter] = useState<ListFilter>({});
+  const { projectId, status } = filter;
+  const { rows, loadMore } = usePaged([filter], (read, limit) => readWoodLists(read, filter, limit));
   return (
     <Split
       navigate={(id) => navigation.navigate('WoodList', { id })}
@@ -39,14 +36,15 @@ export function WoodListsScreen(): ReactElement {
               kind="primary"
               icon="add"
               label={t(timber.addList)}
-              onPress={() => navigation.navigate('WoodListForm')}
+              onPress={() => navigation.navigate('WoodListForm', projectId ? { projectId } : undefined)}
             />
           }
         >
+          <ListFilterBar filter={filter} onChange={setFilter} />
           <List
             rows={rows}
             loadMore={loadMore}
-            empty={<EmptyState icon="forest" text={t(timber.noLists)} />}
+            empty={<EmptyState icon="forest" text={t(projectId || status ? timber.noMatch : timber.noLists)} />}
             renderRow={(list) => (
               <RecordRow
                 entity="woodList"
@@ -60,7 +58,11 @@ export function WoodListsScreen(): ReactElement {
                 value={format.volume(list.volumeM3)}
                 selected={list.id === selectedId}
                 onPress={() => open(list.id)}
-              />
+              >
+                {status && list.inStatus && (
+                  <Badge tone="info" label={`${t(timber[status])}: ${t(timber.stacks, { n: list.inStatus.count })}`} />
+                )}
+              </RecordRow>
             )}
           />
         </Screen>

@@ -1,5 +1,6 @@
 import type { Kinds } from '@/components/records/kind';
 import { common } from '@/locales/common';
+import { map } from '@/locales/map';
 import { projects } from '@/locales/projects';
 
 const { startDate, endDate, outputTarget, outputUnit, budget, m3, h, piece, active, closed } = projects;
@@ -7,8 +8,29 @@ const { startDate, endDate, outputTarget, outputUnit, budget, m3, h, piece, acti
 export const projectKinds: Kinds = {
   project: {
     label: common.project,
-    fields: { name: common.name, startDate, endDate, outputTarget, outputUnit, budget, status: common.status },
+    fields: {
+      name: common.name,
+      customerAddressId: projects.customer,
+      pieceCount: projects.pieceCount,
+      startDate,
+      endDate,
+      outputTarget,
+      outputUnit,
+      budget,
+      status: common.status,
+    },
     values: { m3, h, piece, active, closed },
     edit: (navigation, { id }) => navigation.navigate('ProjectForm', { id }),
+  },
+  site: {
+    label: map.site,
+    fields: {
+      name: common.name,
+      projectId: common.project,
+      lat: common.latitude,
+      lon: common.longitude,
+      note: common.note,
+    },
+    edit: (navigation, { id }) => navigation.navigate('SiteForm', { id }),
   },
 };

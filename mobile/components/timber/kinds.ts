@@ -1,8 +1,10 @@
+import type { RecordOf } from '@forestry/core/records/types';
 import { STACK_STATUSES } from '@forestry/core/timber/status';
-import type { Kinds, Wording } from '@/components/records/kind';
+import type { Kind, Kinds, Wording } from '@/components/records/kind';
 import { common } from '@/locales/common';
 import { starterName } from '@/locales/starters';
 import { timber } from '@/locales/timber';
+import type { NameList } from './class-fields';
 
 const { species, assortment, grade, method, lengthM, widthM, heightsM, diametersCm, conversionFactor, volumeM3 } =
   timber;
@@ -11,7 +13,16 @@ const shared = { woodListId: timber.woodList, species, assortment, grade, length
 const title = (piece: { species: string; volumeM3: number }, { t, format }: Wording): string =>
   `${starterName(t, piece.species)} ${format.volume(piece.volumeM3)}`;
 
+const listedName = (list: NameList): Kind<RecordOf<NameList>> => ({
+  label: timber[list],
+  title: ({ name }, { t }) => starterName(t, name),
+  fields: { name: common.name },
+  edit: (navigation, { id }) => navigation.navigate('ListedNameForm', { list, id }),
+});
+
 export const timberKinds: Kinds = {
+  species: listedName('species'),
+  assortment: listedName('assortment'),
   woodList: {
     label: timber.woodList,
     fields: { name: common.name, projectId: common.project },

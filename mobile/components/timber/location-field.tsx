@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { formatLv95 } from '@forestry/core/places/lv95';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useField } from '@/components/form/form';
 import { Button } from '@/components/ui/button';
@@ -8,8 +9,11 @@ import { useText } from '@/hooks/use-text';
 import { locate } from '@/lib/location';
 import { timber } from '@/locales/timber';
 
-/** The position by GPS. With `automatic`, it is looked for as the form opens. Saving never waits for it. */
-export function LocationField({ automatic }: { automatic: boolean }): ReactElement {
+/**
+ * The position by GPS. With `automatic`, it is looked for as the form opens. Saving never waits for it.
+ * `children` are fields in which it can be typed.
+ */
+export function LocationField({ automatic, children }: { automatic: boolean; children?: ReactNode }): ReactElement {
   const t = useText();
   const { setValue } = useFormContext();
   const lat = useField<number>('lat');
@@ -31,11 +35,16 @@ export function LocationField({ automatic }: { automatic: boolean }): ReactEleme
     return () => void (wanted = false);
   }, [state]);
 
+  const point = typeof lat.value === 'number' && typeof lon.value === 'number' && { lat: lat.value, lon: lon.value };
+  const grid = point && formatLv95(point);
   return (
-    <Labelled label={t(timber.location)} hint={state && t(timber[state])} error={lat.error ?? lon.error}>
-      {lat.value && lon.value ? (
-        <Text variant="figure">{`${lat.value.toFixed(5)}, ${lon.value.toFixed(5)}`}</Text>
-      ) : null}
+    <Labelled
+      label={t(timber.location)}
+      hint={state && t(timber[state])}
+      error={children ? undefined : (lat.error ?? lon.error)}
+    >
+      {children ?? (point && <Text variant="figure">{`${point.lat.toFixed(5)}, ${point.lon.toFixed(5)}`}</Text>)}
+      {grid && <Text variant="detail">{`LV95 ${grid}`}</Text>}
       <Button
         icon="my-location"
         label={t(timber.locate)}

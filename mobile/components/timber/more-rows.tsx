@@ -1,5 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Row, SectionHeading } from '@/components/ui/row';
+import { useText } from '@/hooks/use-text';
+import { caliper } from '@/locales/caliper';
+import { common } from '@/locales/common';
+import { timber } from '@/locales/timber';
+import { useIsManager } from '@/stores/session';
 
-export function TimberMoreRows(): ReactElement | null {
-  return null;
+export function TimberMoreRows(): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const isManager = useIsManager();
+  return (
+    <>
+      <SectionHeading title={t(common.timber)} />
+      <Row icon="straighten" title={t(caliper.title)} onPress={() => navigation.navigate('Caliper')} />
+      {isManager && (
+        <>
+          <Row
+            icon="park"
+            title={t(timber.speciesList)}
+            onPress={() => navigation.navigate('ListedNames', { list: 'species' })}
+          />
+          <Row
+            icon="category"
+            title={t(timber.assortmentList)}
+            onPress={() => navigation.navigate('ListedNames', { list: 'assortment' })}
+          />
+        </>
+      )}
+    </>
+  );
 }

@@ -1,5 +1,6 @@
 import { sumHundredths } from '@forestry/core/numbers/decimal';
-import type { Reader } from '@forestry/sync/local/reader';
+import type { StackStatus } from '@forestry/core/timber/status';
+import type { Local, Reader } from '@forestry/sync/local/reader';
 
 export interface Subtotal {
   count: number;
@@ -22,4 +23,38 @@ export async function readTotals(read: Reader, listIds: readonly string[]): Prom
     const [stacks, stems] = [allStacks.get(id) ?? NONE, allStems.get(id) ?? NONE];
     return { stacks, stems, volumeM3: sumHundredths([stacks.sum, stems.sum]) };
   });
+}
+
+export interface ListFilter {
+  projectId?: string;
+  /** Only the lists that hold a stack in this status. */
+  status?: StackStatus;
+}
+
+export type ListSummary = Local<'woodList'> & ListTotals & { inStatus?: Subtotal };
+
+/** The newest wood lists that pass the filter, with their totals. */
+export async function readWoodLists(
+  read: Reader,
+  { projectId, status }: ListFilter,
+  limit: number,
+): Promise<ListSummary[]> {
+  const inStatus = status && (await read.totals('logStack', { sum: 'volumeM3', by: 'woodListId', where: { status } }));
+  const where = { projectId, id: inStatus && { in: [...inStatus.keys()] } };
+  const lists = await read.list('woodList', { where, orderBy: ['-id'], limit });
+  const totals = await readTotals(
+    read,
+    lists.map(({ id }) => id),
+  );
+  return lists.map((list, index) => ({ ...list, ...totals[index]!, inStatus: inStatus?.get(list.id) }));
+}
+
+/** The volume of all of a project's stacks and stems. */
+export async function readProjectVolume(read: Reader, projectId: string): Promise<number> {
+  const lists = await read.pluck('woodList', ['id'], { where: { projectId } });
+  const totals = await readTotals(
+    read,
+    lists.map(({ id }) => id),
+  );
+  return sumHundredths(totals.map(({ volumeM3 }) => volumeM3));
 }

@@ -1,0 +1,39 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { TextField } from '@/components/form/fields';
+import { NumberField } from '@/components/form/number-fields';
+import { RecordForm } from '@/components/form/record-form';
+import { LinkedRecords } from '@/components/projects/linked-records';
+import { LocationField } from '@/components/timber/location-field';
+import { Columns } from '@/components/ui/layout';
+import { useText } from '@/hooks/use-text';
+import { common } from '@/locales/common';
+import { map } from '@/locales/map';
+
+/** `lat` and `lon` are the spot that was pressed on the map. */
+type Params = { id?: string; projectId?: string; lat?: string; lon?: string };
+
+export function SiteFormScreen({ route }: StaticScreenProps<Params>): ReactElement {
+  const t = useText();
+  const { id, projectId, lat, lon } = route.params;
+  return (
+    <RecordForm
+      entity="site"
+      id={id}
+      scope={[projectId, lat, lon].join()}
+      title={t(id ? map.site : map.addSite)}
+      defaults={{ projectId, lat: lat && Number(lat), lon: lon && Number(lon) }}
+      deletable
+    >
+      <TextField name="name" label={t(common.name)} autoFocus={!id} />
+      <LocationField automatic={false}>
+        <Columns>
+          <NumberField name="lat" label={t(common.latitude)} />
+          <NumberField name="lon" label={t(common.longitude)} />
+        </Columns>
+      </LocationField>
+      <TextField name="note" label={t(common.note)} multiline />
+      {id && <LinkedRecords link={{ siteId: id }} />}
+    </RecordForm>
+  );
+}

@@ -1,0 +1,86 @@
+import { fold } from '@forestry/core/search/fold';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { TextField } from '@/components/form/fields';
+import { RecordForm } from '@/components/form/record-form';
+import { RecordRow } from '@/components/records/record-row';
+import { useListedNames, type NameList } from '@/components/timber/class-fields';
+import { Button } from '@/components/ui/button';
+import { List } from '@/components/ui/list';
+import { EmptyState } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { useText } from '@/hooks/use-text';
+import { common } from '@/locales/common';
+import { Complaint } from '@/locales/problems';
+import { starterName } from '@/locales/starters';
+import { timber } from '@/locales/timber';
+
+/** The route's value may have been typed into the browser's address bar. */
+const listOf = (params: { list: string } | undefined): NameList =>
+  params?.list === 'assortment' ? 'assortment' : 'species';
+
+/** The species or the assortments that stacks and stems choose from. */
+export function ListedNamesScreen({ route }: StaticScreenProps<{ list: NameList }>): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const list = listOf(route.params);
+  return (
+    <Screen
+      title={t(timber[`${list}List`])}
+      layout="fill"
+      footer={
+        <Button
+          kind="primary"
+          icon="add"
+          label={t(common.add)}
+          onPress={() => navigation.navigate('ListedNameForm', { list })}
+        />
+      }
+    >
+      <List
+        rows={useListedNames(list)}
+        empty={<EmptyState icon="forest" text={t(timber.noNames)} />}
+        renderRow={(entry) => (
+          <RecordRow
+            entity={list}
+            record={entry}
+            title={starterName(t, entry.name)}
+            onPress={() => navigation.navigate('ListedNameForm', { list, id: entry.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+export function ListedNameFormScreen({ route }: StaticScreenProps<{ list: NameList; id?: string }>): ReactElement {
+  const t = useText();
+  const list = listOf(route.params);
+  const id = route.params?.id;
+  const entries = useListedNames(list) ?? [];
+
+  function toInput(values: FieldValues, seen: { name: string } | undefined): FieldValues {
+    const name: string = values.name?.trim() ?? '';
+    // A starting name is shown translated, and stays translatable unless it is changed.
+    if (seen && name === starterName(t, seen.name)) return {};
+    const taken = entries
+      .filter((entry) => entry.id !== id)
+      .flatMap((entry) => [entry.name, starterName(t, entry.name)]);
+    if (taken.some((other) => fold(other) === fold(name))) throw new Complaint(timber.nameTaken, 'name');
+    return seen ? { name } : { name, position: Math.max(-1, ...entries.map(({ position }) => position ?? 0)) + 1 };
+  }
+
+  return (
+    <RecordForm
+      entity={list}
+      id={id}
+      title={t(timber[list])}
+      toValues={({ name }) => ({ name: starterName(t, name) })}
+      toInput={toInput}
+      deletable
+    >
+      <TextField name="name" label={t(common.name)} hint={id && t(timber.namesStay)} autoFocus={!id} />
+    </RecordForm>
+  );
+}

@@ -1,0 +1,95 @@
+import { phrases } from './phrase';
+
+export const caliper = phrases({
+  title: ['Caliper', 'Messkluppe', 'Compas', 'Cavalletto'],
+  pair: ['Pair caliper', 'Kluppe koppeln', 'Associer un compas', 'Associa cavalletto'],
+  forget: ['Forget caliper', 'Kluppe entfernen', 'Oublier le compas', 'Dimentica cavalletto'],
+  scan: ['Search for devices', 'Geräte suchen', 'Chercher des appareils', 'Cerca dispositivi'],
+  nearby: ['Devices nearby', 'Geräte in der Nähe', 'Appareils à proximité', 'Dispositivi vicini'],
+  scanning: [
+    'Searching … Switch the caliper on, then tap its name.',
+    'Suche läuft … Schalten Sie die Kluppe ein und tippen Sie auf ihren Namen.',
+    'Recherche … Allumez le compas, puis touchez son nom.',
+    'Ricerca … Accenda il cavalletto, poi tocchi il suo nome.',
+  ],
+  noneFound: [
+    'No device was found. Switch the caliper on and search again.',
+    'Kein Gerät gefunden. Schalten Sie die Kluppe ein und suchen Sie nochmals.',
+    'Aucun appareil trouvé. Allumez le compas et relancez la recherche.',
+    'Nessun dispositivo trovato. Accenda il cavalletto e cerchi di nuovo.',
+  ],
+  scanFailed: [
+    'The search failed: {cause}',
+    'Die Suche ist fehlgeschlagen: {cause}',
+    'La recherche a échoué : {cause}',
+    'La ricerca non è riuscita: {cause}',
+  ],
+  unpaired: [
+    'No caliper is paired.',
+    'Keine Kluppe gekoppelt.',
+    'Aucun compas associé.',
+    'Nessun cavalletto associato.',
+  ],
+  connecting: [
+    'Connecting to {name} …',
+    'Verbindung zu {name} wird aufgebaut …',
+    'Connexion à {name} …',
+    'Connessione a {name} …',
+  ],
+  connected: ['Connected to {name}', 'Verbunden mit {name}', 'Connecté à {name}', 'Connesso a {name}'],
+  lost: [
+    '{name} is disconnected. The app keeps trying; you can type diameters meanwhile.',
+    '{name} ist getrennt. Die App versucht es weiter; Sie können Durchmesser eintippen.',
+    '{name} est déconnecté. L’application réessaie ; vous pouvez saisir les diamètres.',
+    '{name} è disconnesso. L’app riprova; intanto può digitare i diametri.',
+  ],
+  noCaliper: [
+    'That device is not a supported caliper. Choose another.',
+    'Dieses Gerät ist keine unterstützte Kluppe. Wählen Sie ein anderes.',
+    'Cet appareil n’est pas un compas pris en charge. Choisissez-en un autre.',
+    'Questo dispositivo non è un cavalletto supportato. Ne scelga un altro.',
+  ],
+  off: [
+    'Bluetooth is off. Switch it on, or type the diameters.',
+    'Bluetooth ist aus. Schalten Sie es ein oder tippen Sie die Durchmesser ein.',
+    'Le Bluetooth est désactivé. Activez-le ou saisissez les diamètres.',
+    'Il Bluetooth è spento. Lo attivi o digiti i diametri.',
+  ],
+  denied: [
+    'The app may not use Bluetooth. Allow it in the settings (up to Android 11, location), or type the diameters.',
+    'Die App darf Bluetooth nicht verwenden. Erlauben Sie es in den Einstellungen (bis Android 11 den Standort) oder tippen Sie die Durchmesser ein.',
+    'L’application n’a pas accès au Bluetooth. Autorisez-le dans les réglages (jusqu’à Android 11, la position) ou saisissez les diamètres.',
+    'L’app non può usare il Bluetooth. Lo consenta nelle impostazioni (fino ad Android 11, la posizione) o digiti i diametri.',
+  ],
+  unsupported: [
+    'This device has no Bluetooth LE. Type the diameters.',
+    'Dieses Gerät hat kein Bluetooth LE. Tippen Sie die Durchmesser ein.',
+    'Cet appareil n’a pas de Bluetooth LE. Saisissez les diamètres.',
+    'Questo dispositivo non ha il Bluetooth LE. Digiti i diametri.',
+  ],
+  needsPhone: [
+    'A Bluetooth caliper needs the phone app. Here you can type diameters, or use a caliper in keyboard mode.',
+    'Eine Bluetooth-Kluppe braucht die Telefon-App. Hier können Sie Durchmesser eintippen oder eine Kluppe im Tastaturmodus verwenden.',
+    'Un compas Bluetooth nécessite l’application mobile. Ici, saisissez les diamètres ou utilisez un compas en mode clavier.',
+    'Un cavalletto Bluetooth richiede l’app per telefono. Qui può digitare i diametri o usare un cavalletto in modalità tastiera.',
+  ],
+  outOfRange: [
+    '{value} cm was ignored. Readings must be from {min} to {max} cm.',
+    '{value} cm wurde ignoriert. Messwerte müssen zwischen {min} und {max} cm liegen.',
+    '{value} cm a été ignoré. Les mesures vont de {min} à {max} cm.',
+    '{value} cm è stato ignorato. Le misure vanno da {min} a {max} cm.',
+  ],
+  lastReading: ['Last reading', 'Letzter Messwert', 'Dernière mesure', 'Ultima misura'],
+  autoNext: [
+    'Auto-next: each reading saves a stem',
+    'Auto-Weiter: Jede Messung speichert einen Stamm',
+    'Suite auto : chaque mesure enregistre une bille',
+    'Avanzamento automatico: ogni misura salva un tronco',
+  ],
+  saved: [
+    'Stem {n} saved: Ø {diameter} cm, {volume}',
+    'Stamm {n} gespeichert: Ø {diameter} cm, {volume}',
+    'Bille {n} enregistrée : Ø {diameter} cm, {volume}',
+    'Tronco {n} salvato: Ø {diameter} cm, {volume}',
+  ],
+});
