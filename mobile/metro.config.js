@@ -1,4 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { buildViewer } = require('./build-viewer');
+
+// Here, so that every way of starting or exporting the app has the viewer.
+buildViewer();
 
 const config = getDefaultConfig(__dirname);
 // SQLite in the browser.

@@ -38,10 +38,13 @@ export function CameraSheet({
   onPhoto,
   onClose,
   title,
+  done,
 }: {
   onPhoto(uri: string): Promise<void>;
   onClose(): void;
   title?: string;
+  /** The label of a second way to close it, for a series of photos. */
+  done?: string;
 }): ReactElement {
   const t = useText();
   const camera = useRef<CameraView>(null);
@@ -52,7 +55,14 @@ export function CameraSheet({
       title={title ?? t(photos.camera)}
       layout="fill"
       onClose={onClose}
-      footer={ready && <Button kind="primary" icon="photo-camera" label={t(photos.take)} onPress={take} />}
+      footer={
+        ready && (
+          <>
+            {done ? <Button icon="check" label={done} onPress={onClose} /> : null}
+            <Button kind="primary" icon="photo-camera" label={t(photos.take)} onPress={take} />
+          </>
+        )
+      }
     >
       <Camera ref={camera} onCameraReady={() => setReady(true)} />
     </Sheet>

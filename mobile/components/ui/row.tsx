@@ -11,6 +11,8 @@ export interface RowProps {
   /** Empty parts are left out, and the others joined with a dot. */
   detail?: string | readonly (string | null | undefined | false)[];
   icon?: IconName;
+  /** In place of an icon. */
+  picture?: ReactNode;
   /** A figure on the right. */
   value?: string;
   /** A badge or mark, under the figure. */
@@ -30,6 +32,7 @@ export function Row({
   title,
   detail,
   icon,
+  picture,
   value,
   mark,
   children,
@@ -43,6 +46,7 @@ export function Row({
   const details = typeof detail === 'string' ? detail : detail?.filter(Boolean).join(' · ');
   const content = (
     <>
+      {picture}
       {icon && <Icon name={icon} color="primary" />}
       <Column grow gap="xs">
         <Text variant="strong" numberOfLines={3}>

@@ -1,0 +1,77 @@
+import { DOCUMENT_TOPICS, listDocuments } from '@forestry/sync/actions/document-list';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { AddButtons } from '@/components/documents/add-buttons';
+import { DocumentFilters, type Filters } from '@/components/documents/document-filters';
+import { DocumentRow } from '@/components/documents/document-row';
+import { useAdding, type DocumentLink } from '@/components/documents/use-adding';
+import { TrashButton } from '@/components/trash/trash-button';
+import { SearchInput } from '@/components/ui/input';
+import { Column } from '@/components/ui/layout';
+import { List } from '@/components/ui/list';
+import { EmptyState } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Split } from '@/components/ui/split';
+import { SPACE } from '@/constants/tokens';
+import { useLookup, usePaged } from '@/hooks/use-live';
+import { useToday } from '@/hooks/use-now';
+import { useText } from '@/hooks/use-text';
+import { documents } from '@/locales/documents';
+import { DocumentDetail } from './document';
+
+export function DocumentsScreen({
+  route,
+}: StaticScreenProps<(DocumentLink & { view?: 'expiring' }) | undefined>): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const today = useToday();
+  const projects = useLookup('project');
+  const { view, projectId, addressId, taskId, stackId } = route.params ?? {};
+  const [search, setSearch] = useState('');
+  const [filters, setFilters] = useState<Filters>({ projectId, expiring: view === 'expiring' });
+  const link = { projectId: filters.projectId, addressId, taskId, stackId };
+  const adding = useAdding(link);
+  const where = { ...link, type: filters.type, expiresOn: filters.expiring ? { gte: '0' } : undefined };
+  const order = filters.order ?? (filters.expiring ? 'expiry' : 'added');
+  const { rows, loadMore } = usePaged(
+    [where, search, order, today],
+    (read, limit) => listDocuments(read, { where, search, order, today, limit }),
+    DOCUMENT_TOPICS,
+  );
+  const narrowed = search || filters.projectId || filters.type;
+  const emptyText = narrowed ? documents.noMatch : filters.expiring ? documents.noneExpiring : documents.empty;
+
+  return (
+    <Split
+      navigate={(id) => navigation.navigate('Document', { id, find: search || undefined })}
+      detail={(id) => <DocumentDetail id={id} find={search} />}
+      list={(open, selectedId) => (
+        <Screen
+          title={t(documents.documents)}
+          layout="fill"
+          actions={<TrashButton entity="document" />}
+          footer={<AddButtons main {...adding} />}
+        >
+          <Column padded style={{ paddingVertical: SPACE.sm }}>
+            <SearchInput value={search} onChange={setSearch} />
+          </Column>
+          <DocumentFilters filters={filters} onChange={setFilters} />
+          <List
+            rows={rows}
+            loadMore={loadMore}
+            empty={<EmptyState icon={narrowed ? 'search-off' : 'folder-open'} text={t(emptyText)} />}
+            renderRow={(document) => (
+              <DocumentRow
+                document={document}
+                projectName={projects.get(document.projectId ?? '')?.name}
+                search={search}
+                selected={document.id === selectedId}
+                onPress={() => open(document.id)}
+              />
+            )}
+          />
+        </Screen>
+      )}
+    />
+  );
+}

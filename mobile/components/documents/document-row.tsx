@@ -1,0 +1,116 @@
+import { documentTextId } from '@forestry/core/documents/document-text';
+import { excerptOf } from '@forestry/core/documents/excerpt';
+import { viewOf } from '@forestry/core/documents/file-type';
+import type { ListedDocument } from '@forestry/sync/actions/document-list';
+import { Image } from 'expo-image';
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { RecordRow } from '@/components/records/record-row';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { FONT, OUTLINE, RADIUS, SIZE } from '@/constants/tokens';
+import { useFileUri } from '@/hooks/use-file-uri';
+import { useLive } from '@/hooks/use-live';
+import { useFormat, useText } from '@/hooks/use-text';
+import { themedStyles } from '@/hooks/use-theme';
+import { documents } from '@/locales/documents';
+import { ExpiryBadge } from './expiry-badge';
+import { Fact, FileStatus } from './file-status';
+import { typeName } from './type-field';
+
+const ICONS = { pdf: 'picture-as-pdf', image: 'image', other: 'insert-drive-file' } as const;
+
+interface Props {
+  document: ListedDocument;
+  projectName?: string;
+  search?: string;
+  selected?: boolean;
+  onPress(): void;
+}
+
+export function DocumentRow({ document, projectName, search, selected, onPress }: Props): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const { type, kind, date, expiresOn } = document;
+  return (
+    <RecordRow
+      entity="document"
+      record={document}
+      title={document.title}
+      detail={[
+        type ? typeName(t, type) : kind === 'acceptance' && t(documents.acceptance),
+        date && format.date(date),
+        projectName,
+      ]}
+      picture={<Thumbnail key={document.fileKey} document={document} />}
+      footnote={<FileStatus document={document} />}
+      selected={selected}
+      onPress={onPress}
+    >
+      {search?.trim() ? <Excerpt key={document.id} document={document} search={search} /> : null}
+      {expiresOn ? <ExpiryBadge expiresOn={expiresOn} /> : null}
+      {document.managersOnly && <Fact icon="lock" text={t(documents.managersOnly)} />}
+      {document.findings?.state === 'unreadable' && <Fact icon="search-off" text={t(documents.notSearchable)} />}
+    </RecordRow>
+  );
+}
+
+function Thumbnail({ document }: { document: ListedDocument }): ReactElement {
+  const styles = useStyles();
+  const view = viewOf(document);
+  // Until the server has made one, a picture that is here stands for itself.
+  const own = view === 'image' && document.local ? document.fileKey : undefined;
+  const uri = useFileUri(document.findings?.thumbnailKey ?? own);
+  return (
+    <View aria-hidden style={styles.thumbnail}>
+      {uri ? (
+        <Image source={{ uri }} alt="" contentPosition="top" style={styles.picture} />
+      ) : (
+        <Icon name={ICONS[view ?? 'other']} color="secondaryText" />
+      )}
+    </View>
+  );
+}
+
+/** The words that the search found, in the file or else in the notes. */
+function Excerpt({ document, search }: { document: ListedDocument; search: string }): ReactElement | null {
+  const styles = useStyles();
+  const { id, notes, findings } = document;
+  const parts = useLive([id, notes, findings?.fileKey, search], async (read) => {
+    const inFile = findings && (await read.get('documentText', documentTextId(id)))?.text;
+    return excerptOf(`${inFile ?? ''} ${notes ?? ''}`, search);
+  });
+  if (!parts?.length) return null;
+  return (
+    <Text variant="detail" color="text" numberOfLines={4}>
+      {parts.map(({ text, match }, index) => (
+        <Fragment key={index}>
+          {match ? (
+            <Text variant="strong" color="onBright" style={styles.match}>
+              {text}
+            </Text>
+          ) : (
+            text
+          )}{' '}
+        </Fragment>
+      ))}
+    </Text>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  thumbnail: {
+    width: SIZE.mainAction,
+    aspectRatio: 3 / 4,
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderWidth: OUTLINE.thin,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.sunken,
+  },
+  picture: { width: '100%', height: '100%' },
+  match: { fontSize: FONT.sm, backgroundColor: colors.accent },
+}));

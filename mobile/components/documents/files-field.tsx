@@ -1,0 +1,153 @@
+import type { DocumentFile } from '@forestry/core/documents/file-fields';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useField, useSubmit } from '@/components/form/form';
+import { IconButton } from '@/components/ui/button';
+import { Toggle } from '@/components/ui/chips';
+import { Input, Labelled } from '@/components/ui/input';
+import { Column, Inline } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { Row } from '@/components/ui/row';
+import { useFormat, useText } from '@/hooks/use-text';
+import { pickFiles, type PickedFile } from '@/lib/pick-files';
+import { common } from '@/locales/common';
+import { documents } from '@/locales/documents';
+import { Complaint, explainError } from '@/locales/problems';
+import { useEngine } from '@/stores/session';
+import { AddButtons } from './add-buttons';
+import { storeFile, takeIn } from './intake';
+import { ScanSheet, type ScanPage } from './scan-sheet';
+import { handToForm, useIncoming } from './use-adding';
+
+/** A file that is in the app, and becomes a document when the form is saved. */
+export interface StagedFile extends DocumentFile {
+  title: string;
+  /** The title of a document that has the same file. */
+  filedAs?: string;
+  again?: boolean;
+}
+
+/** The form's `files` and the `pages` of a scan in progress. Both are part of its draft, and so survive a killed app. */
+export function FilesField({ onBusy }: { onBusy(busy: boolean): void }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const engine = useEngine();
+  const { getValues } = useFormContext();
+  const files = useField<StagedFile[]>('files');
+  const pages = useField<ScanPage[]>('pages');
+  const { files: incoming, scan: scanning } = useIncoming();
+  const [reading, setReading] = useState<string>();
+  const [failures, setFailures] = useState<string[]>([]);
+  const draining = useRef(false);
+  const staged = files.value ?? [];
+  const setScanning = (scan: boolean): void => useIncoming.setState({ scan });
+
+  async function stage(file: DocumentFile, title: string): Promise<void> {
+    const [twin] = await engine.list('document', { where: { fileKey: file.fileKey }, limit: 1 });
+    const others: StagedFile[] = getValues('files') ?? [];
+    if (others.some(({ fileKey }) => fileKey === file.fileKey)) throw new Complaint(documents.chosenTwice);
+    files.onChange([...others, { ...file, title, filedAs: twin?.title }]);
+  }
+
+  // One at a time, since each may fill a phone's memory. One that fails does not stop the others.
+  const drain = useEffectEvent(async () => {
+    if (draining.current) return;
+    draining.current = true;
+    onBusy(true);
+    setFailures([]);
+    for (let next: PickedFile | undefined; (next = useIncoming.getState().files[0]);) {
+      const { name } = next;
+      useIncoming.setState((waiting) => ({ files: waiting.files.slice(1) }));
+      setReading(name);
+      await takeIn(engine, next)
+        .then((file) => stage(file, file.fileName!))
+        .catch((error: unknown) => setFailures((earlier) => [...earlier, `${name}: ${explainError(t, error)}`]));
+    }
+    setReading(undefined);
+    onBusy(false);
+    draining.current = false;
+  });
+  useEffect(() => void (incoming.length > 0 && drain()), [incoming]);
+  useEffect(() => () => useIncoming.setState({ files: [], scan: false }), []);
+
+  async function finishScan(pdf: Uint8Array): Promise<void> {
+    const title = t(documents.scanTitle, { date: format.dateTime(engine.device.clock.now()) });
+    await stage(await storeFile(engine, `${title}.pdf`, pdf), title);
+    pages.onChange([]);
+    setScanning(false);
+  }
+
+  return (
+    <Column gap="md">
+      {staged.map((file) => (
+        <StagedRow
+          key={file.fileKey}
+          file={file}
+          onChange={(change) =>
+            files.onChange(staged.map((other) => (other === file ? { ...file, ...change } : other)))
+          }
+          onRemove={() => files.onChange(staged.filter((other) => other !== file))}
+        />
+      ))}
+      {pages.value?.length ? (
+        <Row
+          icon="document-scanner"
+          title={t(documents.pages, { n: pages.value.length })}
+          onPress={() => setScanning(true)}
+        />
+      ) : null}
+      {reading && <Notice icon="hourglass-top" text={t(documents.reading, { name: reading })} />}
+      {failures.map((text, index) => (
+        <Notice key={index} tone="danger" text={text} />
+      ))}
+      <AddButtons
+        take={handToForm}
+        pick={async () => handToForm(await pickFiles(true))}
+        scan={() => setScanning(true)}
+      />
+      {scanning && (
+        <ScanSheet
+          pages={pages.value ?? []}
+          onChange={(change) => pages.onChange(change(getValues('pages') ?? []))}
+          onDone={finishScan}
+          onClose={() => setScanning(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+interface RowProps {
+  file: StagedFile;
+  onChange(change: Partial<StagedFile>): void;
+  onRemove(): void;
+}
+
+function StagedRow({ file, onChange, onRemove }: RowProps): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const submit = useSubmit();
+  return (
+    <Column gap="xs">
+      <Labelled label={t(documents.title)} hint={`${file.fileName} · ${format.bytes(file.size!)}`}>
+        <Inline gap="xs">
+          <Column grow>
+            <Input
+              label={t(documents.title)}
+              value={file.title}
+              onChangeText={(title) => onChange({ title })}
+              onSubmitEditing={submit}
+            />
+          </Column>
+          <IconButton icon="close" label={t(common.remove, { name: file.fileName! })} onPress={onRemove} />
+        </Inline>
+      </Labelled>
+      {file.filedAs && (
+        <>
+          <Notice tone="warning" text={t(documents.duplicate, { title: file.filedAs })} />
+          <Toggle label={t(documents.addAnyway)} value={!!file.again} onChange={(again) => onChange({ again })} />
+        </>
+      )}
+    </Column>
+  );
+}

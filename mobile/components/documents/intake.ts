@@ -1,0 +1,33 @@
+import type { DocumentFile } from '@forestry/core/documents/file-fields';
+import { mimeOf } from '@forestry/core/documents/file-type';
+import { isTurned } from '@forestry/core/documents/orientation';
+import { RuleError } from '@forestry/core/records/problem';
+import { LIMITS } from '@forestry/core/wire/limits';
+import type { Engine } from '@forestry/sync/engine';
+import { readUri } from '@/lib/file-store';
+import { compressPhoto } from '@/lib/photos';
+import type { PickedFile } from '@/lib/pick-files';
+
+/** The most that a phone can turn in memory. */
+const PHOTO_PIXELS = 16_000_000;
+const HEIC = /\.hei[cf]$/i;
+
+export async function storeFile(
+  engine: Engine,
+  name: string,
+  bytes: Uint8Array,
+  claimedMime?: string,
+): Promise<DocumentFile> {
+  const fileKey = await engine.files.add(bytes);
+  return { fileKey, mime: mimeOf(bytes, claimedMime), fileName: name.normalize('NFC'), size: bytes.length };
+}
+
+/** Copies a chosen file into the app. A turned photo is set upright, and an iPhone's HEIC becomes a JPEG. */
+export async function takeIn(engine: Engine, { uri, name, size = 0, mimeType }: PickedFile): Promise<DocumentFile> {
+  if (size > LIMITS.fileBytes) throw new RuleError([{ code: 'file_too_large', max: LIMITS.fileBytes / 2 ** 20 }]);
+  const bytes = await readUri(uri);
+  const converts = HEIC.test(name) || (mimeOf(bytes) === 'image/jpeg' && isTurned(bytes));
+  // A picture that this device cannot decode is still filed, as it is.
+  const upright = converts ? await compressPhoto(uri, PHOTO_PIXELS).catch(() => undefined) : undefined;
+  return upright ? storeFile(engine, name.replace(HEIC, '.jpg'), upright) : storeFile(engine, name, bytes, mimeType);
+}

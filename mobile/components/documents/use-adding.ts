@@ -1,0 +1,44 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { create } from 'zustand';
+import { watchDrops } from '@/lib/drop';
+import { pickFiles, type PickedFile } from '@/lib/pick-files';
+
+export type DocumentLink = {
+  projectId?: string;
+  addressId?: string;
+  taskId?: string;
+  stackId?: string;
+};
+
+/** What waits for the form that files it. A route's params are only text, and cannot carry this. */
+export const useIncoming = create<{ files: PickedFile[]; scan: boolean }>(() => ({ files: [], scan: false }));
+
+export const handToForm = (files: PickedFile[]): void =>
+  useIncoming.setState((waiting) => ({ files: [...waiting.files, ...files] }));
+
+/** The ways of adding documents, each of which leads to the form. */
+export function useAdding(link: DocumentLink): {
+  pick(): Promise<void>;
+  scan(): void;
+  take(files: PickedFile[]): void;
+} {
+  const navigation = useNavigation();
+  const take = (files: PickedFile[]): void => {
+    if (files.length === 0) return;
+    handToForm(files);
+    navigation.navigate('DocumentForm', link);
+  };
+  const scan = (): void => {
+    useIncoming.setState({ scan: true });
+    navigation.navigate('DocumentForm', link);
+  };
+  return { take, scan, pick: async () => take(await pickFiles(true)) };
+}
+
+/** Takes the files that are dropped while this screen is on top. Returns whether some hover over it. */
+export function useDrop(onDrop: (files: PickedFile[]) => void): boolean {
+  const [hovering, onHover] = useState(false);
+  useFocusEffect(useCallback(() => watchDrops({ onHover, onDrop }), [onDrop]));
+  return hovering;
+}
