@@ -48,12 +48,12 @@ export function gridOf(point: Point): Lv95 | undefined {
   return inside && Math.abs(point.lat - BERN.lat) < 5 && Math.abs(point.lon - BERN.lon) < 5 ? grid : undefined;
 }
 
-const grouped = (metres: number): string => String(metres).replace(/\B(?=(\d{3})+$)/g, ' ');
+export const groupMetres = (metres: number): string => String(metres).replace(/\B(?=(\d{3})+$)/g, ' ');
 
 /** `2 700 000 / 1 100 000`, or nothing outside the grid. */
 export function formatLv95(point: Point): string | undefined {
   const grid = gridOf(point);
-  return grid && `${grouped(grid.east)} / ${grouped(grid.north)}`;
+  return grid && `${groupMetres(grid.east)} / ${groupMetres(grid.north)}`;
 }
 
 /** `46.04413 N, 8.73050 E` */

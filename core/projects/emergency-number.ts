@@ -13,4 +13,21 @@ declare module '../records/types' {
   }
 }
 
-export const emergencyNumber = defineEntity('emergencyNumber', { fields, essential: true, permit: managersOnly });
+/** Digits and what people put between them. With a word, as in "144 or 112", the call would go elsewhere. */
+const CALLABLE = /^\+?(?:[\s()./-]*\d){3,}[\s)]*$/;
+
+/** The digits as typed. A short number is never reformatted, since +41144 reaches nobody. */
+export const callUrl = (number: string): string =>
+  `tel:${number.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^\d+]/g, '')}`;
+
+/** Numbers that managers add come after those that the company started with. */
+export const inCallOrder = <N extends Pick<EmergencyNumber, 'position'>>(numbers: readonly N[]): N[] =>
+  [...numbers].sort((a, b) => (a.position ?? Infinity) - (b.position ?? Infinity) || 0);
+
+export const emergencyNumber = defineEntity('emergencyNumber', {
+  fields,
+  essential: true,
+  permit: managersOnly,
+  check: ({ after }) =>
+    after.deleted || CALLABLE.test(after.number) ? undefined : { code: 'invalid', field: 'number' },
+});

@@ -18,10 +18,14 @@ declare module '../records/types' {
   }
 }
 
+export const rescuePointTitle = ({ code, name }: Pick<RescuePoint, 'code' | 'name'>): string =>
+  [code, name].filter(Boolean).join(' ');
+
 export const rescuePoint = defineEntity('rescuePoint', {
   fields,
   together: [['lat', 'lon']],
   essential: true,
+  sortName: rescuePointTitle,
   permit: managersOnly,
-  check: ({ after }) => (after.code || after.name ? undefined : { code: 'required', field: 'name' }),
+  check: ({ after }) => (rescuePointTitle(after).trim() ? undefined : { code: 'required', field: 'name' }),
 });

@@ -6,7 +6,7 @@ export type Values = Record<string, unknown>;
 export type Parsed = { values: Values; problems?: undefined } | { problems: [Problem, ...Problem[]] };
 
 /** Reads a whole record's fields. Unknown ones are left out, and defaults are filled in. */
-export function parseRecord(entity: Entity, input: Values): Parsed {
+export function parseRecord(entity: Pick<Entity, 'schema' | 'defaulted'>, input: Values): Parsed {
   for (const field of entity.defaulted) if (input[field] === null) input = { ...input, [field]: undefined };
   const result = entity.schema.safeParse(input);
   if (result.success) return { values: result.data };

@@ -7,10 +7,12 @@ export interface Position {
 }
 
 const FIX_TIMEOUT_MS = 45_000;
+/** Without `maximumAge`, a browser answers with its last position, however old. Phones ignore it. */
+const FRESH_FIX = { accuracy: Accuracy.High, maximumAge: 10_000 };
 
 async function fix(): Promise<Position | 'denied'> {
   if (!(await requestForegroundPermissionsAsync()).granted) return 'denied';
-  const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.High });
+  const { coords } = await getCurrentPositionAsync(FRESH_FIX);
   return {
     lat: Number(coords.latitude.toFixed(6)),
     lon: Number(coords.longitude.toFixed(6)),

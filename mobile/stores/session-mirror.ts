@@ -1,4 +1,7 @@
+import { nearestFirst } from '@forestry/core/places/distance';
+import { inCallOrder } from '@forestry/core/projects/emergency-number';
 import type { Engine } from '@forestry/sync/engine';
+import { lastChoiceKey } from '@forestry/sync/local/kept';
 import { useSession } from './session';
 import { useSettings } from './settings';
 
@@ -9,20 +12,41 @@ async function mirrorUser(engine: Engine): Promise<void> {
   if (session?.engine === engine) useSession.setState({ session: { ...session, user: user ?? session.user, company } });
 }
 
-async function mirrorEmergency(engine: Engine): Promise<void> {
-  const numbers = await engine.pluck('emergencyNumber', ['label', 'number'], { orderBy: ['position', 'id'] });
-  const points = await engine.pluck('rescuePoint', ['id', 'code', 'name', 'lat', 'lon', 'accessNote']);
+/** The project of the running timer, or else the one that the user chose last. */
+async function currentProjectId(engine: Engine): Promise<string | undefined> {
+  const [timer] = await engine.pluck('timeEntry', ['projectId'], { where: { runningFor: engine.device.user.id } });
+  return timer?.projectId ?? engine.kept<string>(lastChoiceKey('projectId'));
+}
+
+async function mirrorEmergency(engine: Engine, projectId = ''): Promise<void> {
+  const numbers = await engine.pluck('emergencyNumber', ['label', 'number', 'position'], { orderBy: ['id'] });
+  const points = await engine.pluck('rescuePoint', ['id', 'code', 'name', 'lat', 'lon', 'accessNote'], {
+    orderBy: ['sortName'],
+  });
+  const sites = await engine.pluck('site', ['lat', 'lon'], { where: { projectId } });
   useSettings.setState({
-    emergency: { numbers: numbers.length > 0 ? numbers : useSettings.getInitialState().emergency.numbers, points },
+    emergency: {
+      numbers: numbers.length > 0 ? inCallOrder(numbers) : useSettings.getInitialState().emergency.numbers,
+      points: nearestFirst(points, sites).map(({ distanceM: _fromSite, ...point }) => point),
+      byProject: sites.length > 0,
+    },
   });
 }
 
 /** Keeps the few records that every screen needs in the stores. Returns the function that stops it. */
 export async function mirrorRecords(engine: Engine): Promise<() => void> {
   await mirrorUser(engine);
-  if (!engine.status.current.download) await mirrorEmergency(engine);
+  let projectId = await currentProjectId(engine);
+  if (!engine.status.current.download) await mirrorEmergency(engine, projectId);
+
+  async function followProject(): Promise<void> {
+    const current = await currentProjectId(engine);
+    if (current !== projectId) await mirrorEmergency(engine, (projectId = current));
+  }
   return engine.subscribe((topics) => {
     if (topics.has('user') || topics.has('company')) mirrorUser(engine).catch(console.warn);
-    if (topics.has('emergencyNumber') || topics.has('rescuePoint')) mirrorEmergency(engine).catch(console.warn);
+    if (topics.has('timeEntry') || topics.has('woodList')) followProject().catch(console.warn);
+    if (topics.has('emergencyNumber') || topics.has('rescuePoint') || topics.has('site'))
+      mirrorEmergency(engine, projectId).catch(console.warn);
   });
 }

@@ -18,6 +18,8 @@ export interface Settings {
   emergency: {
     numbers: Pick<EmergencyNumber, 'label' | 'number'>[];
     points: Pick<RescuePoint, 'id' | 'code' | 'name' | 'lat' | 'lon' | 'accessNote'>[];
+    /** The points are in the order of their distance from the sites of the project that the user works on. */
+    byProject?: boolean;
   };
 }
 

@@ -1,26 +1,24 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/button';
+import { CallButtons } from '@/components/emergency/call-buttons';
+import { NearbyPoints } from '@/components/emergency/nearby-points';
+import { PositionCard } from '@/components/emergency/position-card';
+import { usePosition } from '@/components/emergency/use-position';
+import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
-import { starterName } from '@/locales/starters';
-import { useSettings } from '@/stores/settings';
 
+/** It opens signed out too, so nothing in it may use the engine. The buttons come first and never move. */
 export function EmergencyScreen(): ReactElement {
   const t = useText();
-  const { numbers } = useSettings((settings) => settings.emergency);
+  const position = usePosition();
   return (
-    <Screen title={t(common.emergency)} without="emergency">
-      {numbers.map(({ label, number }, index) => (
-        <Button
-          key={index}
-          kind="danger"
-          icon="call"
-          label={`${number} ${starterName(t, label)}`}
-          onPress={() => openURL(`tel:${number.replace(/[^\d+]/g, '')}`)}
-        />
-      ))}
+    <Screen title={t(common.emergency)} layout="rows" without="emergency">
+      <Column padded gap="md">
+        <CallButtons />
+        <PositionCard {...position} />
+      </Column>
+      <NearbyPoints from={position.fix} />
     </Screen>
   );
 }

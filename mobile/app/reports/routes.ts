@@ -1,1 +1,4 @@
-export const reportRoutes = {};
+import { AcceptanceFormScreen } from './acceptance-form';
+import { ReportsScreen } from './reports';
+
+export const reportRoutes = { Reports: ReportsScreen, AcceptanceForm: AcceptanceFormScreen };

@@ -1,3 +1,22 @@
+import { rescuePointTitle } from '@forestry/core/projects/rescue-point';
 import type { Kinds } from '@/components/records/kind';
+import { common } from '@/locales/common';
+import { emergency } from '@/locales/emergency';
+import { starterName } from '@/locales/starters';
 
-export const mapKinds: Kinds = {};
+const { code, accessNote, number } = emergency;
+
+export const mapKinds: Kinds = {
+  rescuePoint: {
+    label: emergency.point,
+    title: rescuePointTitle,
+    fields: { code, name: common.name, lat: common.latitude, lon: common.longitude, accessNote },
+    edit: (navigation, { id }) => navigation.navigate('RescuePointForm', { id }),
+  },
+  emergencyNumber: {
+    label: emergency.emergencyNumber,
+    title: ({ label }, { t }) => starterName(t, label),
+    fields: { label: common.name, number },
+    edit: (navigation, { id }) => navigation.navigate('EmergencyNumberForm', { id }),
+  },
+};

@@ -1,5 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Row } from '@/components/ui/row';
+import { useText } from '@/hooks/use-text';
+import { emergency } from '@/locales/emergency';
+import { useIsManager } from '@/stores/session';
 
 export function MapMoreRows(): ReactElement | null {
-  return null;
+  const t = useText();
+  const navigation = useNavigation();
+  if (!useIsManager()) return null;
+  return (
+    <>
+      <Row icon="local-hospital" title={t(emergency.points)} onPress={() => navigation.navigate('RescuePoints')} />
+      <Row icon="call" title={t(emergency.numbers)} onPress={() => navigation.navigate('EmergencyNumbers')} />
+    </>
+  );
 }

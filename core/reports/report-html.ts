@@ -1,0 +1,96 @@
+import { html, type Html } from './html';
+import { barsOf, textOf, type Block, type Cell, type Picture, type Report, type Table } from './report';
+
+const STYLE = html`<style>
+  body {
+    font-size: 9pt;
+  }
+  h1 {
+    font-size: 18pt;
+    margin: 0 0 6pt;
+  }
+  h2 {
+    font-size: 12pt;
+    margin: 16pt 0 4pt;
+    break-after: avoid;
+  }
+  p {
+    margin: 0;
+    font-size: 10pt;
+    line-height: 1.35;
+  }
+  p,
+  td {
+    white-space: pre-wrap;
+    overflow-wrap: anywhere;
+  }
+  table {
+    width: 100%;
+    border-collapse: collapse;
+  }
+  tr,
+  .pictures {
+    break-inside: avoid;
+  }
+  td {
+    padding: 3pt 8pt 3pt 0;
+    border-bottom: 0.5pt solid #bbb;
+    vertical-align: top;
+  }
+  .short,
+  .amount {
+    white-space: nowrap;
+  }
+  .amount {
+    text-align: right;
+  }
+  .strong {
+    font-weight: bold;
+  }
+  .bar {
+    width: 25%;
+  }
+  .bar div {
+    height: 9pt;
+    background: #0056cc;
+  }
+  img {
+    max-width: 48%;
+    max-height: 65mm;
+    margin: 0 1% 6pt 0;
+    vertical-align: top;
+  }
+</style>`;
+
+/** Dates and times are no longer than this, and are not broken to make room for a note. */
+const SHORT_TEXT = 16;
+
+function tableHtml(table: Table): Html {
+  const bars = barsOf(table);
+  const classOf = (text: string, column: number): string =>
+    column >= table.textColumns ? 'amount' : text.length <= SHORT_TEXT ? 'short' : '';
+  const row = (cells: readonly Cell[], style: string, bar = 0): Html =>
+    html`<tr class="${style}">
+      ${cells.map(textOf).map((text, column) => html`<td class="${classOf(text, column)}">${text}</td>`)}
+      ${table.bars && html`<td class="bar"><div style="width: ${bar * 100}%"></div></td>`}
+    </tr>`;
+  return html`<table>
+    <thead>
+      ${row(table.columns, 'strong')}
+    </thead>
+    ${table.rows.map((cells, index) => row(cells, '', bars[index]))} ${table.total && row(table.total, 'strong')}
+  </table>`;
+}
+
+/** A report as the body of a page. `toBase64` comes from the platform, since pictures must be inline. */
+export function reportHtml({ title, lines, blocks }: Report, toBase64: (bytes: Uint8Array) => string): Html {
+  const picture = ({ type, bytes }: Picture): Html => html`<img src="data:${type};base64,${toBase64(bytes)}" />`;
+  const blockHtml = (block: Block): Html => {
+    const heading = html`<h2>${block.heading}</h2>`;
+    if ('pictures' in block) return html`<div class="pictures">${heading}${block.pictures.map(picture)}</div>`;
+    return html`${heading}${'text' in block ? html`<p>${block.text}</p>` : tableHtml(block)}`;
+  };
+  return html`${STYLE}
+    <h1>${title}</h1>
+    ${lines.map((line) => html`<p>${line}</p>`)}${blocks.map(blockHtml)}`;
+}

@@ -1,0 +1,131 @@
+import { grayscale, PageSizes, PDFDocument, rgb, type PDFPage } from '@cantoo/pdf-lib';
+import { Typesetter, type Canvas, type Style } from './pdf-type';
+import { barsOf, textOf, type Cell, type Pictures, type Report, type Table } from './report';
+
+const MARGIN = 45;
+const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
+const WIDTH = PAGE_WIDTH - 2 * MARGIN;
+const GAP = 8;
+const LEADING = 1.35;
+const BAR_WIDTH = 120;
+const PICTURE = { width: (WIDTH - GAP) / 2, height: 185 };
+const TITLE = { size: 18, bold: true };
+const HEADING = { size: 12, bold: true };
+const BODY = { size: 10 };
+const CELL = { size: 9 };
+const STRONG_CELL = { ...CELL, bold: true };
+
+/** Narrow columns get what they need, and the others share the rest. The last column of text takes what is spare. */
+function fitColumns(needed: readonly number[], room: number, textColumns: number): number[] {
+  const widths = [...needed];
+  const narrowestFirst = needed.map((_, column) => column).sort((a, b) => needed[a]! - needed[b]!);
+  let left = room;
+  narrowestFirst.forEach((column, done) => {
+    widths[column] = Math.min(needed[column]!, left / (needed.length - done));
+    left -= widths[column];
+  });
+  widths[textColumns - 1]! += left;
+  return widths;
+}
+
+/** Writes downwards, and starts a new page when one is full. */
+class Pages {
+  private page!: PDFPage;
+  private y = 0;
+
+  constructor(
+    private readonly pdf: PDFDocument,
+    private readonly type: Typesetter,
+  ) {}
+
+  async text(text: string, style: Style): Promise<void> {
+    for (const line of this.type.wrap(text, WIDTH, style)) {
+      this.makeRoom(style.size * LEADING);
+      await this.type.draw(this.page, line, MARGIN, this.y - style.size, style);
+      this.y -= style.size * LEADING;
+    }
+  }
+
+  /** It stays on one page with the first `following` points under it. */
+  async heading(text: string, following: number): Promise<void> {
+    this.y -= 2 * GAP;
+    this.makeRoom(HEADING.size * LEADING + following);
+    await this.text(text, HEADING);
+  }
+
+  async table(table: Table): Promise<void> {
+    const { columns, rows, total, textColumns } = table;
+    const all = [columns, ...rows, ...(total ? [total] : [])];
+    const widthOf = (cell: Cell): number =>
+      Math.max(...this.type.wrap(textOf(cell), WIDTH, STRONG_CELL).map((line) => this.type.width(line, STRONG_CELL)));
+    const needed = columns.map((_, column) => all.reduce((most, row) => Math.max(most, widthOf(row[column]!)), 0));
+    const room = WIDTH - GAP * (columns.length - 1) - (table.bars ? BAR_WIDTH + GAP : 0);
+    const widths = fitColumns(needed, room, textColumns);
+    const bars = barsOf(table);
+
+    const drawRow = async (cells: readonly Cell[], style: Style, bar?: number): Promise<void> => {
+      const wrapped = cells.map((cell, column) => this.type.wrap(textOf(cell), widths[column]!, style));
+      for (let index = 0; wrapped.some((lines) => index < lines.length); index++) {
+        if (this.makeRoom(style.size * LEADING + GAP / 2) && cells !== columns) await drawRow(columns, STRONG_CELL);
+        this.y -= style.size * LEADING;
+        let x = MARGIN;
+        for (const [column, width] of widths.entries()) {
+          const line = wrapped[column]![index];
+          const indent = line && column >= textColumns ? width - this.type.width(line, style) : 0;
+          if (line) await this.type.draw(this.page, line, x + indent, this.y, style);
+          x += width + GAP;
+        }
+        if (bar && index === 0)
+          this.page.drawRectangle({ x, y: this.y - 1, width: bar * BAR_WIDTH, height: 9, color: rgb(0, 0.34, 0.8) });
+      }
+      this.y -= GAP / 2 + 1;
+      this.page.drawRectangle({ x: MARGIN, y: this.y, width: WIDTH, height: 0.5, color: grayscale(0.7) });
+    };
+
+    await this.heading(table.heading, 6 * GAP);
+    await drawRow(columns, STRONG_CELL);
+    for (const [index, row] of rows.entries()) await drawRow(row, CELL, bars[index]);
+    if (total) await drawRow(total, STRONG_CELL);
+  }
+
+  /** Two side by side. */
+  async pictures({ heading, pictures }: Pictures): Promise<void> {
+    await this.heading(heading, PICTURE.height + GAP);
+    for (const [index, { type, bytes }] of pictures.entries()) {
+      const image = await (type === 'image/png' ? this.pdf.embedPng(bytes) : this.pdf.embedJpg(bytes));
+      const size = image.scaleToFit(PICTURE.width, PICTURE.height);
+      if (index % 2 === 0) {
+        this.makeRoom(PICTURE.height + GAP);
+        this.y -= PICTURE.height + GAP;
+      }
+      const x = MARGIN + (index % 2) * (PICTURE.width + GAP);
+      this.page.drawImage(image, { x, y: this.y + PICTURE.height - size.height, ...size });
+    }
+  }
+
+  /** Returns whether it took a new page. */
+  private makeRoom(height: number): boolean {
+    if (this.y - height >= MARGIN) return false;
+    this.page = this.pdf.addPage(PageSizes.A4);
+    this.y = PAGE_HEIGHT - MARGIN;
+    return true;
+  }
+}
+
+/** A report on A4 pages, for where the system cannot turn HTML into a file. */
+export async function reportPdf({ title, lines, blocks }: Report, canvas: Canvas): Promise<Uint8Array> {
+  const pdf = await PDFDocument.create();
+  pdf.setTitle(title);
+  const type = new Typesetter(pdf, canvas);
+  const pages = new Pages(pdf, type);
+  await pages.text(title, TITLE);
+  for (const line of lines) await pages.text(line, BODY);
+  for (const block of blocks) {
+    if ('pictures' in block) await pages.pictures(block);
+    else if ('rows' in block) await pages.table(block);
+    else await pages.heading(block.heading, 2 * GAP).then(() => pages.text(block.text, BODY));
+  }
+  for (const [index, page] of pdf.getPages().entries())
+    await type.draw(page, `${index + 1} / ${pdf.getPageCount()}`, MARGIN, MARGIN / 2, CELL);
+  return pdf.save();
+}

@@ -1,0 +1,74 @@
+import { create } from '@forestry/server/testing/test-server';
+import { expect, test } from 'vitest';
+import { browserFirm } from '../support/browser-firm';
+import { DESKTOP } from '../support/chromium';
+
+test('a manager types a point in LV95 and adds a number, and both outlive the sign-out', async () => {
+  const firm = await browserFirm();
+  await firm.push(firm.manager, create('rescuePoint', { name: 'Brücke', lat: 46.904123, lon: 7.862456 }));
+  const office = await firm.signedIn(firm.manager, { viewport: DESKTOP, colorScheme: 'dark' });
+  await office.tab('More');
+  await office.tap(/Rescue points/);
+  await office.tap('New rescue point');
+  await office.fill({ Code: 'TI-7', 'East (E)': '700 000', 'North (N)': "1'100'000" });
+  await office.tap('Save');
+  await office.sees('Enter seven digits, from 2 450 000 to 2 870 000.');
+  await office.fill({ 'East (E)': '2 700 000' });
+  await office.tap('Save');
+  await office.sees('2 700 000 / 1 100 000');
+  await office.tap(/Brücke/);
+  await office.fill({ Access: 'From the north' });
+  await office.shot('rescue-points');
+  await office.tap('Save');
+  await expect
+    .poll(() => firm.stored('rescuePoint'))
+    .toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ accessNote: 'From the north', lat: 46.904123, lon: 7.862456 }),
+        expect.objectContaining({ code: 'TI-7', lat: expect.closeTo(46.04413, 4), lon: expect.closeTo(8.7305, 4) }),
+      ]),
+    );
+
+  await office.tap('Back');
+  await office.tap(/Emergency numbers/);
+  await office.tap('New number');
+  await office.fill({ Name: 'Forester', 'Phone number': '079 555 01 02' });
+  await office.tap('Save');
+  await expect.poll(() => firm.stored('emergencyNumber')).toHaveLength(7);
+  await office.tap('Back');
+  await office.tap(/Sign out/);
+  await office.tap('Sign out');
+  await office.field('E-mail').waitFor();
+  await office.open();
+  await office.tap('SOS Emergency');
+  await office.sees('TI-7', 'From the north');
+  const buttons = office.page.getByRole('button', { name: /^\d/ });
+  expect([await buttons.first().ariaSnapshot(), await buttons.last().ariaSnapshot()]).toEqual([
+    expect.stringContaining('144 Ambulance'),
+    expect.stringContaining('079 555 01 02 Forester'),
+  ]);
+});
+
+test('with no position it lists the project’s points without distances, and follows once there is one', async () => {
+  const firm = await browserFirm();
+  const project = create('project', { name: 'Bäregg' });
+  await firm.push(
+    firm.manager,
+    project,
+    create('site', { projectId: project.recordId, name: 'Nord', lat: 46.95, lon: 7.8 }),
+    create('rescuePoint', { code: 'BE-1', lat: 46.5, lon: 7.8 }),
+    create('rescuePoint', { code: 'BE-2', lat: 46.96, lon: 7.8 }),
+  );
+  const work = { projectId: project.recordId, costCentreId: firm.costCentreId, start: new Date().toISOString() };
+  await firm.push(firm.worker, create('timeEntry', work));
+  const phone = await firm.signedIn(firm.worker);
+  await phone.tap('SOS Emergency');
+  await phone.sees('Rescue points near your project', 'The app may not use your position');
+  const shown = () => phone.text(/^BE-\d|^[\d.]+\sk?m$/).allInnerTexts();
+  expect(await shown()).toEqual(['BE-2', 'BE-1']);
+
+  await phone.context.grantPermissions(['geolocation']);
+  await phone.context.setGeolocation({ latitude: 46.5, longitude: 7.8 });
+  await phone.tap('Update position');
+  await expect.poll(shown).toEqual(['BE-1', '0\u00a0m', 'BE-2', '51.1\u00a0km']);
+});

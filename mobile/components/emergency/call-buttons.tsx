@@ -1,0 +1,26 @@
+import { callUrl } from '@forestry/core/projects/emergency-number';
+import { openURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { Columns } from '@/components/ui/layout';
+import { useText } from '@/hooks/use-text';
+import { starterName } from '@/locales/starters';
+import { useSettings } from '@/stores/settings';
+
+export function CallButtons(): ReactElement {
+  const t = useText();
+  const { numbers } = useSettings((settings) => settings.emergency);
+  return (
+    <Columns min={280}>
+      {numbers.map(({ label, number }, index) => (
+        <Button
+          key={index}
+          kind={index === 0 ? 'danger' : 'outline'}
+          icon="call"
+          label={`${number} ${starterName(t, label)}`}
+          onPress={() => openURL(callUrl(number))}
+        />
+      ))}
+    </Columns>
+  );
+}

@@ -1,0 +1,43 @@
+import { nearestFirst, type Point } from '@forestry/core/places/distance';
+import { formatLatLon, formatLv95 } from '@forestry/core/places/lv95';
+import { rescuePointTitle } from '@forestry/core/projects/rescue-point';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/notice';
+import { Row, SectionHeading } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import { useFormat, useText } from '@/hooks/use-text';
+import type { Format } from '@/lib/format';
+import { emergency } from '@/locales/emergency';
+import { useSettings } from '@/stores/settings';
+
+const FIRST_SHOWN = 5;
+
+function distanceText(metres: number, format: Format): string {
+  const rounded = Math.round(metres / 10) * 10;
+  return rounded < 1000 ? `${rounded}\u00a0m` : `${format.number(metres / 1000, 1, 1)}\u00a0km`;
+}
+
+/** With a position, the nearest come first. Without one, those of the project do, and no distance is given. */
+export function NearbyPoints({ from }: { from: Point | undefined }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const { points, byProject } = useSettings((settings) => settings.emergency);
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  const nearest = nearestFirst(points, from ? [from] : []).slice(0, shown);
+  return (
+    <>
+      <SectionHeading title={t(from ? emergency.nearest : byProject ? emergency.ofProject : emergency.points)} />
+      {nearest.map((point) => (
+        <Row key={point.id} title={rescuePointTitle(point)} value={from && distanceText(point.distanceM, format)}>
+          <Text selectable>{[formatLv95(point), formatLatLon(point)].filter(Boolean).join('\n')}</Text>
+          {point.accessNote ? <Text variant="detail">{point.accessNote}</Text> : null}
+        </Row>
+      ))}
+      {points.length === 0 && <EmptyState icon="location-off" text={t(emergency.noPointsHere)} />}
+      {points.length > shown && (
+        <Button kind="quiet" label={t(emergency.showMore)} onPress={() => setShown(shown * 4)} />
+      )}
+    </>
+  );
+}

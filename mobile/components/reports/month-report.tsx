@@ -1,0 +1,59 @@
+import { plusMonths } from '@forestry/core/calendar/dates';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '@/components/ui/button';
+import { Labelled } from '@/components/ui/input';
+import { Inline } from '@/components/ui/layout';
+import { Select } from '@/components/ui/select';
+import { Text } from '@/components/ui/text';
+import { useLive, useRecords } from '@/hooks/use-live';
+import { useToday } from '@/hooks/use-now';
+import { useFormat, useText } from '@/hooks/use-text';
+import { common } from '@/locales/common';
+import { reports } from '@/locales/reports';
+import { useIsManager, useMe } from '@/stores/session';
+import { monthSheet } from './month-sheet';
+import { ReportView } from './report-view';
+
+/** A worker sees their own month, and a manager anyone's. */
+export function MonthReport({ tabs }: { tabs: ReactNode }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const today = useToday();
+  const me = useMe();
+  const isManager = useIsManager();
+  const people = useRecords('user', { orderBy: ['sortName'] }) ?? [];
+  const [chosenId, choose] = useState<string | null>(null);
+  const [yearMonth, setYearMonth] = useState(today.slice(0, 7));
+  const userId = (isManager && chosenId) || me.id;
+  const key = JSON.stringify([userId, yearMonth, today, format.locale]);
+  const loaded = useLive(
+    [key],
+    async (read) => ({ key, report: await monthSheet(read, { t, format }, { userId, yearMonth, today }) }),
+    ['outbox'],
+  );
+  const step = (months: number): void => setYearMonth(plusMonths(yearMonth, months));
+  return (
+    <ReportView tabs={tabs} report={loaded?.key === key ? loaded.report : undefined}>
+      {isManager && (
+        <Labelled label={t(common.person)}>
+          <Select
+            label={t(common.person)}
+            options={people.map(({ id, name }) => ({ value: id, label: name }))}
+            value={userId}
+            onChange={choose}
+          />
+        </Labelled>
+      )}
+      <Inline>
+        <IconButton icon="chevron-left" label={t(reports.previousMonth)} onPress={() => step(-1)} />
+        <Text variant="name" style={styles.month}>
+          {format.date(yearMonth, 'month')}
+        </Text>
+        <IconButton icon="chevron-right" label={t(reports.nextMonth)} onPress={() => step(1)} />
+      </Inline>
+    </ReportView>
+  );
+}
+
+const styles = StyleSheet.create({ month: { flex: 1, textAlign: 'center' } });

@@ -1,0 +1,86 @@
+import { plusMonths } from '@forestry/core/calendar/dates';
+import { date } from '@forestry/core/records/fields';
+import { monthPeriod, yearOf, yearPeriod } from '@forestry/core/time/periods';
+import type { Scope } from '@forestry/sync/actions/reports';
+import type { ReactElement, ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { DateField, SelectField } from '@/components/form/fields';
+import { Form, useFormHandle } from '@/components/form/form';
+import { Choice } from '@/components/ui/chips';
+import { Columns } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { useLive } from '@/hooks/use-live';
+import { useToday } from '@/hooks/use-now';
+import { useFormat, useText } from '@/hooks/use-text';
+import { common } from '@/locales/common';
+import { reports } from '@/locales/reports';
+import { useMe } from '@/stores/session';
+import { hoursReport, volumeReport } from './period-reports';
+import { ReportView } from './report-view';
+
+type Filter = Omit<Scope, 'timeZone'>;
+
+const REPORTS = { hours: hoursReport, volume: volumeReport };
+const PRESETS = ['thisMonth', 'lastMonth', 'thisYear', 'allTime'] as const;
+
+function presetsOn(today: string): Record<(typeof PRESETS)[number], readonly [string | null, string | null]> {
+  const month = today.slice(0, 7);
+  return {
+    thisMonth: monthPeriod(month),
+    lastMonth: monthPeriod(plusMonths(month, -1)),
+    thisYear: yearPeriod(yearOf(today)),
+    allTime: [null, null],
+  };
+}
+
+/** While someone types 2027, a browser reports the years 2, 20 and 202. */
+const isUsable = ({ from, to }: Filter): boolean =>
+  [from, to].every((day) => !day || (date.safeParse(day).success && day >= '1900' && day < '3000')) &&
+  !(from && to && to < from);
+
+/** Hours or volume, for a period and optionally one project. The choice stays when the kind changes. */
+export function PeriodReport({ kind, tabs }: { kind: keyof typeof REPORTS; tabs: ReactNode }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const me = useMe();
+  const presets = presetsOn(useToday());
+  const handle = useFormHandle<Filter>({ from: presets.thisMonth[0], to: presets.thisMonth[1] }, async () => undefined);
+  const filter = useWatch({ control: handle.methods.control });
+  const usable = isUsable(filter);
+  const projects = useLive([], (read) => read.pluck('project', ['id', 'name'], { orderBy: ['sortName'] })) ?? [];
+  const key = JSON.stringify([kind, filter, me.role, format.locale]);
+  const loaded = useLive(
+    [key],
+    async (read) =>
+      usable && { key, report: await REPORTS[kind](read, { t, format }, { ...filter, timeZone: format.timeZone }, me) },
+    kind === 'volume' ? ['logStack', 'stem'] : [],
+  );
+
+  function choose(preset: (typeof PRESETS)[number] | undefined): void {
+    const [from, to] = presets[preset!];
+    handle.methods.reset({ ...filter, from, to });
+  }
+  return (
+    <Form handle={handle}>
+      <ReportView tabs={tabs} report={loaded && loaded.key === key ? loaded.report : undefined}>
+        <Choice
+          label={t(reports.period)}
+          options={PRESETS.map((value) => ({ value, label: t(reports[value]) }))}
+          value={PRESETS.find((preset) => presets[preset][0] === filter.from && presets[preset][1] === filter.to)}
+          onChange={choose}
+        />
+        <Columns>
+          <DateField name="from" label={t(reports.from)} />
+          <DateField name="to" label={t(reports.to)} />
+        </Columns>
+        {!usable && <Notice tone="warning" text={t(reports.badPeriod)} />}
+        <SelectField
+          name="projectId"
+          label={t(common.project)}
+          options={projects.map(({ id, name }) => ({ value: id, label: name }))}
+          none={t(reports.allProjects)}
+        />
+      </ReportView>
+    </Form>
+  );
+}

@@ -1,0 +1,94 @@
+import { barsOf, textOf, type Table } from '@forestry/core/reports/report';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { Column, Inline } from '@/components/ui/layout';
+import { SectionHeading } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import { FONT, OUTLINE, SIZE, SPACE } from '@/constants/tokens';
+import { themedStyles, useColors } from '@/hooks/use-theme';
+
+/** One line of a table, so that a long report can be drawn as a list. */
+export interface TableLine {
+  id: string;
+  kind: 'head' | 'row' | 'total';
+  heading: string;
+  texts: string[];
+  amounts: string[];
+  /** The length of the longest text in each column of amounts. */
+  lengths: number[];
+  bar?: number;
+}
+
+const DIGIT_WIDTH = 0.62 * FONT.sm;
+/** Longer labels of amounts break into two lines. */
+const LABEL_LENGTH = 7;
+
+export function linesOf(table: Table, index: number): TableLine[] {
+  const { heading, columns, textColumns, rows, total } = table;
+  const bars = barsOf(table);
+  const body = [...rows, ...(total ? [total] : [])].map((cells) => cells.map(textOf));
+  const lengths = columns
+    .map((label, column) =>
+      body.reduce((most, row) => Math.max(most, row[column]!.length), Math.min(label.length, LABEL_LENGTH)),
+    )
+    .slice(textColumns);
+  return [columns, ...body].map((cells, at) => ({
+    id: `${index} ${at}`,
+    kind: at === 0 ? 'head' : at > rows.length ? 'total' : 'row',
+    heading,
+    texts: cells.slice(0, textColumns).filter(Boolean),
+    amounts: cells.slice(textColumns),
+    lengths,
+    bar: bars[at - 1],
+  }));
+}
+
+/** The columns of text share one cell, so that any table fits a phone. */
+export function TableRow({ kind, heading, texts, amounts, lengths, bar }: TableLine): ReactElement {
+  const styles = useStyles();
+  const { primary } = useColors();
+  const { fontScale } = useWindowDimensions();
+  const color = kind === 'head' ? 'secondaryText' : 'text';
+  return (
+    <View style={styles.table}>
+      {kind === 'head' && <SectionHeading title={heading} />}
+      <Column gap="xs" style={styles.line}>
+        <Inline wrap gap="xs">
+          <Text color={color} style={[styles.row, styles[kind], styles.texts]}>
+            {texts.join(' · ')}
+          </Text>
+          {amounts.map((amount, column) => (
+            <Text
+              key={column}
+              color={color}
+              style={[styles.row, styles[kind], styles.amount, { width: lengths[column]! * DIGIT_WIDTH * fontScale }]}
+            >
+              {amount}
+            </Text>
+          ))}
+        </Inline>
+        {bar !== undefined && (
+          <Svg width="100%" height={SPACE.sm} aria-hidden>
+            <Rect width={`${(bar * 100).toFixed(1)}%`} height={SPACE.sm} fill={primary} />
+          </Svg>
+        )}
+      </Column>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  table: { width: '100%', maxWidth: SIZE.content, alignSelf: 'center' },
+  line: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderBottomWidth: OUTLINE.rule,
+    borderColor: colors.rule,
+  },
+  head: { fontSize: FONT.xs, fontWeight: '700' },
+  row: { fontSize: FONT.sm },
+  total: { fontWeight: '900' },
+  texts: { flex: 1, minWidth: 80 },
+  amount: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,61 @@
+import { daysBetween, monthsOf, plusDays } from '@forestry/core/calendar/dates';
+import { instantAt } from '@forestry/core/calendar/zone';
+import { isManager } from '@forestry/core/records/permissions';
+import type { Actor } from '@forestry/core/records/types';
+import { hoursRows, type HoursRow } from '@forestry/core/reports/hours';
+import { monthIdOf } from '@forestry/core/time/month';
+import type { SqlValue } from '../local/database';
+import { columnOf, filterSql } from '../local/query';
+import type { Reader } from '../local/reader';
+
+/** Days of the company's time zone, both included. A missing end leaves the period open. */
+export interface Scope {
+  from?: string | null;
+  to?: string | null;
+  projectId?: string | null;
+  timeZone: string;
+}
+
+export interface VolumeRow {
+  species: string;
+  assortment: string | null;
+  volumeM3: number;
+}
+
+/** Past this, listing the months costs more than their index saves. */
+const INDEXED_DAYS = 3660;
+
+function instantsOf({ from, to, timeZone }: Scope): { gte?: string; lt?: string } {
+  return {
+    gte: from ? instantAt(from, '00:00', timeZone) : undefined,
+    lt: to ? instantAt(plusDays(to, 1), '00:00', timeZone) : undefined,
+  };
+}
+
+/** An entry counts, whole, on the day on which it starts. A worker gets only their own. */
+export async function readHours(read: Reader, user: Actor, scope: Scope): Promise<HoursRow[]> {
+  const { from, to, projectId } = scope;
+  const people = isManager(user) ? await read.pluck('user', ['id']) : [user];
+  const months = from && to && daysBetween(from, to) < INDEXED_DAYS ? monthsOf(from, to) : undefined;
+  const where = {
+    monthId: months && { in: people.flatMap(({ id }) => months.map((month) => monthIdOf(id, month))) },
+    userId: isManager(user) ? undefined : user.id,
+    projectId: projectId ?? undefined,
+    start: instantsOf(scope),
+  };
+  return hoursRows(await read.pluck('timeEntry', ['projectId', 'costCentreId', 'start', 'end', 'rate'], { where }));
+}
+
+/** Stacks and stems, each summed by species and assortment. They count on the day on which they were recorded. */
+export async function readVolumes(read: Reader, scope: Scope): Promise<VolumeRow[]> {
+  const { projectId } = scope;
+  const lists = projectId ? await read.pluck('woodList', ['id'], { where: { projectId } }) : undefined;
+  const where = { woodListId: lists && { in: lists.map(({ id }) => id) }, createdAt: instantsOf(scope) };
+  const parameters: SqlValue[] = [];
+  const selects = (['logStack', 'stem'] as const).map(
+    (entity) => `SELECT ${columnOf('species')} AS species, ${columnOf('assortment')} AS assortment,
+      total(round(${columnOf('volumeM3')} * 100)) / 100 AS volumeM3
+      ${filterSql(entity, { where }, parameters)} GROUP BY 1, 2`,
+  );
+  return read.sql.all<VolumeRow>(selects.join(' UNION ALL '), parameters);
+}
