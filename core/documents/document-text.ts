@@ -37,7 +37,7 @@ export const documentText = defineEntity('documentText', {
   computed: true,
   refs: { documentId: partOf('document') },
   files: ['thumbnailKey'],
-  lookups: ['documentId'],
+  lookups: ['documentId', 'fileKey'],
   search: ({ text }) => [text],
   permit: nobody,
 });

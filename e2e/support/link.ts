@@ -11,8 +11,10 @@ export function linkTo(getApp) {
     requests: [],
     adapter: getAdapter(async (config) => {
       const query = new URLSearchParams(Object.entries(config.params ?? {}).filter(([, value]) => value !== undefined));
-      const headers = { authorization: config.headers.authorization ?? '', 'content-type': 'application/json' };
-      let payload = config.data;
+      const headers = Object.fromEntries(
+        Object.entries(config.headers.toJSON()).map(([name, value]) => [name.toLowerCase(), value]),
+      );
+      let payload = config.data instanceof ArrayBuffer ? Buffer.from(config.data) : config.data;
       if (payload instanceof FormData) {
         const encoded = new Response(payload);
         headers['content-type'] = encoded.headers.get('content-type');
@@ -29,6 +31,7 @@ export function linkTo(getApp) {
         });
         return {
           status: reply.statusCode,
+          headers: reply.headers,
           data: config.responseType === 'arraybuffer' ? reply.rawPayload : reply.body,
         };
       };

@@ -79,9 +79,9 @@ describe.for([
       ]),
     );
     const key = await api.upload(files, 'photo');
-    expect([key, await api.download(key)]).toEqual([await files.digest(bytesOf('photo')), bytesOf('photo')]);
+    expect([key, (await api.download(key, 0)).bytes]).toEqual([await files.digest(bytesOf('photo')), bytesOf('photo')]);
     await expect(api.upload(files, 'empty')).rejects.toMatchObject({ kind: 'refused', code: 'file_empty' });
-    await expect(api.download('0'.repeat(64))).rejects.toMatchObject({ kind: 'refused', code: 'not_found' });
+    await expect(api.download('0'.repeat(64), 0)).rejects.toMatchObject({ kind: 'refused', code: 'not_found' });
   });
 
   test('changes a password and stays signed in', async () => {

@@ -56,7 +56,7 @@ test('a SQLite backup is restored whole, into either database', async () => {
   expect((await runCli(target, ['restore', file, '--force'])).stderr).toContain('not a whole backup');
   const { api } = await served(target);
   await api.signIn(source.worker.email, 'a long password');
-  expect(Buffer.from(await api.download(fileKey)).toString()).toBe('permit');
+  expect(Buffer.from((await api.download(fileKey, 0)).bytes).toString()).toBe('permit');
 });
 
 test('the sample company is made once, with sign-ins that work', async () => {

@@ -1,5 +1,5 @@
 import type { FileStore } from '@forestry/sync/files/file-store';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { sha256 } from './digest';
 
 export interface AppFileStore extends FileStore {
@@ -22,6 +22,16 @@ export function openFileStore(name: string): AppFileStore {
     },
     has: async (key) => fileOf(key).exists,
     read: (key) => fileOf(key).bytes(),
+    sizeOf: async (key) => fileOf(key).size,
+    async readPiece(key, start, length) {
+      const handle = fileOf(key).open(FileMode.ReadOnly);
+      try {
+        handle.offset = start;
+        return handle.readBytes(Math.min(length, handle.size! - start));
+      } finally {
+        handle.close();
+      }
+    },
     // React Native's FormData streams a file that is named by its address.
     formPart: async (key) => ({ uri: fileOf(key).uri, name: key, type: 'application/octet-stream' }) as unknown as Blob,
     async remove(key) {

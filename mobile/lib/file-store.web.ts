@@ -15,6 +15,9 @@ export const openFileStore: typeof Phone.openFileStore = (name) => {
     write: (key, bytes) => set(key, new Blob([bytes as BlobPart], { type: 'application/octet-stream' }), store),
     has: async (key) => (await get(key, store)) !== undefined,
     read: async (key) => new Uint8Array(await (await blobOf(key)).arrayBuffer()),
+    sizeOf: async (key) => (await blobOf(key)).size,
+    readPiece: async (key, start, length) =>
+      new Uint8Array(await (await blobOf(key)).slice(start, start + length).arrayBuffer()),
     formPart: blobOf,
     remove: (key) => del(key, store),
     async open(key) {

@@ -21,11 +21,17 @@ async function serve({ port, host, sample }: ServeOptions, command: Command): Pr
     map: MAP_TILE_URL ? { urlTemplate: MAP_TILE_URL, attribution: MAP_ATTRIBUTION } : undefined,
     trustProxy: TRUST_PROXY,
   });
-  app.addHook('onClose', () => storage.close());
+  const { startFileJobs } = await import('../media/file-jobs');
+  let stopFileJobs: (() => Promise<void>) | undefined;
+  app.addHook('onClose', async () => {
+    await stopFileJobs?.();
+    await storage.close();
+  });
   await storage.database.listen((company) => storage.wakeUps.wake(company));
   // The first use of a time zone loads its data, which would otherwise hold up the first write.
   dateIn(storage.now(), DEFAULT_TIME_ZONE);
   const address = await app.listen({ port, host });
+  stopFileJobs = startFileJobs(storage, app.log);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
   console.log(`Forestry Time Timber is at ${address}`);
 }

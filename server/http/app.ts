@@ -9,6 +9,7 @@ import { passwordRoutes, signInRoutes } from './auth-routes';
 import { sendError } from './errors';
 import { mediaRoutes } from './media-routes';
 import { tokenOf } from './request';
+import { resumableRoutes } from './resumable-routes';
 import { syncRoutes } from './sync-routes';
 import { webRoutes } from './web-routes';
 
@@ -65,6 +66,7 @@ export async function buildApp(
     passwordRoutes(signedIn, storage);
     syncRoutes(signedIn, storage);
     await signedIn.register((scope) => mediaRoutes(scope, storage));
+    await signedIn.register(async (scope) => resumableRoutes(scope, storage));
   });
   if (webRoot) await app.register((scope) => webRoutes(scope, webRoot));
   return app;

@@ -5,7 +5,8 @@ import { fileKey } from '@forestry/core/records/fields';
 import { LIMITS } from '@forestry/core/wire/limits';
 import type { FastifyInstance } from 'fastify';
 import { Failure } from '../failure';
-import { mayReadFile, noteUpload } from '../media/access';
+import { mayReadFile } from '../media/access';
+import { receiveFile, tooLarge } from '../media/receive';
 import type { Storage } from '../storage/storage';
 
 /** Room for the multipart framing around a file at the limit. */
@@ -18,9 +19,16 @@ const INERT_HEADERS = {
   'content-security-policy': "default-src 'none'; sandbox",
 };
 
-const tooLarge = (): Failure =>
-  new Failure(413, 'file_too_large', `A file may have at most ${LIMITS.fileBytes / 2 ** 20} MB`);
 const malformed = (): Failure => new Failure(400, 'bad_request', 'Send one file as the multipart field `file`');
+
+/** A body that breaks off is the sender's fault, and not the server's. */
+async function* bodyOf(stream: AsyncIterable<Uint8Array>): AsyncIterable<Uint8Array> {
+  try {
+    yield* stream;
+  } catch {
+    throw malformed();
+  }
+}
 
 export async function mediaRoutes(app: FastifyInstance, storage: Storage): Promise<void> {
   const { media } = storage;
@@ -31,16 +39,7 @@ export async function mediaRoutes(app: FastifyInstance, storage: Storage): Promi
     if (Number(request.headers['content-length']) > LIMITS.fileBytes + FRAMING_BYTES) throw tooLarge();
     const part = await request.file().catch(() => undefined);
     if (part?.fieldname !== 'file') throw malformed();
-    const file = await media
-      .store(request.session.actor.companyId, part.file, ({ size }) => {
-        if (size > LIMITS.fileBytes) throw tooLarge();
-        if (size === 0) throw new Failure(400, 'file_empty', 'The file is empty');
-      })
-      .catch((error: NodeJS.ErrnoException) => {
-        // What is neither ours nor the disk's comes from a body that broke off.
-        throw error instanceof Failure || error.syscall ? error : malformed();
-      });
-    await noteUpload(storage, request.session, file);
+    const file = await receiveFile(storage, request.session, bodyOf(part.file));
     return { remoteKey: file.key };
   });
 

@@ -5,14 +5,18 @@ import { readableBy } from '../sync/visibility';
 import type { Writer } from '../sync/write';
 import type { StoredFile } from './media-folder';
 
-/** A file is for its uploader, and for those who may read a record that refers to it. */
-export async function mayReadFile(db: Db, company: number, actor: Actor, key: string): Promise<boolean> {
+export async function hasUploaded(db: Db, company: number, actor: Actor, key: string): Promise<boolean> {
   const upload = await db
     .selectFrom('uploads')
     .select('key')
     .where((where) => where.and({ company, key, user_id: actor.id }))
     .executeTakeFirst();
-  if (upload) return true;
+  return !!upload;
+}
+
+/** A file is for its uploader, and for those who may read a record that refers to it. */
+export async function mayReadFile(db: Db, company: number, actor: Actor, key: string): Promise<boolean> {
+  if (await hasUploaded(db, company, actor, key)) return true;
   const reference = await db
     .selectFrom('file_refs as f')
     .innerJoin('records as r', (join) =>

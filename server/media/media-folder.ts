@@ -13,6 +13,11 @@ export interface StoredFile {
 export class MediaFolder {
   constructor(readonly root: string) {}
 
+  /** Files that are still arriving: in one request, and by tus. */
+  get partialFolders(): { incoming: string; resumable: string } {
+    return { incoming: join(this.root, 'incoming'), resumable: join(this.root, 'resumable') };
+  }
+
   pathOf(companyId: string, key: string): string {
     return join(this.root, companyId, key.slice(0, 2), key);
   }
@@ -23,7 +28,7 @@ export class MediaFolder {
     bytes: AsyncIterable<Uint8Array>,
     accept?: (file: StoredFile) => void,
   ): Promise<StoredFile> {
-    const partial = join(this.root, 'incoming', randomUUID());
+    const partial = join(this.partialFolders.incoming, randomUUID());
     await mkdir(dirname(partial), { recursive: true });
     const hash = createHash('sha256');
     let size = 0;

@@ -22,6 +22,7 @@ const KEYS: { [T in keyof Tables]: readonly (keyof Tables[T] & string)[] | undef
   receipts: ['company', 'user_id', 'item_id'],
   uploads: ['company', 'key', 'user_id'],
   file_refs: ['company', 'entity', 'record_id', 'key'],
+  extractions: undefined,
   sessions: undefined,
   sign_in_attempts: undefined,
 };

@@ -32,6 +32,8 @@ async function createTables(db: Kysely<unknown>): Promise<void> {
     table(db, 'sign_in_attempts', ['id'], [['id', 'text'], ['who', 'text'], ['at', 'bigint']]),
     table(db, 'uploads', ['company', 'key', 'user_id'], [company, ['key', 'text'], userId, ['size', 'bigint'], ['at', 'bigint']]),
     table(db, 'file_refs', ['company', 'entity', 'record_id', 'key'], [company, ['key', 'text'], ['entity', 'text'], ['record_id', 'text']]),
+    table(db, 'extractions', ['company', 'document_id', 'key'], [company, ['document_id', 'text'], ['key', 'text'],
+      ['pass', 'text'], ['attempts', 'integer'], ['due_at', 'bigint']]),
   ];
   for (const builder of tables) await builder.execute();
   for (const index of [
@@ -43,6 +45,7 @@ async function createTables(db: Kysely<unknown>): Promise<void> {
     'index sessions_user on sessions (company, user_id)',
     'index sign_in_attempts_who on sign_in_attempts (who)',
     'index file_refs_file on file_refs (company, key)',
+    'index extractions_due on extractions (pass, due_at)',
   ]) {
     await sql.raw(`create ${index}`).execute(db);
   }

@@ -45,6 +45,16 @@ export interface Tables {
   sign_in_attempts: { id: string; who: string; at: number };
   uploads: { company: number; key: string; user_id: string; size: number; at: number };
   file_refs: { company: number; key: string; entity: string; record_id: string };
+  /** The files that are waiting to be read. */
+  extractions: {
+    company: number;
+    document_id: string;
+    key: string;
+    pass: 'text' | 'ocr';
+    attempts: number;
+    /** No server takes it before this time. The one that is reading it keeps moving it on. */
+    due_at: number;
+  };
 }
 
 export type Db = Kysely<Tables>;

@@ -21,6 +21,22 @@ export interface Transfer {
   onProgress?(bytes: number): void;
 }
 
+export interface UploadTransfer extends Transfer {
+  /** Runs before each piece of a large file. If it throws, the upload stops there, and can be taken up again. */
+  beforePiece?(): Promise<void>;
+}
+
+export interface Piece {
+  bytes: Uint8Array;
+  /** Of the whole file. It is absent if the reply is the whole file, as from a proxy that ignores `Range`. */
+  size?: number;
+}
+
+/** A larger file is uploaded by tus. */
+export const LARGE_FILE_BYTES = 5 * 2 ** 20;
+/** Files travel in pieces of this size, so a broken connection costs at most one. */
+export const PIECE_BYTES = 2 ** 20;
+
 /** The server, as a device sees it. Every failure is an `ApiError`. */
 export interface Api {
   /** Later calls are made as this user. */
@@ -31,8 +47,9 @@ export interface Api {
   pull(request: PullRequest, transfer?: Transfer): Promise<Page>;
   push(request: PushRequest, transfer?: Transfer): Promise<OutboxReply>;
   /** Sends a stored file, and returns the key that the server gave it. */
-  upload(files: FileStore, key: string, transfer?: Transfer): Promise<string>;
-  download(key: string, transfer?: Transfer): Promise<Uint8Array>;
+  upload(files: FileStore, key: string, transfer?: UploadTransfer): Promise<string>;
+  /** The piece of a file that begins at `start`. */
+  download(key: string, start: number, transfer?: Transfer): Promise<Piece>;
 }
 
 /**

@@ -22,6 +22,7 @@ function readBody(data: unknown): { code?: string } & Partial<EpochChange> {
 export function failureOf(status: number, data: unknown): ApiError {
   const { code = '', epoch, keptVersion } = readBody(data);
   if (status === 413) return new ApiError('refused', 'too_large', status);
+  if (status === 460) return new ApiError('network', 'file_corrupt', status);
   if (!OWN_CODES[status]?.includes(code)) return new ApiError('network', 'network', status);
   if (code === 'epoch_changed')
     return new ApiError('epoch', code, status, { epoch: epoch!, keptVersion: keptVersion! });

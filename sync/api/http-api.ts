@@ -3,8 +3,19 @@ import { decodePage, type Page } from '@forestry/core/wire/page';
 import { create, type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { systemClock, type Clock } from '../clock';
 import type { FileStore } from '../files/file-store';
-import { ApiError, encodePush, type Api, type PushRequest, type Transfer } from './api';
+import {
+  ApiError,
+  encodePush,
+  LARGE_FILE_BYTES,
+  PIECE_BYTES,
+  type Api,
+  type Piece,
+  type PushRequest,
+  type Transfer,
+  type UploadTransfer,
+} from './api';
 import { failureOf } from './failure';
+import { uploadInPieces, type ReplyHeaders } from './tus';
 
 /** A request fails when nothing has moved for this long. There is no limit on its total time. */
 export const STALL_MS = 30_000;
@@ -56,7 +67,7 @@ export class HttpApi implements Api {
 
   async setPassword(userId: string, request: SetPasswordRequest): Promise<{ token?: string }> {
     const config = { url: `/users/${encodeURIComponent(userId)}/password`, ...json(JSON.stringify(request)) };
-    const reply = await this.call<{ token?: string }>(config, JSON.parse);
+    const reply = await this.call<{ token?: string }>(config, (text) => JSON.parse(text));
     this.token = reply.token ?? this.token;
     return reply;
   }
@@ -74,7 +85,16 @@ export class HttpApi implements Api {
     return this.call({ url: '/outbox', ...json(encodePush(request)) }, replyWith<OutboxReply>('results'), transfer);
   }
 
-  async upload(files: FileStore, key: string, transfer?: Transfer): Promise<string> {
+  async upload(files: FileStore, key: string, transfer?: UploadTransfer): Promise<string> {
+    if ((await files.sizeOf(key)) > LARGE_FILE_BYTES) {
+      await uploadInPieces(
+        (config, piece) => this.call(config, (_data, headers) => headers, piece),
+        files,
+        key,
+        transfer,
+      );
+      return key;
+    }
     const data = new FormData();
     data.append('file', await files.formPart(key));
     // Each platform adds the boundary. Left to itself, axios would give React Native a type that Android refuses.
@@ -83,14 +103,18 @@ export class HttpApi implements Api {
     return (await this.call({ url: '/media', method: 'POST', data, headers }, read, transfer)).remoteKey;
   }
 
-  download(key: string, transfer?: Transfer): Promise<Uint8Array> {
-    const read = (data: ArrayBuffer): Uint8Array => new Uint8Array(data);
-    return this.call({ url: `/media/${key}`, responseType: 'arraybuffer' }, read, transfer);
+  download(key: string, start: number, transfer?: Transfer): Promise<Piece> {
+    const headers = { range: `bytes=${start}-${start + PIECE_BYTES - 1}` };
+    const read = (data: ArrayBuffer, reply: ReplyHeaders): Piece => {
+      const size = /\/(\d+)$/.exec(String(reply['content-range']))?.[1];
+      return { bytes: new Uint8Array(data), size: size === undefined ? undefined : Number(size) };
+    };
+    return this.call({ url: `/media/${key}`, responseType: 'arraybuffer', headers }, read, transfer);
   }
 
   private async call<T>(
     config: AxiosRequestConfig,
-    read: (data: never) => T,
+    read: (data: never, headers: ReplyHeaders) => T,
     { signal, onProgress }: Transfer = {},
     quietMs = 0,
   ): Promise<T> {
@@ -105,14 +129,14 @@ export class HttpApi implements Api {
     if (signal?.aborted) abort();
     signal?.addEventListener('abort', abort);
     try {
-      const { status, data } = await this.http.request({
+      const { status, data, headers } = await this.http.request({
         ...config,
         headers: { ...config.headers, authorization: this.token && `Bearer ${this.token}` },
         signal: controller.signal,
         [config.data ? 'onUploadProgress' : 'onDownloadProgress']: moved,
       });
       if (status >= 300) throw failureOf(status, data);
-      return read(data as never);
+      return read(data as never, headers);
     } catch (error) {
       throw error instanceof ApiError ? error : new ApiError('network');
     } finally {

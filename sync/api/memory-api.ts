@@ -13,7 +13,7 @@ import type {
 import { decodePage, encodePage, type Page } from '@forestry/core/wire/page';
 import { v4 as newToken } from 'uuid';
 import type { FileStore } from '../files/file-store';
-import { ApiError, encodePush, type Api, type PushRequest, type Transfer } from './api';
+import { ApiError, encodePush, PIECE_BYTES, type Api, type Piece, type PushRequest, type Transfer } from './api';
 import type { MemoryServer } from './memory-server';
 
 export interface Switches {
@@ -111,9 +111,10 @@ export class MemoryApi implements Api {
     return remoteKey;
   }
 
-  async download(key: string): Promise<Uint8Array> {
+  async download(key: string, start: number): Promise<Piece> {
     if (!this.server.mayReadFile(await this.enter(), key)) throw new ApiError('refused', 'not_found', 404);
-    return this.server.files.get(key)!.bytes;
+    const { bytes } = this.server.files.get(key)!;
+    return { bytes: bytes.subarray(start, start + PIECE_BYTES), size: bytes.length };
   }
 
   private nextChange(seconds: number, { signal }: Transfer): Promise<boolean> {

@@ -6,6 +6,9 @@ export interface FileStore {
   write(key: string, bytes: Uint8Array): Promise<void>;
   has(key: string): Promise<boolean>;
   read(key: string): Promise<Uint8Array>;
+  sizeOf(key: string): Promise<number>;
+  /** Up to `length` bytes, without loading the rest. */
+  readPiece(key: string, start: number, length: number): Promise<Uint8Array>;
   /** The file as a value for `FormData`, without loading it. */
   formPart(key: string): Promise<Blob>;
   remove(key: string): Promise<void>;

@@ -1,11 +1,10 @@
-import { DAY_MS } from '@forestry/core/calendar/zone';
+import { DAY_MS, MINUTE_MS } from '@forestry/core/calendar/zone';
 import { RuleError } from '@forestry/core/records/problem';
-import { ENTITIES } from '@forestry/core/records/registry';
 import { LIMITS } from '@forestry/core/wire/limits';
-import { ApiError } from '../api/api';
 import type { Device } from '../device';
-import { explainStorageError } from '../local/database';
-import { columnOf } from '../local/query';
+import { DiskFullError, explainStorageError, type SqlValue } from '../local/database';
+import { downloadInPieces, dropPieces, findAbandoned } from './download';
+import { IS_UNSETTLED, isNamedSql } from './in-use';
 
 /** `draft`: in no saved record yet. `waiting`: to be uploaded. `stored`: the server has it. `refused`: it would not take it. */
 export type FileState = 'draft' | 'waiting' | 'stored' | 'refused';
@@ -17,11 +16,20 @@ export interface LocalFile {
   attempts: number;
 }
 
+export interface Sizes {
+  over: number;
+  upTo: number;
+}
+
 const DRAFT_DAYS = 30;
+/** The time of a file's last use is kept to within this, so that showing a list writes little. */
+export const USE_PRECISION_MS = 60 * MINUTE_MS;
 
 /** The photos and documents on this device. */
 export class Files {
   private readonly fetches = new Map<string, Promise<void>>();
+  /** The files that a screen is waiting for. */
+  private readonly asked = new Set<string>();
 
   constructor(private readonly device: Device) {}
 
@@ -31,7 +39,7 @@ export class Files {
     if (bytes.length > LIMITS.fileBytes)
       throw new RuleError([{ code: 'file_too_large', max: LIMITS.fileBytes / 2 ** 20 }]);
     const key = await this.device.fileStore.digest(bytes);
-    await this.store(key, bytes, 'draft');
+    await this.store(key, bytes, 'draft', this.device.clock.now()).catch(explainFailure);
     return key;
   }
 
@@ -40,64 +48,94 @@ export class Files {
     return file;
   }
 
-  listWaiting(limit = -1): Promise<LocalFile[]> {
+  listWaiting(limit = -1, { over, upTo }: Sizes = { over: 0, upTo: LIMITS.fileBytes }): Promise<LocalFile[]> {
     // One that keeps failing goes to the back, and starves no other.
-    const select = "SELECT * FROM files WHERE state = 'waiting' ORDER BY attempts, rowid LIMIT ?";
-    return this.device.database.all(select, [limit]);
+    const select = `SELECT * FROM files WHERE state = 'waiting' AND size > ? AND size <= ?
+                    ORDER BY attempts, rowid LIMIT ?`;
+    return this.device.database.all(select, [over, upTo, limit]);
   }
 
   /** Makes sure that the file is here, and downloads it if not. */
-  fetch(key: string): Promise<void> {
-    const running = this.fetches.get(key) ?? this.download(key).finally(() => this.fetches.delete(key));
+  async fetch(key: string): Promise<void> {
+    this.asked.add(key);
+    await this.prefetch(key).finally(() => this.asked.delete(key));
+  }
+
+  /** The same for a file that nobody is waiting for. It throws `Paused` when files may no longer travel. */
+  prefetch(key: string, signal?: AbortSignal): Promise<void> {
+    const running = this.fetches.get(key) ?? this.download(key, signal).finally(() => this.fetches.delete(key));
     this.fetches.set(key, running);
     return running;
   }
 
   /** Removes the files that nothing here refers to any more, such as those of records this user may no longer see. */
   async sweep(): Promise<void> {
-    const { database, fileStore, clock } = this.device;
-    const referred = ENTITIES.flatMap(({ name, files = [] }) =>
-      files.map(
-        (field) => `EXISTS (SELECT 1 FROM records WHERE entity = '${name}' AND ${columnOf(field)} = +files.key)`,
-      ),
-    );
-    await database.write(async (transaction) => {
-      const removed = await transaction.all<{ key: string }>(
-        `DELETE FROM files WHERE (state <> 'draft' OR used_at < ?) AND NOT (${referred.join(' OR ')})
-           AND key NOT IN (SELECT j.value FROM outbox o, json_each(o.files) j WHERE o.files IS NOT NULL)
-           AND NOT EXISTS (SELECT 1 FROM kept WHERE instr(kept.value, files.key))
-           AND NOT EXISTS (SELECT 1 FROM records WHERE entity = 'conflict' AND deleted = 0 AND instr(json(body), files.key))
-         RETURNING key`,
-        [clock.now() - DRAFT_DAYS * DAY_MS],
-      );
+    const unused = `(state <> 'draft' OR used_at < ?) AND NOT ${isNamedSql('files.key')}`;
+    await this.removeWhere(unused, [this.device.clock.now() - DRAFT_DAYS * DAY_MS]);
+    await this.dropDownloads();
+  }
+
+  /** Removes the rows of `files` that meet the condition, and their bytes. Unsettled work always keeps its files. */
+  removeWhere(condition: string, parameters: readonly SqlValue[] = []): Promise<void> {
+    const { database, fileStore } = this.device;
+    return database.write(async (transaction) => {
+      const removal = `DELETE FROM files WHERE ${condition} AND NOT ${IS_UNSETTLED} RETURNING key`;
+      const removed = await transaction.all<{ key: string }>(removal, parameters);
       for (const { key } of removed) await fileStore.remove(key);
       if (removed.length > 0) transaction.touch('files');
     });
   }
 
-  private async download(key: string): Promise<void> {
-    const { api, fileStore, status } = this.device;
-    if ((await this.get(key)) && (await fileStore.has(key))) return;
+  /** Removes the pieces of downloads that were given up, or that began before that time. */
+  async dropDownloads(before?: number): Promise<void> {
+    for (const key of await findAbandoned(this.device, before)) {
+      if (!this.fetches.has(key)) await dropPieces(this.device, key);
+    }
+  }
+
+  private async download(key: string, signal?: AbortSignal): Promise<void> {
+    const { device, asked } = this;
+    const { database, fileStore, status, clock } = device;
+    const [here] = await database.all<{ used_at: number }>('SELECT used_at FROM files WHERE key = ?', [key]);
+    if (here && (await fileStore.has(key))) {
+      if (asked.has(key) && here.used_at < clock.now() - USE_PRECISION_MS) this.noteUse(key);
+      return;
+    }
     try {
-      const bytes = await api.download(key, { onProgress: (done) => status.setTransfer(key, done) });
-      if ((await fileStore.digest(bytes)) !== key) throw new ApiError('network');
-      await this.store(key, bytes, 'stored');
+      const mayGoOn = (): boolean => asked.has(key) || device.mayMoveFiles();
+      const bytes = await downloadInPieces(device, key, { signal, mayGoOn });
+      await this.store(key, bytes, 'stored', asked.has(key) ? clock.now() : 0);
+      await dropPieces(device, key);
+    } catch (error) {
+      explainFailure(error);
     } finally {
       status.setTransfer(key);
     }
   }
 
-  private async store(key: string, bytes: Uint8Array, state: FileState): Promise<void> {
-    const { database, fileStore, clock } = this.device;
-    await fileStore.write(key, bytes).catch((error: unknown) => Promise.reject(explainStorageError(error)));
+  /** A file opens without waiting for this, and also on a full disk. */
+  private noteUse(key: string): void {
+    const { database, clock } = this.device;
+    database
+      .write((transaction) => transaction.run('UPDATE files SET used_at = ? WHERE key = ?', [clock.now(), key]))
+      .catch(() => undefined);
+  }
+
+  private async store(key: string, bytes: Uint8Array, state: FileState, usedAt: number): Promise<void> {
+    const { database, fileStore } = this.device;
+    await fileStore.write(key, bytes);
     await database.write(async (transaction) => {
       // A file that is picked again is a draft again, so that no sweep takes it before its record is saved.
       await transaction.run(
         `INSERT INTO files (key, size, state, used_at) VALUES (?, ?, ?, ?) ON CONFLICT DO UPDATE
          SET used_at = excluded.used_at, state = CASE state WHEN 'waiting' THEN state ELSE excluded.state END`,
-        [key, bytes.length, state, clock.now()],
+        [key, bytes.length, state, usedAt],
       );
       transaction.touch('files');
     });
   }
+}
+
+function explainFailure(error: unknown): never {
+  throw error instanceof DiskFullError ? error : explainStorageError(error);
 }

@@ -1,6 +1,6 @@
 import type { Engine } from '../engine';
 import type { Reading } from '../local/database';
-import { readKept } from '../local/kept';
+import { readKept, writeKept } from '../local/kept';
 
 export type Pinnable = 'document' | 'project';
 
@@ -14,5 +14,9 @@ export const pinnedSql = (entity: Pinnable, column: string): string =>
 export const isPinned = async (sql: Reading, entity: Pinnable, id: string): Promise<boolean> =>
   (await readKept(sql, pinKey(entity, id))) === true;
 
-export const setPinned = (engine: Engine, entity: Pinnable, id: string, pinned: boolean): Promise<void> =>
-  engine.keep(pinKey(entity, id), pinned || undefined);
+export function setPinned({ device }: Engine, entity: Pinnable, id: string, pinned: boolean): Promise<void> {
+  return device.database.write(async (transaction) => {
+    await writeKept(transaction, pinKey(entity, id), pinned || undefined);
+    transaction.touch('kept', 'document');
+  });
+}

@@ -8,6 +8,8 @@ export function memoryFileStore(files = new Map<string, Uint8Array>()): FileStor
     write: async (key, bytes) => void files.set(key, bytes),
     has: async (key) => files.has(key),
     read: async (key) => files.get(key)!,
+    sizeOf: async (key) => files.get(key)!.length,
+    readPiece: async (key, start, length) => files.get(key)!.subarray(start, start + length),
     formPart: async (key) => new Blob([files.get(key) as Uint8Array<ArrayBuffer>]),
     remove: async (key) => void files.delete(key),
   };

@@ -1,0 +1,114 @@
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { readFiles } from '../testing/read-files';
+import { photoOf, scanPdf, textPdf } from '../testing/sample-files';
+import { create, testServer, update } from '../testing/test-server';
+import { extractNext } from './extract';
+import { ExtractionQueue, LEASE_MS } from './queue';
+
+const NOTE = ['Lieferschein der Sägerei Bärtschi', 'Livraison de la forêt communale', 'Consegna del legname di abete'];
+
+async function office() {
+  const server = await testServer();
+  const client = server.as(server.manager);
+  return {
+    ...server,
+    client,
+    async file(bytes, more = {}) {
+      const item = create('document', {
+        title: 'Paper',
+        mime: 'text/html',
+        fileKey: await client.upload(bytes),
+        ...more,
+      });
+      await client.push([item]);
+      return item.recordId;
+    },
+    textOf: async (id) => (await client.all('documentText')).find(({ documentId }) => documentId === id),
+  };
+}
+
+test('a PDF gets its text, page count and thumbnail, whatever its record calls it, and again when replaced', async () => {
+  const { storage, client, file, textOf } = await office();
+  const bytes = await textPdf(['Holzschlagbewilligung'], ['Auflagen für den Schutzwald']);
+  const id = await file(bytes);
+  await readFiles(storage);
+  const found = await textOf(id);
+  expect(found).toMatchObject({ state: 'read', pages: 2, size: bytes.length });
+  expect(found.text).toBe('Holzschlagbewilligung Auflagen für den Schutzwald');
+  const thumbnail = sharp((await client.call('GET', `/media/${found.thumbnailKey}`)).rawPayload);
+  expect((await thumbnail.metadata()).width).toBe(240);
+  expect((await thumbnail.stats()).channels[0].min).toBeLessThan(128);
+
+  await client.push([update('document', id, { title: 'Renamed' })]);
+  await readFiles(storage);
+  expect((await textOf(id)).version).toBe(found.version);
+
+  const fileKey = await client.upload('no longer a PDF');
+  await client.push([update('document', id, { fileKey })]);
+  await readFiles(storage);
+  const replaced = await textOf(id);
+  expect([replaced.fileKey, replaced.state, replaced.text, replaced.thumbnailKey]).toEqual([
+    fileKey,
+    'unreadable',
+    '',
+    undefined,
+  ]);
+});
+
+test('a scan on its side and a photo on its head are read in three languages', { timeout: 400_000 }, async () => {
+  const { storage, file, textOf } = await office();
+  const ids = [await file(await scanPdf(await photoOf(NOTE, 90))), await file(await photoOf(NOTE, 180))];
+  await readFiles(storage);
+  for (const id of ids) expect((await textOf(id)).text).toMatch(/Sägerei.*forêt.*legname/);
+});
+
+test('a broken PDF and an HTML page stay good documents, marked as not searchable', async () => {
+  const { storage, client, file, textOf } = await office();
+  for (const bytes of ['%PDF-1.7\nand nothing more', '<html><script>alert(1)</script>Holz</html>']) {
+    const id = await file(bytes);
+    await readFiles(storage);
+    const { state, text, size, fileKey } = await textOf(id);
+    expect([state, text, size]).toEqual(['unreadable', '', bytes.length]);
+    expect((await client.call('GET', `/media/${fileKey}`)).body).toBe(bytes);
+  }
+});
+
+test('a file that passes the memory limit is given up', async () => {
+  const { storage, file, textOf } = await office();
+  const id = await file(await photoOf(NOTE));
+  await readFiles(storage, { memoryBytes: 1 });
+  expect((await textOf(id)).state).toBe('unreadable');
+});
+
+test('a file that passes the time limit is given up', async () => {
+  const { storage, file, textOf } = await office();
+  const id = await file(await photoOf(NOTE));
+  await readFiles(storage, { timeMs: 0 });
+  expect((await textOf(id)).state).toBe('unreadable');
+});
+
+test('one server at a time holds a job, another takes over when it dies, and the third death ends it', async () => {
+  const { storage, clock, file, textOf } = await office();
+  const id = await file(await textPdf(['Vertrag']));
+  const queues = [new ExtractionQueue(storage), new ExtractionQueue(storage)];
+  await Promise.all(queues.map((queue) => queue.addChanged()));
+  for (const attempts of [1, 2, 3]) {
+    const taken = await Promise.all(queues.map((queue) => queue.take('text')));
+    expect(taken.filter(Boolean)).toMatchObject([{ document_id: id, attempts }]);
+    clock.shiftMs += LEASE_MS;
+  }
+  await readFiles(storage);
+  expect((await textOf(id)).state).toBe('unreadable');
+});
+
+test('a server that is stopped leaves its file for the next start', async () => {
+  const { storage, file, textOf } = await office();
+  const id = await file(await textPdf(['Vertrag']));
+  const queue = new ExtractionQueue(storage);
+  await queue.addChanged();
+  await extractNext(storage, queue, 'text', { signal: AbortSignal.abort() });
+  expect(await textOf(id)).toBeUndefined();
+  await readFiles(storage);
+  expect((await textOf(id)).text).toBe('Vertrag');
+});

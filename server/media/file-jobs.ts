@@ -1,0 +1,49 @@
+import { setImmediate, setTimeout } from 'node:timers/promises';
+import { DAY_MS, MINUTE_MS } from '@forestry/core/calendar/zone';
+import type { FastifyBaseLogger } from 'fastify';
+import { extractNext } from '../extraction/extract';
+import { ExtractionQueue } from '../extraction/queue';
+import type { Storage } from '../storage/storage';
+import { cleanUpFiles } from './clean-up';
+
+const POLL_MS = 500;
+const AFTER_FAILURE_MS = 10_000;
+
+/** Starts the work on files that no request waits for. Returns the function that stops it. */
+export function startFileJobs(storage: Storage, log: FastifyBaseLogger): () => Promise<void> {
+  const controller = new AbortController();
+  const { signal } = controller;
+  const rest = (ms: number): Promise<void> => setTimeout(ms, undefined, { signal }).catch(() => undefined);
+
+  /** Runs a job again and again: at once while it finds work, and otherwise after a rest. */
+  async function repeat(
+    job: string,
+    work: () => Promise<boolean | void>,
+    firstMs: number,
+    restMs: number,
+  ): Promise<void> {
+    await rest(firstMs);
+    while (!signal.aborted) {
+      try {
+        await ((await work()) ? setImmediate() : rest(restMs));
+      } catch (error) {
+        const { name, code } = error as NodeJS.ErrnoException;
+        log.error({ job, name, code }, 'file job failed');
+        await rest(Math.max(restMs, AFTER_FAILURE_MS));
+      }
+    }
+  }
+
+  const queue = new ExtractionQueue(storage);
+  // OCR has a loop of its own, so that a pile of scans keeps no other PDF from being found.
+  const loops = [
+    repeat('queue', () => queue.addChanged(), 0, POLL_MS),
+    repeat('text', () => extractNext(storage, queue, 'text', { signal }), 0, POLL_MS),
+    repeat('ocr', () => extractNext(storage, queue, 'ocr', { signal }), 0, POLL_MS),
+    repeat('clean-up', () => cleanUpFiles(storage), 10 * MINUTE_MS, DAY_MS),
+  ];
+  return async () => {
+    controller.abort();
+    await Promise.all(loops);
+  };
+}

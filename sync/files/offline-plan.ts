@@ -1,0 +1,65 @@
+import type { Reading } from '../local/database';
+import { readKept } from '../local/kept';
+import { columnOf } from '../local/query';
+import { pinnedSql } from './pins';
+
+export const DEFAULT_BUDGET_BYTES = 2 ** 30;
+export const STORAGE_CHOICE = 'storage';
+
+export interface StorageChoice {
+  budgetBytes: number;
+  /** Set by freeing space: documents up to this version are not downloaded by themselves again. */
+  freedUpTo?: number;
+}
+
+/** The files that should be on this device, each list in the order in which to fetch it. */
+export interface OfflinePlan {
+  pinned: string[];
+  thumbnails: string[];
+  /** Of active projects: the newest that fit into what the pinned files leave of the budget. */
+  automatic: string[];
+  /** How many files of active projects do not fit. */
+  overBudget: number;
+}
+
+type Candidate = [key: string, size: number | null, thumbnailKey: string | null, pinned: number, version: number];
+
+/** The server's measure of a file comes before its sender's. */
+const CANDIDATES = `
+  SELECT json_group_array(json_array(d.key, coalesce(f.size, t.body ->> '$.size', d.size),
+                                     t.body ->> '$.thumbnailKey', d.pinned, d.version) ORDER BY d.created DESC) AS list
+  FROM (SELECT id, version, ${columnOf('fileKey')} AS key, ${columnOf('size')} AS size, ${columnOf('createdAt')} AS created,
+          ${columnOf('projectId')} AS project,
+          ${pinnedSql('document', 'id')} OR ${pinnedSql('project', columnOf('projectId'))} AS pinned
+        FROM records WHERE entity = 'document' AND deleted = 0) d
+  LEFT JOIN files f ON f.key = d.key
+  LEFT JOIN records t INDEXED BY by_documentText_documentId
+    ON t.entity = 'documentText' AND (t.body ->> '$.documentId') = +d.id AND +(t.body ->> '$.fileKey') = d.key
+  WHERE d.pinned OR d.project IN (
+    SELECT id FROM records WHERE entity = 'project' AND deleted = 0 AND ${columnOf('status')} = 'active')`;
+
+export const readStorageChoice = async (sql: Reading): Promise<StorageChoice> =>
+  (await readKept(sql, STORAGE_CHOICE)) ?? { budgetBytes: DEFAULT_BUDGET_BYTES };
+
+export async function planOffline(sql: Reading): Promise<OfflinePlan> {
+  const { budgetBytes, freedUpTo = 0 } = await readStorageChoice(sql);
+  const [row] = await sql.all<{ list: string }>(CANDIDATES);
+  const candidates: Candidate[] = JSON.parse(row!.list);
+  const plan: OfflinePlan = { pinned: [], thumbnails: [], automatic: [], overBudget: 0 };
+  const seen = new Set<string>();
+  let room = budgetBytes;
+  for (const [key, size, thumbnailKey, pinned, version] of candidates.sort((a, b) => b[3] - a[3])) {
+    const freed = version > 0 && version <= freedUpTo;
+    // A file whose sender gave no size waits until the server has measured it.
+    if (seen.has(key) || (!pinned && (freed || size === null))) continue;
+    seen.add(key);
+    if (!pinned && size! > room) {
+      plan.overBudget++;
+      continue;
+    }
+    room -= size ?? 0;
+    (pinned ? plan.pinned : plan.automatic).push(key);
+    if (thumbnailKey) plan.thumbnails.push(thumbnailKey);
+  }
+  return plan;
+}
