@@ -41,7 +41,7 @@ export async function buildApp(
   app.decorateRequest('arrivedAt', 0);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((_request, reply) =>
-    reply.code(404).send({ code: 'not_found', message: 'There is no such path' }),
+    reply.code(404).type('application/json').send({ code: 'not_found', message: 'There is no such path' }),
   );
   app.addHook('onRequest', async (request, reply) => {
     request.arrivedAt = storage.now();
