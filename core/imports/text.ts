@@ -1,0 +1,35 @@
+import { foldName } from '../search/fold';
+
+const INVISIBLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
+
+/** Every kind of line end becomes one line feed. Old iPhones end a line with two returns and a feed. */
+export const withLineFeeds = (text: string): string => text.replace(/\r\r\n|\r\n?/g, '\n');
+
+/** A value as it is stored: composed, trimmed, and without the marks that phones put around numbers. */
+export const tidy = (text: string): string =>
+  text && withLineFeeds(text).replace(INVISIBLE, '').normalize('NFC').trim();
+
+/** For a field of one line. */
+export const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
+
+/** The words of a heading or a name, so that case, accents, punctuation and ä against ae make no difference. */
+export const wordsOf = (text: string): string[] =>
+  foldName(text)
+    .replace(/([aou])e+/g, '$1')
+    .match(/\d+|[a-z\u00df-\u1fff\u3040-\ud7ff]+/g) ?? [];
+
+export const keyOf = (text: string): string => wordsOf(text).join('');
+
+/** Looks a word up in lists that are written as `one, another, a third`. */
+export function vocabulary<Meaning extends string>(
+  lists: Partial<Record<Meaning, string>>,
+): (text: string) => Meaning | undefined {
+  const meanings = new Map<string, Meaning>();
+  for (const [meaning, list] of Object.entries(lists) as [Meaning, string][]) {
+    for (const term of list.split(',')) meanings.set(keyOf(term) || term.trim(), meaning);
+  }
+  return (text) => meanings.get(keyOf(text) || text);
+}
+
+/** A line of the notes, for a value that has no field. */
+export const noteLine = (label: string, value: string): string => (label ? `${label}: ${value}` : value);
