@@ -18,13 +18,13 @@ export async function scanPdf(jpeg: Uint8Array) {
   return Buffer.from(await pdf.save());
 }
 
-/** The lines as a JPEG. It is drawn with the fonts that come with PDF.js, so it needs none of the system's. */
+/** The lines on an A4 page, as a JPEG. It is drawn with the fonts that come with PDF.js, so it needs none of the system's. */
 export async function photoOf(lines: string[], turn = 0) {
   const font = createRequire(import.meta.url).resolve('pdfjs-dist/standard_fonts/LiberationSans-Regular.ttf');
   GlobalFonts.registerFromPath(font, 'Sample');
-  const canvas = createCanvas(690, 60 * lines.length + 60);
-  const pen = Object.assign(canvas.getContext('2d'), { font: '32px Sample' });
-  lines.forEach((line, index) => pen.fillText(line, 30, 70 + 60 * index));
+  const canvas = createCanvas(1240, 1754);
+  const pen = Object.assign(canvas.getContext('2d'), { font: '24px Sample' });
+  lines.forEach((line, index) => pen.fillText(line, 400, 800 + 44 * index));
   return sharp(await canvas.encode('png'))
     .flatten({ background: 'white' })
     .rotate(turn)
