@@ -77,6 +77,8 @@ test('a new species is offered, and a caliper in keyboard mode records stem afte
   await app.check('Auto-next: each reading saves a stem');
   await app.fill({ 'Length (m)': '4,5' });
   await app.field('Diameter 1').focus();
+  // The box selects its text a moment after it gets the focus.
+  await app.page.evaluate('new Promise((resolve) => setTimeout(resolve))');
   for (const [index, digits] of ['32', '32', '41'].entries()) {
     await app.page.keyboard.type(`${digits}\n`);
     await app.sees(`Stem ${index + 1} saved: Ø ${digits} cm`);

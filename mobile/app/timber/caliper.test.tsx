@@ -11,9 +11,9 @@ jest.mock('react-native-ble-plx/src/BleModule', () => ({
 }));
 
 const sees = (text) => screen.findByText(text, {}, PATIENT);
-const tap = async (text) => fireEvent.press(await sees(text));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENT), text);
 const happens = (event) => act(async () => void event());
+const tap = (text) => sees(text).then((control) => happens(() => fireEvent.press(control)));
 const diameters = () => [1, 2].map((n) => screen.getByLabelText(`Diameter ${n}`).props.value);
 
 beforeEach(async () => {
@@ -39,7 +39,7 @@ async function pairedStemForm() {
   await tap('Pair caliper');
   await tap('DPII 4711');
   await sees('Connected to DPII 4711');
-  fireEvent.press(screen.getByLabelText('Back'));
+  await happens(() => fireEvent.press(screen.getByLabelText('Back')));
   await sees('Diameters (cm)');
   const stems = () => engine.list('stem', { orderBy: ['id'] });
   return { stored: (expected) => waitFor(async () => expect(await stems()).toMatchObject(expected), PATIENT) };
