@@ -92,7 +92,6 @@ export const task = defineEntity('task', {
     stackId: links('logStack'),
     addressId: links('address'),
   },
-  lookups: ['seriesId'],
   indexes: [
     ['done', 'rank', 'id'],
     ['done', 'assigneeId', 'rank', 'id'],

@@ -1,1 +1,13 @@
-export const taskRoutes = {};
+import { TaskScreen } from './task';
+import { TaskFormScreen } from './task-form';
+import { TasksScreen } from './tasks';
+import { TemplateScreen } from './template';
+import { TemplatesScreen } from './templates';
+
+export const taskRoutes = {
+  Tasks: TasksScreen,
+  Task: TaskScreen,
+  TaskForm: TaskFormScreen,
+  TaskTemplates: TemplatesScreen,
+  TaskTemplate: TemplateScreen,
+};

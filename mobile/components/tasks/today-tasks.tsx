@@ -1,5 +1,31 @@
+import { dueBy, listOpen } from '@forestry/sync/actions/task-lists';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Row, SectionHeading } from '@/components/ui/row';
+import { useLive } from '@/hooks/use-live';
+import { useToday } from '@/hooks/use-now';
+import { useText } from '@/hooks/use-text';
+import { tasks } from '@/locales/tasks';
+import { useMe } from '@/stores/session';
+import { TaskRow } from './task-row';
 
+const SHOWN = 6;
+
+/** The user's tasks for the day, the overdue ones included. */
 export function TodayTasks(): ReactElement | null {
-  return null;
+  const t = useText();
+  const today = useToday();
+  const navigation = useNavigation();
+  const where = { assigneeId: useMe().id, ...dueBy(today) };
+  const rows = useLive([where], (read) => listOpen(read, { where }, SHOWN + 1));
+  if (!rows?.length) return null;
+  return (
+    <>
+      <SectionHeading title={t(tasks.myTasks)} />
+      {rows.slice(0, SHOWN).map((task) => (
+        <TaskRow key={task.id} task={task} today={today} without="assigneeId" />
+      ))}
+      {rows.length > SHOWN && <Row icon="list" title={t(tasks.showAll)} onPress={() => navigation.navigate('Tasks')} />}
+    </>
+  );
 }

@@ -1,0 +1,56 @@
+import * as rrule from 'rrule';
+import { instantAt } from '../calendar/zone';
+import { partsOf, ruleOf, type RuleParts } from './rule';
+import type { Task } from './task';
+
+type Repeating = Pick<Task, 'repeat' | 'repeatFromCompletion' | 'repeatStart' | 'dueDate' | 'dueTime' | 'countedDate'>;
+
+export interface NextDue {
+  date: string;
+  repeat: string;
+  repeatStart: string | undefined;
+}
+
+// Node loads the package's CommonJS build, whose names it sees only under `default`.
+const { RRule } = (Reflect.get(rrule, 'default') ?? rrule) as typeof rrule;
+
+const SHORTEST_MONTH = 28;
+
+/** The RFC skips a month that lacks the start's day. A depot's check must not be skipped, so it takes the last day. */
+function monthEnd(
+  { FREQ, BYDAY, BYMONTHDAY, BYMONTH, BYYEARDAY, BYWEEKNO }: RuleParts,
+  start: Date,
+): Partial<rrule.Options> {
+  const day = start.getUTCDate();
+  if (day <= SHORTEST_MONTH || BYDAY || BYMONTHDAY || BYYEARDAY || BYWEEKNO) return {};
+  const lastOf = { bymonthday: [28, 29, 30, 31].filter((other) => other <= day), bysetpos: -1 };
+  if (FREQ === 'MONTHLY') return lastOf;
+  return FREQ === 'YEARLY' && !BYMONTH ? { ...lastOf, bymonth: start.getUTCMonth() + 1 } : {};
+}
+
+/** It counts in dates with no zone, so neither the device's zone nor a clock change can move one. */
+function firstAfter(parts: RuleParts, start: string, after: string): string | undefined {
+  const days = { ...parts, COUNT: '', UNTIL: '', BYHOUR: '', BYMINUTE: '', BYSECOND: '' };
+  const dtstart = new Date(start);
+  const rule = new RRule({ ...RRule.parseString(ruleOf(days)), ...monthEnd(parts, dtstart), dtstart }, true);
+  return rule.after(new Date(after))?.toISOString().slice(0, 10);
+}
+
+function isPast(until: string, date: string, time: string, timeZone: string): boolean {
+  const due = until.endsWith('Z') ? instantAt(date, time, timeZone) : `${date}T${time}:00`;
+  const last = until.replace('Z', '');
+  return due.replace(/[-:]/g, '').slice(0, last.length) > last;
+}
+
+/** When a task that is finished on `doneOn` is next due, if ever. Dates that were missed meanwhile are left out. */
+export function nextDue(task: Repeating, doneOn: string, timeZone: string): NextDue | undefined {
+  if (!task.repeat) return undefined;
+  const parts = partsOf(task.repeat);
+  if (parts.COUNT === '1') return undefined;
+  const start = (!task.repeatFromCompletion && (task.repeatStart ?? task.dueDate)) || undefined;
+  const passed = start ? [start, task.dueDate ?? '', task.countedDate ?? '', doneOn].sort().at(-1)! : doneOn;
+  const date = firstAfter(parts, start ?? doneOn, passed);
+  if (!date || (parts.UNTIL && isPast(parts.UNTIL, date, task.dueTime ?? '00:00', timeZone))) return undefined;
+  const repeat = ruleOf({ ...parts, COUNT: parts.COUNT && String(Number(parts.COUNT) - 1) });
+  return { date, repeat, repeatStart: start };
+}

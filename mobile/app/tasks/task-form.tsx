@@ -1,0 +1,67 @@
+import { PRIORITIES, type Priority, type Task } from '@forestry/core/tasks/task';
+import { addSteps } from '@forestry/sync/actions/task-checklist';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { ChoiceField, DateField, TextField } from '@/components/form/fields';
+import { RecordForm } from '@/components/form/record-form';
+import { ProjectField } from '@/components/projects/project-field';
+import { AssigneeField } from '@/components/tasks/assignee-field';
+import { LinkFields } from '@/components/tasks/link-fields';
+import { NO_REPEAT, RepeatFields, repeatOf, repeatValues } from '@/components/tasks/repeat-fields';
+import type { TaskLink } from '@/components/tasks/task-link';
+import { Columns } from '@/components/ui/layout';
+import { useToday } from '@/hooks/use-now';
+import { useText } from '@/hooks/use-text';
+import { Complaint } from '@/locales/problems';
+import { tasks } from '@/locales/tasks';
+import { useTimeZone } from '@/stores/session';
+
+type Params = (TaskLink & { id?: string; title?: string; dueDate?: string; assigneeId?: string }) | undefined;
+
+function toInput(values: FieldValues, seen: Task | undefined, today: string, timeZone: string): FieldValues {
+  const repeat = repeatOf(values, timeZone);
+  const dueDate = values.dueDate ?? (repeat && !seen?.repeat ? today : null);
+  if (values.dueTime && !dueDate) throw new Complaint(tasks.needsDate, 'dueDate');
+  const input = { ...values, repeat, dueDate, repeatFromCompletion: !!repeat && !!values.repeatFromCompletion };
+  // Unlike a postponement, a date or a rule that is changed here starts the schedule anew.
+  const rescheduled = seen && (dueDate !== seen.dueDate || repeat !== seen.repeat);
+  return rescheduled ? { ...input, repeatStart: null, countedDate: null } : input;
+}
+
+export function TaskFormScreen({ route }: StaticScreenProps<Params>): ReactElement {
+  const t = useText();
+  const today = useToday();
+  const timeZone = useTimeZone();
+  const { id, ...given } = route.params ?? {};
+  const priorities = PRIORITIES.map((value) => ({ value: value === 'normal' ? null : value, label: t(tasks[value]) }));
+  return (
+    <RecordForm
+      entity="task"
+      id={id}
+      scope={[given.siteId ?? given.stackId ?? given.addressId ?? given.projectId, given.title].join()}
+      title={t(id ? tasks.task : tasks.newTask)}
+      defaults={{ ...NO_REPEAT, priority: null, ...given }}
+      toValues={(task) => ({
+        ...task,
+        ...repeatValues(task.repeat, timeZone),
+        priority: task.priority === 'normal' ? null : (task.priority ?? null),
+      })}
+      toInput={(values, seen) => toInput(values, seen, today, timeZone)}
+      alsoSave={(writer, task, { steps }) => addSteps(writer, task.id, steps?.split('\n') ?? [])}
+    >
+      <TextField name="title" label={t(tasks.title)} autoFocus={!id && !given.title} />
+      <AssigneeField />
+      <ProjectField optional />
+      <Columns min={200}>
+        <DateField name="dueDate" label={t(tasks.dueDate)} optional />
+        <DateField name="dueTime" label={t(tasks.dueTime)} mode="time" optional />
+      </Columns>
+      <RepeatFields />
+      <ChoiceField<Priority | null> name="priority" label={t(tasks.priority)} options={priorities} />
+      {!id && <TextField name="steps" label={t(tasks.checklist)} hint={t(tasks.checklistHint)} multiline />}
+      <TextField name="notes" label={t(tasks.notes)} multiline />
+      <LinkFields />
+    </RecordForm>
+  );
+}

@@ -1,0 +1,141 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ExportButton } from '@/components/imports/export-button';
+import { ImportButton } from '@/components/imports/import-button';
+import { QuickAdd } from '@/components/tasks/quick-add';
+import { SelectionBar } from '@/components/tasks/selection-bar';
+import { TaskFilters } from '@/components/tasks/task-filters';
+import type { TaskLink } from '@/components/tasks/task-link';
+import { TaskList } from '@/components/tasks/task-list';
+import { filterOf, isFiltered, TABS, type TaskView } from '@/components/tasks/task-view';
+import { TrashButton } from '@/components/trash/trash-button';
+import { IconButton } from '@/components/ui/button';
+import { SearchInput } from '@/components/ui/input';
+import { Column, Inline } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { Split } from '@/components/ui/split';
+import { Tabs } from '@/components/ui/tabs';
+import { SPACE } from '@/constants/tokens';
+import { useToday } from '@/hooks/use-now';
+import { useText } from '@/hooks/use-text';
+import { common } from '@/locales/common';
+import { templates } from '@/locales/task-templates';
+import { tasks } from '@/locales/tasks';
+import { useEngine, useMe } from '@/stores/session';
+import { TaskDetail } from './task';
+
+type Params = (TaskLink & { view?: string }) | undefined;
+
+export function TasksScreen({ route }: StaticScreenProps<Params>): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Split
+      navigate={(id) => navigation.navigate('Task', { id })}
+      detail={(id) => <TaskDetail id={id} />}
+      list={(open, openId) => (
+        <TasksPane key={JSON.stringify(route.params)} params={route.params} onOpen={open} openId={openId} />
+      )}
+    />
+  );
+}
+
+function firstView({ view, ...link }: Params = {}): TaskView {
+  return { ...link, tab: TABS.find((tab) => tab === view) ?? 'mine', by: 'assigneeId', search: '' };
+}
+
+function TasksPane({ params, ...pane }: { params: Params; openId?: string; onOpen(id: string): void }): ReactElement {
+  const t = useText();
+  const me = useMe();
+  const engine = useEngine();
+  const today = useToday();
+  const navigation = useNavigation();
+  const [view, setView] = useState(() => firstView(params));
+  const [filtering, setFiltering] = useState(isFiltered(view));
+  const [chosen, setChosen] = useState<ReadonlySet<string>>();
+  const filter = filterOf(view, me.id, today);
+  const { tab, projectId, addressId, siteId, stackId } = view;
+
+  /** Nothing stays selected that may have left the view. */
+  function change(part: Partial<TaskView>): void {
+    setView({ ...view, ...part });
+    if (chosen) setChosen(new Set());
+  }
+  function choose(id: string): void {
+    const next = new Set(chosen);
+    if (!next.delete(id)) next.add(id);
+    setChosen(next);
+  }
+  const chooseAll = async (): Promise<void> =>
+    setChosen(new Set((await engine.pluck('task', ['id'], filter)).map(({ id }) => id)));
+  const stopChoosing = (): void => setChosen(undefined);
+
+  const actions = chosen ? (
+    <>
+      <IconButton icon="select-all" label={t(tasks.selectAll)} onPress={chooseAll} />
+      <IconButton icon="close" label={t(common.cancel)} onPress={stopChoosing} />
+    </>
+  ) : (
+    <Inline style={styles.tight}>
+      <ImportButton entity="task" />
+      <ExportButton entity="task" load={() => engine.list('task', { ...filter, orderBy: ['rank', 'id'] })} />
+    </Inline>
+  );
+  const footer = chosen ? (
+    <SelectionBar ids={[...chosen]} done={tab === 'done'} onChanged={stopChoosing} />
+  ) : (
+    tab !== 'done' && (
+      <QuickAdd
+        today={today}
+        link={{ projectId, addressId, siteId, stackId }}
+        assigneeId={tab === 'mine' ? me.id : view.personId}
+      />
+    )
+  );
+  return (
+    <Screen
+      title={chosen ? t(tasks.selected, { n: chosen.size }) : t(tasks.tasks)}
+      layout="fill"
+      actions={actions}
+      footer={footer}
+    >
+      <Inline style={styles.tight}>
+        <Column grow>
+          <Tabs
+            tabs={TABS.map((value) => ({ value, label: t(tasks[value]) }))}
+            value={tab}
+            onChange={(next) => change({ tab: next })}
+          />
+        </Column>
+        <TrashButton entity="task" />
+      </Inline>
+      <Inline style={[styles.tight, styles.tools]}>
+        <Column grow>
+          <SearchInput value={view.search} onChange={(search) => change({ search })} />
+        </Column>
+        <IconButton icon="filter-list" label={t(tasks.filter)} onPress={() => setFiltering(!filtering)} />
+        <IconButton
+          icon="checklist"
+          label={t(tasks.select)}
+          onPress={() => setChosen(chosen ? undefined : new Set())}
+        />
+        <IconButton
+          icon="bookmarks"
+          label={t(templates.templates)}
+          onPress={() => navigation.navigate('TaskTemplates')}
+        />
+      </Inline>
+      <TaskList
+        {...pane}
+        view={view}
+        filter={filter}
+        today={today}
+        header={<TaskFilters view={view} onChange={change} open={filtering || isFiltered(view)} />}
+        chosen={chosen}
+        onChoose={choose}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ tight: { gap: 0 }, tools: { paddingLeft: SPACE.md, paddingVertical: SPACE.sm } });

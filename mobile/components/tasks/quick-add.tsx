@@ -1,0 +1,79 @@
+import { quickDates } from '@forestry/core/tasks/due';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chips';
+import { Column, Inline } from '@/components/ui/layout';
+import { useText } from '@/hooks/use-text';
+import { tasks } from '@/locales/tasks';
+import { notify } from '@/stores/notices';
+import { useEngine } from '@/stores/session';
+import { LineInput } from './line-input';
+import { PersonChip, ProjectChip } from './option-chips';
+import { projectOfLink, type TaskLink } from './task-link';
+import { useLine } from './use-line';
+
+interface Props {
+  today: string;
+  link?: TaskLink;
+  /** Who gets the task unless a chip says otherwise. */
+  assigneeId?: string;
+}
+
+type Chosen = Partial<Record<'dueDate' | 'assigneeId' | 'projectId', string>>;
+
+/** A title and Enter. The chips stay as they are, so that a week's work is handed out line by line. */
+export function QuickAdd({ today, link = {}, assigneeId }: Props): ReactElement {
+  const t = useText();
+  const engine = useEngine();
+  const navigation = useNavigation();
+  const line = useLine(`task:${link.siteId ?? link.stackId ?? link.addressId ?? link.projectId ?? ''}`);
+  const [chosen, setChosen] = useState<Chosen>({});
+  const choose = (field: keyof Chosen, value: string | null): void =>
+    setChosen({ ...chosen, [field]: value ?? undefined });
+  const values = { assigneeId, ...link, ...chosen };
+  const inProject = !!(link.projectId ?? link.siteId ?? link.stackId);
+
+  async function add(title: string): Promise<void> {
+    const { id } = await engine.write(async (writer) =>
+      writer.create('task', { ...values, title, projectId: await projectOfLink(writer.read, values) }),
+    );
+    notify(t(tasks.added, { title }), () => engine.remove('task', id));
+  }
+  async function openForm(): Promise<void> {
+    const all = { ...values, title: line.text, projectId: await projectOfLink(engine, values) };
+    navigation.navigate('TaskForm', Object.fromEntries(Object.entries(all).filter(([, value]) => value)));
+  }
+
+  return (
+    <Column gap="sm">
+      {line.text ? (
+        <Inline wrap gap="xs">
+          {quickDates(today).map(([name, date]) => (
+            <Chip
+              key={name}
+              label={t(tasks[name])}
+              selected={chosen.dueDate === date}
+              onPress={() => choose('dueDate', chosen.dueDate === date ? null : date)}
+            />
+          ))}
+          <PersonChip value={values.assigneeId} none={t(tasks.nobody)} onChange={(id) => choose('assigneeId', id)} />
+          {!inProject && (
+            <ProjectChip
+              value={values.projectId}
+              none={t(tasks.noProject)}
+              onChange={(id) => choose('projectId', id)}
+            />
+          )}
+        </Inline>
+      ) : null}
+      <LineInput line={line} label={t(tasks.newTask)} addLabel={t(tasks.addTask)} onAdd={add}>
+        <IconButton
+          icon="edit-note"
+          label={t(tasks.withDetails)}
+          onPress={() => openForm().then(() => line.setText(''))}
+        />
+      </LineInput>
+    </Column>
+  );
+}

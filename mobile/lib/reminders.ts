@@ -1,0 +1,91 @@
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  PermissionStatus,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+  type NotificationResponse,
+} from 'expo-notifications';
+import { AppState } from 'react-native';
+
+export interface Reminder {
+  at: string;
+  title: string;
+  body: string;
+  /** The task that a tap opens, if it is about just one. */
+  taskId?: string;
+}
+
+export interface Reminders {
+  /** Makes these the pending reminders. `channelName` is what Android's settings call them. */
+  set(reminders: readonly Reminder[], channelName: string): Promise<void>;
+  /** Reports taps on a reminder, the one that started the app included. Returns the function that stops it. */
+  onOpen(open: (taskId: string | undefined) => void): () => void;
+}
+
+const CHANNEL = 'tasks';
+const PREFIX = `${CHANNEL} `;
+const SHOWN = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false };
+
+const identifierOf = ({ at }: Reminder): string => PREFIX + at;
+
+/** It asks once, when there is first something to remind of and someone to answer. */
+async function mayNotify(channelName: string): Promise<boolean> {
+  // Android asks only for an app that has a channel.
+  await setNotificationChannelAsync(CHANNEL, { name: channelName, importance: AndroidImportance.HIGH });
+  const { granted, status } = await getPermissionsAsync();
+  if (status !== PermissionStatus.UNDETERMINED || AppState.currentState !== 'active') return granted;
+  return (await requestPermissionsAsync()).granted;
+}
+
+async function replace(reminders: readonly Reminder[], channelName: string): Promise<void> {
+  const missing = new Map(reminders.map((reminder) => [identifierOf(reminder), reminder]));
+  for (const { identifier, content } of await getAllScheduledNotificationsAsync()) {
+    const wanted = missing.get(identifier);
+    const same = wanted?.title === content.title && wanted.body === content.body;
+    if (same && wanted.taskId === content.data?.taskId) missing.delete(identifier);
+    else if (identifier.startsWith(PREFIX)) await cancelScheduledNotificationAsync(identifier);
+  }
+  if (missing.size === 0 || !(await mayNotify(channelName))) return;
+  for (const [identifier, { at, title, body, taskId }] of missing) {
+    // The question for permission can stay open for long, and iOS refuses an instant that has passed.
+    if (Date.parse(at) <= Date.now()) continue;
+    await scheduleNotificationAsync({
+      identifier,
+      content: { title, body, sound: true, data: taskId ? { taskId } : {} },
+      trigger: { type: SchedulableTriggerInputTypes.DATE, date: Date.parse(at), channelId: CHANNEL },
+    });
+  }
+}
+
+let queue: Promise<unknown> = Promise.resolve();
+
+/** Local notifications: no server and no push service takes part. A browser has none. */
+export const reminders: Reminders | undefined = {
+  set(wanted, channelName) {
+    const done = queue.then(() => replace(wanted, channelName));
+    queue = done.catch(() => undefined);
+    return done;
+  },
+
+  onOpen(open) {
+    setNotificationHandler({ handleNotification: async () => SHOWN });
+    const handle = (response: NotificationResponse | null): void => {
+      const request = response?.notification.request;
+      if (!request?.identifier.startsWith(PREFIX)) return;
+      clearLastNotificationResponse();
+      open(request.content.data?.taskId as string | undefined);
+    };
+    handle(getLastNotificationResponse());
+    const subscription = addNotificationResponseReceivedListener(handle);
+    return () => subscription.remove();
+  },
+};

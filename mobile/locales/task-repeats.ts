@@ -1,0 +1,73 @@
+import { phrases } from './phrase';
+
+export const repeats = phrases({
+  repeat: ['Repeat', 'Wiederholung', 'Répétition', 'Ripetizione'],
+  never: ['Never', 'Nie', 'Jamais', 'Mai'],
+  DAILY: [
+    'Daily|Every {n} days',
+    'Täglich|Alle {n} Tage',
+    'Chaque jour|Tous les {n} jours',
+    'Ogni giorno|Ogni {n} giorni',
+  ],
+  WEEKLY: [
+    'Weekly|Every {n} weeks',
+    'Wöchentlich|Alle {n} Wochen',
+    'Chaque semaine|Toutes les {n} semaines',
+    'Ogni settimana|Ogni {n} settimane',
+  ],
+  MONTHLY: [
+    'Monthly|Every {n} months',
+    'Monatlich|Alle {n} Monate',
+    'Chaque mois|Tous les {n} mois',
+    'Ogni mese|Ogni {n} mesi',
+  ],
+  YEARLY: [
+    'Yearly|Every {n} years',
+    'Jährlich|Alle {n} Jahre',
+    'Chaque année|Tous les {n} ans',
+    'Ogni anno|Ogni {n} anni',
+  ],
+  MO: ['Mon', 'Mo', 'lun', 'lun'],
+  TU: ['Tue', 'Di', 'mar', 'mar'],
+  WE: ['Wed', 'Mi', 'mer', 'mer'],
+  TH: ['Thu', 'Do', 'jeu', 'gio'],
+  FR: ['Fri', 'Fr', 'ven', 'ven'],
+  SA: ['Sat', 'Sa', 'sam', 'sab'],
+  SU: ['Sun', 'So', 'dim', 'dom'],
+  weekdays: ['Weekdays', 'Wochentage', 'Jours de la semaine', 'Giorni della settimana'],
+  interval: ['Interval', 'Abstand', 'Intervalle', 'Intervallo'],
+  fromCompletion: [
+    'Count from completion',
+    'Ab Erledigung zählen',
+    'Compter dès l’achèvement',
+    'Conta dal completamento',
+  ],
+  afterCompletion: ['from completion', 'ab Erledigung', 'dès l’achèvement', 'dal completamento'],
+  lastDate: ['Last date', 'Letztes Datum', 'Dernière date', 'Ultima data'],
+  times: ['Or number of times', 'Oder Anzahl Male', 'Ou nombre de fois', 'O numero di volte'],
+  until: ['until {date}', 'bis {date}', 'jusqu’au {date}', 'fino al {date}'],
+  timesLeft: [
+    'last time|{n} times left',
+    'letztes Mal|noch {n} Mal',
+    'dernière fois|encore {n} fois',
+    'ultima volta|ancora {n} volte',
+  ],
+  oneEnd: [
+    'Give a last date or a number of times, not both.',
+    'Geben Sie ein letztes Datum oder eine Anzahl an, nicht beides.',
+    'Indiquez une dernière date ou un nombre de fois, pas les deux.',
+    'Indichi un’ultima data o un numero di volte, non entrambi.',
+  ],
+  endsEarly: [
+    'The last date is before the due date.',
+    'Das letzte Datum liegt vor der Fälligkeit.',
+    'La dernière date précède l’échéance.',
+    'L’ultima data precede la scadenza.',
+  ],
+  wholeNumber: [
+    'Enter a whole number from 1 to {max}.',
+    'Geben Sie eine ganze Zahl von 1 bis {max} ein.',
+    'Saisissez un nombre entier de 1 à {max}.',
+    'Inserisca un numero intero da 1 a {max}.',
+  ],
+});

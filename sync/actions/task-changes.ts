@@ -1,0 +1,42 @@
+import { pick } from '@forestry/core/records/parse';
+import { isOwnerOrManager } from '@forestry/core/records/permissions';
+import type { Input } from '@forestry/core/records/types';
+import type { Task } from '@forestry/core/tasks/task';
+import type { Engine } from '../engine';
+import { liveTasks, type Undo } from './task-finish';
+
+function changeTasks(engine: Engine, ids: readonly string[], changeOf: (task: Task) => Input<'task'>): Promise<Undo> {
+  return engine.write(async (writer) => {
+    const former = new Map<string, Input<'task'>>();
+    for (const task of await liveTasks(writer, ids)) {
+      const change = changeOf(task);
+      former.set(task.id, pick(task, Object.keys(change)));
+      await writer.update('task', task.id, change);
+    }
+    return () => changeTasks(engine, [...former.keys()], ({ id }) => former.get(id)!);
+  });
+}
+
+export const assignTasks = (engine: Engine, ids: readonly string[], assigneeId: string | null): Promise<Undo> =>
+  changeTasks(engine, ids, () => ({ assigneeId }));
+
+/** It moves this occurrence alone: a series keeps its schedule. */
+export const postponeTasks = (engine: Engine, ids: readonly string[], dueDate: string): Promise<Undo> =>
+  changeTasks(engine, ids, (task) =>
+    task.repeat ? { dueDate, repeatStart: task.repeatStart ?? task.dueDate } : { dueDate },
+  );
+
+/** Deletes those that this person may delete, and says how many that were. */
+export function deleteTasks(engine: Engine, ids: readonly string[]): Promise<{ deleted: number; undo: Undo }> {
+  return engine.write(async (writer) => {
+    const tasks = await liveTasks(writer, ids);
+    const own = tasks.filter(({ createdBy }) => isOwnerOrManager(createdBy, writer.context.actor));
+    for (const { id } of own) await writer.remove('task', id);
+    const undo = (): Promise<void> =>
+      engine.write(async (again) => {
+        // One that the server had refused leaves no trace, and is made again.
+        for (const task of own) await again.create('task', task);
+      });
+    return { deleted: own.length, undo };
+  });
+}
