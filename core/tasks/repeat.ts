@@ -28,12 +28,19 @@ function monthEnd(
   return FREQ === 'YEARLY' && !BYMONTH ? { ...lastOf, bymonth: start.getUTCMonth() + 1 } : {};
 }
 
+const plusYears = (date: string, years: number): string =>
+  `${String(Number(date.slice(0, 4)) + years).padStart(4, '0')}${date.slice(4, 10)}`;
+
 /** It counts in dates with no zone, so neither the device's zone nor a clock change can move one. */
 function firstAfter(parts: RuleParts, start: string, after: string): string | undefined {
   const days = { ...parts, COUNT: '', UNTIL: '', BYHOUR: '', BYMINUTE: '', BYSECOND: '' };
-  const dtstart = new Date(start);
+  // The library searches up to the year 9999, which takes seconds for a rule that never comes round, such as
+  // 30 February. The calendar repeats every 400 years, so the search runs in the last such cycle.
+  const shift = 9600 - 400 * Math.floor(Number(after.slice(0, 4)) / 400);
+  const dtstart = new Date(plusYears(start, shift));
   const rule = new RRule({ ...RRule.parseString(ruleOf(days)), ...monthEnd(parts, dtstart), dtstart }, true);
-  return rule.after(new Date(after))?.toISOString().slice(0, 10);
+  const next = rule.after(new Date(plusYears(after, shift)));
+  return next ? plusYears(next.toISOString(), -shift) : undefined;
 }
 
 function isPast(until: string, date: string, time: string, timeZone: string): boolean {

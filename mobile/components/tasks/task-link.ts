@@ -1,12 +1,12 @@
 import type { Reader } from '@forestry/sync/local/reader';
 
 /** The record whose tasks are meant. */
-export interface TaskLink {
+export type TaskLink = {
   projectId?: string;
   addressId?: string;
   stackId?: string;
   siteId?: string;
-}
+};
 
 /** A site and a stack lie in a project, which their new tasks take. */
 export async function projectOfLink(

@@ -15,7 +15,7 @@ interface Props {
   filter: Filter<'task'>;
   today: string;
   header: ReactElement;
-  openId: string | undefined;
+  openId?: string;
   onOpen(id: string): void;
   /** The selected tasks, while several are being selected. */
   chosen: ReadonlySet<string> | undefined;

@@ -1,0 +1,209 @@
+import { assignTasks, deleteTasks, postponeTasks } from '@forestry/sync/actions/task-changes';
+import { addSteps, moveStep, readChecklist } from '@forestry/sync/actions/task-checklist';
+import { finishTasks, reopenTasks } from '@forestry/sync/actions/task-finish';
+import { countPressing, listDone, listGrouped, listOpen } from '@forestry/sync/actions/task-lists';
+import { applyTemplate, saveTemplate } from '@forestry/sync/actions/task-templates';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { firm, unsent } from '../support/firm';
+
+const open = (device) => listOpen(device, {}, 100);
+const titles = (records) => records.map(({ title }) => title);
+
+/** The crew on 27 March 2027, with a task and its two steps on every device. */
+async function crewWith(fields) {
+  const crew = await firm();
+  const at = (instant) => crew.later(Date.parse(instant) - crew.office.clock.now());
+  const devices = [crew.office, crew.phone, crew.tablet];
+  const travel = async (instant) => {
+    at(instant);
+    for (const device of devices) await device.signInAgain();
+  };
+  await travel('2027-03-27T08:00Z');
+  const { id } = await crew.office.create('task', { title: 'Depot check', dueDate: '2027-03-27', ...fields });
+  await crew.office.write((writer) => addSteps(writer, id, ['Ropes', ' ', 'First aid']));
+  await crew.settle();
+  async function expectCalm() {
+    for (const device of devices) expect([await device.list('conflict'), await unsent(device)]).toEqual([[], 0]);
+  }
+  return { ...crew, id, travel, devices, expectCalm };
+}
+
+describe.each(['Europe/Zurich', 'America/Los_Angeles', 'Pacific/Kiritimati'])('on devices in %s', (zone) => {
+  beforeAll(() => void vi.stubEnv('TZ', zone));
+  afterAll(() => vi.unstubAllEnvs());
+
+  test('two offline ticks make one next occurrence, and all steps and comments survive', async () => {
+    const { phone, tablet, settle, id, devices, expectCalm, later } = await crewWith({
+      repeat: 'FREQ=DAILY',
+      dueTime: '07:00',
+    });
+    const steps = await readChecklist(phone, id);
+    for (const [index, device] of [phone, tablet].entries()) {
+      later();
+      await device.update('checklistItem', steps[index].id, { done: true });
+      await device.create('taskComment', { taskId: id, text: `Seen ${index}` });
+      await finishTasks(device, [id]);
+    }
+    await settle(tablet, phone);
+    await settle();
+    for (const device of devices) {
+      expect(await open(device)).toMatchObject([
+        { dueDate: '2027-03-28', dueTime: '07:00', seriesId: id, steps: 2, stepsDone: 0 },
+      ]);
+      expect(await listDone(device, {}, 9)).toMatchObject([{ id, personName: 'Res', stepsDone: 2, comments: 2 }]);
+    }
+    await expectCalm();
+  });
+
+  test('30 days after completion count from the offline tick, and not from its arrival', async () => {
+    const { office, phone, settle, id, travel } = await crewWith({
+      repeat: 'FREQ=DAILY;INTERVAL=30',
+      repeatFromCompletion: true,
+    });
+    await travel('2027-05-09T22:30Z');
+    expect((await finishTasks(phone, [id])).next).toMatchObject([{ dueDate: '2027-06-09' }]);
+    await travel('2027-05-14T08:00Z');
+    await settle();
+    expect(await open(office)).toMatchObject([{ dueDate: '2027-06-09' }]);
+  });
+});
+
+test.each(['phone', 'tablet'])('ticks on different days are no conflict when the %s syncs first', async (first) => {
+  const crew = await crewWith({ repeat: 'FREQ=WEEKLY', repeatFromCompletion: true });
+  await finishTasks(crew.phone, [crew.id]);
+  await crew.travel('2027-03-29T08:00Z');
+  await finishTasks(crew.tablet, [crew.id]);
+  await crew.settle(crew[first]);
+  await crew.settle();
+  for (const device of crew.devices) expect(await open(device)).toMatchObject([{ dueDate: '2027-04-05', steps: 2 }]);
+  await crew.expectCalm();
+});
+
+test('a late second tick leaves alone what was done to the next occurrence', async () => {
+  const { office, phone, tablet, settle, id, travel, expectCalm } = await crewWith({ repeat: 'FREQ=DAILY' });
+  const [next] = (await finishTasks(phone, [id])).next;
+  await settle(phone, office);
+  await postponeTasks(office, [next.id], '2027-04-20');
+  await office.update('checklistItem', (await readChecklist(office, next.id))[0].id, { done: true });
+  await settle(office);
+  await travel('2027-03-30T08:00Z');
+  await finishTasks(tablet, [id]);
+  await settle();
+  expect(await open(tablet)).toMatchObject([{ dueDate: '2027-04-20', stepsDone: 1 }]);
+  await expectCalm();
+});
+
+test('two typed due dates are a conflict', async () => {
+  const { office, phone, settle, id, later } = await crewWith({});
+  await postponeTasks(phone, [id], '2027-04-01');
+  later();
+  await postponeTasks(office, [id], '2027-04-02');
+  await settle();
+  expect(await open(phone)).toMatchObject([{ dueDate: '2027-04-02', syncState: 'conflict' }]);
+});
+
+test('Undo takes the next occurrence back, also on a colleague’s device, and a new tick brings it again', async () => {
+  const { office, phone, tablet, settle, id, travel, expectCalm } = await crewWith({ repeat: 'FREQ=DAILY' });
+  await (await finishTasks(phone, [id])).undo();
+  expect(await open(phone)).toMatchObject([{ id }]);
+  await travel('2027-03-29T08:00Z');
+  await finishTasks(phone, [id]);
+  await settle();
+  expect(await open(office)).toMatchObject([{ dueDate: '2027-03-30', steps: 2 }]);
+  const undo = await reopenTasks(tablet, [id]);
+  await settle();
+  expect(await open(office)).toMatchObject([{ id }]);
+  expect((await office.get('task', id)).doneBy ?? null).toBeNull();
+  await undo();
+  await settle();
+  expect(await open(office)).toMatchObject([{ dueDate: '2027-03-30' }]);
+  expect(await listDone(office, {}, 9)).toMatchObject([{ personName: 'Ueli' }]);
+  await expectCalm();
+});
+
+test('reopening leaves a next occurrence on which work has begun', async () => {
+  const { phone, id } = await crewWith({ repeat: 'FREQ=DAILY' });
+  const { next, undo } = await finishTasks(phone, [id]);
+  await phone.create('taskComment', { taskId: next[0].id, text: 'Rope frayed' });
+  await undo();
+  await finishTasks(phone, [id]);
+  expect(await open(phone)).toMatchObject([{ id: next[0].id, comments: 1 }]);
+});
+
+test.each(['2027-03-28', '2027-04-02'])('moving one occurrence to %s keeps the schedule', async (date) => {
+  const { phone, id } = await crewWith({ repeat: 'FREQ=MONTHLY', dueDate: '2027-03-30' });
+  await postponeTasks(phone, [id], date);
+  expect((await finishTasks(phone, [id])).next).toMatchObject([{ dueDate: '2027-04-30' }]);
+});
+
+test('several are assigned or deleted at once, with Undo, and a worker deletes only their own', async () => {
+  const { server, phone, id } = await crewWith({});
+  const ids = [id, (await phone.create('task', { title: 'Own', assigneeId: server.worker.id })).id];
+  const people = async () => (await open(phone)).map(({ personName }) => personName);
+  const undoAssign = await assignTasks(phone, ids, server.colleague.id);
+  expect(await people()).toEqual(['Res', 'Res']);
+  await undoAssign();
+  expect(await people()).toEqual([undefined, 'Ueli']);
+  const { deleted, undo } = await deleteTasks(phone, ids);
+  expect([deleted, titles(await open(phone))]).toEqual([1, ['Depot check']]);
+  await undo();
+  expect(await open(phone)).toHaveLength(2);
+});
+
+test('lists sort by date, time and priority, and groups by name', async () => {
+  const { server, office } = await crewWith({});
+  const [ueli, res] = [server.worker.id, server.colleague.id];
+  await office.create('task', { title: 'Undated', assigneeId: res });
+  await office.create('task', { title: 'Urgent', dueDate: '2027-03-27', priority: 'high', assigneeId: ueli });
+  await office.create('task', { title: 'Timed', dueDate: '2027-03-27', dueTime: '16:00', assigneeId: ueli });
+  await office.create('task', { title: 'Late', notes: 'Sägerei', dueDate: '2027-03-01', assigneeId: res });
+  expect(titles(await open(office))).toEqual(['Late', 'Timed', 'Urgent', 'Depot check', 'Undated']);
+  const grouped = ['Depot check', 'Late', 'Undated', 'Timed', 'Urgent'];
+  for (const limit of [1, 2, 3, 4, 9])
+    expect(titles(await listGrouped(office, {}, 'assigneeId', limit))).toEqual(grouped.slice(0, limit));
+  expect(await listGrouped(office, { search: 'saegerei' }, 'projectId', 9)).toMatchObject([
+    { title: 'Late', groupSize: 1 },
+  ]);
+});
+
+test('the count takes due tasks and those handed over since the last look, each once', async () => {
+  const { server, office, phone, settle, id } = await crewWith({});
+  const assigneeId = server.worker.id;
+  await assignTasks(office, [id], assigneeId);
+  const handed = await office.create('task', { title: 'Handed over', assigneeId });
+  await phone.create('task', { title: 'Own note', assigneeId });
+  await settle();
+  expect(await countPressing(phone, assigneeId, '2027-03-27', '')).toBe(2);
+  expect(await countPressing(phone, assigneeId, '2027-03-27', (await phone.get('task', handed.id)).assignedAt)).toBe(1);
+});
+
+test('a project’s tasks become a template, with a series once, and are dated from a new start', async () => {
+  const { server, office, id, work } = await crewWith({ repeat: 'FREQ=WEEKLY;UNTIL=20270601' });
+  const { projectId } = work;
+  await office.update('task', id, { projectId });
+  await moveStep(office, (await readChecklist(office, id))[1], -1);
+  await finishTasks(office, [id]);
+  await office.create('task', { title: 'Mark trees', projectId, dueDate: '2027-03-20', assigneeId: server.worker.id });
+  await office.create('task', { title: 'Invoice', projectId });
+  const template = await saveTemplate(office, 'Felling', { projectId });
+  const next = await office.create('project', { name: 'Bäregg' });
+  const undo = await applyTemplate(office, template, { projectId: next.id, startDate: '2027-10-28' });
+  const made = () => listOpen(office, { where: { projectId: next.id } }, 9);
+  expect(await made()).toMatchObject([
+    { title: 'Mark trees', dueDate: '2027-10-28', personName: undefined },
+    { title: 'Depot check', dueDate: '2027-11-04', repeat: 'FREQ=WEEKLY', stepsDone: 0 },
+    { title: 'Invoice', dueDate: null },
+  ]);
+  expect(titles(await readChecklist(office, (await made())[1].id))).toEqual(['First aid', 'Ropes']);
+  await undo();
+  expect(await made()).toEqual([]);
+});
+
+test('only its author rewords a comment', async () => {
+  const { office, phone, settle, id } = await crewWith({});
+  const comment = await phone.create('taskComment', { taskId: id, text: 'Rope frayed' });
+  await settle();
+  await expect(office.update('taskComment', comment.id, { text: 'All fine' })).rejects.toMatchObject({
+    problem: { code: 'forbidden' },
+  });
+});
