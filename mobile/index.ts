@@ -1,8 +1,9 @@
 import '@/lib/polyfills';
 import { registerRootComponent } from 'expo';
 import { Root } from '@/app/root';
+import { refreshReminders } from '@/components/tasks/refresh-reminders';
 import { defineBackgroundSync } from '@/lib/background-sync';
 import { syncInBackground } from '@/stores/session-actions';
 
-defineBackgroundSync(syncInBackground);
+defineBackgroundSync(() => syncInBackground().then(refreshReminders));
 registerRootComponent(Root);
