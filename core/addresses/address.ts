@@ -55,7 +55,7 @@ export const address = defineEntity('address', {
   incidental: ['distinctFrom', 'mergedIntoId'],
   refs: { projectId: links('project') },
   lookups: ['projectId'],
-  indexes: [['organisation']],
+  indexes: [['organisation'], ['categories']],
   search: (address) => [
     address.name,
     address.organisation,
@@ -68,5 +68,8 @@ export const address = defineEntity('address', {
     address.notes,
   ],
   sortName: (address) => address.name,
+  derive({ before, after }) {
+    if (before?.deleted && !after.deleted && after.mergedIntoId) after.mergedIntoId = null;
+  },
   permit: crewWrites,
 });

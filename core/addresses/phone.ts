@@ -11,3 +11,9 @@ export function phoneKey(number: string): string {
   const national = SWISS.exec(digits)?.[1];
   return national ? `0041${national}` : digits;
 }
+
+/** What a phone dials: the first number in the text, without its spaces or a remark after it. */
+export function dialString(number: string): string {
+  const first = /\+?\(?\d[\d\s()./'-]*/.exec(number.replace('(0)', ''))?.[0] ?? '';
+  return first.replace(/[^\d+]/g, '');
+}

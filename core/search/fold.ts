@@ -1,5 +1,6 @@
 const LIGATURES: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o' };
-const PHONE_LIKE = /^[+(]*\d[\d\s()./-]{5,}$/;
+const PHONE_IN_TEXT = /\d[\d\u00a0 ()./-]{5,20}\d/g;
+const ONLY_A_NUMBER = /^[+(]*\d[\d\s()./-]*$/;
 
 /** Lower case, without accents. It is the order of an A to Z list, where Ä goes with A. */
 export function foldName(text: string): string {
@@ -7,6 +8,7 @@ export function foldName(text: string): string {
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
     .replace(/[ßæœø]/g, (letter) => LIGATURES[letter]!);
 }
 
@@ -16,21 +18,20 @@ export const fold = (text: string): string => foldName(text).replace(/([aou])e+/
 /** A Swiss number as its digits, in both the national and the international way. */
 function phoneDigits(text: string): string {
   const digits = text.replace('(0)', '').replace(/\D/g, '');
-  const national = /^(?:0041|41|0)(\d{9})$/.exec(digits)?.[1];
+  const national = /^(?:0041|41)?0?([2-9]\d{8})$/.exec(digits)?.[1];
   return national ? `0${national} 0041${national}` : digits;
 }
 
 /** What is stored for search. The spelling with ae, oe and ue is kept too, so that "el" finds Michael. */
 export function searchText(texts: readonly (string | null | undefined)[]): string {
-  const present = texts.filter((text): text is string => Boolean(text));
-  const plain = foldName(present.join('\n'));
+  const plain = foldName(texts.filter(Boolean).join('\n'));
   const respelt = plain.match(/\S+/g)?.filter((word) => /[aou]e/.test(word)) ?? [];
-  return [fold(plain), ...respelt, ...present.filter((text) => PHONE_LIKE.test(text)).map(phoneDigits)].join('\n');
+  return [fold(plain), ...respelt, ...(plain.match(PHONE_IN_TEXT) ?? []).map(phoneDigits)].join('\n');
 }
 
 /** The pieces that must all occur in a record's search text. Groups of digits are one number: "555 01". */
 export function searchTerms(query: string): string[][] {
   const text = query.trim();
-  if (/^[+(]*\d[\d\s()/]*$/.test(text)) return [[text.replace('(0)', '').replace(/\D/g, ''), text]];
-  return (fold(text).match(/\S+/g) ?? []).map((word) => [word]);
+  if (ONLY_A_NUMBER.test(text)) return [[text.replace('(0)', '').replace(/\D/g, ''), text]];
+  return (fold(text).match(/[^\s,;]+/g) ?? []).map((word) => [word]);
 }

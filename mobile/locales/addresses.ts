@@ -1,3 +1,181 @@
-import { phrases } from './phrase';
+import { phrases, type Phrase } from './phrase';
 
-export const addresses = phrases({ address: ['Address', 'Adresse', 'Adresse', 'Indirizzo'] });
+export const addresses = phrases({
+  address: ['Address', 'Adresse', 'Adresse', 'Indirizzo'],
+  addresses: ['Addresses', 'Adressen', 'Adresses', 'Indirizzi'],
+  add: ['New address', 'Neue Adresse', 'Nouvelle adresse', 'Nuovo indirizzo'],
+  tools: ['More actions', 'Weitere Aktionen', 'Autres actions', 'Altre azioni'],
+  empty: [
+    'No addresses yet. Add one, or import your list from Outlook, Excel or the phone.',
+    'Noch keine Adressen. Erfassen Sie eine oder importieren Sie Ihre Liste aus Outlook, Excel oder dem Telefon.',
+    'Aucune adresse. Ajoutez-en une ou importez votre liste d’Outlook, d’Excel ou du téléphone.',
+    'Ancora nessun indirizzo. Ne aggiunga uno o importi l’elenco da Outlook, Excel o dal telefono.',
+  ],
+  noFavourites: [
+    'No favourites yet. Tap the star on an address.',
+    'Noch keine Favoriten. Tippen Sie bei einer Adresse auf den Stern.',
+    'Aucun favori. Touchez l’étoile d’une adresse.',
+    'Ancora nessun preferito. Tocchi la stella di un indirizzo.',
+  ],
+  favourite: ['Favourite', 'Favorit', 'Favori', 'Preferito'],
+  favourites: ['Favourites', 'Favoriten', 'Favoris', 'Preferiti'],
+  star: ['Add to favourites', 'Zu Favoriten hinzufügen', 'Ajouter aux favoris', 'Aggiungi ai preferiti'],
+  unstar: ['Remove from favourites', 'Aus Favoriten entfernen', 'Retirer des favoris', 'Togli dai preferiti'],
+
+  kind: ['Type', 'Art', 'Type', 'Tipo'],
+  organisation: ['Organisation', 'Organisation', 'Organisation', 'Organizzazione'],
+  role: ['Role', 'Funktion', 'Fonction', 'Funzione'],
+  phone: ['Phone', 'Telefon', 'Téléphone', 'Telefono'],
+  street: ['Street', 'Strasse', 'Rue', 'Via'],
+  postcode: ['Postcode', 'PLZ', 'NPA', 'NPA'],
+  town: ['Town', 'Ort', 'Localité', 'Località'],
+  country: ['Country', 'Land', 'Pays', 'Paese'],
+  notes: ['Notes', 'Notizen', 'Notes', 'Note'],
+  label: ['Label', 'Bezeichnung', 'Libellé', 'Etichetta'],
+  postal: ['Postal address', 'Postadresse', 'Adresse postale', 'Indirizzo postale'],
+  morePhones: ['Further numbers', 'Weitere Nummern', 'Autres numéros', 'Altri numeri'],
+  moreEmails: ['Further e-mails', 'Weitere E-Mails', 'Autres e-mails', 'Altre e-mail'],
+  moreAddresses: [
+    'Further postal addresses',
+    'Weitere Postadressen',
+    'Autres adresses postales',
+    'Altri indirizzi postali',
+  ],
+  addPhone: ['Add a number', 'Weitere Nummer', 'Ajouter un numéro', 'Aggiungi un numero'],
+  addEmail: ['Add an e-mail', 'Weitere E-Mail', 'Ajouter un e-mail', 'Aggiungi un’e-mail'],
+  addPostal: [
+    'Add a postal address',
+    'Weitere Postadresse',
+    'Ajouter une adresse postale',
+    'Aggiungi un indirizzo postale',
+  ],
+  categories: ['Categories', 'Kategorien', 'Catégories', 'Categorie'],
+  newCategory: ['New category', 'Neue Kategorie', 'Nouvelle catégorie', 'Nuova categoria'],
+  badPhone: [
+    '“{value}” is no phone number: it has no digits.',
+    '«{value}» ist keine Telefonnummer: Es fehlen die Ziffern.',
+    '« {value} » n’est pas un numéro : il n’a pas de chiffres.',
+    '«{value}» non è un numero di telefono: mancano le cifre.',
+  ],
+  badEmail: [
+    '“{value}” is no e-mail address. Write it like name@example.ch.',
+    '«{value}» ist keine E-Mail-Adresse. Schreiben Sie sie wie name@example.ch.',
+    '« {value} » n’est pas une adresse e-mail. Écrivez-la comme nom@example.ch.',
+    '«{value}» non è un indirizzo e-mail. Lo scriva come nome@example.ch.',
+  ],
+
+  callNow: ['Call', 'Anrufen', 'Appeler', 'Chiama'],
+  call: ['Call {name}', '{name} anrufen', 'Appeler {name}', 'Chiama {name}'],
+  text: ['Text {name}', 'SMS an {name}', 'SMS à {name}', 'SMS a {name}'],
+  copy: ['Copy {name}', '{name} kopieren', 'Copier {name}', 'Copia {name}'],
+  copied: ['Copied', 'Kopiert', 'Copié', 'Copiato'],
+  share: ['Share as vCard', 'Als vCard teilen', 'Partager en vCard', 'Condividi come vCard'],
+  people: ['People', 'Personen', 'Personnes', 'Persone'],
+  tasks: ['Tasks', 'Aufgaben', 'Tâches', 'Attività'],
+  documents: ['Documents', 'Dokumente', 'Documents', 'Documenti'],
+
+  customer: ['Customer', 'Kunde', 'Client', 'Cliente'],
+  isCustomer: [
+    'This address is the customer of “{name}”, so it cannot be deleted.',
+    'Diese Adresse ist Kunde von «{name}» und lässt sich darum nicht löschen.',
+    'Cette adresse est le client de « {name} » et ne peut donc pas être supprimée.',
+    'Questo indirizzo è il cliente di «{name}» e non può quindi essere eliminato.',
+  ],
+  contact: ['Project contact', 'Projektkontakt', 'Contact du projet', 'Contatto del progetto'],
+  addContact: ['Add a contact', 'Kontakt hinzufügen', 'Ajouter un contact', 'Aggiungi un contatto'],
+  addToProject: ['Add to a project', 'Zu Projekt hinzufügen', 'Ajouter à un projet', 'Aggiungi a un progetto'],
+  roleInProject: ['Role in the project', 'Funktion im Projekt', 'Fonction dans le projet', 'Funzione nel progetto'],
+  editRole: [
+    'Edit role: {name}',
+    'Funktion ändern: {name}',
+    'Modifier la fonction : {name}',
+    'Modifica funzione: {name}',
+  ],
+  unlink: ['Remove from the project', 'Aus dem Projekt entfernen', 'Retirer du projet', 'Togli dal progetto'],
+  unlinked: ['Removed from the project', 'Aus dem Projekt entfernt', 'Retiré du projet', 'Tolto dal progetto'],
+  noContacts: [
+    'No contacts yet. Add the forest owner, the buyer or the haulier.',
+    'Noch keine Kontakte. Fügen Sie Waldeigentümer, Käufer oder Transporteur hinzu.',
+    'Aucun contact. Ajoutez le propriétaire, l’acheteur ou le transporteur.',
+    'Ancora nessun contatto. Aggiunga il proprietario, l’acquirente o il trasportatore.',
+  ],
+});
+
+export const duplicates = phrases({
+  title: ['Duplicates', 'Dubletten', 'Doublons', 'Doppioni'],
+  warning: [
+    'This address may be there already.',
+    'Diese Adresse gibt es vielleicht schon.',
+    'Cette adresse existe peut-être déjà.',
+    'Questo indirizzo forse esiste già.',
+  ],
+  name: ['Same name', 'Gleicher Name', 'Même nom', 'Stesso nome'],
+  phone: ['Same number', 'Gleiche Nummer', 'Même numéro', 'Stesso numero'],
+  email: ['Same e-mail', 'Gleiche E-Mail', 'Même e-mail', 'Stessa e-mail'],
+  count: [
+    '{n} pair to review|{n} pairs to review',
+    '{n} Paar zu prüfen|{n} Paare zu prüfen',
+    '{n} paire à vérifier|{n} paires à vérifier',
+    '{n} coppia da verificare|{n} coppie da verificare',
+  ],
+  empty: [
+    'No two addresses look alike. Check again after an import.',
+    'Keine Adressen gleichen sich. Prüfen Sie nach einem Import erneut.',
+    'Aucune adresse n’en répète une autre. Vérifiez à nouveau après un import.',
+    'Nessun indirizzo ne ripete un altro. Ricontrolli dopo un’importazione.',
+  ],
+  merge: ['Merge', 'Zusammenführen', 'Fusionner', 'Unisci'],
+  mergeWith: [
+    'Merge with another address',
+    'Mit anderer Adresse zusammenführen',
+    'Fusionner avec une autre adresse',
+    'Unisci a un altro indirizzo',
+  ],
+  explanation: [
+    'Choose the address that stays. It gets every number, note and link of the other.',
+    'Wählen Sie die Adresse, die bleibt. Sie erhält alle Nummern, Notizen und Verknüpfungen der anderen.',
+    'Choisissez l’adresse qui reste. Elle reçoit tous les numéros, notes et liens de l’autre.',
+    'Scelga l’indirizzo che resta. Riceve tutti i numeri, le note e i collegamenti dell’altro.',
+  ],
+  keep: ['Keep this one', 'Diese behalten', 'Garder celle-ci', 'Tieni questo'],
+  result: ['After the merge', 'Ergebnis', 'Résultat', 'Risultato'],
+  distinct: ['Not a duplicate', 'Keine Dublette', 'Pas un doublon', 'Non è un doppione'],
+  markedDistinct: [
+    'Both addresses stay',
+    'Beide Adressen bleiben',
+    'Les deux adresses restent',
+    'Restano entrambi gli indirizzi',
+  ],
+  merged: ['Merged', 'Zusammengeführt', 'Adresses fusionnées', 'Indirizzi uniti'],
+  mergedWith: ['Merged with “{name}”', 'Mit «{name}» zusammengeführt', 'Fusionnée avec « {name} »', 'Unito a «{name}»'],
+  undoMerge: ['Undo the merge', 'Wieder trennen', 'Annuler la fusion', 'Annulla l’unione'],
+  notYours: [
+    'Only its author or a manager may merge “{name}” into another address.',
+    'Nur wer «{name}» erfasst hat oder die Leitung darf diese Adresse in einer anderen aufgehen lassen.',
+    'Seul son auteur ou un responsable peut fusionner « {name} » dans une autre adresse.',
+    'Solo l’autore o un responsabile può unire «{name}» a un altro indirizzo.',
+  ],
+  customer: [
+    '“{name}” is a project’s customer. Only a manager may merge it into another address.',
+    '«{name}» ist Kunde eines Projekts. Nur die Leitung darf diese Adresse in einer anderen aufgehen lassen.',
+    '« {name} » est le client d’un projet. Seul un responsable peut fusionner cette adresse dans une autre.',
+    '«{name}» è il cliente di un progetto. Solo un responsabile può unirlo a un altro indirizzo.',
+  ],
+});
+
+/** Offered until the firm uses them in any language. From then on they are names like any other. */
+export const STARTER_CATEGORIES: readonly Phrase[] = [
+  ['Forest owner', 'Waldeigentümer', 'Propriétaire forestier', 'Proprietario di bosco'],
+  addresses.customer,
+  ['Buyer', 'Käufer', 'Acheteur', 'Acquirente'],
+  ['Haulier', 'Transporteur', 'Transporteur', 'Trasportatore'],
+  ['Authority', 'Behörde', 'Autorité', 'Autorità'],
+];
+
+/** The words for the labels that vCards and mail programs use. Any other label is shown as it was typed. */
+export const CHANNEL_LABELS = new Map<string, Phrase>([
+  ['mobile', ['Mobile', 'Mobil', 'Mobile', 'Cellulare']],
+  ['work', ['Work', 'Geschäft', 'Travail', 'Lavoro']],
+  ['home', ['Home', 'Privat', 'Domicile', 'Privato']],
+  ['other', ['Other', 'Andere', 'Autre', 'Altro']],
+]);

@@ -1,7 +1,37 @@
 import type { Kinds } from '@/components/records/kind';
-import { common } from '@/locales/common';
 import { addresses } from '@/locales/addresses';
+import { common } from '@/locales/common';
+
+const { kind, organisation, role, phone, morePhones, moreEmails, street, postcode, town, country } = addresses;
 
 export const addressKinds: Kinds = {
-  address: { label: addresses.address, fields: { name: common.name, projectId: common.project } },
+  address: {
+    label: addresses.address,
+    fields: {
+      name: common.name,
+      kind,
+      organisation,
+      role,
+      phone,
+      morePhones,
+      email: common.email,
+      moreEmails,
+      street,
+      postcode,
+      town,
+      country,
+      moreAddresses: addresses.moreAddresses,
+      categories: addresses.categories,
+      notes: addresses.notes,
+      projectId: common.project,
+    },
+    values: { person: common.person, organisation },
+    edit: (navigation, { id }) => navigation.navigate('AddressForm', { id }),
+  },
+  addressFavourite: { label: addresses.favourite, fields: { addressId: addresses.address } },
+  projectContact: {
+    label: addresses.contact,
+    fields: { addressId: addresses.address, projectId: common.project, role },
+    edit: (navigation, { addressId }) => navigation.navigate('Address', { id: addressId }),
+  },
 };

@@ -1,0 +1,89 @@
+import { listAddresses, type BookFilter } from '@forestry/sync/actions/address-book';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AddressList } from '@/components/addresses/address-list';
+import { FilterChips } from '@/components/addresses/filter-chips';
+import { ExportButton } from '@/components/imports/export-button';
+import { ImportButton } from '@/components/imports/import-button';
+import { TrashButton } from '@/components/trash/trash-button';
+import { Button, IconButton } from '@/components/ui/button';
+import { SearchInput } from '@/components/ui/input';
+import { Column, Columns } from '@/components/ui/layout';
+import { EmptyState } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Split } from '@/components/ui/split';
+import { SPACE } from '@/constants/tokens';
+import { useText } from '@/hooks/use-text';
+import { addresses, duplicates } from '@/locales/addresses';
+import { common } from '@/locales/common';
+import { useEngine } from '@/stores/session';
+import { AddressDetail } from './address';
+
+export function AddressesScreen(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Split
+      navigate={(id) => navigation.navigate('Address', { id })}
+      detail={(id) => <AddressDetail id={id} />}
+      list={(open, selectedId) => <AddressBook onOpen={open} selectedId={selectedId} />}
+    />
+  );
+}
+
+function AddressBook({ onOpen, selectedId }: { onOpen(id: string): void; selectedId?: string }): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const [filter, setFilter] = useState<BookFilter>({});
+  const [showsTools, setShowsTools] = useState(false);
+  return (
+    <Screen
+      title={t(addresses.addresses)}
+      layout="fill"
+      actions={
+        <IconButton
+          icon={showsTools ? 'expand-less' : 'more-vert'}
+          label={t(addresses.tools)}
+          onPress={() => setShowsTools(!showsTools)}
+        />
+      }
+      footer={
+        <Button kind="primary" icon="add" label={t(addresses.add)} onPress={() => navigation.navigate('AddressForm')} />
+      }
+    >
+      <Column gap="sm" style={styles.top}>
+        {showsTools && <Tools filter={filter} />}
+        <SearchInput value={filter.search ?? ''} onChange={(search) => setFilter({ ...filter, search })} />
+      </Column>
+      <FilterChips filter={filter} onChange={setFilter} />
+      <AddressList filter={filter} selectedId={selectedId} onOpen={onOpen} empty={<NoAddresses filter={filter} />} />
+    </Screen>
+  );
+}
+
+function Tools({ filter }: { filter: BookFilter }): ReactElement {
+  const t = useText();
+  const engine = useEngine();
+  const navigation = useNavigation();
+  return (
+    <Columns>
+      <ImportButton entity="address" />
+      <ExportButton entity="address" load={() => listAddresses(engine, filter)} />
+      <Button icon="merge" label={t(duplicates.title)} onPress={() => navigation.navigate('Duplicates')} />
+      <TrashButton entity="address" labelled />
+    </Columns>
+  );
+}
+
+function NoAddresses({ filter: { search, category, favourites } }: { filter: BookFilter }): ReactElement {
+  const t = useText();
+  if (search || category) return <EmptyState icon="search-off" text={t(common.nothingFound)} />;
+  if (favourites) return <EmptyState icon="star-border" text={t(addresses.noFavourites)} />;
+  return (
+    <EmptyState icon="contacts" text={t(addresses.empty)}>
+      <ImportButton entity="address" />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({ top: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm } });

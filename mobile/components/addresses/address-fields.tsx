@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ChoiceField, TextField } from '@/components/form/fields';
+import { Columns } from '@/components/ui/layout';
+import { useText } from '@/hooks/use-text';
+import { addresses } from '@/locales/addresses';
+import { common } from '@/locales/common';
+import { CategoriesField } from './categories-field';
+import { DuplicateWarning } from './duplicate-warning';
+import { FurtherField } from './further-field';
+import { OrganisationField } from './organisation-field';
+
+// These are other people's details, so the browser must not offer the user's own.
+const PLAIN = { autoComplete: 'off', autoCorrect: false } as const;
+const WORDS = { ...PLAIN, autoCapitalize: 'words' } as const;
+const PHONE = { ...PLAIN, inputMode: 'tel' } as const;
+const EMAIL = { ...PLAIN, inputMode: 'email', autoCapitalize: 'none' } as const;
+
+/** `onOpenLookalike` is for a new address, which warns of those that it may repeat. */
+export function AddressFields({ onOpenLookalike }: { onOpenLookalike?(id: string): void }): ReactElement {
+  const t = useText();
+  const isPerson = useWatch({ name: 'kind' }) !== 'organisation';
+  const kinds = [
+    { value: 'person', label: t(common.person) },
+    { value: 'organisation', label: t(addresses.organisation) },
+  ];
+  const postalParts = (['street', 'postcode', 'town', 'country'] as const).map((key) => ({
+    key,
+    label: t(addresses[key]),
+    ...WORDS,
+  }));
+  return (
+    <>
+      <ChoiceField name="kind" label={t(addresses.kind)} options={kinds} />
+      <TextField name="name" label={t(common.name)} autoFocus={!!onOpenLookalike} {...WORDS} />
+      <TextField name="phone" label={t(addresses.phone)} {...PHONE} />
+      {onOpenLookalike && <DuplicateWarning onOpen={onOpenLookalike} />}
+      <FurtherField
+        name="morePhones"
+        title={t(addresses.phone)}
+        addLabel={t(addresses.addPhone)}
+        parts={[{ key: 'value', label: t(addresses.phone), ...PHONE }]}
+      />
+      <TextField name="email" label={t(common.email)} {...EMAIL} />
+      <FurtherField
+        name="moreEmails"
+        title={t(common.email)}
+        addLabel={t(addresses.addEmail)}
+        parts={[{ key: 'value', label: t(common.email), ...EMAIL }]}
+      />
+      {isPerson && <OrganisationField />}
+      <TextField name="role" label={t(addresses.role)} />
+      <TextField name="street" label={t(addresses.street)} {...WORDS} />
+      <Columns min={120}>
+        <TextField name="postcode" label={t(addresses.postcode)} {...PLAIN} />
+        <TextField name="town" label={t(addresses.town)} {...WORDS} />
+      </Columns>
+      <TextField name="country" label={t(addresses.country)} {...WORDS} />
+      <FurtherField
+        name="moreAddresses"
+        title={t(addresses.postal)}
+        addLabel={t(addresses.addPostal)}
+        parts={postalParts}
+      />
+      <CategoriesField />
+      <TextField name="notes" label={t(addresses.notes)} multiline />
+    </>
+  );
+}

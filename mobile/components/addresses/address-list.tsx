@@ -1,0 +1,51 @@
+import { sectionOf } from '@forestry/core/addresses/sections';
+import { listAddresses, type BookFilter } from '@forestry/sync/actions/address-book';
+import type { Local } from '@forestry/sync/local/reader';
+import type { ReactElement } from 'react';
+import { List } from '@/components/ui/list';
+import { SectionHeading } from '@/components/ui/row';
+import { usePaged } from '@/hooks/use-live';
+import { AddressRow } from './address-row';
+
+type Line = { id: string; letter: string; address?: Local<'address'> };
+
+const ROWS_PER_SCREEN = 10;
+
+function withHeadings(addresses: readonly Local<'address'>[]): Line[] {
+  const lines: Line[] = [];
+  for (const address of addresses) {
+    const letter = sectionOf(address.name);
+    if (letter !== lines.at(-1)?.letter) lines.push({ id: `|${letter}${lines.length}`, letter });
+    lines.push({ id: address.id, letter, address });
+  }
+  return lines;
+}
+
+interface Props {
+  filter: BookFilter;
+  selectedId?: string;
+  empty: ReactElement;
+  onOpen(id: string): void;
+}
+
+/** The filtered address book in sections from A to Z. */
+export function AddressList({ filter, selectedId, empty, onOpen }: Props): ReactElement {
+  const { rows, loadMore } = usePaged([filter], (read, limit) => listAddresses(read, filter, limit));
+  return (
+    <List
+      rows={rows && withHeadings(rows)}
+      loadMore={loadMore}
+      // Each load is twice the last, so it starts earlier: when three quarters of the rows have gone by.
+      onEndReachedThreshold={(rows?.length ?? 0) / ROWS_PER_SCREEN / 4 + 1}
+      getItemType={({ address }) => (address ? 'address' : 'heading')}
+      empty={empty}
+      renderRow={({ id, letter, address }) =>
+        address ? (
+          <AddressRow address={address} selected={id === selectedId} onPress={() => onOpen(id)} />
+        ) : (
+          <SectionHeading title={letter} />
+        )
+      }
+    />
+  );
+}

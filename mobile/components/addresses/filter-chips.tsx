@@ -1,0 +1,46 @@
+import { readCategories, type BookFilter } from '@forestry/sync/actions/address-book';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from '@/components/ui/chips';
+import { SPACE } from '@/constants/tokens';
+import { useLive } from '@/hooks/use-live';
+import { useText } from '@/hooks/use-text';
+import { addresses } from '@/locales/addresses';
+
+export const useCategories = (): string[] => useLive([], readCategories, ['address']) ?? [];
+
+export function FilterChips({
+  filter,
+  onChange,
+}: {
+  filter: BookFilter;
+  onChange(filter: BookFilter): void;
+}): ReactElement {
+  const t = useText();
+  const { category, favourites = false } = filter;
+  // The chosen category stays in reach when its last address goes.
+  const categories = new Set([...useCategories(), ...(category ? [category] : [])]);
+  return (
+    <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.bar} contentContainerStyle={styles.chips}>
+      <Chip
+        icon={favourites ? 'star' : 'star-border'}
+        label={t(addresses.favourites)}
+        selected={favourites}
+        onPress={() => onChange({ ...filter, favourites: !favourites })}
+      />
+      {[...categories].map((name) => (
+        <Chip
+          key={name}
+          label={name}
+          selected={name === category}
+          onPress={() => onChange({ ...filter, category: name === category ? undefined : name })}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+});

@@ -1,0 +1,9 @@
+import { resolveAddress } from '@forestry/sync/actions/address-book';
+import type { Local } from '@forestry/sync/local/reader';
+import { useLive } from '@/hooks/use-live';
+
+/** As `useRecord`, but an address that was merged away gives the one that it went into. */
+export function useAddress(id: string | null | undefined): Local<'address'> | null | undefined {
+  const loaded = useLive([id], async (read) => ({ id, address: id ? await resolveAddress(read, id) : undefined }));
+  return loaded && loaded.id === id ? (loaded.address ?? null) : undefined;
+}
