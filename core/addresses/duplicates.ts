@@ -70,6 +70,7 @@ const factKey = (name: string, fact = ''): string => `n${name}\n${fact}`;
 /** Finds the addresses that another one repeats, in a time that does not depend on how many there are. */
 export class DuplicateIndex<A extends Comparable> {
   private readonly buckets = new Map<string, Entry<A>[]>();
+  private readonly entries = new Map<Comparable, Entry<A>>();
 
   constructor(addresses: Iterable<A> = []) {
     for (const address of addresses) this.add(address);
@@ -77,6 +78,7 @@ export class DuplicateIndex<A extends Comparable> {
 
   add(address: A): void {
     const entry = { ...traitsOf(address), address };
+    this.entries.set(address, entry);
     const keys = [
       exactKey(entry),
       ...['', ...entry.facts].map((fact) => factKey(entry.name, fact)),
@@ -97,7 +99,7 @@ export class DuplicateIndex<A extends Comparable> {
 
   /** The closest matches first. Addresses that were marked as distinct, and the candidate itself, are left out. */
   findAll(candidate: Comparable): Match<A>[] {
-    const traits = traitsOf(candidate);
+    const traits = this.entries.get(candidate) ?? traitsOf(candidate);
     const matches = new Map<Entry<A>, Match<A>>();
     const note = (entries: Entry<A>[], verdict: Match<A>['verdict'], reason: Match<A>['reason']): void => {
       for (const entry of entries) {
@@ -138,13 +140,15 @@ export interface DuplicatePair<A> {
 }
 
 /** Pairs each address with its closest match among those before it. */
-export function findDuplicatePairs<A extends Comparable>(addresses: Iterable<A>): DuplicatePair<A>[] {
-  const index = new DuplicateIndex<A>();
+export function findDuplicatePairs<A extends Comparable>(addresses: readonly A[]): DuplicatePair<A>[] {
+  // The whole book goes in first, since only then does it show which numbers are switchboards.
+  const index = new DuplicateIndex(addresses);
+  const before = new Set<A>();
   const pairs: DuplicatePair<A>[] = [];
   for (const second of addresses) {
-    const match = index.find(second);
+    const match = index.findAll(second).find(({ address }) => before.has(address));
     if (match) pairs.push({ first: match.address, second, reason: match.reason });
-    index.add(second);
+    before.add(second);
   }
   return pairs;
 }

@@ -1,3 +1,6 @@
+import { linkContact, unlinkContact } from '@forestry/sync/actions/address-links';
+import { setFavourite } from '@forestry/sync/actions/address-book';
+
 export const addresses = {
   address: {
     make: ({ word }) => ({ name: word(), town: word() }),
@@ -6,11 +9,17 @@ export const addresses = {
       ({ word }) => ({ town: word() }),
       ({ word }) => ({ town: word(), street: word() }),
       ({ word }) => ({ notes: word(), kind: 'organisation' }),
+      async ({ id }) => ({ mergedIntoId: await id('address') }),
     ],
   },
-  addressFavourite: { make: async ({ id }) => ({ addressId: await id('address') }) },
+  addressFavourite: { make: async ({ id }) => ({ addressId: await id('address') }),
+    acts: [async ({ engine, id, chance }) => setFavourite(engine, await id('address'), chance(0.5))] },
   projectContact: {
     make: async ({ id, word }) => ({ projectId: await id('project'), addressId: await id('address'), role: word() }),
     edits: [({ word }) => ({ role: word() }), async ({ id }) => ({ addressId: await id('address') })],
+    acts: [
+      async ({ engine, id, word }) => linkContact(engine, { projectId: await id('project'), addressId: await id('address') }, word()),
+      async ({ engine, one }) => unlinkContact(engine, await one('projectContact')),
+    ],
   },
 };

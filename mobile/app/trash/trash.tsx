@@ -35,7 +35,7 @@ export function TrashScreen({ route }: StaticScreenProps<{ entity?: string } | u
   const emptyText = search ? t(common.nothingFound) : t(trash.empty, { n: LIMITS.trashDays });
   return (
     <Screen title={t(trash.trash)} layout="fill">
-      <Tabs
+      <Tabs<TrashedEntity>
         tabs={TRASHED_ENTITIES.map((value) => ({ value, label: t(LABELS[value]) }))}
         value={entity}
         onChange={setEntity}

@@ -1,0 +1,114 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { address } from './address';
+import { emailsOf, phonesOf, postalAddressesOf } from './channels';
+import { combineAddresses } from './combine';
+import { DuplicateIndex, findDuplicatePairs } from './duplicates';
+import { dialString, phoneKey } from './phone';
+import { sectionOf } from './sections';
+
+const hans = { name: 'Hans Müller', phone: '079 555 01 02', town: 'Trub' };
+const verdict = (known, candidate) => new DuplicateIndex([known]).find(candidate)?.verdict;
+
+const maybe = (...values) => fc.constantFrom(undefined, ...values);
+const numbers = ['079 555 01 02', '+41795550102', '034 555 01 03', '+49 761 5550104', 'ask Ueli'];
+const anyAddress = fc.record({
+  name: fc.constantFrom('Hans Müller', 'Mueller Hans', 'Sägerei'),
+  phone: maybe(...numbers),
+  email: maybe('a@example.ch', 'A@example.ch', 'b@example.ch'),
+  street: maybe('Dorfstrasse 1', 'Bäregg 2'),
+  town: maybe('Trub', 'Bern'),
+  notes: maybe('Key at the barn', 'Mornings'),
+  morePhones: fc.array(fc.record({ label: maybe('Office'), value: fc.constantFrom(...numbers) }), { maxLength: 2 }),
+  moreAddresses: fc.array(fc.record({ label: maybe('Alp'), town: fc.constantFrom('Trub', 'Eggiwil') }), { maxLength: 2 }),
+});
+
+describe('phone numbers', () => {
+  test.each(['+41795550102', '0041 79 555 01 02', '+41 (0)79 555 01 02', '795550102', '41795550102', '079/555.01.02'])(
+    '%s is 079 555 01 02',
+    (number) => expect(phoneKey(number)).toBe(phoneKey('079 555 01 02')),
+  );
+
+  test('the same digits in another country are another number', () => {
+    expect(phoneKey('+33 7 95 55 01 02')).not.toBe(phoneKey('079 555 01 02'));
+    expect(phoneKey('+33 7 95 55 01 02')).toBe(phoneKey('0033795550102'));
+  });
+
+  test.each([
+    ['+41 (0)79 555 01 02', '+41795550102'],
+    ['034 555 01 02 (ab 18 Uhr)', '0345550102'],
+    ['(034) 555 01 02, int. 14', '0345550102'],
+    ['144', '144'],
+    ['ask Ueli', ''],
+  ])('%s dials %s', (number, dialled) => expect(dialString(number)).toBe(dialled));
+});
+
+test('Ä is listed with A', () => {
+  expect(['Äbi', 'aebi', 'Émile', '3 Tannen', 'Øien'].map(sectionOf)).toEqual(['A', 'A', 'E', '#', 'O']);
+});
+
+describe('duplicates', () => {
+  test('another spelling of the name and number is the same address', () => {
+    expect(verdict(hans, { name: 'Mueller, Hans', phone: '+41795550102' })).toBe('same');
+  });
+
+  test('one that brings something new is only a possible duplicate, so that nothing is dropped', () => {
+    expect(verdict(hans, { ...hans, email: 'hans@example.ch' })).toBe('possible');
+    expect(verdict(hans, { name: 'H. Müller', morePhones: [{ value: '0795550102' }] })).toBe('possible');
+  });
+
+  test('two people of one name, with different numbers and towns, are two people', () => {
+    expect(verdict(hans, { name: 'Hans Müller', phone: '078 555 09 09', town: 'Bern' })).toBeUndefined();
+  });
+
+  test('colleagues who share a switchboard are not offered for merging', () => {
+    const staff = ['Anna', 'Beat', 'Cla', 'Dora', 'Eva', 'Fritz'].map((name) => ({ name, phone: '034 555 01 00' }));
+    expect(findDuplicatePairs(staff)).toEqual([]);
+    expect(findDuplicatePairs(staff.slice(0, 2))).toMatchObject([{ reason: 'phone' }]);
+  });
+
+  test('a pair that was marked as distinct stays off the list', () => {
+    const [a, b] = [{ ...hans, id: 'a' }, { ...hans, id: 'b' }];
+    expect(findDuplicatePairs([a, b])).toEqual([{ first: a, second: b, reason: 'name' }]);
+    expect(findDuplicatePairs([{ ...a, distinctFrom: ['b'] }, b])).toEqual([]);
+  });
+
+  test('whatever is in the book is recognised when it comes again, among any number of namesakes', () => {
+    fc.assert(
+      fc.property(fc.array(anyAddress, { maxLength: 150, size: 'max' }), (book) => {
+        const index = new DuplicateIndex(book);
+        return book.every((known) => index.find(known)?.verdict === 'same');
+      }),
+      { seed: 1, numRuns: 20 },
+    );
+  });
+});
+
+describe('combining two addresses', () => {
+  test('fills gaps, keeps both numbers, and notes what has no room', () => {
+    const other = { name: 'Hansruedi Müller', phone: '034 555 01 03', street: 'Bäregg 2', town: 'trub', morePhones: [{ label: 'Natel', value: '+41795550102' }] };
+    expect(combineAddresses(hans, other)).toMatchObject({
+      ...hans,
+      street: 'Bäregg 2',
+      morePhones: [{ value: '034 555 01 03' }],
+      moreAddresses: null,
+      notes: 'Hansruedi Müller',
+    });
+  });
+
+  test('loses no number, e-mail, street, town or note', () => {
+    const factsOf = (values) => [
+      ...phonesOf(values).map(({ value }) => phoneKey(value) || value),
+      ...emailsOf(values).map(({ value }) => value.toLowerCase()),
+      ...postalAddressesOf(values).flatMap(({ street, town }) => [street, town]),
+      ...(values.notes?.split('\n') ?? []),
+    ].filter(Boolean);
+    fc.assert(
+      fc.property(anyAddress, anyAddress, (kept, other) => {
+        const combined = address.schema.parse(combineAddresses(kept, other));
+        expect(new Set(factsOf(combined))).toEqual(new Set([...factsOf(kept), ...factsOf(other)]));
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+});
