@@ -4,7 +4,12 @@ import { emailsOf, phonesOf, postalAddressesOf } from './channels';
 import { phoneKey } from './phone';
 
 const POSTAL_PARTS = ['street', 'postcode', 'town', 'country'] as const;
-const plain = (text: string | null | undefined): string => fold(text ?? '').replace(/[\s.,]/g, '');
+/** The same whatever the spelling, the punctuation and the order of the words. */
+const plain = (text: string | null | undefined): string =>
+  fold(text ?? '')
+    .split(/[\s.,]+/)
+    .sort()
+    .join('');
 const orNull = <T>(list: T[]): T[] | null => (list.length > 0 ? list : null);
 
 /** The first of each. */

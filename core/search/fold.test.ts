@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { searchTerms, searchText } from './fold';
 
-const finds = (query, ...texts) => searchTerms(query).every((spellings) => spellings.some((term) => searchText(texts).includes(term)));
+const finds = (query, ...texts) =>
+  searchTerms(query).every((spellings) => spellings.some((term) => searchText(texts).includes(term)));
 
 test('Müller, Mueller and muller find each other', () => {
   const spellings = ['Müller', 'Mueller', 'muller', 'MÜLLER', 'Müller'.normalize('NFD')];
@@ -24,7 +25,13 @@ test('every word must occur, in any field and order', () => {
 });
 
 test('a part of a number finds it, however either is written', () => {
-  for (const number of ['079 555 01 02', '+41795550102', '+41 (0)79 555 01 02', '079/555.01.02', 'Natel 0795550102 (abends)'])
+  for (const number of [
+    '079 555 01 02',
+    '+41795550102',
+    '+41 (0)79 555 01 02',
+    '079/555.01.02',
+    'Natel 0795550102 (abends)',
+  ])
     for (const query of ['555 01', '079 555', '+41 79 555', '0041795550102', '079.555.01', '5550102'])
       expect(finds(query, number), `${query} in ${number}`).toBe(true);
   expect(finds('555 02', '079 555 01 02')).toBe(false);

@@ -1,5 +1,17 @@
-import { findLookalikes, listAddresses, readCategories, readFavouriteIds, resolveAddress, setFavourite } from '@forestry/sync/actions/address-book';
-import { linkContact, readAddressProjects, readProjectContacts, unlinkContact } from '@forestry/sync/actions/address-links';
+import {
+  findLookalikes,
+  listAddresses,
+  readCategories,
+  readFavouriteIds,
+  resolveAddress,
+  setFavourite,
+} from '@forestry/sync/actions/address-book';
+import {
+  linkContact,
+  readAddressProjects,
+  readProjectContacts,
+  unlinkContact,
+} from '@forestry/sync/actions/address-links';
 import { findMergeObstacle, mergeAddresses, readUndoableMerge, undoMerge } from '@forestry/sync/actions/address-merge';
 import { expect, test } from 'vitest';
 import { firm, refusals, unsent } from '../support/firm';
@@ -21,11 +33,14 @@ test('the book is listed from A to Z, and filtered by any field and by category'
     categories: ['Haulier', 'Buyer'],
   });
   expect(await names(phone, {})).toEqual(['Äbi Transporte', 'Hans Müller', 'Sägerei Bärtschi']);
-  for (const search of ['aebi', '078 555', 'eggi', 'long timber', 'haulier']) expect(await names(phone, { search })).toEqual(['Äbi Transporte']);
+  for (const search of ['aebi', '078 555', 'eggi', 'long timber', 'haulier'])
+    expect(await names(phone, { search })).toEqual(['Äbi Transporte']);
   expect(await names(phone, { search: '555 01' })).toEqual(['Hans Müller']);
   expect(await names(phone, { category: 'Buyer' })).toEqual(['Äbi Transporte']);
   expect(await readCategories(phone)).toEqual(['Buyer', 'Forest owner', 'Haulier']);
-  expect(await findLookalikes(phone, { name: 'Fritz', phone: '0785557788' })).toMatchObject([{ reason: 'phone', address: { name: 'Äbi Transporte' } }]);
+  expect(await findLookalikes(phone, { name: 'Fritz', phone: '0785557788' })).toMatchObject([
+    { reason: 'phone', address: { name: 'Äbi Transporte' } },
+  ]);
 });
 
 test('favourites reach the user’s other devices and nobody else', async () => {
@@ -42,14 +57,25 @@ test('favourites reach the user’s other devices and nobody else', async () => 
 });
 
 test('a project’s contacts are its customer, its links and the addresses that name it', async () => {
-  const { office, phone, tablet, settle, sawmill, work: { projectId } } = await firm();
+  const {
+    office,
+    phone,
+    tablet,
+    settle,
+    sawmill,
+    work: { projectId },
+  } = await firm();
   await office.update('project', projectId, { customerAddressId: sawmill });
   await office.create('address', { name: 'Anna Forster', projectId, role: 'Forester' });
   const pair = { projectId, addressId: (await office.create('address', HANS)).id };
   await settle();
   for (const crew of [phone, tablet]) await linkContact(crew, pair, 'Owner');
   await settle();
-  const all = [['Sägerei Bärtschi', '', true], ['Anna Forster', 'Forester', false], ['Hans Müller', 'Owner', false]];
+  const all = [
+    ['Sägerei Bärtschi', '', true],
+    ['Anna Forster', 'Forester', false],
+    ['Hans Müller', 'Owner', false],
+  ];
   expect(await contacts(office, projectId)).toEqual(all);
   expect(await readAddressProjects(office, sawmill)).toMatchObject([{ project: { id: projectId }, customer: true }]);
 
@@ -67,7 +93,12 @@ test('a project’s contacts are its customer, its links and the addresses that 
 
 async function twins() {
   const company = await firm();
-  const { office, phone, settle, work: { projectId } } = company;
+  const {
+    office,
+    phone,
+    settle,
+    work: { projectId },
+  } = company;
   const hans = await office.create('address', HANS);
   const twin = await office.create('address', { ...TWIN, projectId, role: 'Owner' });
   await office.update('project', projectId, { customerAddressId: twin.id });
@@ -83,7 +114,13 @@ test('a merge keeps every number and link, and a colleague’s star follows it',
   await mergeAddresses(office, hans.id, twin.id);
   await settle();
   expect(await listAddresses(phone, { favourites: true })).toMatchObject([
-    { id: hans.id, phone: HANS.phone, morePhones: [{ value: TWIN.phone }], email: TWIN.email, categories: ['Forest owner', 'Buyer'] },
+    {
+      id: hans.id,
+      phone: HANS.phone,
+      morePhones: [{ value: TWIN.phone }],
+      email: TWIN.email,
+      categories: ['Forest owner', 'Buyer'],
+    },
   ]);
   expect(await contacts(phone, projectId)).toEqual([['Hans Müller', 'Owner', true]]);
   expect(await phone.get('task', task.id)).toMatchObject({ addressId: hans.id });
@@ -129,7 +166,14 @@ test('what a colleague links or edits offline during a merge is not lost', async
 });
 
 test('a worker merges away only their own addresses, and a refused merge changes nothing', async () => {
-  const { server, office, phone, settle, sawmill, work: { projectId } } = await firm();
+  const {
+    server,
+    office,
+    phone,
+    settle,
+    sawmill,
+    work: { projectId },
+  } = await firm();
   const own = await phone.create('address', { name: 'Bärtschi Säge', phone: '034 555 01 20' });
   await settle();
   expect(await findMergeObstacle(phone, server.worker, await phone.get('address', sawmill))).toBe('notYours');
@@ -148,5 +192,8 @@ test('the people of a merged organisation follow it', async () => {
   const clerk = await office.create('address', { name: 'Regula', organisation: 'Bärtschi AG' });
   await mergeAddresses(office, sawmill, short.id);
   await settle();
-  expect(await office.get('address', clerk.id)).toMatchObject({ organisation: 'Sägerei Bärtschi', syncState: 'synced' });
+  expect(await office.get('address', clerk.id)).toMatchObject({
+    organisation: 'Sägerei Bärtschi',
+    syncState: 'synced',
+  });
 });

@@ -12,13 +12,16 @@ export const addresses = {
       async ({ id }) => ({ mergedIntoId: await id('address') }),
     ],
   },
-  addressFavourite: { make: async ({ id }) => ({ addressId: await id('address') }),
-    acts: [async ({ engine, id, chance }) => setFavourite(engine, await id('address'), chance(0.5))] },
+  addressFavourite: {
+    make: async ({ id }) => ({ addressId: await id('address') }),
+    acts: [async ({ engine, id, chance }) => setFavourite(engine, await id('address'), chance(0.5))],
+  },
   projectContact: {
     make: async ({ id, word }) => ({ projectId: await id('project'), addressId: await id('address'), role: word() }),
     edits: [({ word }) => ({ role: word() }), async ({ id }) => ({ addressId: await id('address') })],
     acts: [
-      async ({ engine, id, word }) => linkContact(engine, { projectId: await id('project'), addressId: await id('address') }, word()),
+      async ({ engine, id, word }) =>
+        linkContact(engine, { projectId: await id('project'), addressId: await id('address') }, word()),
       async ({ engine, one }) => unlinkContact(engine, await one('projectContact')),
     ],
   },
