@@ -20,7 +20,7 @@ const fields = {
   note: text.nullish(),
 };
 
-export type Absence = RecordWith<typeof fields, { userId: string }>;
+export type Absence = RecordWith<typeof fields, { userId: string; recordedBy?: string }>;
 declare module '../records/types' {
   interface Records {
     absence: Absence;
@@ -46,8 +46,9 @@ export const absence = defineEntity('absence', {
   lookups: ['userId'],
   essential: true,
   readers: (absence) => only(absence.userId, MANAGERS),
-  derive({ after }, { actor }) {
+  derive({ after, offer }, { actor }) {
     after.userId ??= actor.id;
+    if (actor.id !== after.userId && !offer) after.recordedBy = actor.id;
     if (after.inLieu && after.type !== 'other') after.inLieu = false;
   },
   permit({ before, after, offer }, context) {

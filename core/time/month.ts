@@ -52,7 +52,7 @@ export const month = defineEntity('month', {
   serverOrder: true,
   implicit: () => ({ state: 'open' as const }),
   refs: { userId: uses('user') },
-  indexes: [['yearMonth'], ['userId']],
+  indexes: [['yearMonth'], ['state', 'userId']],
   essential: true,
   readers: (month) => only(month.userId, MANAGERS),
   derive({ before, after, given }, { now }) {

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { defineEntity, uses } from '../records/entity';
 import { id } from '../records/fields';
 import { managersOnly } from '../records/permissions';
@@ -9,6 +10,18 @@ export type QrCode = RecordWith<typeof fields, { payload: string }>;
 declare module '../records/types' {
   interface Records {
     qrCode: QrCode;
+  }
+}
+
+const payload = z.strictObject({ t: z.literal('fc-time'), p: id, c: id });
+
+/** The work that a scanned text names, if it is one of our codes. */
+export function readQrPayload(text: string): Pick<QrCode, 'projectId' | 'costCentreId'> | undefined {
+  try {
+    const { p, c } = payload.parse(JSON.parse(text));
+    return { projectId: p, costCentreId: c };
+  } catch {
+    return undefined;
   }
 }
 

@@ -3,6 +3,7 @@ import { roundedProduct } from '../numbers/decimal';
 import type { Problem } from '../records/problem';
 
 export const MAX_ENTRY_MS = 16 * HOUR_MS;
+const LONG_ENTRY_MS = 10 * HOUR_MS;
 
 export interface Span {
   id: string;
@@ -12,6 +13,9 @@ export interface Span {
 
 /** Real elapsed time. An entry with no end counts nothing. */
 export const workedMs = ({ start, end }: Omit<Span, 'id'>): number => (end ? Date.parse(end) - Date.parse(start) : 0);
+
+/** Allowed, but marked for the reviewer. */
+export const isLong = (entry: Omit<Span, 'id'>): boolean => workedMs(entry) > LONG_ENTRY_MS;
 
 /** Exact time × rate, rounded half up to the centime. */
 export const costOf = (entry: Omit<Span, 'id'> & { rate: number }): number =>

@@ -81,11 +81,11 @@ export class TimeAccount {
     };
   }
 
-  /** The closing balances of the year before, for as long as `year` has no opening ones. */
-  uncarried(year = yearOf(this.today)): Balances | undefined {
+  /** Whether last year left balances, and this year has no opening ones yet. */
+  awaitsCarryOver(): boolean {
+    const year = yearOf(this.today);
     const [first, last] = yearPeriod(year - 1);
-    const employed = this.firstDay <= last && first <= (this.records.user.leavingDate ?? last);
-    return employed && last < this.today && !this.openingOf(year) ? this.balances(last) : undefined;
+    return this.firstDay <= last && first <= (this.records.user.leavingDate ?? last) && !this.openingOf(year);
   }
 
   private openingOf(year: number): TimeRecords['openings'][number] | undefined {

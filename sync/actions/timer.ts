@@ -1,5 +1,6 @@
 import { toInstant } from '@forestry/core/calendar/zone';
 import type { Input } from '@forestry/core/records/types';
+import { readQrPayload } from '@forestry/core/time/qr-code';
 import { hasOverrun } from '@forestry/core/time/span';
 import type { TimeEntry } from '@forestry/core/time/time-entry';
 import type { Engine } from '../engine';
@@ -36,4 +37,22 @@ export function startTimer(engine: Engine, work: Work): Promise<TimeEntry> {
 /** Returns the entry that was running, if any. */
 export async function stopTimer(engine: Engine): Promise<TimeEntry | undefined> {
   return (await engine.write(stopRunning))[0];
+}
+
+/** Starts the timer on the work that a scanned text names. Nothing starts if that cannot be booked on. */
+export async function startScanned(engine: Engine, text: string): Promise<TimeEntry | undefined> {
+  const work = readQrPayload(text);
+  if (!work) return undefined;
+  const project = await engine.get('project', work.projectId);
+  const centre = await engine.get('costCentre', work.costCentreId);
+  const bookable = project?.status === 'active' && !project.deleted && centre?.active && !centre.deleted;
+  return bookable ? startTimer(engine, { ...work, source: 'qr' }) : undefined;
+}
+
+/** A position can come long after the start, when the entry may be gone again. */
+export function addPosition(engine: Engine, id: string, { lat, lon }: { lat: number; lon: number }): Promise<void> {
+  return engine.write(async (writer) => {
+    const entry = await writer.get('timeEntry', id);
+    if (entry && !entry.deleted) await writer.update('timeEntry', id, { lat, lon }, { regardless: true });
+  });
 }

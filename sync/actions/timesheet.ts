@@ -1,35 +1,14 @@
 import { monthsOf } from '@forestry/core/calendar/dates';
 import { DEFAULT_TIME_ZONE } from '@forestry/core/calendar/zone';
-import type { RecordOf } from '@forestry/core/records/types';
 import { monthIdOf } from '@forestry/core/time/month';
 import { yearOf, yearPeriod, type Period } from '@forestry/core/time/periods';
-import { TimeAccount } from '@forestry/core/time/time-account';
+import { TimeAccount, type Balances, type Day } from '@forestry/core/time/time-account';
 import { timesheetOf, type Timesheet } from '@forestry/core/time/timesheet';
 import type { Reader } from '../local/reader';
+import { readRefused, withoutRefused } from './time-refused';
 
 const ENTRY_FIELDS = ['id', 'start', 'end'] as const;
 const ABSENCE_FIELDS = ['id', 'type', 'from', 'to', 'halfDay', 'inLieu'] as const;
-
-interface Refused {
-  entity: string;
-  id: string;
-  /** The record as the server has it, if it does. */
-  accepted: string | null;
-}
-
-const REFUSED = `SELECT DISTINCT o.entity, o.record_id AS id, b.body AS accepted FROM outbox o
-  LEFT JOIN bases b ON b.entity = o.entity AND b.id = o.record_id
-  WHERE o.problem IS NOT NULL AND o.entity IN ('timeEntry', 'absence')`;
-
-/** A change that the server refused stays on show, but counts nothing: the figures are the same on every device. */
-function withoutRefused<R extends { id: string }>(records: R[], refused: Refused[], userId: string): R[] {
-  const accepted = refused.flatMap((row) => (row.accepted ? JSON.parse(row.accepted) : []));
-  return records
-    .filter((record) => !refused.some(({ id }) => id === record.id))
-    .concat(
-      accepted.filter((record: RecordOf<'timeEntry' | 'absence'>) => record.userId === userId && !record.deleted),
-    );
-}
 
 /** A person's account, good for the given periods. Only their entries are read, however many years there are. */
 export async function readTimeAccount(
@@ -46,20 +25,20 @@ export async function readTimeAccount(
     read.pluck('absence', ABSENCE_FIELDS, { where: { userId } }),
     read.list('publicHoliday'),
     read.list('openingBalance', { where: { userId } }),
-    read.sql.all<Refused>(REFUSED),
+    readRefused(read),
   ]);
   if (!user?.startDate) {
     const where = { userId, monthId: { gte: monthIdOf(userId, '0000-00'), lte: monthIdOf(userId, '9999-99') } };
     const [first] = await read.pluck('timeEntry', ENTRY_FIELDS, { where, orderBy: ['monthId', 'start'], limit: 1 });
     if (first && !entries.some(({ id }) => id === first.id)) entries.push(first);
   }
-  const refusedOf = (entity: string): Refused[] => refused.filter((row) => row.entity === entity);
+  const own = (record: { userId: string }): boolean => record.userId === userId;
   const records = {
     // A worker's device has only the name of a colleague.
     user: { weeklyTargetHours: 0, holidayDaysPerYear: 0, ...user },
     timeZone: company?.timeZone ?? DEFAULT_TIME_ZONE,
-    entries: withoutRefused(entries, refusedOf('timeEntry'), userId),
-    absences: withoutRefused(absences, refusedOf('absence'), userId),
+    entries: withoutRefused(entries, refused.timeEntry, own),
+    absences: withoutRefused(absences, refused.absence, own),
     holidays,
     openings,
   };
@@ -74,4 +53,21 @@ export async function readTimesheet(
 ): Promise<Timesheet> {
   const years = [...new Set([yearMonth, today].map(yearOf))].map(yearPeriod);
   return timesheetOf(await readTimeAccount(read, userId, years, today), yearMonth);
+}
+
+export interface Standing extends Balances {
+  today: Day;
+  /** Last year's closing balances, until a manager carries them over or enters others. */
+  lastYear?: Balances;
+}
+
+export async function readStanding(read: Reader, userId: string, today: string): Promise<Standing> {
+  const account = await readTimeAccount(read, userId, [yearPeriod(yearOf(today))], today);
+  const before = yearPeriod(yearOf(today) - 1);
+  const earlier = account.awaitsCarryOver() ? await readTimeAccount(read, userId, [before], today) : undefined;
+  return { ...account.balances(), today: account.days([today, today])[0]!, lastYear: earlier?.balances(before[1]) };
+}
+
+export async function readDays(read: Reader, userId: string, period: Period, today: string): Promise<Day[]> {
+  return (await readTimeAccount(read, userId, [period], today)).days(period);
 }

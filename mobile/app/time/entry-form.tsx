@@ -1,66 +1,104 @@
-import { plusDays } from '@forestry/core/calendar/dates';
-import { dateIn, instantAt, timeIn } from '@forestry/core/calendar/zone';
 import type { Input } from '@forestry/core/records/types';
 import type { TimeEntry } from '@forestry/core/time/time-entry';
+import { spanOfTyped, typedSpanOf } from '@forestry/core/time/typed-span';
+import type { Writer } from '@forestry/sync/local/writer';
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { useWatch, type FieldValues } from 'react-hook-form';
+import { useEffect, type ReactElement } from 'react';
+import { useFormContext, useWatch, type FieldValues } from 'react-hook-form';
 import { DateField, TextField } from '@/components/form/fields';
+import { NumberField } from '@/components/form/number-fields';
 import { RecordForm } from '@/components/form/record-form';
 import { ProjectField } from '@/components/projects/project-field';
 import { CostCentreField } from '@/components/time/cost-centre-field';
+import { LockedRecord } from '@/components/time/locked-record';
+import { readLockedMonth } from '@/components/time/month-state';
+import { PersonLine } from '@/components/time/person-line';
+import { usePerson } from '@/components/time/use-person';
+import { useWording } from '@/components/time/wording';
 import { Columns } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useLive, useRecord } from '@/hooks/use-live';
+import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { Complaint, problems } from '@/locales/problems';
 import { time } from '@/locales/time';
-import { useTimeZone } from '@/stores/session';
+import { dateParam } from './params';
 
-function toValues({ projectId, costCentreId, note, start, end }: TimeEntry, zone: string): FieldValues {
-  return {
-    projectId,
-    costCentreId,
-    note,
-    date: dateIn(start, zone),
-    start: timeIn(start, zone),
-    end: end && timeIn(end, zone),
-  };
+/** The rate field holds only a rate that someone typed. */
+const typedRateOf = (entry: TimeEntry): number | null => (entry.rate === entry.standardRate ? null : entry.rate);
+
+function toValues(entry: TimeEntry, zone: string): FieldValues {
+  const { projectId, costCentreId, note } = entry;
+  return { projectId, costCentreId, note, rate: typedRateOf(entry), ...typedSpanOf(entry, zone) };
 }
 
-/** A time that was not touched keeps its seconds. An end before the start is on the next day. */
 function toInput(
-  { date, start, end, ...rest }: FieldValues,
+  { date, start, end, rate, ...rest }: FieldValues,
   seen: TimeEntry | undefined,
   zone: string,
 ): Input<'timeEntry'> {
   const missing = !date ? 'date' : !start ? 'start' : !end && !seen?.runningFor ? 'end' : undefined;
   if (missing) throw new Complaint(problems.required, missing);
-  const at = (day: string, clock: string, before?: string | null): string =>
-    before && dateIn(before, zone) === day && timeIn(before, zone) === clock ? before : instantAt(day, clock, zone);
-  return {
-    ...rest,
-    start: at(date, start, seen?.start),
-    end: end && at(end < start ? plusDays(date, 1) : date, end, seen?.end),
-  };
+  if (!dateParam(date)) throw new Complaint(problems.invalid, 'date');
+  const cleared = seen && typedRateOf(seen) !== null ? null : undefined;
+  return { ...rest, rate: rate ?? cleared, ...spanOfTyped({ date, start, end }, zone, seen) };
 }
 
-export function EntryFormScreen({ route }: StaticScreenProps<{ id: string }>): ReactElement {
-  const t = useText();
-  const zone = useTimeZone();
+/** A move to another cost centre takes that one's rate, unless the earlier rate was typed in again. */
+async function keepTypedRate(writer: Writer, saved: TimeEntry, { rate }: FieldValues): Promise<void> {
+  if (typeof rate === 'number' && rate !== saved.rate) await writer.update('timeEntry', saved.id, { rate });
+}
+
+export function EntryFormScreen({
+  route,
+}: StaticScreenProps<{ id?: string; date?: string; userId?: string } | undefined>): ReactElement {
+  const { t, format } = useWording();
+  const { id, date, userId: asked } = route.params ?? {};
+  const today = useToday();
+  const loaded = useLive([id], async (read) => {
+    const entry = id ? await read.get('timeEntry', id) : undefined;
+    return { entry, locked: entry && (await readLockedMonth(read, [entry.monthId])) };
+  });
+  const { entry, locked } = loaded ?? {};
+  const { userId, name } = usePerson(entry?.userId ?? asked);
+  const title = t(time.entry);
+  if (!loaded) return <Screen title={title} />;
+  if (entry && locked) {
+    return (
+      <LockedRecord title={title} entity="timeEntry" record={entry} month={locked}>
+        <PersonLine name={name} />
+      </LockedRecord>
+    );
+  }
   return (
     <RecordForm
       entity="timeEntry"
-      id={route.params.id}
-      title={t(time.entry)}
+      id={id}
+      title={title}
       deletable
-      toValues={(entry) => toValues(entry, zone)}
-      toInput={(values, seen) => toInput(values, seen, zone)}
+      defaults={{ userId, date: dateParam(date) ?? today }}
+      scope={`${userId} ${date}`}
+      remember={['projectId', 'costCentreId']}
+      toValues={(record) => toValues(record, format.timeZone)}
+      toInput={(values, seen) => toInput(values, seen, format.timeZone)}
+      alsoSave={keepTypedRate}
     >
+      <PersonLine name={name} />
+      {entry?.overrun && <Notice tone="warning" text={t(time.askEnd)} />}
       <ProjectField />
       <CostCentreField />
       <DateField name="date" label={t(common.date)} />
       <SpanFields />
+      <RateField entry={entry} />
       <TextField name="note" label={t(common.note)} multiline />
+      {typeof entry?.lat === 'number' && (
+        <Text variant="detail" selectable>
+          {t(time.position, { position: `${entry.lat}, ${entry.lon}` })}
+        </Text>
+      )}
     </RecordForm>
   );
 }
@@ -73,5 +111,33 @@ function SpanFields(): ReactElement {
       <DateField name="start" mode="time" label={t(time.from)} />
       <DateField name="end" mode="time" label={t(time.to)} hint={end && end < start ? t(time.nextDay) : undefined} />
     </Columns>
+  );
+}
+
+function RateField({ entry }: { entry: TimeEntry | undefined }): ReactElement {
+  const { t, format } = useWording();
+  const { subscribe, setValue, getValues } = useFormContext();
+  const centreId: string | undefined = useWatch({ name: 'costCentreId' });
+  const centre = useRecord('costCentre', centreId);
+  const standard = entry && entry.costCentreId === centreId ? entry.standardRate : centre?.rate;
+  useEffect(() => {
+    let last: unknown = getValues('costCentreId');
+    return subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        if (values.costCentreId === last) return;
+        const moved = !!last;
+        last = values.costCentreId;
+        if (moved) setValue('rate', null);
+      },
+    });
+  }, [subscribe, setValue, getValues]);
+  return (
+    <NumberField
+      name="rate"
+      label={t(time.rate)}
+      placeholder={standard === undefined ? undefined : format.number(standard, 2, 2)}
+      hint={standard === undefined ? undefined : t(time.standardRate, { rate: format.money(standard) })}
+    />
   );
 }

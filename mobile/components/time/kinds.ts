@@ -1,7 +1,11 @@
 import type { Kinds } from '@/components/records/kind';
 import { common } from '@/locales/common';
+import { session } from '@/locales/session';
 import { starterName } from '@/locales/starters';
 import { time } from '@/locales/time';
+import { months } from '@/locales/time-months';
+import { office } from '@/locales/time-office';
+import { holidayName } from './wording';
 
 export const timeKinds: Kinds = {
   timeEntry: {
@@ -22,17 +26,58 @@ export const timeKinds: Kinds = {
   costCentre: {
     label: time.costCentre,
     title: ({ code, name }, { t }) => `${code} ${starterName(t, name)}`,
-    fields: { name: common.name, rate: time.rate },
+    fields: { code: office.code, name: common.name, rate: time.rate, active: office.active },
+    edit: (navigation, { id }) => navigation.navigate('CostCentreForm', { id }),
+  },
+  qrCode: {
+    label: office.qrCode,
+    fields: { projectId: common.project, costCentreId: time.costCentre },
+    edit: (navigation, { id }) => navigation.navigate('QrCodeForm', { id }),
   },
   absence: {
     label: time.absence,
     title: ({ from }, { format }) => format.date(from),
-    fields: { from: time.from, to: time.to, note: common.note },
+    fields: {
+      type: time.type,
+      from: time.firstDay,
+      to: time.lastDay,
+      halfDay: time.halfDay,
+      inLieu: time.inLieu,
+      note: common.note,
+    },
+    values: { holiday: time.holiday, sick: time.sick, training: time.training, other: time.other },
+    edit: (navigation, { id }) => navigation.navigate('AbsenceForm', { id }),
   },
   month: {
     label: time.month,
     title: ({ yearMonth }, { format }) => format.date(yearMonth, 'month'),
-    fields: { state: common.status },
+    fields: { state: common.status, reviewerComment: months.comment },
+    values: { open: months.open, submitted: months.submitted, approved: months.approved, returned: months.returned },
   },
-  user: { label: common.person, fields: { name: common.name, email: common.email } },
+  publicHoliday: {
+    label: office.publicHoliday,
+    title: (holiday, { t }) => holidayName(t, holiday),
+    fields: { name: common.name, halfDay: time.halfDay, dates: common.date },
+  },
+  openingBalance: {
+    label: office.opening,
+    title: ({ year }, { t }) => `${t(office.opening)} ${year}`,
+    fields: { flexitimeMinutes: office.flexitimeMinutes, holidayDays: office.extraHoliday },
+    edit: (navigation, { id, userId }) => navigation.navigate('OpeningBalanceForm', { id, userId }),
+  },
+  user: {
+    label: common.person,
+    fields: {
+      name: common.name,
+      email: common.email,
+      role: office.role,
+      weeklyTargetHours: office.weeklyTarget,
+      holidayDaysPerYear: office.holidayDays,
+      startDate: office.startDate,
+      leavingDate: office.leavingDate,
+      active: office.active,
+    },
+    values: { worker: session.worker, manager: session.manager },
+    edit: (navigation, { id }) => navigation.navigate('PersonForm', { id }),
+  },
 };

@@ -1,0 +1,80 @@
+import { plusDays } from '@forestry/core/calendar/dates';
+import { isLocked, monthIdOf } from '@forestry/core/time/month';
+import { readDays } from '@forestry/sync/actions/timesheet';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { AbsenceRow, EntryRow } from '@/components/time/entry-rows';
+import { FiguresCard } from '@/components/time/figures';
+import { MonthNotice } from '@/components/time/month-state';
+import { PersonLine } from '@/components/time/person-line';
+import { Stepper } from '@/components/time/stepper';
+import { useDayRecords } from '@/components/time/use-day-records';
+import { usePerson } from '@/components/time/use-person';
+import { holidayName, useWording } from '@/components/time/wording';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/layout';
+import { EmptyState } from '@/components/ui/notice';
+import { SectionHeading } from '@/components/ui/row';
+import { Screen } from '@/components/ui/screen';
+import { useLive, useRecord } from '@/hooks/use-live';
+import { useToday } from '@/hooks/use-now';
+import { time } from '@/locales/time';
+import { dateParam } from './params';
+
+export function DayScreen({ route }: StaticScreenProps<{ date?: string; userId?: string } | undefined>): ReactElement {
+  const today = useToday();
+  return (
+    <DayDetail key={route.params?.date} first={dateParam(route.params?.date) ?? today} person={route.params?.userId} />
+  );
+}
+
+export function DayDetail({ first, person }: { first: string; person: string | undefined }): ReactElement {
+  const { t, format } = useWording();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { userId, name } = usePerson(person);
+  const [date, setDate] = useState(first);
+  const day = useLive([userId, date, today], (read) => readDays(read, userId, [date, date], today))?.[0];
+  const records = useDayRecords(userId, date);
+  const month = useRecord('month', monthIdOf(userId, date.slice(0, 7)));
+  const locked = isLocked(month?.state);
+  const additions = (
+    <>
+      <Button
+        icon="event-busy"
+        label={t(time.addAbsence)}
+        onPress={() => navigation.navigate('AbsenceForm', { date, userId })}
+      />
+      <Button
+        kind="primary"
+        icon="add"
+        label={t(time.addEntry)}
+        onPress={() => navigation.navigate('EntryForm', { date, userId })}
+      />
+    </>
+  );
+  return (
+    <Screen title={t(time.day)} layout="rows" footer={!locked && additions}>
+      <Column padded gap="sm">
+        <PersonLine name={name} />
+        <Stepper
+          label={format.date(date, 'long')}
+          detail={day?.publicHoliday && holidayName(t, day.publicHoliday)}
+          onStep={(by) => setDate(plusDays(date, by))}
+        />
+        <MonthNotice month={month} />
+        {day && <FiguresCard figures={day} />}
+      </Column>
+      <SectionHeading title={t(time.entries)} />
+      {records?.absences.map((absence) => (
+        <AbsenceRow key={absence.id} absence={absence} />
+      ))}
+      {records?.entries.map((entry) => (
+        <EntryRow key={entry.id} entry={entry} />
+      ))}
+      {records?.entries.length === 0 && records.absences.length === 0 && !locked && (
+        <EmptyState icon="timer" text={t(time.emptyDay)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import { plusMonths } from '@forestry/core/calendar/dates';
+import { isLocked, monthIdOf } from '@forestry/core/time/month';
+import { monthPeriod } from '@forestry/core/time/periods';
+import { totalOf } from '@forestry/core/time/timesheet';
+import { readAbsences } from '@forestry/sync/actions/month';
+import { readTimesheet } from '@forestry/sync/actions/timesheet';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { FlagNotice } from '@/components/sync/flag-notice';
+import { AbsenceRow, EntryRow, readEntries } from '@/components/time/entry-rows';
+import { FiguresCard } from '@/components/time/figures';
+import { MonthActions } from '@/components/time/month-actions';
+import { MonthBadge, MonthNotice } from '@/components/time/month-state';
+import { PersonLine } from '@/components/time/person-line';
+import { Stepper } from '@/components/time/stepper';
+import { usePerson } from '@/components/time/use-person';
+import { useWording } from '@/components/time/wording';
+import { Button, IconButton } from '@/components/ui/button';
+import { Column, Inline } from '@/components/ui/layout';
+import { EmptyState } from '@/components/ui/notice';
+import { SectionHeading } from '@/components/ui/row';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useLive } from '@/hooks/use-live';
+import { useToday } from '@/hooks/use-now';
+import { time } from '@/locales/time';
+import { months } from '@/locales/time-months';
+import { useIsManager } from '@/stores/session';
+import { dateParam } from './params';
+
+export function MonthScreen({
+  route,
+}: StaticScreenProps<{ yearMonth?: string; userId?: string } | undefined>): ReactElement {
+  const today = useToday();
+  const [yearMonth, setYearMonth] = useState((dateParam(`${route.params?.yearMonth}-01`) ?? today).slice(0, 7));
+  return <MonthDetail person={route.params?.userId} yearMonth={yearMonth} onMonth={setYearMonth} />;
+}
+
+interface Props {
+  person: string | undefined;
+  yearMonth: string;
+  onMonth(yearMonth: string): void;
+}
+
+export function MonthDetail({ person, yearMonth, onMonth }: Props): ReactElement {
+  const { t, format } = useWording();
+  const navigation = useNavigation();
+  const today = useToday();
+  const manager = useIsManager();
+  const { userId, name } = usePerson(person);
+  const period = monthPeriod(yearMonth);
+  const loaded = useLive([userId, yearMonth, today], async (read) => {
+    const monthId = monthIdOf(userId, yearMonth);
+    const [sheet, month, entries, absences] = await Promise.all([
+      readTimesheet(read, userId, yearMonth, today),
+      read.get('month', monthId),
+      readEntries(read, { monthId }),
+      readAbsences(read, userId, period),
+    ]);
+    return { sheet, month, entries, absences };
+  });
+  // The buttons must never act on the month that was on show before.
+  const { sheet, month, entries, absences } = loaded?.sheet.yearMonth === yearMonth ? loaded : {};
+  const state = month?.state ?? 'open';
+  const current = today.startsWith(yearMonth);
+  const openWeek = (): void => navigation.navigate('TimeWeek', { userId, date: current ? today : period[0] });
+  return (
+    <Screen
+      title={t(time.month)}
+      layout="rows"
+      actions={<IconButton icon="date-range" label={t(time.week)} onPress={openWeek} />}
+      footer={sheet && (manager || !isLocked(state)) && <MonthActions userId={userId} sheet={sheet} state={state} />}
+    >
+      <Column padded gap="sm">
+        <PersonLine name={name} />
+        <Stepper label={format.date(yearMonth, 'month')} onStep={(by) => onMonth(plusMonths(yearMonth, by))} />
+        {sheet && <MonthBadge month={month} />}
+        {month && <FlagNotice entity="month" record={month} />}
+        <MonthNotice month={month} />
+        {sheet && (
+          <FiguresCard figures={current ? totalOf(sheet.days.filter(({ date }) => date <= today)) : sheet.total}>
+            {current && <Text variant="detail">{t(months.upToToday)}</Text>}
+          </FiguresCard>
+        )}
+      </Column>
+      {!!sheet?.missingDays.length && (
+        <>
+          <SectionHeading title={t(months.missingDays)} value={format.number(sheet.missingDays.length)} />
+          <Inline wrap padded>
+            {sheet.missingDays.map((date) => (
+              <Button
+                key={date}
+                label={format.date(date, 'weekday')}
+                onPress={() => navigation.navigate('TimeDay', { date, userId })}
+              />
+            ))}
+          </Inline>
+        </>
+      )}
+      {!!absences?.length && <SectionHeading title={t(time.absences)} />}
+      {absences?.map((absence) => (
+        <AbsenceRow key={absence.id} absence={absence} />
+      ))}
+      {entries && <SectionHeading title={t(time.entries)} />}
+      {entries?.map((entry) => (
+        <EntryRow key={entry.id} entry={entry} dated />
+      ))}
+      {entries?.length === 0 && <EmptyState icon="timer" text={t(months.noEntries)} />}
+    </Screen>
+  );
+}

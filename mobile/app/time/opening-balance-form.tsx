@@ -1,0 +1,45 @@
+import type { Input } from '@forestry/core/records/types';
+import { hoursAndMinutes, readMinutes } from '@forestry/core/time/minutes';
+import { openingBalanceId } from '@forestry/core/time/opening-balance';
+import { yearOf } from '@forestry/core/time/periods';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { TextField } from '@/components/form/fields';
+import { NumberField } from '@/components/form/number-fields';
+import { RecordForm } from '@/components/form/record-form';
+import { PersonLine } from '@/components/time/person-line';
+import { useRecord } from '@/hooks/use-live';
+import { useToday } from '@/hooks/use-now';
+import { useText } from '@/hooks/use-text';
+import { Complaint, problems } from '@/locales/problems';
+import { time } from '@/locales/time';
+import { office } from '@/locales/time-office';
+
+function toInput({ year, flexitimeMinutes, holidayDays }: FieldValues, userId: string): Input<'openingBalance'> {
+  if (!/^2\d{3}$/.test(String(year))) throw new Complaint(problems.invalid, 'year');
+  return { id: openingBalanceId(userId, year), flexitimeMinutes: readMinutes(flexitimeMinutes ?? ''), holidayDays };
+}
+
+export function OpeningBalanceFormScreen({ route }: StaticScreenProps<{ userId: string; id?: string }>): ReactElement {
+  const t = useText();
+  const { userId, id } = route.params;
+  const person = useRecord('user', userId);
+  return (
+    <RecordForm
+      entity="openingBalance"
+      id={id}
+      title={t(office.opening)}
+      deletable
+      scope={userId}
+      defaults={{ year: yearOf(useToday()) }}
+      toValues={(opening) => ({ ...opening, flexitimeMinutes: hoursAndMinutes(opening.flexitimeMinutes) })}
+      toInput={(values) => toInput(values, userId)}
+    >
+      <PersonLine name={person?.name} />
+      <NumberField name="year" label={t(office.year)} readOnly={!!id} />
+      <TextField name="flexitimeMinutes" label={t(time.flexitime)} hint={t(office.flexitimeHint)} />
+      <NumberField name="holidayDays" label={t(office.extraHoliday)} hint={t(office.extraHolidayHint)} signed />
+    </RecordForm>
+  );
+}

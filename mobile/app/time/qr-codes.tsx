@@ -1,0 +1,132 @@
+import type { Filter } from '@forestry/sync/local/query';
+import type { Local } from '@forestry/sync/local/reader';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { lazy, Suspense, type ReactElement } from 'react';
+import { RecordForm } from '@/components/form/record-form';
+import { ProjectField } from '@/components/projects/project-field';
+import { RecordRow } from '@/components/records/record-row';
+import { CostCentreField, costCentreName } from '@/components/time/cost-centre-field';
+import { printQrSheet, type QrLabel } from '@/components/time/qr-sheet';
+import { Button, IconButton } from '@/components/ui/button';
+import { List } from '@/components/ui/list';
+import { EmptyState } from '@/components/ui/notice';
+import { AbsentScreen, Screen } from '@/components/ui/screen';
+import { Split, useLeave } from '@/components/ui/split';
+import { Text } from '@/components/ui/text';
+import { useRemove } from '@/hooks/use-action';
+import { useLookup, useRecords } from '@/hooks/use-live';
+import { useText } from '@/hooks/use-text';
+import { common } from '@/locales/common';
+import { office } from '@/locales/time-office';
+
+const QrPicture = lazy(() => import('react-native-qrcode-svg'));
+
+type Code = Local<'qrCode'> & QrLabel & { usable: boolean };
+
+/** The newest first. */
+function useCodes(where?: Filter<'qrCode'>['where']): Code[] | undefined {
+  const t = useText();
+  const projects = useLookup('project');
+  const centres = useLookup('costCentre');
+  return useRecords('qrCode', { where, orderBy: ['-id'] })?.map((code) => {
+    const [project, centre] = [projects.get(code.projectId), centres.get(code.costCentreId)];
+    const usable = project?.status !== 'closed' && centre?.active !== false;
+    return { ...code, project: project?.name ?? '', costCentre: costCentreName(t, centre), usable };
+  });
+}
+
+export function QrCodesScreen(): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const codes = useCodes();
+  const usable = codes?.filter((code) => code.usable) ?? [];
+  return (
+    <Split
+      navigate={(id) => navigation.navigate('QrCode', { id })}
+      detail={(id) => <QrCodeDetail id={id} />}
+      list={(open, selectedId) => (
+        <Screen
+          title={t(office.qrCodes)}
+          layout="fill"
+          actions={
+            usable.length > 0 && (
+              <IconButton
+                icon="print"
+                label={t(office.printAll)}
+                onPress={() => printQrSheet(t(office.qrCodes), usable)}
+              />
+            )
+          }
+          footer={
+            <Button
+              kind="primary"
+              icon="add"
+              label={t(office.newQrCode)}
+              onPress={() => navigation.navigate('QrCodeForm')}
+            />
+          }
+        >
+          <List
+            rows={codes}
+            empty={<EmptyState icon="qr-code" text={t(office.noQrCodes)} />}
+            renderRow={(code) => (
+              <RecordRow
+                entity="qrCode"
+                record={code}
+                title={code.project}
+                detail={[code.costCentre, !code.usable && t(office.inactive)]}
+                selected={code.id === selectedId}
+                onPress={() => open(code.id)}
+              />
+            )}
+          />
+        </Screen>
+      )}
+    />
+  );
+}
+
+export function QrCodeScreen({ route }: StaticScreenProps<{ id: string }>): ReactElement {
+  return <QrCodeDetail id={route.params.id} />;
+}
+
+function QrCodeDetail({ id }: { id: string }): ReactElement {
+  const t = useText();
+  const remove = useRemove();
+  const leave = useLeave();
+  const codes = useCodes({ id });
+  const code = codes?.[0];
+  const title = t(office.qrCode);
+  if (!code) return <AbsentScreen title={title} record={codes && null} />;
+  return (
+    <Screen
+      title={title}
+      actions={
+        <IconButton
+          icon="delete"
+          color="danger"
+          label={t(common.delete)}
+          onPress={async () => (await remove('qrCode', id)) && leave()}
+        />
+      }
+      footer={
+        <Button kind="primary" icon="print" label={t(office.print)} onPress={() => printQrSheet(title, [code])} />
+      }
+    >
+      <Text variant="name">{code.project}</Text>
+      <Text variant="detail">{code.costCentre}</Text>
+      <Suspense>
+        <QrPicture value={code.payload} size={288} quietZone={24} />
+      </Suspense>
+    </Screen>
+  );
+}
+
+export function QrCodeFormScreen({ route }: StaticScreenProps<{ id?: string } | undefined>): ReactElement {
+  return (
+    <RecordForm entity="qrCode" id={route.params?.id} title={useText()(office.qrCode)}>
+      <ProjectField />
+      <CostCentreField />
+    </RecordForm>
+  );
+}

@@ -1,0 +1,79 @@
+import { plusMonths } from '@forestry/core/calendar/dates';
+import { readReview } from '@forestry/sync/actions/month';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { MonthBadge } from '@/components/time/month-state';
+import { Stepper } from '@/components/time/stepper';
+import { useWording } from '@/components/time/wording';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/layout';
+import { List } from '@/components/ui/list';
+import { EmptyState } from '@/components/ui/notice';
+import { Row } from '@/components/ui/row';
+import { Screen } from '@/components/ui/screen';
+import { Split } from '@/components/ui/split';
+import { useLive } from '@/hooks/use-live';
+import { useToday } from '@/hooks/use-now';
+import { useText } from '@/hooks/use-text';
+import { time } from '@/locales/time';
+import { months } from '@/locales/time-months';
+import { MonthDetail } from './month';
+
+/** Opens on the oldest month that waits for a decision. */
+export function ReviewScreen(): ReactElement {
+  const t = useText();
+  const waiting = useLive([], async (read) => {
+    const submitted = await read.pluck('month', ['yearMonth'], { where: { state: 'submitted' } });
+    return submitted.map(({ yearMonth }) => yearMonth).sort();
+  });
+  return waiting ? <Review waiting={waiting} /> : <Screen title={t(months.review)} />;
+}
+
+function Review({ waiting }: { waiting: readonly string[] }): ReactElement {
+  const { t, format } = useWording();
+  const navigation = useNavigation();
+  const today = useToday();
+  const [yearMonth, setYearMonth] = useState(waiting[0] ?? today.slice(0, 7));
+  const lines = useLive([yearMonth], (read) => readReview(read, yearMonth));
+  const next = waiting.find((month) => month !== yearMonth);
+  return (
+    <Split
+      navigate={(userId) => navigation.navigate('TimeMonth', { userId, yearMonth })}
+      detail={(userId) => <MonthDetail person={userId} yearMonth={yearMonth} onMonth={setYearMonth} />}
+      list={(open, selectedId) => (
+        <Screen title={t(months.review)} layout="fill">
+          <Column padded gap="sm">
+            <Stepper label={format.date(yearMonth, 'month')} onStep={(by) => setYearMonth(plusMonths(yearMonth, by))} />
+            {next && (
+              <Button
+                label={t(months.alsoWaiting, { month: format.date(next, 'month') })}
+                onPress={() => setYearMonth(next)}
+              />
+            )}
+          </Column>
+          <List
+            rows={lines}
+            empty={<EmptyState icon="groups" text={t(months.nobody)} />}
+            renderRow={({ id, name, month, workedMinutes, longEntries, changedRates }) => (
+              <Row
+                title={name}
+                value={format.minutes(workedMinutes)}
+                selected={id === selectedId}
+                onPress={() => open(id)}
+              >
+                <MonthBadge month={month} />
+                {longEntries > 0 && (
+                  <Badge tone="warning" icon="warning" label={`${t(time.overTenHours)}: ${longEntries}`} />
+                )}
+                {changedRates > 0 && (
+                  <Badge tone="info" icon="sell" label={`${t(time.rateChanged)}: ${changedRates}`} />
+                )}
+              </Row>
+            )}
+          />
+        </Screen>
+      )}
+    />
+  );
+}

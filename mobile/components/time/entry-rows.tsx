@@ -1,0 +1,89 @@
+import { dateIn, MINUTE_MS } from '@forestry/core/calendar/zone';
+import { absenceKindOf } from '@forestry/core/time/day';
+import { isLong, workedMs } from '@forestry/core/time/span';
+import type { Local, Reader } from '@forestry/sync/local/reader';
+import type { Filter } from '@forestry/sync/local/query';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { RecordRow } from '@/components/records/record-row';
+import { Badge } from '@/components/ui/badge';
+import { useRecord } from '@/hooks/use-live';
+import { time } from '@/locales/time';
+import { costCentreName } from './cost-centre-field';
+import { useWording } from './wording';
+
+export interface NamedEntry extends Local<'timeEntry'> {
+  projectName: string;
+  centre?: Local<'costCentre'>;
+  recorderName?: string;
+}
+
+/** Entries with the names that their rows show, in four reads however many they are. */
+export async function readEntries(read: Reader, where: Filter<'timeEntry'>['where']): Promise<NamedEntry[]> {
+  const entries = await read.list('timeEntry', { where, orderBy: ['start'] });
+  if (entries.length === 0) return [];
+  const named = (field: 'projectId' | 'costCentreId' | 'recordedBy'): { where: { id: { in: string[] } } } => ({
+    where: { id: { in: [...new Set(entries.flatMap((entry) => entry[field] ?? []))] } },
+  });
+  const [projects, centres, users] = await Promise.all([
+    read.pluck('project', ['id', 'name'], named('projectId')),
+    read.list('costCentre', named('costCentreId')),
+    read.pluck('user', ['id', 'name'], named('recordedBy')),
+  ]);
+  return entries.map((entry) => ({
+    ...entry,
+    projectName: projects.find(({ id }) => id === entry.projectId)?.name ?? '',
+    centre: centres.find(({ id }) => id === entry.costCentreId),
+    recorderName: users.find(({ id }) => id === entry.recordedBy)?.name,
+  }));
+}
+
+/** `dated` is for a list of several days. */
+export function EntryRow({ entry, dated }: { entry: NamedEntry; dated?: boolean }): ReactElement {
+  const { t, format } = useWording();
+  const navigation = useNavigation();
+  const { id, start, end, note, overrun, rate, standardRate, recorderName } = entry;
+  const day = dated ? `${format.date(dateIn(start, format.timeZone), 'weekday')} ` : '';
+  const rates = { rate: format.money(rate), standard: format.number(standardRate, 2, 2) };
+  return (
+    <RecordRow
+      entity="timeEntry"
+      record={entry}
+      title={entry.projectName}
+      detail={[
+        `${day}${format.time(start)}–${end ? format.time(end) : ''}`,
+        costCentreName(t, entry.centre),
+        recorderName && t(time.recordedBy, { name: recorderName }),
+        note,
+      ]}
+      value={end ? format.minutes(workedMs(entry) / MINUTE_MS) : undefined}
+      onPress={() => navigation.navigate('EntryForm', { id })}
+    >
+      {overrun && <Badge tone="warning" icon="help" label={t(time.needsEnd)} />}
+      {isLong(entry) && <Badge tone="warning" icon="warning" label={t(time.overTenHours)} />}
+      {rate !== standardRate && <Badge tone="info" icon="sell" label={t(time.rateInPlaceOf, rates)} />}
+    </RecordRow>
+  );
+}
+
+export function AbsenceRow({ absence }: { absence: Local<'absence'> }): ReactElement {
+  const { t, format } = useWording();
+  const navigation = useNavigation();
+  const recorder = useRecord('user', absence.recordedBy);
+  const { id, from, to, halfDay, note } = absence;
+  return (
+    <RecordRow
+      entity="absence"
+      record={absence}
+      icon="event-busy"
+      title={t(time[absenceKindOf(absence)])}
+      detail={[
+        from === to ? format.date(from) : format.period(from, to),
+        halfDay && t(time.halfDay),
+        recorder && t(time.recordedBy, { name: recorder.name }),
+        note,
+      ]}
+      onPress={() => navigation.navigate('AbsenceForm', { id })}
+    />
+  );
+}

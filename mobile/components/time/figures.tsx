@@ -1,0 +1,74 @@
+import type { DayFigures } from '@forestry/core/time/day';
+import { yearOf } from '@forestry/core/time/periods';
+import { carryOver } from '@forestry/sync/actions/time-settings';
+import { readStanding, type Standing } from '@forestry/sync/actions/timesheet';
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
+import { Card, Figure } from '@/components/ui/card';
+import { Columns } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { useLive } from '@/hooks/use-live';
+import { useToday } from '@/hooks/use-now';
+import { time } from '@/locales/time';
+import { notify } from '@/stores/notices';
+import { useEngine, useIsManager } from '@/stores/session';
+import { absenceTexts, daysText, useWording } from './wording';
+
+const FIGURE_WIDTH = 80;
+
+/** Target against actual, for a day or the sum of several. */
+export function FiguresCard({ figures, children }: { figures: DayFigures; children?: ReactNode }): ReactElement {
+  const wording = useWording();
+  const { t, format } = wording;
+  const { targetMinutes, workedMinutes, absentMinutes, differenceMinutes, absences } = figures;
+  const taken = absenceTexts(wording, absences).join(' · ');
+  return (
+    <Card plain>
+      <Columns min={FIGURE_WIDTH}>
+        <Figure size="figure" label={t(time.target)} value={format.minutes(targetMinutes)} />
+        <Figure size="figure" label={t(time.actual)} value={format.minutes(workedMinutes)} />
+        {absentMinutes > 0 && <Figure size="figure" label={t(time.absent)} value={format.minutes(absentMinutes)} />}
+        <Figure size="figure" label={t(time.difference)} value={format.minutes(differenceMinutes, true)} />
+      </Columns>
+      {taken ? <Text variant="detail">{taken}</Text> : null}
+      {children}
+    </Card>
+  );
+}
+
+export function useStanding(userId: string): Standing | undefined {
+  const today = useToday();
+  return useLive([userId, today], (read) => readStanding(read, userId, today));
+}
+
+/** The flexitime and holiday balances, with last year's for as long as they have not been carried over. */
+export function BalancesCard({ userId, standing }: { userId: string; standing: Standing }): ReactElement {
+  const wording = useWording();
+  const { t, format } = wording;
+  const engine = useEngine();
+  const manager = useIsManager();
+  const { flexitimeMinutes, holidayDaysLeft, lastYear, today } = standing;
+  const year = yearOf(today.date);
+  async function carry(): Promise<void> {
+    const { id } = await carryOver(engine, userId, year, lastYear!);
+    notify(t(time.carriedOver), () => engine.remove('openingBalance', id));
+  }
+  return (
+    <Card plain>
+      <Columns min={FIGURE_WIDTH * 1.5}>
+        <Figure label={t(time.flexitime)} value={format.minutes(flexitimeMinutes, true)} />
+        <Figure label={t(time.holidayLeft)} value={daysText(wording, holidayDaysLeft)} />
+      </Columns>
+      {lastYear && (
+        <Text variant="detail">
+          {t(time.closing, {
+            year: year - 1,
+            flexitime: format.minutes(lastYear.flexitimeMinutes, true),
+            holiday: daysText(wording, lastYear.holidayDaysLeft),
+          })}
+        </Text>
+      )}
+      {lastYear && manager && <Button icon="redo" label={t(time.carryOver)} onPress={carry} />}
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Month } from '@forestry/core/time/month';
+import type { Local } from '@forestry/sync/local/reader';
+import type { ReactElement, ReactNode } from 'react';
+import { FieldValues } from '@/components/records/field-values';
+import { FlagNotice } from '@/components/sync/flag-notice';
+import { Card } from '@/components/ui/card';
+import { Screen } from '@/components/ui/screen';
+import { MonthNotice } from './month-state';
+
+interface Props {
+  title: string;
+  entity: 'timeEntry' | 'absence';
+  record: Local<'timeEntry'> | Local<'absence'>;
+  month: Month;
+  children?: ReactNode;
+}
+
+/** In place of the form, for a record in a submitted or approved month. */
+export function LockedRecord({ title, entity, record, month, children }: Props): ReactElement {
+  const values = Object.fromEntries(Object.entries(record).filter(([, value]) => value !== null));
+  return (
+    <Screen title={title}>
+      <MonthNotice month={month} />
+      <FlagNotice entity={entity} record={record} />
+      {children}
+      <Card plain>
+        <FieldValues entity={entity} values={values} />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '@/components/ui/button';
+import { Column, Inline } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { useText } from '@/hooks/use-text';
+import { time } from '@/locales/time';
+
+interface Props {
+  label: string;
+  detail?: string;
+  onStep(by: -1 | 1): void;
+}
+
+/** Names a day, a week, a month or a year, and goes to the one before or after it. */
+export function Stepper({ label, detail, onStep }: Props): ReactElement {
+  const t = useText();
+  return (
+    <Inline>
+      <IconButton icon="chevron-left" label={t(time.earlier)} onPress={() => onStep(-1)} />
+      <Column grow>
+        <Text variant="strong" style={styles.centred}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="detail" style={styles.centred}>
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+      <IconButton icon="chevron-right" label={t(time.later)} onPress={() => onStep(1)} />
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

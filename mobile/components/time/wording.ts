@@ -1,0 +1,23 @@
+import { ABSENCE_KINDS, type DayFigures } from '@forestry/core/time/day';
+import type { PublicHoliday } from '@forestry/core/time/public-holiday';
+import type { Wording } from '@/components/records/kind';
+import { useFormat, useText } from '@/hooks/use-text';
+import { LANGUAGES, type Translate } from '@/locales/phrase';
+import { time } from '@/locales/time';
+
+export const useWording = (): Wording => ({ t: useText(), format: useFormat() });
+
+export const daysText = ({ t, format }: Wording, days: number): string =>
+  t(time.days, { n: days, days: format.number(days) }).replace('-', '−');
+
+/** Such as "Holiday 4 days", for each kind of absence that took any. */
+export function absenceTexts(wording: Wording, absences: DayFigures['absences']): string[] {
+  return ABSENCE_KINDS.flatMap((kind) =>
+    absences[kind] ? `${wording.t(time[kind])} ${daysText(wording, absences[kind])}` : [],
+  );
+}
+
+export function holidayName(t: Translate, { name, translations }: PublicHoliday): string {
+  // A phrase would read `|` and braces in the name, so it only picks the language.
+  return translations?.[t(LANGUAGES) as (typeof LANGUAGES)[number]] ?? name;
+}

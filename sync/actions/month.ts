@@ -1,0 +1,70 @@
+import { MINUTE_MS } from '@forestry/core/calendar/zone';
+import { RuleError } from '@forestry/core/records/problem';
+import { monthIdOf, type Month } from '@forestry/core/time/month';
+import { monthPeriod, type Period } from '@forestry/core/time/periods';
+import { isLong, workedMs } from '@forestry/core/time/span';
+import type { Engine } from '../engine';
+import type { Local, Reader } from '../local/reader';
+import { readRefused, withoutRefused } from './time-refused';
+
+export const readAbsences = (read: Reader, userId: string, [from, to]: Period): Promise<Local<'absence'>[]> =>
+  read.list('absence', { where: { userId, from: { lte: to }, to: { gte: from } }, orderBy: ['from'] });
+
+/** The server's rule sees only running timers, since a flag is something that the device holds. */
+export function submitMonth(engine: Engine, userId: string, yearMonth: string): Promise<Month> {
+  const id = monthIdOf(userId, yearMonth);
+  return engine.write(async (writer) => {
+    const entries = await writer.read.list('timeEntry', { where: { monthId: id } });
+    const absences = await readAbsences(writer.read, userId, monthPeriod(yearMonth));
+    const flagged = [...entries, ...absences].find(({ syncState }) => syncState === 'conflict');
+    if (flagged) throw new RuleError([{ code: 'month_unfinished', otherId: flagged.id }]);
+    return writer.update('month', id, { state: 'submitted' });
+  });
+}
+
+export const approveMonth = (engine: Engine, id: string): Promise<Month> =>
+  engine.update('month', id, { state: 'approved' });
+
+export async function returnMonth(engine: Engine, id: string, comment: string | null | undefined): Promise<Month> {
+  if (!comment?.trim()) throw new RuleError([{ code: 'required', field: 'reviewerComment' }]);
+  return engine.update('month', id, { state: 'returned', reviewerComment: comment.trim() });
+}
+
+export interface ReviewLine {
+  /** The person's id. */
+  id: string;
+  name: string;
+  month: Local<'month'> | undefined;
+  workedMinutes: number;
+  longEntries: number;
+  changedRates: number;
+}
+
+/** Everyone who was employed in that month or has something in it. */
+export async function readReview(read: Reader, yearMonth: string): Promise<ReviewLine[]> {
+  const people = await read.list('user', { orderBy: ['sortName'] });
+  const monthIds = people.map(({ id }) => monthIdOf(id, yearMonth));
+  const [months, shown, refused] = await Promise.all([
+    read.list('month', { where: { yearMonth } }),
+    read.pluck('timeEntry', ['id', 'userId', 'start', 'end', 'rate', 'standardRate'], {
+      where: { monthId: { in: monthIds } },
+    }),
+    readRefused(read),
+  ]);
+  const entries = withoutRefused(shown, refused.timeEntry, ({ monthId }) => monthIds.includes(monthId));
+  const [first, last] = monthPeriod(yearMonth);
+  return people.flatMap(({ id, name, active, startDate, leavingDate }) => {
+    const own = entries.filter(({ userId }) => userId === id);
+    const month = months.find(({ userId }) => userId === id);
+    const employed = (startDate ?? last) <= last && (leavingDate ? first <= leavingDate : active);
+    if (!employed && !month && own.length === 0) return [];
+    return {
+      id,
+      name,
+      month,
+      workedMinutes: own.reduce((sum, entry) => sum + workedMs(entry), 0) / MINUTE_MS,
+      longEntries: own.filter(isLong).length,
+      changedRates: own.filter(({ rate, standardRate }) => rate !== standardRate).length,
+    };
+  });
+}

@@ -1,0 +1,71 @@
+import { date as dateField } from '@forestry/core/records/fields';
+import { RuleError } from '@forestry/core/records/problem';
+import { wholeMinutes } from '@forestry/core/time/minutes';
+import { openingBalanceId, type OpeningBalance } from '@forestry/core/time/opening-balance';
+import { yearOf } from '@forestry/core/time/periods';
+import { HOLIDAY_YEARS, type PublicHoliday } from '@forestry/core/time/public-holiday';
+import type { Balances } from '@forestry/core/time/time-account';
+import type { Engine } from '../engine';
+import type { Writer } from '../local/writer';
+
+/** Makes last year's closing balances the opening ones of `year`. */
+export function carryOver(engine: Engine, userId: string, year: number, closing: Balances): Promise<OpeningBalance> {
+  return engine.create('openingBalance', {
+    id: openingBalanceId(userId, year),
+    flexitimeMinutes: wholeMinutes(closing.flexitimeMinutes),
+    holidayDays: closing.holidayDaysLeft,
+  });
+}
+
+/** A public holiday in one year. */
+export interface Occurrence {
+  id: string;
+  date: string;
+}
+
+export interface HolidayInput extends Pick<PublicHoliday, 'name' | 'translations' | 'halfDay'> {
+  date: string;
+  /** The change holds for all later years too. Earlier years never change. */
+  onward: boolean;
+}
+
+function sameDayOnward(date: string): string[] {
+  const years = Math.max(1, HOLIDAY_YEARS.last + 1 - yearOf(date));
+  const dates = Array.from({ length: years }, (_, index) => `${yearOf(date) + index}${date.slice(4)}`);
+  return dates.filter((day) => dateField.safeParse(day).success);
+}
+
+/** Takes dates out of their record, and returns them. */
+async function takeOut(writer: Writer, { id, date }: Occurrence, onward: boolean): Promise<string[]> {
+  const { dates = [] } = (await writer.get('publicHoliday', id)) ?? {};
+  const taken = dates.filter((day) => (onward ? day >= date : day === date));
+  const left = dates.filter((day) => !taken.includes(day));
+  await (left.length > 0 ? writer.update('publicHoliday', id, { dates: left }) : writer.remove('publicHoliday', id));
+  return taken;
+}
+
+/** Adds a holiday, or changes an `earlier` one. One that moves with Easter goes on doing so unless its date is changed. */
+export function saveHoliday(
+  engine: Engine,
+  { date, onward, ...fields }: HolidayInput,
+  earlier?: Occurrence,
+): Promise<void> {
+  return engine.write(async (writer) => {
+    if (!date || date < `${HOLIDAY_YEARS.first}` || !dateField.safeParse(date).success) {
+      throw new RuleError([{ code: date ? 'invalid' : 'required', field: 'date' }]);
+    }
+    const taken = earlier ? await takeOut(writer, earlier, onward) : [];
+    const dates = taken.includes(date) && earlier?.date === date ? taken : onward ? sameDayOnward(date) : [date];
+    await writer.create('publicHoliday', { ...fields, dates });
+  });
+}
+
+export async function removeHoliday(engine: Engine, occurrence: Occurrence, onward: boolean): Promise<void> {
+  await engine.write((writer) => takeOut(writer, occurrence, onward));
+}
+
+/** The server can only give a password to a person whom it has heard of. */
+export async function setPasswordOf(engine: Engine, userId: string, password: string): Promise<void> {
+  if ((await engine.get('user', userId))?.syncState !== 'synced') await engine.sync.syncOnce();
+  await engine.device.api.setPassword(userId, { password });
+}
