@@ -51,13 +51,14 @@ export const absence = defineEntity('absence', {
     if (actor.id !== after.userId && !offer) after.recordedBy = actor.id;
     if (after.inLieu && after.type !== 'other') after.inLieu = false;
   },
-  permit({ before, after, offer }, context) {
+  permit(change, context) {
+    const { before, after } = change;
     if (daysBetween(after.from, after.to) >= MAX_ABSENCE_DAYS) {
       return { code: 'out_of_range', field: 'to', max: MAX_ABSENCE_DAYS };
     }
     const months = [before, after].flatMap((absence) => (absence ? monthsOf(absence.from, absence.to) : []));
     const monthIds = months.map((month) => monthIdOf(after.userId, month));
-    return permitInMonths({ ownerId: after.userId, monthIds, offer }, context);
+    return permitInMonths('absence', change, monthIds, context);
   },
   async check({ after }, context) {
     if (after.to < after.from) return { code: 'end_before_start', field: 'to' };

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { toInstant } from '../calendar/zone';
 import { MANAGERS, only } from '../records/audience';
-import { defineEntity, uses, type RuleContext } from '../records/entity';
+import { defineEntity, uses, type Change, type RuleContext } from '../records/entity';
 import { instant, text, yearMonth } from '../records/fields';
 import { isManager, isOwnerOrManager } from '../records/permissions';
 import { FORBIDDEN, type Problem } from '../records/problem';
-import type { RecordWith } from '../records/types';
+import type { RecordRef, RecordWith } from '../records/types';
 
 export const MONTH_STATES = ['open', 'submitted', 'approved', 'returned'] as const;
 export type MonthState = (typeof MONTH_STATES)[number];
@@ -30,16 +30,32 @@ declare module '../records/types' {
 export const monthIdOf = (userId: string, month: string): string => `${userId}:${month}`;
 export const isLocked = (state: MonthState | undefined): boolean => state === 'submitted' || state === 'approved';
 
+/** A submission waits on its device for a flagged record, so it must not stand in the way of that record's fix. */
+export const waitsForFix = (month: SyncMarked | undefined, record: SyncMarked | undefined): boolean =>
+  month?.syncState === 'pending' && record?.syncState === 'conflict';
+
+/** What a device finds says how far it has been sent. */
+type SyncMarked = { id: string; syncState?: string };
+
+async function isFix(monthId: string, { entity, id }: RecordRef, context: RuleContext): Promise<boolean> {
+  if (context.side === 'server') return false;
+  return waitsForFix((await context.find('month', 'id', monthId))[0], (await context.find(entity, 'id', id))[0]);
+}
+
 /** Time and absences are written by their owner or a manager, while each month that they touch is open. */
 export async function permitInMonths(
-  { ownerId, monthIds, offer }: { ownerId: string; monthIds: readonly string[]; offer: boolean },
+  entity: 'timeEntry' | 'absence',
+  { after, offer }: Change<{ id: string; userId: string }>,
+  monthIds: readonly string[],
   context: RuleContext,
 ): Promise<Problem | undefined> {
-  if (!isOwnerOrManager(ownerId, context.actor)) return FORBIDDEN;
+  if (!isOwnerOrManager(after.userId, context.actor)) return FORBIDDEN;
   // After a restore a month may come back before its entries. A manager could reopen it anyway.
   if (offer && isManager(context.actor)) return undefined;
   for (const id of monthIds) {
-    if (isLocked((await context.get('month', id))?.state)) return { code: 'month_locked', otherId: id };
+    if (isLocked((await context.get('month', id))?.state) && !(await isFix(id, { entity, id: after.id }, context))) {
+      return { code: 'month_locked', otherId: id };
+    }
   }
   return undefined;
 }

@@ -136,9 +136,10 @@ export const timeEntry = defineEntity('timeEntry', {
     after.runningFor = isRunning(after) ? after.userId : undefined;
   },
 
-  permit({ before, after, offer }, context) {
+  permit(change, context) {
+    const { before, after } = change;
     const monthIds = before && before.monthId !== after.monthId ? [before.monthId, after.monthId] : [after.monthId];
-    return permitInMonths({ ownerId: after.userId, monthIds, offer }, context);
+    return permitInMonths('timeEntry', change, monthIds, context);
   },
 
   async check({ before, after }, context) {

@@ -3,25 +3,29 @@ import type { Reader } from '../local/reader';
 
 type Counted = 'timeEntry' | 'absence';
 
-/** Each record with a refused change, as it is without its unsent changes. */
-const REFUSED = `SELECT DISTINCT b.entity, b.body FROM outbox o
-  JOIN bases b ON b.entity = o.entity AND b.id = o.record_id
+/** The records with a refused change, each with what the server has of it, if anything. */
+type Refused<R> = Map<string, R | undefined>;
+
+const REFUSED = `SELECT o.entity, o.record_id AS id, b.body FROM outbox o
+  LEFT JOIN bases b ON b.entity = o.entity AND b.id = o.record_id AND b.body ->> '$.version' > 0
   WHERE o.problem IS NOT NULL AND o.entity IN ('timeEntry', 'absence')`;
 
-export async function readRefused({ sql }: Reader): Promise<{ [E in Counted]: RecordOf<E>[] }> {
-  const rows = await sql.all<{ entity: Counted; body: string }>(REFUSED);
-  const all = <E extends Counted>(name: E): RecordOf<E>[] =>
-    rows.filter(({ entity }) => entity === name).map(({ body }) => JSON.parse(body));
-  return { timeEntry: all('timeEntry'), absence: all('absence') };
+export async function readRefused({ sql }: Reader): Promise<{ [E in Counted]: Refused<RecordOf<E>> }> {
+  const refused = { timeEntry: new Map(), absence: new Map() };
+  for (const { entity, id, body } of await sql.all<{ entity: Counted; id: string; body: string | null }>(REFUSED)) {
+    refused[entity].set(id, body ? JSON.parse(body) : undefined);
+  }
+  return refused;
 }
 
 /** A change that the server refused stays on show, but counts nothing, so the figures are the same on every device. */
 export function withoutRefused<Part extends { id: string }, Whole extends Part & RecordOf<Counted>>(
   records: readonly Part[],
-  refused: readonly Whole[],
+  refused: Refused<Whole>,
   wanted: (record: Whole) => boolean,
 ): Part[] {
-  const ids = new Set(refused.map(({ id }) => id));
-  const accepted = refused.filter((record) => record.version > 0 && !record.deleted && wanted(record));
-  return [...records.filter(({ id }) => !ids.has(id)), ...accepted];
+  const accepted = [...refused.values()].flatMap((record) =>
+    record && !record.deleted && wanted(record) ? [record] : [],
+  );
+  return [...records.filter(({ id }) => !refused.has(id)), ...accepted];
 }

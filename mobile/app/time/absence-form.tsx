@@ -28,7 +28,7 @@ export function AbsenceFormScreen({
   const loaded = useLive([id], async (read) => {
     const absence = id ? await read.get('absence', id) : undefined;
     const monthIds = absence && monthsOf(absence.from, absence.to).map((month) => monthIdOf(absence.userId, month));
-    return { absence, locked: monthIds && (await readLockedMonth(read, monthIds)) };
+    return { absence, locked: absence && (await readLockedMonth(read, absence, monthIds!)) };
   });
   const { absence, locked } = loaded ?? {};
   const { userId, name } = usePerson(absence?.userId ?? asked);

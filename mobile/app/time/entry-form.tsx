@@ -60,7 +60,7 @@ export function EntryFormScreen({
   const today = useToday();
   const loaded = useLive([id], async (read) => {
     const entry = id ? await read.get('timeEntry', id) : undefined;
-    return { entry, locked: entry && (await readLockedMonth(read, [entry.monthId])) };
+    return { entry, locked: entry && (await readLockedMonth(read, entry, [entry.monthId])) };
   });
   const { entry, locked } = loaded ?? {};
   const { userId, name } = usePerson(entry?.userId ?? asked);

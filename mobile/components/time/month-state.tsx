@@ -1,4 +1,4 @@
-import { isLocked, type Month, type MonthState } from '@forestry/core/time/month';
+import { isLocked, waitsForFix, type Month, type MonthState } from '@forestry/core/time/month';
 import type { Local, Reader } from '@forestry/sync/local/reader';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/badge';
@@ -39,6 +39,12 @@ export function MonthNotice({ month }: { month: Month | null | undefined }): Rea
   return <Notice icon="lock" text={t(phrase, values)} />;
 }
 
-export async function readLockedMonth(read: Reader, ids: readonly string[]): Promise<Month | undefined> {
-  return (await read.list('month', { where: { id: { in: ids } } })).find(({ state }) => isLocked(state));
+/** Of the months that a record touches, one that makes it read-only. */
+export async function readLockedMonth(
+  read: Reader,
+  record: Local<'timeEntry' | 'absence'>,
+  ids: readonly string[],
+): Promise<Month | undefined> {
+  const touched = await read.list('month', { where: { id: { in: ids } } });
+  return touched.find((month) => isLocked(month.state) && !waitsForFix(month, record));
 }

@@ -1,0 +1,97 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { plusDays } from '../calendar/dates';
+import { instantAt } from '../calendar/zone';
+import { weeklyHoursOn, withWeeklyTarget } from '../company/weekly-target';
+import { figuresOfDay } from './day';
+import { hoursAndMinutes, readMinutes } from './minutes';
+import { TimeAccount } from './time-account';
+import { timesheetOf } from './timesheet';
+
+const timeZone = 'Europe/Zurich';
+const RUNS = { seed: 1, numRuns: 100 };
+const date = fc.integer({ min: 0, max: 364 }).map((days) => plusDays('2026-01-01', days));
+const hours = fc.integer({ min: 0, max: 500 }).map((tenths) => tenths / 10);
+const entry = fc.tuple(date, fc.integer({ min: 1, max: 16 * 3600 })).map(([day, seconds]) => {
+  const start = instantAt(day, '23:00', timeZone);
+  return { start, end: new Date(Date.parse(start) + seconds * 1000).toISOString() };
+});
+const accountOf = (user, entries, today) =>
+  new TimeAccount(
+    {
+      user: { holidayDaysPerYear: 25, startDate: '2020-01-01', ...user },
+      timeZone,
+      entries,
+      absences: [],
+      holidays: [],
+      openings: [],
+    },
+    today,
+  );
+
+test("a year's flexitime is all its work less the target of its 261 weekdays, and its months add up to it", () => {
+  const holds = (weeklyTargetHours, entries) => {
+    const account = accountOf({ weeklyTargetHours }, entries, '2027-01-01');
+    const worked = entries.reduce((sum, { start, end }) => sum + (Date.parse(end) - Date.parse(start)) / 60_000, 0);
+    const sheets = [...Array(12).keys()].map((index) =>
+      timesheetOf(account, `2026-${String(index + 1).padStart(2, '0')}`),
+    );
+    expect(sheets[11].closing.flexitimeMinutes).toBeCloseTo(worked - 261 * weeklyTargetHours * 12, 4);
+    expect(sheets.reduce((sum, { total }) => sum + total.differenceMinutes, 0)).toBeCloseTo(
+      sheets[11].closing.flexitimeMinutes,
+      4,
+    );
+  };
+  fc.assert(fc.property(hours, fc.array(entry, { maxLength: 30 }), holds), { ...RUNS, numRuns: 25 });
+});
+
+test('a new weekly target holds from its day, and no earlier day changes', () => {
+  const holds = (changes, day) => {
+    let user = { weeklyTargetHours: 42 };
+    for (const [from, weeklyTargetHours] of changes) {
+      const expected = day < from ? weeklyHoursOn(user, day) : weeklyTargetHours;
+      user = { weeklyTargetHours, weeklyTargets: withWeeklyTarget(user, weeklyTargetHours, from) };
+      expect(weeklyHoursOn(user, day)).toBe(expected);
+    }
+  };
+  fc.assert(fc.property(fc.array(fc.tuple(date, hours)), date, holds), RUNS);
+});
+
+test('absences never meet more than the target, and sickness adds no overtime', () => {
+  const absence = fc.record({ type: fc.constantFrom('holiday', 'sick', 'training', 'other'), halfDay: fc.boolean() });
+  const holds = (workingShare, workedMinutes, absences) => {
+    const day = (list) => figuresOfDay({ fullMinutes: 480, workingShare, workedMinutes, absences: list });
+    const healthy = day(absences.filter(({ type }) => type !== 'sick'));
+    expect(day(absences).absentMinutes).toBeLessThanOrEqual(480 * workingShare);
+    expect(Math.max(0, day(absences).differenceMinutes)).toBe(Math.max(0, healthy.differenceMinutes));
+  };
+  fc.assert(fc.property(fc.constantFrom(0, 0.5, 1), fc.nat(700), fc.array(absence, { maxLength: 2 }), holds), RUNS);
+});
+
+test('holiday on half a public holiday takes half a day and meets what is left of the target', () => {
+  for (const halfDay of [false, true]) {
+    const day = figuresOfDay({
+      fullMinutes: 480,
+      workingShare: 0.5,
+      workedMinutes: 0,
+      absences: [{ type: 'holiday', halfDay }],
+    });
+    expect(day).toMatchObject({ targetMinutes: 240, differenceMinutes: 0, absences: { holiday: 0.5 } });
+  }
+});
+
+test('hours are read as people type them, and as they are shown', () => {
+  expect(['12:30', '-0:45', '−4:15', '1,5', '', '1:75', 'x'].map(readMinutes)).toEqual([
+    750,
+    -45,
+    -255,
+    90,
+    0,
+    NaN,
+    NaN,
+  ]);
+  fc.assert(
+    fc.property(fc.integer({ min: -1e5, max: 1e5 }), (minutes) => readMinutes(hoursAndMinutes(minutes)) === minutes),
+    RUNS,
+  );
+});
