@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useSession } from '@/stores/session';
 
+const RETRY_MS = 5000;
+
 /**
  * An address for showing a stored file: `undefined` while it loads, and `null` while it cannot be had.
  * It is downloaded when there is a connection and the Wi-Fi setting allows, or at once if the user `asked` for it.
@@ -27,6 +29,22 @@ export function useFileUri(key: string | null | undefined, asked = false): strin
       void opening.then((file) => file?.release());
     };
   }, [key, asked, engine, fileStore, tries.count]);
+
+  // The file may arrive by itself. One that the user is waiting for is also tried again soon, from where it broke off.
+  useEffect(() => {
+    if (uri !== null || !key || !engine) return;
+    const retry = (): void => setTries((last) => ({ ...last, count: last.count + 1 }));
+    const timer = asked ? setInterval(retry, RETRY_MS) : undefined;
+    let moving = key in engine.status.current.transfers;
+    const unsubscribe = engine.status.subscribe(({ transfers }) => {
+      if (moving && !(key in transfers)) void engine.files.get(key).then((file) => file && retry(), console.warn);
+      moving = key in transfers;
+    });
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [uri, key, asked, engine]);
 
   return key ? uri : null;
 }

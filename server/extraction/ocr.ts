@@ -20,7 +20,10 @@ async function startWorker(folder: string): Promise<Tesseract.Worker> {
     const name = `${language}.traineddata.gz`;
     await copyFile(resolve(`@tesseract.js-data/${language}/4.0.0_best_int/${name}`), join(folder, name));
   }
-  const worker = await Tesseract.createWorker(LANGUAGES, Tesseract.OEM.LSTM_ONLY, { langPath: folder, cacheMethod: 'none' });
+  const worker = await Tesseract.createWorker(LANGUAGES, Tesseract.OEM.LSTM_ONLY, {
+    langPath: folder,
+    cacheMethod: 'none',
+  });
   // Sauvola's method follows the light across a photographed page. One threshold for all would lose what lies in shadow.
   await worker.setParameters({ thresholding_method: '2' });
   return worker;

@@ -10,11 +10,13 @@ export async function textPdf(...pages: string[][]) {
   return Buffer.from(await pdf.save());
 }
 
-/** A PDF whose one page is that JPEG, as a scanner makes it. */
-export async function scanPdf(jpeg: Uint8Array) {
+/** A PDF whose pages are those JPEGs, as a scanner makes it. */
+export async function scanPdf(...jpegs: Uint8Array[]) {
   const pdf = await PDFDocument.create();
-  const picture = await pdf.embedJpg(new Uint8Array(jpeg));
-  pdf.addPage([picture.width, picture.height]).drawImage(picture);
+  for (const jpeg of jpegs) {
+    const picture = await pdf.embedJpg(new Uint8Array(jpeg));
+    pdf.addPage([picture.width, picture.height]).drawImage(picture);
+  }
   return Buffer.from(await pdf.save());
 }
 
