@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { useSession } from '@/stores/session';
 import { openApp, PATIENT } from '@/testing/open-app';
 
+jest.mock('react-native-modal-datetime-picker', () => () => null);
 jest.mock('react-native-maps', () => {
   const { createElement } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
@@ -19,6 +20,8 @@ jest.mock('react-native-maps', () => {
     Polygon: part('sheet'),
   };
 });
+// Jest runs no dynamic import.
+jest.mock('@/lib/map-library', () => ({ loadMapLibrary: async () => jest.requireActual('@/lib/map-view') }));
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
 jest.mock('@/lib/location', () => ({ locate: async () => ({ lat: 46.88, lon: 7.86, accuracyM: 5 }) }));
 

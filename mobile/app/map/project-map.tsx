@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { AddSiteButton, SiteList, useSites } from '@/components/map/site-list';
 import { SiteMap } from '@/components/map/site-map';
 import { Column } from '@/components/ui/layout';
@@ -7,13 +7,10 @@ import { Notice } from '@/components/ui/notice';
 import { AbsentScreen, Screen } from '@/components/ui/screen';
 import { useRecord } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { canDrawMap, type MapViewProps } from '@/lib/map-scene';
+import { loadMapLibrary, type MapLibrary } from '@/lib/map-library';
+import { canDrawMap } from '@/lib/map-scene';
 import { map } from '@/locales/map';
 import { useSession } from '@/stores/session';
-
-type Library = { MapView: ComponentType<MapViewProps> } | 'failed';
-
-const loadLibrary = (): Promise<Library> => import('@/lib/map-view').catch(() => 'failed' as const);
 
 /** The map, or the list of sites where there can be none. */
 export function ProjectMapScreen({ route }: StaticScreenProps<{ projectId: string }>): ReactElement {
@@ -22,8 +19,8 @@ export function ProjectMapScreen({ route }: StaticScreenProps<{ projectId: strin
   const project = useRecord('project', projectId);
   const sites = useSites(projectId);
   const tiles = useSession(({ session }) => (canDrawMap() ? session?.account.map : undefined));
-  const [library, setLibrary] = useState<Library>();
-  useEffect(() => void (tiles && loadLibrary().then(setLibrary)), [tiles]);
+  const [library, setLibrary] = useState<MapLibrary | 'failed'>();
+  useEffect(() => void (tiles && loadMapLibrary().then(setLibrary, () => setLibrary('failed'))), [tiles]);
 
   if (!project) return <AbsentScreen title={t(map.title)} record={project} />;
   if (!tiles || library === 'failed') {
