@@ -4,7 +4,6 @@ import { Platform } from 'react-native';
 import { useSession } from '@/stores/session';
 import { openApp, PATIENT } from '@/testing/open-app';
 
-jest.mock('react-native-modal-datetime-picker', () => () => null);
 jest.mock('react-native-maps', () => {
   const { createElement } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');

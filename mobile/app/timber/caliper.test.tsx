@@ -5,7 +5,6 @@ import { pairCaliper, setAutoNext } from '@/stores/caliper';
 import { openApp, PATIENT } from '@/testing/open-app';
 import { caliper } from '@/testing/simulated-caliper';
 
-jest.mock('react-native-modal-datetime-picker', () => () => null);
 jest.mock('react-native-ble-plx/src/BleModule', () => ({
   BleModule: jest.requireActual('@/testing/simulated-caliper').nativeBluetooth,
   EventEmitter: jest.requireActual('react-native').NativeEventEmitter,
