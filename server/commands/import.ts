@@ -1,3 +1,37 @@
-import type { Command } from 'commander';
+import { DATE_ORDERS, type DateOrder } from '@forestry/core/imports/tables/typed-date';
+import { Argument, Option, type Command } from 'commander';
+import { typedPath, withStorage } from './command';
 
-export function importCommand(_program: Command): void {}
+interface Options {
+  company?: string;
+  dryRun?: boolean;
+  json?: boolean;
+  complete?: boolean;
+  dateOrder?: DateOrder;
+}
+
+export function importCommand(program: Command): void {
+  program
+    .command('import')
+    .description('import addresses (vCard, CSV, Excel) or tasks (iCalendar, CSV, Excel)')
+    .addArgument(new Argument('<what>').choices(['addresses', 'tasks']))
+    .argument('<file>')
+    .option('--company <id>', 'the company to import into')
+    .option('--dry-run', 'show what would be imported, and change nothing')
+    .option('--json', 'print { records, skipped }')
+    .option('--complete', 'add what the file knows to addresses that are there already')
+    .addOption(new Option('--date-order <order>', 'how to read a date such as 03/04/2027').choices(DATE_ORDERS))
+    .action(async (what: string, path: string, { company, json, ...options }: Options, command: Command) => {
+      if (!company && !options.dryRun) throw new Error('Give --company <id> to import, or --dry-run to only look');
+      const { importInto, NO_FIRM, openImportFile, planImport } = await import('../imports/import-file');
+      const { reportOf, summaryOf } = await import('../imports/report');
+      const opened = await openImportFile(what === 'tasks' ? 'task' : 'address', typedPath(path));
+      const file = { ...opened, dateOrder: options.dateOrder };
+      const plan = company
+        ? await withStorage(command, (storage) => importInto(storage, company, file, options))
+        : await planImport(file, NO_FIRM);
+      const { hints, ...report } = reportOf(plan, options);
+      if (hints.length > 0) console.error(hints.join('\n'));
+      console.log(json ? JSON.stringify(report) : summaryOf(plan, report, options));
+    });
+}

@@ -1,1 +1,3 @@
-export const importRoutes = {};
+import { ImportScreen } from './import';
+
+export const importRoutes = { Import: ImportScreen };

@@ -1,9 +1,51 @@
-import type { ReactElement } from 'react';
+import { dateIn } from '@forestry/core/calendar/zone';
+import type { ImportEntity } from '@forestry/core/imports/subject';
 import type { RecordOf } from '@forestry/core/records/types';
+import { useState, type ReactElement } from 'react';
+import { Button, IconButton } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useText } from '@/hooks/use-text';
+import { shareFile } from '@/lib/share';
+import { imports } from '@/locales/imports';
+import { useEngine, useTimeZone } from '@/stores/session';
+import { addressFile, taskFile, type ExportFormat } from './export-files';
 
-export function ExportButton<E extends 'address' | 'task'>(_props: {
+interface Props<E extends ImportEntity> {
   entity: E;
+  /** The whole list, as it is filtered now. */
   load(): Promise<RecordOf<E>[]>;
-}): ReactElement | null {
-  return null;
+}
+
+export function ExportButton<E extends ImportEntity>({ entity, load }: Props<E>): ReactElement {
+  const t = useText();
+  const engine = useEngine();
+  const timeZone = useTimeZone();
+  const [records, setRecords] = useState<RecordOf<E>[]>();
+  const share = async (format: ExportFormat): Promise<void> => {
+    const [extension, mimeType, text] = await (entity === 'address'
+      ? addressFile(records as RecordOf<'address'>[], format, t)
+      : taskFile(records as RecordOf<'task'>[], format, { t, read: engine, timeZone }));
+    const today = dateIn(engine.device.clock.now(), timeZone);
+    await shareFile(`${t(imports[entity])} ${today}.${extension}`, mimeType, [text]);
+    setRecords(undefined);
+  };
+  const none = records?.length === 0;
+  return (
+    <>
+      <IconButton icon="file-download" label={t(imports.export)} onPress={async () => setRecords(await load())} />
+      {records && (
+        <Sheet title={t(imports.export)} onClose={() => setRecords(undefined)}>
+          <Text>{t(imports.exportsList, { n: records.length })}</Text>
+          <Button icon="table-chart" label={t(imports.csv)} disabled={none} onPress={() => share('csv')} />
+          <Button
+            icon={entity === 'address' ? 'contact-page' : 'event'}
+            label={t(entity === 'address' ? imports.addressFormat : imports.taskFormat)}
+            disabled={none}
+            onPress={() => share('own')}
+          />
+        </Sheet>
+      )}
+    </>
+  );
 }

@@ -1,5 +1,18 @@
+import type { ImportEntity } from '@forestry/core/imports/subject';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { IconButton } from '@/components/ui/button';
+import { useText } from '@/hooks/use-text';
+import { imports } from '@/locales/imports';
 
-export function ImportButton(_props: { entity: 'address' | 'task' }): ReactElement | null {
-  return null;
+export function ImportButton({ entity }: { entity: ImportEntity }): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="file-upload"
+      label={t(imports.import)}
+      onPress={() => navigation.navigate('Import', { entity })}
+    />
+  );
 }

@@ -1,0 +1,105 @@
+import { parameterOf, partsIn, readComponents, textOf, type Component, type Property } from '../content-lines';
+import { checkCount, remarkAt, type Remark } from '../remarks';
+import { noteLine } from '../text';
+import { joined, type Card } from './card';
+import { knownLabel, labelFrom } from './labels';
+
+/** What only the exporting program needs, pictures and keys, and what repeats another line. */
+const TECHNICAL =
+  /^(VERSION|PRODID|UID|REV|PHOTO|LOGO|SOUND|KEY|FBURL|CLASS|PROFILE|SOURCE|NAME|MAILER|SORT-STRING|CLIENTPIDMAP|X-AB(LABEL|ADR|UID)|X-MS-(OL-.*|CARDPICTURE)|X-MOZILLA-HTML|X-IMAGE.*|X-EVOLUTION-FILE-AS|X-ADDRESSING-GRAMMAR)$/;
+
+const NOTE_LABELS: Record<string, string> = {
+  BDAY: 'Birthday',
+  URL: 'Website',
+  ORG: 'Organisation',
+  FN: 'Name',
+  ROLE: 'Profession',
+  IMPP: 'Messenger',
+};
+
+/** `X-MS-MANAGER` is "Manager". */
+function noteLabel(name: string): string {
+  const bare = name.replace(/^X-(MS-|AB)?/, '').replace(/-/g, ' ');
+  return NOTE_LABELS[name] ?? bare.slice(0, 1) + bare.slice(1).toLowerCase();
+}
+
+function typeLabel({ parameters }: Property): string | undefined {
+  const types = (parameters.get('TYPE') ?? []).flatMap((list) => list.split(','));
+  const labels = types.map(knownLabel);
+  const own = types.find((type) => /^X-/i.test(type) && !/^X-(INTERNET|CUSTOM)/i.test(type))?.slice(2);
+  return (['Fax', 'Mobile', 'Pager', 'Main', 'Work', 'Home'] as const).find((label) => labels.includes(label)) ?? own;
+}
+
+interface Reading {
+  card: Card;
+  /** The name from its parts, for a card that has no whole one. */
+  givenAndFamily: string;
+  own: string[];
+}
+
+function take(reading: Reading, property: Property, ownLabel: string | undefined): void {
+  const { card } = reading;
+  const { name } = property;
+  const text = textOf(property);
+  const label = ownLabel ?? typeLabel(property);
+  const note = (heading: string, value?: string): unknown => value && card.notes.push(noteLine(heading, value));
+  if (!text) return;
+  if (name === 'FN' && !card.name) card.name = text;
+  else if (name === 'N') {
+    const [family, given, middle] = partsIn(property, ';');
+    reading.givenAndFamily = joined([given, middle, family], ' ');
+  } else if (name === 'ORG' && !card.organisation) {
+    const [organisation = '', ...units] = partsIn(property, ';');
+    card.organisation = organisation;
+    note('Department', joined(units, ', '));
+  } else if (name === 'TITLE' && !card.role) card.role = text;
+  else if (name === 'TEL') card.phones.push({ label, value: text.replace(/^tel:/i, '') });
+  else if (name === 'EMAIL') card.emails.push({ label, value: text.replace(/^mailto:/i, '') });
+  else if (name === 'ADR') {
+    const [box, extended, street, town, region, postcode, country] = partsIn(property, ';').map((part) =>
+      joined(part.split('\n'), ', '),
+    );
+    const whole = street || town || extended ? undefined : parameterOf(property, 'LABEL')?.replace(/\\n|\^n/g, ', ');
+    card.places.push({ label, street: joined([extended, street, box, whole], ', '), postcode, town, country });
+    note('Region', region);
+  } else if (name === 'CATEGORIES') card.categories = card.categories.concat(partsIn(property, ','));
+  else if (name === 'NOTE') reading.own.push(text);
+  else if (name === 'KIND' || name === 'X-ABSHOWAS') {
+    if (/^(org|company)/i.test(text)) card.kind = 'organisation';
+  } else if (name === 'X-ANDROID-CUSTOM') {
+    const [type = '', value] = partsIn(property, ';');
+    note(noteLabel(type.replace(/.*\//, '').replace(/_/g, '-').toUpperCase()), value);
+  } else note(ownLabel ?? noteLabel(name), text);
+}
+
+function cardOf({ line, properties, parts }: Component, remarks: Remark[]): Card {
+  const lists = { phones: [], emails: [], places: [], categories: [], notes: [] };
+  const card: Card = { line, name: '', organisation: '', role: '', ...lists };
+  const reading: Reading = { card, givenAndFamily: '', own: [] };
+  const labels = new Map(properties.filter((it) => it.name === 'X-ABLABEL').map((it) => [it.group, it]));
+  const hasParts = properties.some(({ name, raw }) => name === 'ADR' && /[^;\s]/.test(raw));
+  const guarded = (property: Property, read: () => unknown): void => {
+    try {
+      read();
+    } catch (error) {
+      if (!(error instanceof RangeError)) throw error;
+      remarks.push(remarkAt(property, 'broken_line', `${property.name}:${property.raw}`));
+    }
+  };
+  for (const property of properties) {
+    if (TECHNICAL.test(property.name) || (property.name === 'LABEL' && hasParts)) continue;
+    const label = property.group ? labels.get(property.group) : undefined;
+    guarded(property, () => take(reading, property, labelFrom(textOf(label)) || undefined));
+  }
+  for (const property of parts.flatMap((agent) => agent.properties)) {
+    if (!TECHNICAL.test(property.name)) guarded(property, () => card.notes.push(noteLine('Agent', textOf(property))));
+  }
+  return { ...card, name: card.name || reading.givenAndFamily, notes: [...reading.own, ...card.notes] };
+}
+
+/** vCard 2.1, 3.0 and 4.0. A line that has no field goes into the notes. */
+export function readVCards(text: string, remarks: Remark[]): Card[] {
+  const components = readComponents(text, ['VCARD'], remarks);
+  checkCount(components.length);
+  return components.map((component) => cardOf(component, remarks));
+}

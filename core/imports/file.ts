@@ -1,0 +1,64 @@
+import { ensureString } from 'ensure-string';
+import { checkCount, checkSize, ImportFailure, remarkAt, type Remark } from './remarks';
+import type { Firm, ImportEntity, Plan, Sheet, Subject } from './subject';
+import { readCsv } from './tables/csv';
+import { dataRows, layoutOf, mappedCount, type Layout, type Table } from './tables/table';
+import type { DateOrder } from './tables/typed-date';
+import { withLineFeeds } from './text';
+
+/** A file that has been opened, with what the user may still change before it is imported. */
+export interface ImportFile {
+  subject: Subject;
+  /** A vCard or iCalendar file. */
+  text?: string;
+  sheets: { table: Table; layout: Layout }[];
+  dateOrder?: DateOrder;
+}
+
+const ZIP = [0x50, 0x4b, 0x03, 0x04];
+const OLD_EXCEL = [0xd0, 0xcf, 0x11, 0xe0];
+/** A picture or a program, a PDF, a web page, or the other subject's format. */
+const NO_TABLE = /\u0000|^%PDF-|^\s*<|^\s*[[{]\s*["{]|^BEGIN:V(CARD|CALENDAR)/i;
+
+const startsWith = (bytes: Uint8Array, start: readonly number[]): boolean =>
+  start.every((byte, index) => bytes[index] === byte);
+
+async function subjectOf(entity: ImportEntity): Promise<Subject> {
+  return entity === 'address'
+    ? (await import('./addresses/subject')).addressSubject
+    : (await import('./tasks/subject')).taskSubject;
+}
+
+/** Tells the format by the content, whatever the file is called. Throws an `ImportFailure`. */
+export async function openImport(entity: ImportEntity, bytes: Uint8Array): Promise<ImportFile> {
+  checkSize(bytes.length);
+  const subject = await subjectOf(entity);
+  let tables: Table[];
+  if (startsWith(bytes, ZIP) || startsWith(bytes, OLD_EXCEL)) {
+    tables = (await import('./tables/workbook')).readWorkbook(bytes, startsWith(bytes, ZIP));
+  } else {
+    const text = withLineFeeds(ensureString(bytes));
+    if (subject.ownFormat.test(text)) return { subject, text, sheets: [] };
+    if (NO_TABLE.test(text.slice(0, 1000))) throw new ImportFailure(subject.wrongFile);
+    tables = [readCsv(text, subject)].filter(({ rows, remarks }) => rows.length + remarks.length > 0);
+  }
+  if (tables.length === 0) throw new ImportFailure('empty');
+  return { subject, sheets: tables.map((table) => ({ table, layout: layoutOf(table, subject) })) };
+}
+
+/** What importing the file would do. It changes nothing. Throws an `ImportFailure`. */
+export async function planImport({ subject, text, sheets, dateOrder }: ImportFile, firm: Firm): Promise<Plan> {
+  const mapped: Sheet[] = [];
+  const remarks: Remark[] = [];
+  for (const { table, layout } of sheets) {
+    if (mappedCount(layout.columns) === 0) remarks.push(remarkAt({ line: 1, sheet: table.sheet }, 'other_sheet'));
+    else mapped.push({ rows: dataRows(table, layout), columns: layout.columns });
+    remarks.push(...table.remarks);
+  }
+  if (text === undefined && mapped.length === 0) throw new ImportFailure(subject.wrongFile);
+  checkCount(mapped.reduce((count, { rows }) => count + rows.length, 0));
+  const plan = await subject.plan(text === undefined ? { sheets: mapped, dateOrder } : { text }, firm);
+  const sheetIndex = ({ sheet }: Remark): number => sheets.findIndex(({ table }) => table.sheet === sheet);
+  plan.remarks = [...remarks, ...plan.remarks].sort((a, b) => sheetIndex(a) - sheetIndex(b) || a.line - b.line);
+  return plan;
+}

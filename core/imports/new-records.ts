@@ -1,0 +1,35 @@
+import { v5 } from 'uuid';
+import { parseRecord, type Values } from '../records/parse';
+import { entityOf } from '../records/registry';
+import type { EntityName, RecordBase } from '../records/types';
+import { remarkAt, type Place, type Remark } from './remarks';
+
+const NAMESPACE = Uint8Array.from('forestry-imports', (letter) => letter.charCodeAt(0));
+
+/** The same content gets the same id, so two devices that import one file offline make each record once. */
+export const idFrom = (key: string): string => v5(new TextEncoder().encode(key), NAMESPACE);
+
+/** The id of the record that this key made and that is still there, or else one that is free. */
+export function idAmong(records: ReadonlyMap<string, RecordBase>, key: string): string {
+  let id = idFrom(key);
+  while (records.get(id)?.deleted) id = idFrom(id);
+  return id;
+}
+
+export const byId = <R extends RecordBase>(records: readonly R[]): Map<string, R> =>
+  new Map(records.map((record) => [record.id, record]));
+
+const isEmpty = (value: unknown): boolean =>
+  value === undefined || value === null || value === '' || (Array.isArray(value) && value.length === 0);
+
+export function withoutEmpty<T extends object>(values: T): T {
+  const kept = {} as T;
+  for (const field in values) if (!isEmpty(values[field])) kept[field] = values[field];
+  return kept;
+}
+
+/** Why the record type would refuse these values. One such row must not fail the whole import. */
+export function flawOf(entity: EntityName, values: Values, place: Place): Remark | undefined {
+  const [problem] = parseRecord(entityOf(entity), values).problems ?? [];
+  return problem && remarkAt(place, problem.code === 'too_long' ? 'too_long' : 'invalid', problem.field);
+}

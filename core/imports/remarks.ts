@@ -1,0 +1,84 @@
+import { LIMITS } from '../wire/limits';
+
+const MB = 1024 * 1024;
+
+/** Why a whole file is refused, in the command line's words. The app has its own wording in each language. */
+const FAILURES = {
+  empty: 'The file is empty',
+  too_large: `The file is larger than the limit of ${LIMITS.importBytes / MB} MB`,
+  too_large_unpacked: `Unpacked, the file is larger than the limit of ${LIMITS.importUnpackedBytes / MB} MB`,
+  too_many: `The file holds more than the limit of ${LIMITS.importRecords.toLocaleString('en-US')} records`,
+  unreadable: 'The file is damaged or protected by a password. Save it again as CSV or Excel',
+  not_addresses:
+    'The file is not an address list. It must be a vCard file, or a CSV or Excel sheet with headings such as Name, Street and Phone',
+  not_tasks:
+    'The file is not a task list. It must be an iCalendar file with tasks, or a CSV or Excel sheet with headings such as Task and Due',
+} as const;
+export type FailureCode = keyof typeof FAILURES;
+
+/** The file cannot be imported. Nothing was changed. */
+export class ImportFailure extends Error {
+  constructor(readonly code: FailureCode) {
+    super(FAILURES[code]);
+  }
+}
+
+/** What was left out, and why. */
+const OMISSIONS = {
+  no_name: 'It has no name, company, e-mail or phone number',
+  no_title: 'It has no title',
+  bad_date: 'The date "{value}" cannot be read. Write it as 31.12.2027',
+  unclear_date: 'In the date "{value}", day and month could be either way round. Write it as 31.12.2027',
+  bad_time: 'The time "{value}" cannot be read. Write it as 14:30',
+  unknown_zone: 'The time zone "{value}" is not known',
+  too_long: `A field ({value}) is longer than the limit of ${LIMITS.textLength.toLocaleString('en-US')} characters or ${LIMITS.listLength} entries`,
+  invalid: 'A field ({value}) is not valid',
+  broken_row: 'A quotation mark is out of place: {value}',
+  broken_line: 'This line cannot be read, and only this line is left out: {value}',
+  not_a_task: 'It is a calendar event, not a task: {value}',
+  total_row: 'It is the total of the list: {value}',
+  other_sheet: 'The sheet has no headings that are known',
+} as const;
+
+/** What was imported, but deserves a look. */
+const HINTS = {
+  cut_off: 'The entry has no end, so the file may be cut off',
+  rounded_number: 'A spreadsheet has rounded the number {value}. It is kept in the notes',
+  unknown_person: 'No single person is called "{value}". The name is kept in the notes',
+  unknown_project: 'No single project is called "{value}". The name is kept in the notes',
+  unknown_repeat: 'The repeat "{value}" is not supported. It is kept in the notes',
+} as const;
+
+export type RemarkCode = keyof typeof OMISSIONS | keyof typeof HINTS;
+
+/** Lines count from 1, the header included. */
+export interface Place {
+  line: number;
+  /** Only in a workbook with several. */
+  sheet?: string;
+}
+
+export interface Remark extends Place {
+  code: RemarkCode;
+  value?: string;
+}
+
+const QUOTED_LENGTH = 60;
+
+export function remarkAt({ line, sheet }: Place, code: RemarkCode, quoted?: string): Remark {
+  const value = quoted && quoted.length > QUOTED_LENGTH ? `${quoted.slice(0, QUOTED_LENGTH)}…` : quoted;
+  return { line, sheet, code, value: value?.replace(/\s+/g, ' ') };
+}
+
+export const isOmission = ({ code }: Remark): boolean => code in OMISSIONS;
+
+export const describeRemark = ({ code, value = '' }: Remark): string =>
+  ({ ...OMISSIONS, ...HINTS })[code].replace('{value}', () => value);
+
+export function checkCount(records: number): void {
+  if (records > LIMITS.importRecords) throw new ImportFailure('too_many');
+}
+
+export function checkSize(bytes: number): void {
+  if (bytes > LIMITS.importBytes) throw new ImportFailure('too_large');
+}

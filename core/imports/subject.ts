@@ -1,0 +1,57 @@
+import type { Values } from '../records/parse';
+import type { EntityName, RecordOf } from '../records/types';
+import type { FailureCode, Place, Remark } from './remarks';
+import type { Column, Row } from './tables/table';
+import type { DateOrder } from './tables/typed-date';
+
+export type ImportEntity = 'address' | 'task';
+
+/** The company that a file is imported into: a device's database, or the server's. */
+export interface Firm {
+  timeZone: string;
+  /** With the deleted ones. */
+  records<E extends EntityName>(entity: E): Promise<readonly RecordOf<E>[]>;
+}
+
+export interface NewRecord {
+  entity: EntityName;
+  id: string;
+  values: Values;
+}
+
+/** One address or task of the file. */
+export interface Entry extends Place {
+  title: string;
+  /** The address or task, and then its parts. Empty if it is there already. */
+  records: NewRecord[];
+  /** What the file says about it, for the preview. */
+  values: Values;
+  /** What the file adds to a record that is there already. */
+  completion?: { id: string; texts: string[] };
+}
+
+export interface Plan {
+  entries: Entry[];
+  remarks: Remark[];
+}
+
+export interface Sheet {
+  rows: readonly Row[];
+  columns: readonly Column[];
+}
+
+/** A file's content: text in the subject's own format, or rows with the meaning of each column. */
+export type Content = { text: string } | { sheets: readonly Sheet[]; dateOrder?: DateOrder };
+
+/** All that differs between importing addresses and importing tasks. */
+export interface Subject {
+  /** Finds the subject's own format, vCard or iCalendar, in a text. */
+  ownFormat: RegExp;
+  wrongFile: FailureCode;
+  /** What a column can be set to, besides `extra` and `ignore`. */
+  fields: readonly string[];
+  recognise(headings: readonly string[]): Column[];
+  /** Whether these are the headings of such a list. */
+  isHeader(columns: readonly Column[]): boolean;
+  plan(content: Content, firm: Firm): Promise<Plan>;
+}

@@ -1,0 +1,79 @@
+import Papa from 'papaparse';
+import { unguard } from '../csv-export';
+import { checkCount, ImportFailure, remarkAt } from '../remarks';
+import type { Subject } from '../subject';
+import { tidy } from '../text';
+import { findHeader, HEADER_ROWS, mappedCount, type Table } from './table';
+
+const SEPARATORS = [';', ',', '\t', '|'];
+const SAMPLE_LENGTH = 50_000;
+/** Each broken row restarts the parser, and a file with more of them is no table. */
+const MAX_BROKEN_ROWS = 100;
+/** `="079…"` is how some programs keep Excel from dropping a zero. */
+const TEXT_FORMULA = /^="([^"]*)"$/;
+
+const cellOf = (raw: string): string => tidy(unguard(raw.replace(TEXT_FORMULA, '$1')));
+
+function countLines(text: string, from: number, to: number): number {
+  let count = 0;
+  for (let at = text.indexOf('\n', from); at >= 0 && at < to; at = text.indexOf('\n', at + 1)) count++;
+  return count;
+}
+
+/** A stray quotation mark costs its own line, and not every line up to the next one. */
+function parse(text: string, delimiter: string, enough: (table: Table) => boolean): Table {
+  const table: Table = { rows: [], remarks: [] };
+  let line = 1;
+  for (let rest = text; rest && !enough(table);) {
+    const piece = rest;
+    let start = 0;
+    rest = '';
+    Papa.parse<string[]>(piece, {
+      delimiter,
+      newline: '\n',
+      step({ data, errors, meta }, parser) {
+        if (errors.length > 0) {
+          const end = `${piece}\n`.indexOf('\n', start);
+          table.remarks.push(remarkAt({ line: line++ }, 'broken_row', piece.slice(start, end)));
+          rest = piece.slice(end + 1);
+          return parser.abort();
+        }
+        const cells = data.map(cellOf);
+        if (cells.some(Boolean)) table.rows.push({ line, cells });
+        line += countLines(piece, start, meta.cursor);
+        start = meta.cursor;
+        if (enough(table)) parser.abort();
+      },
+    });
+  }
+  return table;
+}
+
+const isHopeless = ({ remarks }: Table): boolean => remarks.length > MAX_BROKEN_ROWS;
+
+/** The separator under which the most headings are known, or else the one that splits the most. */
+function separatorOf(text: string, subject: Subject): string {
+  const scores = SEPARATORS.map((separator) => {
+    const { rows } = parse(
+      text.slice(0, SAMPLE_LENGTH),
+      separator,
+      (table) => table.rows.length > HEADER_ROWS || isHopeless(table),
+    );
+    const columns = findHeader(rows, subject)?.columns;
+    // Under a wrong separator a title passes for the heading of a single column, and a comma in it splits nothing.
+    if (columns?.length === 1) return separator === SEPARATORS[0] ? 0.5 : 0.25;
+    const splitRows = rows.filter(({ cells }) => cells.length > 1).length;
+    return columns ? mappedCount(columns) * HEADER_ROWS * 2 + splitRows : splitRows > rows.length - 4 ? splitRows : 0;
+  });
+  return SEPARATORS[scores.indexOf(Math.max(...scores))]!;
+}
+
+/** Takes text whose lines end in line feeds. */
+export function readCsv(text: string, subject: Subject): Table {
+  const table = parse(text, separatorOf(text, subject), (read) => {
+    checkCount(read.rows.length - HEADER_ROWS);
+    return isHopeless(read);
+  });
+  if (isHopeless(table)) throw new ImportFailure(subject.wrongFile);
+  return table;
+}

@@ -1,0 +1,95 @@
+import type { Place, Remark } from '../remarks';
+import type { Subject } from '../subject';
+import { keyOf, oneLine } from '../text';
+
+/** A row that is not blank. */
+export interface Row extends Place {
+  cells: string[];
+}
+
+export interface Table {
+  sheet?: string;
+  rows: Row[];
+  remarks: Remark[];
+}
+
+/** Goes into the notes, after its heading. */
+export const EXTRA = 'extra';
+export const IGNORE = 'ignore';
+
+export interface Column {
+  heading: string;
+  field: string;
+  /** Columns of one group belong together, as a street and a town do, or a number and its label. */
+  group?: string;
+  /** What the heading says about its values: mobile, work, home. */
+  label?: string;
+}
+
+export interface Layout {
+  /** The index of the row with the headings, or -1. The rows after it are data. */
+  header: number;
+  columns: Column[];
+  /** No headings were known, so the first row may be data. */
+  unsure?: boolean;
+}
+
+/** How far down the headings may be, under a title or a letterhead. */
+export const HEADER_ROWS = 30;
+const MAX_COLUMNS = 1000;
+
+export const mappedCount = (columns: readonly Column[]): number =>
+  columns.filter(({ field }) => field !== EXTRA && field !== IGNORE).length;
+
+/** The row in which the subject knows the most headings, if it is sure of any. */
+export function findHeader(rows: readonly Row[], subject: Subject): Layout | undefined {
+  let best: Layout | undefined;
+  for (const [header, { cells }] of rows.slice(0, HEADER_ROWS).entries()) {
+    const columns = subject.recognise(cells.slice(0, MAX_COLUMNS).map(oneLine));
+    // A lone heading counts only over a single column: over several it is the sheet's title.
+    const isTitle = cells.filter(Boolean).length === 1 && rows.slice(header + 1, header + 4).some(hasSeveralCells);
+    if (isTitle || !subject.isHeader(columns)) continue;
+    if (!best || mappedCount(columns) > mappedCount(best.columns)) best = { header, columns };
+  }
+  return best;
+}
+
+const hasSeveralCells = ({ cells }: Row): boolean => cells.filter(Boolean).length > 1;
+
+/** With no headings that are known, no column has a field until someone says what it holds. */
+export function layoutOf({ rows }: Table, subject: Subject): Layout {
+  const found = findHeader(rows, subject);
+  const width = rows.reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
+  const unnamed = (index: number): Column =>
+    found ? { heading: '', field: EXTRA } : { heading: oneLine(rows[0]!.cells[index] ?? ''), field: EXTRA };
+  return {
+    header: found?.header ?? 0,
+    unsure: !found,
+    columns: Array.from({ length: width }, (_, index) => found?.columns[index] ?? unnamed(index)),
+  };
+}
+
+/** The rows under the headings, without the headings that a printed or joined list repeats. */
+export function dataRows({ rows }: Table, { header }: Layout): Row[] {
+  const headings = rows[header]?.cells.map(keyOf);
+  const first = headings?.findIndex(Boolean) ?? -1;
+  const repeats = ({ cells }: Row): boolean =>
+    first >= 0 &&
+    keyOf(cells[first] ?? '') === headings![first] &&
+    headings!.every((heading, index) => keyOf(cells[index] ?? '') === heading);
+  return rows.slice(header + 1).filter((row) => !repeats(row));
+}
+
+export function withField(layout: Layout, index: number, field: string): Layout {
+  return { ...layout, columns: layout.columns.map((column, at) => (at === index ? { ...column, field } : column)) };
+}
+
+/** For a list without headings, whose first row is data. */
+export function withHeadings(layout: Layout, { rows }: Table, present: boolean): Layout {
+  const headingAt = (index: number): string => (present ? oneLine(rows[0]!.cells[index] ?? '') : '');
+  return {
+    ...layout,
+    header: present ? 0 : -1,
+    columns: layout.columns.map((column, index) => ({ ...column, heading: headingAt(index) })),
+  };
+}

@@ -1,0 +1,78 @@
+import { expect, test } from 'vitest';
+import { calendar, preview, todo } from '../testing/preview';
+
+const read = (...parts) => preview('task', calendar(...parts));
+
+const OUTLOOK_ZONE = [
+  ['BEGIN:VTIMEZONE', 'TZID:GMT Standard Time'],
+  ['BEGIN:STANDARD', 'DTSTART:16011028T020000', 'RRULE:FREQ=YEARLY;BYDAY=-1SU;BYMONTH=10'],
+  ['TZOFFSETFROM:+0100', 'TZOFFSETTO:+0000', 'END:STANDARD'],
+  ['BEGIN:DAYLIGHT', 'DTSTART:16010325T010000', 'RRULE:FREQ=YEARLY;BYDAY=-1SU;BYMONTH=3'],
+  ['TZOFFSETFROM:+0000', 'TZOFFSETTO:+0100', 'END:DAYLIGHT', 'END:VTIMEZONE'],
+].flat();
+
+test.each([
+  [['DUE:20270614T223000Z'], '2027-06-15', '00:30'],
+  [['DUE;VALUE=DATE:20270614'], '2027-06-14', undefined],
+  [['DUE:20270614T223000'], '2027-06-14', '22:30'],
+  [['DUE;TZID=America/Chicago:20270614T170000'], '2027-06-15', '00:00'],
+  [['DUE;TZID="GMT Standard Time":20270614T070000'], '2027-06-14', '08:00'],
+  [['DTSTART;VALUE=DATE:20270614', 'DURATION:P1W'], '2027-06-21', undefined],
+])('%s is due on %s at %s', async (lines, date, time) => {
+  const [{ dueDate, dueTime }] = (await read(...OUTLOOK_ZONE, todo('SUMMARY:Zaun', ...lines))).records;
+  expect([dueDate, dueTime]).toEqual([date, time]);
+});
+
+test('a bad date, an unknown zone and an event are named with their lines', async () => {
+  const event = ['BEGIN:VEVENT', 'SUMMARY:Sitzung', 'END:VEVENT'];
+  const bad = [todo('SUMMARY:a', 'DUE:20270231'), todo('SUMMARY:b', 'DUE;TZID=Nowhere:20270403T070000')];
+  expect(await read(...bad, ...event)).toMatchObject({
+    records: [],
+    remarks: [
+      [5, 'bad_date'],
+      [9, 'unknown_zone'],
+      [11, 'not_a_task'],
+    ],
+  });
+});
+
+test('subtasks at any depth become checklist items, and lose no text', async () => {
+  const { records, stored } = await read(
+    todo('UID:c', 'SUMMARY:Kette', 'RELATED-TO:b', 'DESCRIPTION:3/8 Zoll', 'DUE;VALUE=DATE:20270403'),
+    todo('UID:a', 'SUMMARY:Service', 'BEGIN:VALARM', 'DESCRIPTION:Reminder', 'END:VALARM'),
+    todo('UID:b', 'SUMMARY:Säge', 'RELATED-TO;RELTYPE=PARENT:a', 'STATUS:COMPLETED'),
+    todo('UID:d', 'SUMMARY:Waise', 'RELATED-TO:missing'),
+  );
+  expect(records).toEqual([
+    { title: 'Service', done: false, notes: 'Kette: 3/8 Zoll; Due: 2027-04-03' },
+    { taskId: stored[0].id, title: 'Kette', done: false, position: 0 },
+    { taskId: stored[0].id, title: 'Säge', done: true, position: 1 },
+    { title: 'Waise', done: false },
+  ]);
+});
+
+test('tasks that are each other’s parents are both kept', async () => {
+  const { records } = await read(
+    todo('UID:a', 'SUMMARY:a', 'RELATED-TO:b'),
+    todo('UID:b', 'SUMMARY:b', 'RELATED-TO:a'),
+  );
+  expect(records.map(({ title }) => title).sort()).toEqual(['a', 'b']);
+});
+
+test('a series is due at its first open occurrence', async () => {
+  const series = ['UID:a', 'SUMMARY:Kontrolle', 'DUE;VALUE=DATE:20270403'];
+  const { records } = await read(
+    todo(...series, 'RECURRENCE-ID;VALUE=DATE:20270403', 'STATUS:COMPLETED'),
+    todo(...series, 'RRULE:FREQ=WEEKLY;COUNT=5', 'EXDATE;VALUE=DATE:20270410'),
+  );
+  expect(records).toMatchObject([{ done: false, dueDate: '2027-04-17', repeat: 'FREQ=WEEKLY;COUNT=3' }]);
+});
+
+test('weekdays move with the zone, and an hourly repeat is kept in the notes', async () => {
+  const { records, remarks } = await read(
+    todo('SUMMARY:a', 'DUE:20270614T223000Z', 'RRULE:FREQ=WEEKLY;BYDAY=MO,SU'),
+    todo('SUMMARY:b', 'RRULE:FREQ=HOURLY'),
+  );
+  expect(records).toMatchObject([{ repeat: 'FREQ=WEEKLY;BYDAY=TU,MO' }, { notes: 'Repeat: FREQ=HOURLY' }]);
+  expect(remarks).toEqual([[10, 'unknown_repeat']]);
+});

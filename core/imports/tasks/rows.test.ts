@@ -1,0 +1,89 @@
+import { utils, write } from '@e965/xlsx';
+import { expect, test } from 'vitest';
+import { preview } from '../testing/preview';
+
+const withDates = (dates, options?) =>
+  preview('task', ['Aufgabe;Fällig', ...dates.map((date, index) => `${index};${date}`)].join('\n'), {}, options);
+const dueDates = async (dates, options?) => (await withDates(dates, options)).records.map(({ dueDate }) => dueDate);
+
+test('each usual spelling of 3 April is 3 April', async () => {
+  const dates = [
+    '3.4.2027',
+    '03.04.27',
+    '2027-04-03',
+    'Sa, 3. April 2027',
+    '3 avril 2027',
+    '03-Apr-27',
+    'April 3, 2027',
+  ];
+  dates.push('sabato 3 aprile 2027', '2027/4/3', '20270403', '3.4.2027 14.30 Uhr', '2027-04-02T22:30:00Z');
+  expect(await dueDates(dates)).toEqual(dates.map(() => '2027-04-03'));
+});
+
+test('a date that cannot be read is named with its line, never guessed', async () => {
+  const { records, remarks } = await withDates(['31.2.2027', 'Ende Mai', '3.4.', '03/04/2027', '3.4.202', '46480']);
+  expect(records).toEqual([]);
+  expect(remarks).toEqual([2, 3, 4, 5, 6, 7].map((line) => [line, line === 5 ? 'unclear_date' : 'bad_date']));
+});
+
+test('the order of a date with slashes comes from its column, or from the user', async () => {
+  expect(await dueDates(['03/04/2027', '25/04/2027'])).toEqual(['2027-04-03', '2027-04-25']);
+  expect(await dueDates(['03/04/2027', '4/25/2027'])).toEqual(['2027-03-04', '2027-04-25']);
+  expect(await dueDates(['03/04/2027'], { dateOrder: 'day-first' })).toEqual(['2027-04-03']);
+});
+
+test.each([
+  'Titel;Termin;Uhrzeit;Erledigt;Priorität;Zuständig;Projekt\nZaun;3.4.27;7:00;ja;hoch;ueli;Bäregg',
+  'Tâche,Échéance,Heure,Terminé,Priorité,Responsable,Projet\nZaun,3.4.27,7h,oui,haute,Müller Ueli,Baeregg',
+  'Compito;Scadenza;Ora;Fatto;Priorità;Responsabile;Progetto\nZaun;3.4.27;07.00;x;alta;u@example.ch;BÄREGG',
+  'Subject,Due Date,Time,Status,Priority,Assigned to,Project\nZaun,2027-04-03,7:00 AM,Completed,High,Ueli,Bäregg',
+])('headings and values are known in each language', async (text) => {
+  const stored = {
+    user: [{ id: 'u', name: 'Ueli Müller', email: 'u@example.ch' }],
+    project: [{ id: 'p', name: 'Bäregg' }],
+  };
+  expect((await preview('task', text, stored)).records).toEqual([
+    {
+      title: 'Zaun',
+      dueDate: '2027-04-03',
+      dueTime: '07:00',
+      done: true,
+      priority: 'high',
+      assigneeId: 'u',
+      projectId: 'p',
+    },
+  ]);
+});
+
+test('what fits no field, and a name that fits two people, is kept in the notes', async () => {
+  const user = ['Ueli Müller', 'Ueli Zaugg'].map((name) => ({ id: name, name }));
+  expect(await preview('task', 'Aufgabe;Wer;Status;Maschine\nZaun;Ueli;in Arbeit;Bagger', { user })).toMatchObject({
+    records: [{ done: false, notes: 'Status: in Arbeit\nMaschine: Bagger\nPerson: Ueli' }],
+    remarks: [[2, 'unknown_person']],
+  });
+});
+
+test.each([false, true])('an Excel date is read by its value, not its display (1904: %s)', async (date1904) => {
+  const due = { t: 'n', v: date1904 ? 46480 - 1462 : 46480, z: 'm/d/yy' };
+  const book = utils.book_new(
+    utils.aoa_to_sheet([
+      ['Aufgabe', 'Fällig', 'Zeit'],
+      ['Zaun', due, { t: 'n', v: 7 / 24, z: 'h:mm' }],
+    ]),
+    'A',
+  );
+  book.Workbook = { WBProps: { date1904 } };
+  const { records } = await preview('task', write(book, { type: 'buffer', bookType: 'xlsx' }));
+  expect(records).toEqual([{ title: 'Zaun', done: false, dueDate: '2027-04-03', dueTime: '07:00' }]);
+});
+
+test('a second import adds only the new rows, even after a task was ticked or renamed', async () => {
+  const text = 'Aufgabe;Fällig\nZaun;3.4.2027\nWeg;\nZaun;3.5.2027';
+  const [fence, path, later] = (await preview('task', text)).stored;
+  const task = [
+    { ...fence, done: true },
+    { ...path, title: 'Weg räumen' },
+    { ...later, id: 'typed by hand' },
+  ];
+  expect((await preview('task', `${text}\nSäge;`, { task })).records).toEqual([{ title: 'Säge', done: false }]);
+});

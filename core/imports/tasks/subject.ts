@@ -1,0 +1,117 @@
+import type { RecordBase } from '../../records/types';
+import type { Task } from '../../tasks/task';
+import { byId, flawOf, idAmong, idFrom, withoutEmpty } from '../new-records';
+import { checkCount, remarkAt, type Remark } from '../remarks';
+import type { Content, Entry, Firm, NewRecord, Plan, Subject } from '../subject';
+import { keyOf, noteLine, wordsOf } from '../text';
+import { isTaskHeader, recogniseTaskColumns, TASK_FIELDS } from './columns';
+import type { Draft } from './draft';
+import { readTaskRows } from './rows';
+
+type Finder = (name: string) => string | undefined;
+type Named = RecordBase & { name: string; email?: string | null };
+
+const nameKey = (name: string): string => wordsOf(name).sort().join(' ');
+
+/** Finds the one record with that name, in any order of its words, or else the one that goes by `alias`. */
+function finder<R extends Named>(records: readonly R[], aliases: (record: R) => string[]): Finder {
+  const [names, others] = [new Map<string, Set<string>>(), new Map<string, Set<string>>()];
+  const add = (ids: typeof names, text: string, id: string): unknown =>
+    nameKey(text) && ids.set(nameKey(text), (ids.get(nameKey(text)) ?? new Set<string>()).add(id));
+  for (const record of records.filter(({ deleted }) => !deleted)) {
+    add(names, record.name, record.id);
+    for (const alias of aliases(record)) add(others, alias, record.id);
+  }
+  return (name) => {
+    const ids = names.get(nameKey(name)) ?? others.get(nameKey(name));
+    return ids?.size === 1 ? [...ids][0] : undefined;
+  };
+}
+
+/** Whether it is ticked is left out, since that changes between two imports of one list. */
+const contentKey = ({ title = '', dueDate, dueTime, projectId, assigneeId, notes }: Partial<Task>): string =>
+  [keyOf(title) || title, dueDate, dueTime, projectId, assigneeId, keyOf(notes ?? '')].join('|');
+
+async function plan(content: Content, firm: Firm): Promise<Plan> {
+  const remarks: Remark[] = [];
+  const drafts =
+    'text' in content
+      ? (await import('./calendar')).readCalendar(content.text, firm.timeZone, remarks)
+      : content.sheets.flatMap((sheet) => readTaskRows(sheet, firm.timeZone, content.dateOrder, remarks));
+  checkCount(drafts.reduce((count, { steps }) => count + 1 + steps.length, 0));
+  const findPerson = finder(await firm.records('user'), ({ name, email }) => [...name.split(' '), email ?? '']);
+  const findProject = finder(await firm.records('project'), () => []);
+  const stored = byId(await firm.records('task'));
+  /** How many stored tasks say the same, and have not been matched to a line yet. */
+  const unmatched = new Map<string, number>();
+  for (const task of stored.values()) {
+    if (!task.deleted) unmatched.set(contentKey(task), (unmatched.get(contentKey(task)) ?? 0) + 1);
+  }
+  const made = new Set<string>();
+
+  function valuesOf({
+    line,
+    sheet,
+    uid: _uid,
+    steps: _steps,
+    assignee,
+    project,
+    notes,
+    extras,
+    ...direct
+  }: Draft): Partial<Task> {
+    const lines = [...notes, ...extras];
+    const link = (name: string | undefined, find: Finder, what: 'Person' | 'Project'): string | undefined => {
+      if (!name || find(name)) return name && find(name);
+      lines.push(noteLine(what, name));
+      return void remarks.push(
+        remarkAt({ line, sheet }, what === 'Person' ? 'unknown_person' : 'unknown_project', name),
+      );
+    };
+    const links = {
+      assigneeId: link(assignee, findPerson, 'Person'),
+      projectId: link(project, findProject, 'Project'),
+    };
+    return withoutEmpty({ ...direct, ...links, notes: lines.filter(Boolean).join('\n') });
+  }
+
+  const entries: Entry[] = [];
+  for (const draft of drafts) {
+    const place = { line: draft.line, sheet: draft.sheet };
+    const values = valuesOf(draft);
+    const steps = draft.steps.filter(({ title }) => title);
+    const identity = `task ${draft.uid ? `${draft.uid} ${draft.title}` : JSON.stringify([values, steps])}`;
+    const id = idAmong(stored, identity);
+    const records: NewRecord[] = [
+      { entity: 'task', id, values },
+      ...steps.map((step, position): NewRecord => {
+        return { entity: 'checklistItem', id: idFrom(`${id} ${position}`), values: { taskId: id, ...step, position } };
+      }),
+    ];
+    const flaw = draft.title
+      ? records.map((record) => flawOf(record.entity, record.values, place)).find(Boolean)
+      : remarkAt(place, 'no_title');
+    if (flaw) {
+      remarks.push(flaw);
+      continue;
+    }
+    const key = contentKey(values);
+    const twins = unmatched.get(key) ?? 0;
+    // This app's own export gives a task's id as its UID.
+    const exported = stored.get(draft.uid ?? '');
+    const known = made.has(id) || stored.has(id) || twins > 0 || (exported && !exported.deleted);
+    if (!made.has(id)) unmatched.set(key, twins - 1);
+    made.add(id);
+    entries.push({ ...place, title: draft.title, values, records: known ? [] : records });
+  }
+  return { entries, remarks };
+}
+
+export const taskSubject: Subject = {
+  ownFormat: /^\ufeff?[ \t]*BEGIN:(VCALENDAR|VTODO)[ \t]*$/im,
+  wrongFile: 'not_tasks',
+  fields: TASK_FIELDS,
+  recognise: recogniseTaskColumns,
+  isHeader: isTaskHeader,
+  plan,
+};

@@ -1,0 +1,98 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { openImport, planImport } from '@forestry/core/imports/file';
+import { calendar, todo } from '@forestry/core/imports/testing/preview';
+import { scratchDatabaseUrl, scratchDir } from '@forestry/server/testing/scratch';
+import { firmOn, runImport, undoImport } from '@forestry/sync/actions/import';
+import { expect, test } from 'vitest';
+import { bytesOf, firm, refusals, unsent } from '../support/firm';
+import { runCli } from '../support/server-process';
+
+const OWNERS = 'Name;Ort;Natel\nUeli Müller;Trub;079 555 01 02\nRes Zaugg;Bern;';
+const SERVICE = calendar(todo('UID:a', 'SUMMARY:Service'), todo('UID:b', 'SUMMARY:Kette', 'RELATED-TO:a'));
+
+async function importOn(device, entity, text) {
+  const { entries } = await planImport(await openImport(entity, bytesOf(text)), firmOn(device, 'Europe/Zurich'));
+  return runImport(device, { entity, name: 'list', entries });
+}
+const names = async (device) => (await device.list('address', { orderBy: ['sortName'] })).map(({ name }) => name);
+
+test('two devices that import the same files offline make each record once', async () => {
+  const { office, phone, tablet, settle } = await firm();
+  for (const device of [phone, tablet]) {
+    await importOn(device, 'address', OWNERS);
+    await importOn(device, 'task', SERVICE);
+  }
+  await settle();
+  expect(await names(office)).toEqual(['Res Zaugg', 'Sägerei Bärtschi', 'Ueli Müller']);
+  expect(await Promise.all(['task', 'checklistItem', 'conflict'].map((entity) => office.count(entity)))).toEqual([
+    1, 1, 0,
+  ]);
+  expect([await refusals(tablet), await unsent(tablet)]).toEqual([[], 0]);
+});
+
+test('an undo works after a sync and a restart, spares a customer, and lets the file be imported again', async () => {
+  const { office, phone, settle, work } = await firm();
+  const { created } = await importOn(phone, 'address', OWNERS);
+  await settle();
+  await office.update('project', work.projectId, { customerAddressId: created[0] });
+  await settle();
+  const restarted = await phone.reopen();
+  expect(await undoImport(restarted, 'address')).toBe(1);
+  await settle();
+  expect(await names(office)).toEqual(['Sägerei Bärtschi', 'Ueli Müller']);
+  await importOn(office, 'address', OWNERS);
+  expect(await names(office)).toEqual(['Res Zaugg', 'Sägerei Bärtschi', 'Ueli Müller']);
+});
+
+test('an undo takes back what was added to a known address, but not a later edit', async () => {
+  const { phone, sawmill } = await firm();
+  await phone.update('address', sawmill, { phone: '034 555 01 02' });
+  await importOn(phone, 'address', 'Firma;Tel;Natel;Mail\nSägerei Bärtschi;+41345550102;079 555 01 03;a@example.ch');
+  expect(await phone.list('address')).toMatchObject([
+    { phone: '034 555 01 02', morePhones: [{ label: 'Mobile', value: '079 555 01 03' }], email: 'a@example.ch' },
+  ]);
+  await phone.update('address', sawmill, { email: 'b@example.ch' });
+  await undoImport(phone, 'address');
+  const { morePhones, email } = await phone.get('address', sawmill);
+  expect([morePhones ?? [], email]).toEqual([[], 'b@example.ch']);
+});
+
+test('the command line previews, imports once, completes on request, and refuses in one line', async () => {
+  const place = { dataDir: scratchDir(), databaseUrl: await scratchDatabaseUrl() };
+  const company = ['--company', (await runCli(place, ['company', 'add', 'Forst Trub'])).stdout.trim()];
+  const run = (what, content, ...options) => {
+    const path = join(scratchDir(), 'list');
+    writeFileSync(path, content);
+    return runCli(place, ['import', what, path, '--json', ...options]);
+  };
+  const report = async (...given) => JSON.parse((await run(...given)).stdout);
+
+  const windows = Buffer.from('Name;Natel\r\nD\x92Amico \x8cuvray;795550102\r\n', 'latin1');
+  const result = { records: [{ id: expect.any(String), name: 'D’Amico Œuvray', phone: '0795550102' }], skipped: [] };
+  expect(await report('addresses', windows, '--dry-run')).toEqual(result);
+  expect(await report('addresses', windows, '--dry-run', ...company)).toEqual(result);
+  expect(await report('addresses', windows, ...company)).toEqual(result);
+
+  const more = Buffer.from('\ufeffName\tTel\tOrt\nD’Amico Œuvray\t+41795550102\tTrub', 'utf16le');
+  const known = (reason) => ({ records: [], skipped: [{ line: 2, reason: `Already there: D’Amico Œuvray${reason}` }] });
+  expect(await report('addresses', more, ...company)).toEqual(known('. With --complete it would get: Trub'));
+  expect(await report('addresses', more, '--complete', ...company)).toEqual(known('. Added: Trub'));
+  expect(await report('addresses', more, ...company)).toEqual(known(''));
+
+  const { records } = await report('tasks', SERVICE, ...company);
+  expect(records).toMatchObject([
+    { title: 'Service', done: false },
+    { title: 'Kette', taskId: records[0].id },
+  ]);
+  expect((await report('tasks', SERVICE, ...company)).records).toEqual([]);
+
+  const refused = (cause) => ({
+    code: 1,
+    stdout: '',
+    stderr: expect.stringMatching(new RegExp(`^error: .*${cause}.*\n$`)),
+  });
+  expect(await run('addresses', SERVICE, ...company)).toEqual(refused('not an address list'));
+  expect(await run('tasks', SERVICE)).toEqual(refused('--dry-run'));
+  expect(await run('tasks', Buffer.alloc(21 * 2 ** 20, 'a'), '--dry-run')).toEqual(refused('20 MB'));
+}, 120_000);

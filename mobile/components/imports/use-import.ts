@@ -1,0 +1,93 @@
+import type { ImportFile } from '@forestry/core/imports/file';
+import { checkSize } from '@forestry/core/imports/remarks';
+import type { Entry, ImportEntity, Plan } from '@forestry/core/imports/subject';
+import { firmOn, runImport, undoImport } from '@forestry/sync/actions/import';
+import { useState } from 'react';
+import type { PickedImport } from '@/lib/pick-import';
+import { useEngine, useTimeZone } from '@/stores/session';
+
+export interface Source extends PickedImport {
+  /** The phone's contacts have no lines, and most are private, so none is chosen at first. */
+  isContacts?: boolean;
+}
+
+export interface Preview {
+  source: Source;
+  file: ImportFile;
+  /** Absent while the columns do not make it a list of this kind. */
+  plan?: Plan;
+}
+
+export interface ImportState {
+  work?: { step: 'reading' | 'comparing' | 'saving' | 'undoing'; fraction?: number };
+  preview?: Preview;
+  error?: unknown;
+  /** How the last step ended. `kept` records could not be taken back. */
+  outcome?: 'saved' | { kept: number };
+}
+
+export interface Importing extends ImportState {
+  open(source: Source): Promise<void>;
+  change(file: ImportFile): Promise<void>;
+  save(entries: readonly Entry[]): Promise<void>;
+  undo(): Promise<void>;
+  cancel(): void;
+}
+
+const loadReader = (): Promise<typeof import('@forestry/core/imports/file')> => import('@forestry/core/imports/file');
+
+/** Lets the screen show a step before the step takes the thread. */
+const drawn = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
+const FRAME_MS = 30;
+
+/** The steps of an import, from a file to its preview, its saving and its undo. */
+export function useImport(entity: ImportEntity): Importing {
+  const engine = useEngine();
+  const timeZone = useTimeZone();
+  const [state, setState] = useState<ImportState>({});
+  const { preview } = state;
+
+  /** A failed step keeps the preview that it started from. */
+  const perform = async (kept: Preview | undefined, work: () => Promise<ImportState>): Promise<void> =>
+    setState(await work().catch((error: unknown) => ({ preview: kept, error })));
+  const show = (work: ImportState['work'], shown?: Preview): Promise<void> => {
+    setState({ work, preview: shown });
+    return drawn(work?.fraction ? 0 : FRAME_MS);
+  };
+  const compare = (source: Source, file: ImportFile, before?: Preview): Promise<void> =>
+    perform(file.sheets.length > 0 ? { source, file } : undefined, async () => {
+      await show({ step: 'comparing' }, before && { ...before, file });
+      const plan = await (await loadReader()).planImport(file, firmOn(engine, timeZone));
+      return { preview: { source, file, plan } };
+    });
+
+  return {
+    ...state,
+    async open(source) {
+      const read = async (): Promise<ImportFile> => {
+        checkSize(source.size);
+        await show({ step: 'reading' });
+        return (await loadReader()).openImport(entity, await source.read());
+      };
+      await read().then(
+        (file) => compare(source, file),
+        (error: unknown) => setState({ error }),
+      );
+    },
+    change: (file) => compare(preview!.source, file, preview),
+    save: (entries) =>
+      perform(preview, async () => {
+        const progress = (fraction: number): Promise<void> => show({ step: 'saving', fraction }, preview);
+        await progress(0);
+        await runImport(engine, { entity, name: preview!.source.name, entries }, progress);
+        return { outcome: 'saved' };
+      }),
+    undo: () =>
+      perform(undefined, async () => {
+        const progress = (fraction: number): Promise<void> => show({ step: 'undoing', fraction });
+        await progress(0);
+        return { outcome: { kept: await undoImport(engine, entity, progress) } };
+      }),
+    cancel: () => setState({}),
+  };
+}

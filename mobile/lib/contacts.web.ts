@@ -1,0 +1,3 @@
+import type * as Phone from './contacts';
+
+export const readContacts: typeof Phone.readContacts = undefined;

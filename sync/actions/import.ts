@@ -1,0 +1,132 @@
+import type { AddressValues } from '@forestry/core/addresses/address';
+import { toInstant } from '@forestry/core/calendar/zone';
+import { additionsTo } from '@forestry/core/imports/addresses/completion';
+import type { Entry, Firm, ImportEntity } from '@forestry/core/imports/subject';
+import type { RuleContext } from '@forestry/core/records/entity';
+import { pick, sameValue, type Values } from '@forestry/core/records/parse';
+import { RuleError } from '@forestry/core/records/problem';
+import type { Engine } from '../engine';
+import type { Reader } from '../local/reader';
+import type { Writer } from '../local/writer';
+
+/** What the last import on this device did, so that it can be undone, also after a restart. */
+export interface ImportReceipt {
+  name: string;
+  at: string;
+  created: string[];
+  completed: { id: string; before: Values; after: Values }[];
+}
+
+/** It may wait, to let the screen be drawn. */
+export type Progress = (fraction: number) => unknown;
+
+const BATCH = 500;
+
+export const receiptKey = (entity: ImportEntity): string => `import:${entity}`;
+
+export function firmOn(read: Reader, timeZone: string): Firm {
+  return {
+    timeZone,
+    records: async (entity) => [...(await read.list(entity)), ...(await read.list(entity, { deleted: true }))],
+  };
+}
+
+async function inBatches<T>(
+  items: readonly T[],
+  progress: Progress,
+  work: (batch: T[]) => Promise<void>,
+): Promise<void> {
+  for (let done = 0; done < items.length; done += BATCH) {
+    await work(items.slice(done, done + BATCH));
+    await progress(Math.min(1, (done + BATCH) / items.length));
+  }
+}
+
+async function complete(writer: Writer, id: string, incoming: Values): Promise<ImportReceipt['completed']> {
+  const known = await writer.get('address', id);
+  if (!known || known.deleted) return [];
+  const after = additionsTo(known, incoming as AddressValues).values;
+  await writer.update('address', id, after);
+  return [{ id, before: pick(known, Object.keys(after)), after }];
+}
+
+/** Saves the chosen entries of a plan, all or none. */
+export function runImport(
+  engine: Engine,
+  { entity, name, entries }: { entity: ImportEntity; name: string; entries: readonly Entry[] },
+  progress: Progress = () => undefined,
+): Promise<ImportReceipt> {
+  return engine.write(async (writer) => {
+    const receipt: ImportReceipt = { name, at: toInstant(writer.context.now), created: [], completed: [] };
+    await inBatches(entries, progress, async (batch) => {
+      const parts = batch.flatMap(({ records }) => records.slice(1).map(({ id }) => id));
+      await writer.preload('checklistItem', parts);
+      await writer.preload(
+        entity,
+        batch.flatMap(({ records, completion }) => records[0]?.id ?? completion?.id ?? []),
+      );
+      for (const { records, completion, values } of batch) {
+        if (completion) receipt.completed.push(...(await complete(writer, completion.id, values)));
+        // It may have come from another device since the preview was made.
+        if (!records[0] || (await writer.get(entity, records[0].id))) continue;
+        for (const record of records) await writer.create(record.entity, { ...record.values, id: record.id });
+        receipt.created.push(records[0].id);
+      }
+      // A read stores what has been gathered, so the progress is real.
+      await writer.read.get('company', writer.context.actor.companyId);
+    });
+    await writer.keep(receiptKey(entity), receipt);
+    return receipt;
+  });
+}
+
+/** Takes back only the fields that nobody has changed since. */
+async function uncomplete(writer: Writer, { id, before, after }: ImportReceipt['completed'][number]): Promise<void> {
+  const now: Values | undefined = await writer.get('address', id);
+  if (!now || now.deleted) return;
+  const untouched = Object.keys(after).filter((field) => sameValue(now[field], after[field]));
+  await writer.update('address', id, pick(before, untouched));
+}
+
+/** Each delete asks whether its record is in use. For thousands, the few records that could use one are read once. */
+function askOnceWhatIsUsed(writer: Writer): void {
+  const used = new Map<string, Set<unknown>>();
+  const has: RuleContext['has'] = async (entity, field, value) => {
+    const key = `${entity} ${field}`;
+    if (!used.has(key)) used.set(key, new Set((await writer.read.pluck(entity, [field])).map((row) => row[field])));
+    return used.get(key)!.has(value);
+  };
+  writer.context = { ...writer.context, has };
+}
+
+/** Moves what the last import made to the trash. Returns how many had to stay, such as a project's customer. */
+export async function undoImport(
+  engine: Engine,
+  entity: ImportEntity,
+  progress: Progress = () => undefined,
+): Promise<number> {
+  const receipt = await engine.kept<ImportReceipt>(receiptKey(entity));
+  if (!receipt) return 0;
+  return engine.write(async (writer) => {
+    let kept = 0;
+    askOnceWhatIsUsed(writer);
+    await writer.preload(
+      'address',
+      receipt.completed.map(({ id }) => id),
+    );
+    for (const completed of [...receipt.completed].reverse()) await uncomplete(writer, completed);
+    await inBatches(receipt.created, progress, async (ids) => {
+      await writer.preload(entity, ids);
+      for (const id of ids) {
+        try {
+          if (await writer.get(entity, id)) await writer.remove(entity, id);
+        } catch (error) {
+          if (!(error instanceof RuleError)) throw error;
+          kept++;
+        }
+      }
+    });
+    await writer.keep(receiptKey(entity), undefined);
+    return kept;
+  });
+}
