@@ -33,7 +33,7 @@ test('a file past a limit is refused', async () => {
   expect(await refusal('task', `Task\n${'a\n'.repeat(LIMITS.importRecords + 1)}`)).toBe('too_many');
   expect(await refusal('address', vcard('FN:a').repeat(LIMITS.importRecords + 1))).toBe('too_many');
 
-  const zip = zipSync({ 'xl/workbook.xml': bytesOf('x'.repeat(1000)) });
+  const zip = zipSync({ 'xl/workbook.xml': bytesOf('x') }, { level: 0 });
   const directory = Buffer.from(zip).indexOf('PK\x01\x02');
   new DataView(zip.buffer).setUint32(directory + 24, LIMITS.importUnpackedBytes + 1, true);
   expect(await refusal('address', zip)).toBe('too_large_unpacked');
