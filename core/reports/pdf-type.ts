@@ -1,10 +1,19 @@
 import {
+  beginText,
   endMarkedContent,
+  endText,
+  moveText,
   PDFHexString,
   PDFName,
   PDFOperator,
   PDFOperatorNames,
+  popGraphicsState,
+  pushGraphicsState,
+  setFontAndSize,
+  setTextRenderingMode,
+  showText,
   StandardFonts,
+  TextRenderingMode,
   type PDFDocument,
   type PDFFont,
   type PDFImage,
@@ -86,8 +95,8 @@ export class Typesetter {
   }
 
   async draw(page: PDFPage, line: string, x: number, y: number, style: Style): Promise<void> {
-    const options = { x, y, size: style.size, font: this.fontOf(style) };
-    if (this.isKnown(line)) return page.drawText(line, options);
+    const font = this.fontOf(style);
+    if (this.isKnown(line)) return page.drawText(line, { x, y, size: style.size, font });
     const image = await this.paint(line, style);
     page.drawImage(image, { x, y: y - DESCENT * style.size, ...image.scale(1 / PIXELS_PER_POINT) });
     const actual = this.pdf.context.obj({ ActualText: PDFHexString.fromText(line) }).toString();
@@ -95,9 +104,18 @@ export class Typesetter {
     const bare = [...line].map(
       (letter) => [letter, letter.normalize('NFD')[0]!].find((one) => this.isKnown(one)) ?? '?',
     );
-    page.pushOperators(PDFOperator.of(PDFOperatorNames.BeginMarkedContentSequence, [PDFName.of('Span'), actual]));
-    page.drawText(bare.join(''), { ...options, opacity: 0 });
-    page.pushOperators(endMarkedContent());
+    page.pushOperators(
+      pushGraphicsState(),
+      beginText(),
+      setFontAndSize(page.node.newFontDictionary(font.name, font.ref), style.size),
+      setTextRenderingMode(TextRenderingMode.Invisible),
+      moveText(x, y),
+      PDFOperator.of(PDFOperatorNames.BeginMarkedContentSequence, [PDFName.of('Span'), actual]),
+      showText(font.encodeText(bare.join(''))),
+      endMarkedContent(),
+      endText(),
+      popGraphicsState(),
+    );
   }
 
   private async paint(line: string, style: Style): Promise<PDFImage> {

@@ -29,7 +29,7 @@ const STYLE = html`<style>
     border-collapse: collapse;
   }
   tr,
-  .pictures {
+  .together {
     break-inside: avoid;
   }
   td {
@@ -40,6 +40,9 @@ const STYLE = html`<style>
   .short,
   .amount {
     white-space: nowrap;
+  }
+  .long {
+    min-width: 28mm;
   }
   .amount {
     text-align: right;
@@ -68,7 +71,7 @@ const SHORT_TEXT = 16;
 function tableHtml(table: Table): Html {
   const bars = barsOf(table);
   const classOf = (text: string, column: number): string =>
-    column >= table.textColumns ? 'amount' : text.length <= SHORT_TEXT ? 'short' : '';
+    column >= table.textColumns ? 'amount' : text.length <= SHORT_TEXT ? 'short' : 'long';
   const row = (cells: readonly Cell[], style: string, bar = 0): Html =>
     html`<tr class="${style}">
       ${cells.map(textOf).map((text, column) => html`<td class="${classOf(text, column)}">${text}</td>`)}
@@ -87,7 +90,11 @@ export function reportHtml({ title, lines, blocks }: Report, toBase64: (bytes: U
   const picture = ({ type, bytes }: Picture): Html => html`<img src="data:${type};base64,${toBase64(bytes)}" />`;
   const blockHtml = (block: Block): Html => {
     const heading = html`<h2>${block.heading}</h2>`;
-    if ('pictures' in block) return html`<div class="pictures">${heading}${block.pictures.map(picture)}</div>`;
+    if ('pictures' in block) {
+      const [first, second, ...others] = block.pictures.map(picture);
+      return html`<div class="together">${heading}${first}${second}</div>
+        ${others}`;
+    }
     return html`${heading}${'text' in block ? html`<p>${block.text}</p>` : tableHtml(block)}`;
   };
   return html`${STYLE}

@@ -37,6 +37,7 @@ test('a manager types a point in LV95 and adds a number, and both outlive the si
   await expect.poll(() => firm.stored('emergencyNumber')).toHaveLength(7);
   await office.tap('Back');
   await office.tap(/Sign out/);
+  await office.sees('Signing in again needs signal');
   await office.tap('Sign out');
   await office.field('E-mail').waitFor();
   await office.open();

@@ -2,7 +2,7 @@ import { callUrl } from '@forestry/core/projects/emergency-number';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
-import { Columns } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { useText } from '@/hooks/use-text';
 import { starterName } from '@/locales/starters';
 import { useSettings } from '@/stores/settings';
@@ -11,7 +11,7 @@ export function CallButtons(): ReactElement {
   const t = useText();
   const { numbers } = useSettings((settings) => settings.emergency);
   return (
-    <Columns min={280}>
+    <Column gap="sm">
       {numbers.map(({ label, number }, index) => (
         <Button
           key={index}
@@ -21,6 +21,6 @@ export function CallButtons(): ReactElement {
           onPress={() => openURL(callUrl(number))}
         />
       ))}
-    </Columns>
+    </Column>
   );
 }

@@ -22,7 +22,7 @@ export interface TableLine {
 
 const DIGIT_WIDTH = 0.62 * FONT.sm;
 /** Longer labels of amounts break into two lines. */
-const LABEL_LENGTH = 7;
+const LABEL_LENGTH = 8;
 
 export function linesOf(table: Table, index: number): TableLine[] {
   const { heading, columns, textColumns, rows, total } = table;
