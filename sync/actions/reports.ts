@@ -32,21 +32,43 @@ function instantsOf({ from, to, timeZone }: Scope): { gte?: string; lt?: string 
   };
 }
 
-/** An entry counts, whole, on the day on which it starts. A worker gets only their own. */
+/** The index gives a year's entries by person. Taking them in the table's own order reads each page only once. */
+const IN_MONTHS = `rowid IN (SELECT rowid FROM records WHERE entity = 'timeEntry' AND ${columnOf('monthId')} IS NOT NULL
+  AND ${columnOf('monthId')} IN (SELECT value FROM json_each(?)))`;
+const ENTRY = "json_extract(body, '$.projectId', '$.costCentreId', '$.start', '$.end', '$.rate')";
+
+/**
+ * An entry counts, whole, on the day on which it starts. A worker gets only their own.
+ * A live query must name the topic `timeEntry`.
+ */
 export async function readHours(read: Reader, user: Actor, scope: Scope): Promise<HoursRow[]> {
   const { from, to, projectId } = scope;
-  const people = isManager(user) ? await read.pluck('user', ['id']) : [user];
-  const months = from && to && daysBetween(from, to) < INDEXED_DAYS ? monthsOf(from, to) : undefined;
   const where = {
-    monthId: months && { in: people.flatMap(({ id }) => months.map((month) => monthIdOf(id, month))) },
     userId: isManager(user) ? undefined : user.id,
     projectId: projectId ?? undefined,
     start: instantsOf(scope),
   };
-  return hoursRows(await read.pluck('timeEntry', ['projectId', 'costCentreId', 'start', 'end', 'rate'], { where }));
+  const parameters: SqlValue[] = [];
+  let select = `SELECT group_concat(${ENTRY}) AS text ${filterSql('timeEntry', { where }, parameters)}`;
+  if (from && to && daysBetween(from, to) < INDEXED_DAYS) {
+    const people = isManager(user) ? await read.pluck('user', ['id']) : [user];
+    parameters.push(
+      JSON.stringify(monthsOf(from, to).flatMap((month) => people.map(({ id }) => monthIdOf(id, month)))),
+    );
+    // `NOT INDEXED` leaves SQLite only the rowid, so it cannot choose to walk through every year's entries.
+    select = `${select.replace('FROM records', 'FROM records NOT INDEXED')} AND ${IN_MONTHS}`;
+  }
+  const [all] = await read.sql.all<{ text: string | null }>(select, parameters);
+  const entries: [string, string, string, string | null, number][] = JSON.parse(`[${all!.text ?? ''}]`);
+  return hoursRows(
+    entries.map(([projectId, costCentreId, start, end, rate]) => ({ projectId, costCentreId, start, end, rate })),
+  );
 }
 
-/** Stacks and stems, each summed by species and assortment. They count on the day on which they were recorded. */
+/**
+ * Stacks and stems, each summed by species and assortment. They count on the day on which they were recorded.
+ * A live query must name the topics `logStack` and `stem`.
+ */
 export async function readVolumes(read: Reader, scope: Scope): Promise<VolumeRow[]> {
   const { projectId } = scope;
   const lists = projectId ? await read.pluck('woodList', ['id'], { where: { projectId } }) : undefined;

@@ -53,7 +53,7 @@ export function PeriodReport({ kind, tabs }: { kind: keyof typeof REPORTS; tabs:
     [key],
     async (read) =>
       usable && { key, report: await REPORTS[kind](read, { t, format }, { ...filter, timeZone: format.timeZone }, me) },
-    kind === 'volume' ? ['logStack', 'stem'] : [],
+    ['timeEntry', 'logStack', 'stem'],
   );
 
   function choose(preset: (typeof PRESETS)[number] | undefined): void {
