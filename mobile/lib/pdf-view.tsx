@@ -9,7 +9,7 @@ import type { Command, Report, ViewerProps } from './pdf-viewer/messages';
 const BASE_URL = 'https://viewer.invalid/';
 
 async function readPage(): Promise<string> {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An asset, which the build makes.
+  // build-viewer.js makes this asset whenever Metro starts.
   const asset = await Asset.fromModule(require('./pdf-viewer/dist/viewer.html')).downloadAsync();
   return new File(asset.localUri!).text();
 }

@@ -35,7 +35,7 @@ export function FilesField({ onBusy }: { onBusy(busy: boolean): void }): ReactEl
   const { getValues } = useFormContext();
   const files = useField<StagedFile[]>('files');
   const pages = useField<ScanPage[]>('pages');
-  const { files: incoming, scan: scanning } = useIncoming();
+  const scanning = useIncoming(({ scan }) => scan);
   const [reading, setReading] = useState<string>();
   const [failures, setFailures] = useState<string[]>([]);
   const draining = useRef(false);
@@ -51,7 +51,7 @@ export function FilesField({ onBusy }: { onBusy(busy: boolean): void }): ReactEl
 
   // One at a time, since each may fill a phone's memory. One that fails does not stop the others.
   const drain = useEffectEvent(async () => {
-    if (draining.current) return;
+    if (draining.current || useIncoming.getState().files.length === 0) return;
     draining.current = true;
     onBusy(true);
     setFailures([]);
@@ -67,8 +67,14 @@ export function FilesField({ onBusy }: { onBusy(busy: boolean): void }): ReactEl
     onBusy(false);
     draining.current = false;
   });
-  useEffect(() => void (incoming.length > 0 && drain()), [incoming]);
-  useEffect(() => () => useIncoming.setState({ files: [], scan: false }), []);
+  useEffect(() => {
+    const stop = useIncoming.subscribe(() => void drain());
+    queueMicrotask(() => void drain());
+    return () => {
+      stop();
+      useIncoming.setState({ files: [], scan: false });
+    };
+  }, []);
 
   async function finishScan(pdf: Uint8Array): Promise<void> {
     const title = t(documents.scanTitle, { date: format.dateTime(engine.device.clock.now()) });

@@ -18,7 +18,12 @@ export async function storeFile(
   bytes: Uint8Array,
   claimedMime?: string,
 ): Promise<DocumentFile> {
-  const fileKey = await engine.files.add(bytes);
+  const fileKey = await engine.device.fileStore.digest(bytes);
+  const filed =
+    (await engine.files.get(fileKey))?.state === 'stored' &&
+    (await engine.count('document', { where: { fileKey } })) > 0;
+  // Adding it again would make it a draft, which counts as unsent even if the user then drops the duplicate.
+  if (!filed) await engine.files.add(bytes);
   return { fileKey, mime: mimeOf(bytes, claimedMime), fileName: name.normalize('NFC'), size: bytes.length };
 }
 
