@@ -65,7 +65,12 @@ export function DocumentFacts({ document }: { document: ListedDocument }): React
         open={({ id }) => navigation.navigate('Project', { id })}
       />
       <LinkRow entity="address" id={document.addressId} icon="contacts" />
-      <LinkRow entity="task" id={document.taskId} icon="task-alt" />
+      <LinkRow
+        entity="task"
+        id={document.taskId}
+        icon="task-alt"
+        open={({ id }) => navigation.navigate('Task', { id })}
+      />
       <LinkRow
         entity="logStack"
         id={document.stackId}

@@ -20,7 +20,10 @@ export function TaskLinkField(): ReactElement {
   const [taskId, projectId] = useWatch({ name: ['taskId', 'projectId'] });
   const options = useLive([taskId, projectId], async (read) => {
     const open = await read.list('task', { where: { done: false, projectId: projectId ?? undefined }, ...NEWEST });
-    const tasks = withCurrent(open, taskId ? await read.get('task', taskId) : undefined);
+    // A repeating task keeps its documents with its series.
+    const series = new Map(open.map((task) => [task.seriesId ?? task.id, task.title]));
+    const offered = [...series].map(([id, title]) => ({ id, title }));
+    const tasks = withCurrent(offered, taskId ? await read.get('task', taskId) : undefined);
     return tasks.map(({ id, title }) => ({ value: id, label: title }));
   });
   return <SelectField name="taskId" label={t(documents.task)} options={options ?? []} none={t(common.none)} />;
