@@ -14,7 +14,8 @@ import { notify } from '@/stores/notices';
 import { useEngine, useIsManager } from '@/stores/session';
 import { absenceTexts, daysText, useWording } from './wording';
 
-const FIGURE_WIDTH = 80;
+/** On a phone, three figures share a line, and two or four stand in pairs. */
+const [THIRD, HALF] = [80, 110];
 
 /** Target against actual, for a day or the sum of several. */
 export function FiguresCard({ figures, children }: { figures: DayFigures; children?: ReactNode }): ReactElement {
@@ -24,7 +25,7 @@ export function FiguresCard({ figures, children }: { figures: DayFigures; childr
   const taken = absenceTexts(wording, absences).join(' · ');
   return (
     <Card plain>
-      <Columns min={FIGURE_WIDTH}>
+      <Columns min={absentMinutes > 0 ? HALF : THIRD}>
         <Figure size="figure" label={t(time.target)} value={format.minutes(targetMinutes)} />
         <Figure size="figure" label={t(time.actual)} value={format.minutes(workedMinutes)} />
         {absentMinutes > 0 && <Figure size="figure" label={t(time.absent)} value={format.minutes(absentMinutes)} />}
@@ -55,7 +56,7 @@ export function BalancesCard({ userId, standing }: { userId: string; standing: S
   }
   return (
     <Card plain>
-      <Columns min={FIGURE_WIDTH * 1.5}>
+      <Columns min={HALF}>
         <Figure label={t(time.flexitime)} value={format.minutes(flexitimeMinutes, true)} />
         <Figure label={t(time.holidayLeft)} value={daysText(wording, holidayDaysLeft)} />
       </Columns>

@@ -32,9 +32,9 @@ export function MonthActions({ state, ...props }: Props & { state: MonthState })
     <>
       {isLocked(state) ? (
         <Columns>
-          <Button icon="undo" label={t(months.return)} onPress={() => ask('return')} />
+          <Button label={t(months.return)} onPress={() => ask('return')} />
           {state === 'submitted' && (
-            <Button kind="primary" icon="check" label={t(months.approve)} onPress={() => approveMonth(engine, id)} />
+            <Button kind="primary" label={t(months.approve)} onPress={() => approveMonth(engine, id)} />
           )}
         </Columns>
       ) : (
