@@ -18,7 +18,7 @@ export interface ImportFile {
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 const OLD_EXCEL = [0xd0, 0xcf, 0x11, 0xe0];
 /** A picture or a program, a PDF, a web page, or the other subject's format. */
-const NO_TABLE = /\u0000|^%PDF-|^\s*<|^\s*[[{]\s*["{]|^BEGIN:V(CARD|CALENDAR)/i;
+const NO_TABLE = /(?:\u0000[^\u0000]*){8}|^%PDF-|^\s*<|^\s*[[{]\s*["{]|^BEGIN:V(CARD|CALENDAR)/i;
 
 const startsWith = (bytes: Uint8Array, start: readonly number[]): boolean =>
   start.every((byte, index) => bytes[index] === byte);

@@ -38,6 +38,15 @@ test('a Swiss number gets back what Excel dropped, and a short one is left alone
   expect(found[3].notes).toBe('Telefon: 4.17956E+10');
 });
 
+test.each(["8'001;795'550'102", '8 001;795,550,102', '8001.00;795550102.0', '8.001E+03;7.95550102E+08'])(
+  'a postcode and a number that are shown as the figures %s are read as digits',
+  async (figures) => {
+    expect(await records(`Name;PLZ;Tel\n-----\nA\0;${figures}`)).toEqual([
+      { name: 'A', postcode: '8001', phone: '0795550102' },
+    ]);
+  },
+);
+
 test('a Google cell holds several values', async () => {
   const header = 'First Name,Phone 1 - Label,Phone 1 - Value,Address 1 - Label,Address 1 - City,Labels';
   expect(await records(`${header}\nUeli,* Work,144 ::: 145,Alp,Trub ::: Bern,* myContacts ::: Käufer`)).toEqual([

@@ -5,11 +5,11 @@ import { isFiller } from '../tables/filler';
 import { EXTRA, type Row } from '../tables/table';
 import { noteLine, oneLine } from '../text';
 import { joined, type Card } from './card';
+import { digitsOf, isRounded, withLeadingZero } from './figures';
 import { labelFrom } from './labels';
 
 /** Google writes several values of one kind into one cell. */
 export const GOOGLE_SEPARATOR = ':::';
-const ROUNDED = /^\d([.,]\d+)?E\+\d+$/i;
 const POSTCODE_AND_TOWN = /^((?:[A-Z]{1,2}-)?\d{4,5}) (\D.*)$/;
 /** Google repeats each postal address in one piece. */
 const FORMATTED = /^address \d+ - formatted$/i;
@@ -17,13 +17,6 @@ const TOTAL = /^(total|totale|summe|anzahl)\b/i;
 
 const valuesIn = (cell: string): string[] =>
   cell.includes(GOOGLE_SEPARATOR) ? cell.split(GOOGLE_SEPARATOR).map((value) => value.trim()) : [cell];
-
-/** Excel takes a phone number for a figure: it drops the zero or the plus, and may add decimals or group the digits. */
-export function withLeadingZero(cell: string): string {
-  const figure = /^[1-9][\d'’]*([.,]0+)?$/.test(cell) ? cell.replace(/['’]|[.,]0+$/g, '') : cell;
-  if (/^[2-9]\d ?\d{3} ?\d\d ?\d\d$/.test(figure)) return `0${figure}`;
-  return /^41[2-9]\d{8}$/.test(figure) ? `+${figure}` : cell;
-}
 
 /** Several numbers in a cell are split only where each is whole: "034 555 01 02 / 03" stays as it is. */
 function phonesIn(cell: string): string[] {
@@ -43,7 +36,7 @@ function placeOf({ label, street, houseNumber, postcode, town, country }: Postal
   return {
     label,
     street: joined([street, houseNumber], ' '),
-    postcode: code ?? postcode?.replace(/^(\d)['’]?(\d{3})([.,]0+)?$/, '$1$2'),
+    postcode: code ?? (postcode && (digitsOf(postcode) ?? postcode)),
     town: rest ?? town,
     country,
   };
@@ -63,7 +56,7 @@ function cardOf({ cells, ...place }: Row, { columns }: Sheet, remarks: Remark[])
     const { field, heading, group, label: headingLabel } = columns[index]!;
     if (!cell) return;
     const label = labelFrom(labels.get(group) ?? '') || headingLabel;
-    if (field === 'phone' && ROUNDED.test(cell)) {
+    if (field === 'phone' && isRounded(cell)) {
       remarks.push(remarkAt(place, 'rounded_number', cell));
       extra.push(noteLine(heading, cell));
     } else if (field === 'phone' || field === 'email') {

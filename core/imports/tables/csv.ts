@@ -3,7 +3,7 @@ import { unguard } from '../csv-export';
 import { checkCount, ImportFailure, remarkAt } from '../remarks';
 import type { Subject } from '../subject';
 import { tidy } from '../text';
-import { findHeader, HEADER_ROWS, mappedCount, type Table } from './table';
+import { findHeader, HEADER_ROWS, isFilled, mappedCount, type Table } from './table';
 
 const SEPARATORS = [';', ',', '\t', '|'];
 const SAMPLE_LENGTH = 50_000;
@@ -39,7 +39,7 @@ function parse(text: string, delimiter: string, enough: (table: Table) => boolea
           return parser.abort();
         }
         const cells = data.map(cellOf);
-        if (cells.some(Boolean)) table.rows.push({ line, cells });
+        if (isFilled(cells)) table.rows.push({ line, cells });
         line += countLines(piece, start, meta.cursor);
         start = meta.cursor;
         if (enough(table)) parser.abort();

@@ -13,6 +13,11 @@ export interface Table {
   remarks: Remark[];
 }
 
+const RULE = /^[-=_*`~]{3,}$/;
+
+/** A row that is only ruled, as with `-----`, counts as blank. */
+export const isFilled = (cells: readonly string[]): boolean => cells.some((cell) => cell && !RULE.test(cell));
+
 /** Goes into the notes, after its heading. */
 export const EXTRA = 'extra';
 export const IGNORE = 'ignore';

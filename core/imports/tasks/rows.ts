@@ -32,6 +32,10 @@ const ruleNamed = vocabulary({
 /** What people and Outlook write for "no date". */
 const NO_VALUE = /^([-–—]|none|keine?|ohne|aucune?|nessuna?)$/i;
 
+const UNSET = Object.fromEntries(
+  ['dueDate', 'dueTime', 'doneAt', 'priority', 'repeat', 'repeatFromCompletion'].map((field) => [field, undefined]),
+);
+
 function stepOf(line: string): Step {
   const [, tick, title] = /^(?:[-*•] )?(?:\[([ x]?)\] ?)?(.*)$/is.exec(line.trim())!;
   return { title: oneLine(title!), done: tick?.toLowerCase() === 'x' };
@@ -80,7 +84,8 @@ function take(draft: Draft, cell: string, index: number, context: Context): Rema
 }
 
 function draftOf({ cells, ...place }: Row, context: Context): Draft[] {
-  const draft: Draft = { ...place, title: '', done: false, notes: [], extras: [], steps: [] };
+  // Every field has its place from the start, so that the order of the columns does not change a task's id.
+  const draft: Draft = { ...place, title: '', done: false, ...UNSET, notes: [], extras: [], steps: [] };
   for (const [index, cell] of cells.entries()) {
     const code = cell && take(draft, cell, index, context);
     if (code) return (context.remarks.push(remarkAt(place, code, cell)), []);
