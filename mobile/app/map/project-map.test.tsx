@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
 import { useSession } from '@/stores/session';
 import { openApp, PATIENT } from '@/testing/open-app';
 
@@ -53,6 +52,6 @@ test('the phone’s map gets the tiles and the markers, and a long press starts 
 
 test('without a Google Maps key, Android lists the sites and iOS draws the map', async () => {
   await openMap(false);
-  await screen.findByText(Platform.OS === 'android' ? /46\.88600 N, 7\.86200 E/ : '© Test map', {}, PATIENT);
-  expect(screen.queryAllByTestId('map')).toHaveLength(Platform.OS === 'android' ? 0 : 1);
+  await screen.findByText(process.env.EXPO_OS === 'android' ? /46\.88600 N, 7\.86200 E/ : '© Test map', {}, PATIENT);
+  expect(screen.queryAllByTestId('map')).toHaveLength(process.env.EXPO_OS === 'android' ? 0 : 1);
 });

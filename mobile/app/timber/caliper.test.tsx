@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { PermissionsAndroid } from 'react-native';
 import { pairCaliper, setAutoNext } from '@/stores/caliper';
 import { openApp, PATIENT } from '@/testing/open-app';
 import { caliper } from '@/testing/simulated-caliper';
@@ -94,7 +94,7 @@ test('another kind of device is turned down, and a forgotten caliper is disconne
 });
 
 test('denied Bluetooth is explained, and nothing is scanned', async () => {
-  if (Platform.OS === 'android') PermissionsAndroid.check.mockResolvedValue(false);
+  if (process.env.EXPO_OS === 'android') PermissionsAndroid.check.mockResolvedValue(false);
   else caliper.setRadio('Unauthorized');
   await (await openApp()).go('Caliper');
   await sees(/may not use Bluetooth/);
