@@ -56,7 +56,8 @@ export function WoodListDetail({ id: woodListId }: { id: string }): ReactElement
     >
       <List
         rows={rows}
-        loadMore={loadMore}
+        // In the browser, the rows of a covered screen have no height, so the list would load to its end.
+        loadMore={() => navigation.isFocused() && loadMore()}
         header={totals && <VolumeTotals totals={totals} />}
         empty={<EmptyState icon="forest" text={t(timber.emptyList)} />}
         renderRow={(piece) => ('method' in piece ? <StackRow stack={piece} /> : <StemRow stem={piece} />)}
