@@ -19,7 +19,8 @@ const ORDERS = {
 };
 const TEXT_OF_DOCUMENT = `SELECT 1 FROM records t
   WHERE t.entity = 'documentText' AND (t.body ->> '$.documentId') = +records.id`;
-const TEXT_IS_CURRENT = `(t.body ->> '$.fileKey') = (records.body ->> '$.fileKey')`;
+// The plus keeps SQLite from looking the text up by its file, which many documents can share.
+const TEXT_IS_CURRENT = `+(t.body ->> '$.fileKey') = (records.body ->> '$.fileKey')`;
 const FINDINGS = ['documentId', 'fileKey', 'state', 'thumbnailKey', 'pages', 'size'] as const;
 
 /** What `listDocuments` reads with SQL of its own, for a live query to watch. */

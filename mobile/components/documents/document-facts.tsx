@@ -64,7 +64,12 @@ export function DocumentFacts({ document }: { document: ListedDocument }): React
         icon="work"
         open={({ id }) => navigation.navigate('Project', { id })}
       />
-      <LinkRow entity="address" id={document.addressId} icon="contacts" />
+      <LinkRow
+        entity="address"
+        id={document.addressId}
+        icon="contacts"
+        open={({ id }) => navigation.navigate('Address', { id })}
+      />
       <LinkRow
         entity="task"
         id={document.taskId}
@@ -98,7 +103,7 @@ interface LinkProps {
   entity: EntityName;
   id: string | null | undefined;
   icon: IconName;
-  open?(record: StoredRecord): void;
+  open(record: StoredRecord): void;
 }
 
 function LinkRow({ entity, id, icon, open }: LinkProps): ReactElement | null {
@@ -106,5 +111,5 @@ function LinkRow({ entity, id, icon, open }: LinkProps): ReactElement | null {
   const record = useRecord(entity, id) as StoredRecord | null | undefined;
   if (!record) return null;
   const { label, title } = describeRecord(entity, record, wording);
-  return <Row icon={icon} title={title} detail={label} onPress={open && (() => open(record))} />;
+  return <Row icon={icon} title={title} detail={label} onPress={() => open(record)} />;
 }
