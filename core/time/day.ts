@@ -35,7 +35,7 @@ export function figuresOfDay({ fullMinutes, workingShare, workedMinutes, absence
   let shareLeft = targetMinutes > 0 ? workingShare : 0;
   let absentMinutes = 0;
   // Sickness comes last, since it only fills what is left of the target.
-  for (const kind of ABSENCE_KINDS) {
+  for (const kind of absences.length > 0 ? ABSENCE_KINDS : []) {
     const booked = absences.filter((absence) => absenceKindOf(absence) === kind);
     const share = Math.min(
       shareLeft,

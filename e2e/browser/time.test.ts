@@ -3,12 +3,12 @@ import { expect, test } from 'vitest';
 import { PASSWORD } from '../support/browser-firm';
 import { DESKTOP } from '../support/chromium';
 import { cameraShowing } from '../support/qr-camera';
-import { figure, SOON, timeFirm } from './acceptance/time';
+import { figure, SOON, browserTimeFirm } from '../support/browser-time-firm';
 
 const TUESDAY_EVENING = '2026-03-10T20:00:00+01:00';
 
 test("a worker far from the firm's time zone records time and holiday, and is told what is refused", async () => {
-  const firm = await timeFirm();
+  const firm = await browserTimeFirm();
   await firm.push(firm.worker, firm.entry('2026-03-10', '07:00', '11:00'));
   const phone = await firm.signedInAt(TUESDAY_EVENING, firm.worker, { timezoneId: 'Pacific/Auckland' });
   await phone.tap('Day');
@@ -42,7 +42,7 @@ test("a worker far from the firm's time zone records time and holiday, and is to
 });
 
 test('a code that is not ours starts nothing, and ours starts the timer without a position', async () => {
-  const firm = await timeFirm();
+  const firm = await browserTimeFirm();
   const stranger = await firm.signedIn(firm.colleague, {
     args: cameraShowing('https://example.ch'),
     permissions: ['camera'],
@@ -58,7 +58,7 @@ test('a code that is not ours starts nothing, and ours starts the timer without 
 });
 
 test('a manager adds a person, who signs in, changes their password and is shut out again', async () => {
-  const firm = await timeFirm();
+  const firm = await browserTimeFirm();
   const office = await firm.signedInAt(TUESDAY_EVENING, firm.manager, { viewport: DESKTOP });
   await office.tab('More');
   await office.tap(/People/);
@@ -98,7 +98,7 @@ test('a manager adds a person, who signs in, changes their password and is shut 
 });
 
 test('a manager keeps cost centres, QR codes and public holidays', async () => {
-  const firm = await timeFirm();
+  const firm = await browserTimeFirm();
   await firm.push(firm.manager, create('project', { name: '<b>Los 7</b>' }));
   const office = await firm.signedInAt(TUESDAY_EVENING, firm.manager);
   await office.tab('More');

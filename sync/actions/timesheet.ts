@@ -2,6 +2,7 @@ import { monthsOf } from '@forestry/core/calendar/dates';
 import { DEFAULT_TIME_ZONE } from '@forestry/core/calendar/zone';
 import { monthIdOf } from '@forestry/core/time/month';
 import { yearOf, yearPeriod, type Period } from '@forestry/core/time/periods';
+import type { Span } from '@forestry/core/time/span';
 import { TimeAccount, type Balances, type Day } from '@forestry/core/time/time-account';
 import { timesheetOf, type Timesheet } from '@forestry/core/time/timesheet';
 import type { Reader } from '../local/reader';
@@ -10,39 +11,52 @@ import { readRefused, withoutRefused } from './time-refused';
 const ENTRY_FIELDS = ['id', 'start', 'end'] as const;
 const ABSENCE_FIELDS = ['id', 'type', 'from', 'to', 'halfDay', 'inLieu'] as const;
 
-/** A person's account, good for the given periods. Only their entries are read, however many years there are. */
+/** Only the entries of these periods are read, however many years there are. */
+function readSpans(read: Reader, userId: string, periods: readonly Period[]): Promise<Span[]> {
+  const monthIds = periods.flatMap((period) => monthsOf(...period)).map((month) => monthIdOf(userId, month));
+  return read.pluck('timeEntry', ENTRY_FIELDS, { where: { monthId: { in: monthIds } } });
+}
+
+function readFirstSpan(read: Reader, userId: string): Promise<Span[]> {
+  const where = { userId, monthId: { gte: monthIdOf(userId, '0000-00'), lte: monthIdOf(userId, '9999-99') } };
+  return read.pluck('timeEntry', ENTRY_FIELDS, { where, orderBy: ['monthId', 'start'], limit: 1 });
+}
+
+/** Reads all but the entries. What it returns makes the account from some of those. */
+async function prepareAccount(read: Reader, userId: string, today: string): Promise<(spans: Span[]) => TimeAccount> {
+  const [user, [company], first, absences, holidays, openings, refused] = await Promise.all([
+    read.get('user', userId),
+    read.pluck('company', ['timeZone']),
+    readFirstSpan(read, userId),
+    read.pluck('absence', ABSENCE_FIELDS, { where: { userId } }),
+    read.list('publicHoliday'),
+    read.list('openingBalance', { where: { userId } }),
+    readRefused(read),
+  ]);
+  const own = (record: { userId: string }): boolean => record.userId === userId;
+  const records = {
+    // A worker's device has only the name of a colleague.
+    user: { weeklyTargetHours: 0, holidayDaysPerYear: 0, ...user },
+    timeZone: company?.timeZone ?? DEFAULT_TIME_ZONE,
+    absences: withoutRefused(absences, refused.absence, own),
+    holidays,
+    openings,
+  };
+  return (spans) => {
+    const entries = [...first, ...spans.filter(({ id }) => id !== first[0]?.id)];
+    return new TimeAccount({ ...records, entries: withoutRefused(entries, refused.timeEntry, own) }, today);
+  };
+}
+
+/** A person's account, good for the given periods. */
 export async function readTimeAccount(
   read: Reader,
   userId: string,
   periods: readonly Period[],
   today: string,
 ): Promise<TimeAccount> {
-  const monthIds = periods.flatMap((period) => monthsOf(...period)).map((month) => monthIdOf(userId, month));
-  const [user, [company], entries, absences, holidays, openings, refused] = await Promise.all([
-    read.get('user', userId),
-    read.list('company'),
-    read.pluck('timeEntry', ENTRY_FIELDS, { where: { monthId: { in: monthIds } } }),
-    read.pluck('absence', ABSENCE_FIELDS, { where: { userId } }),
-    read.list('publicHoliday'),
-    read.list('openingBalance', { where: { userId } }),
-    readRefused(read),
-  ]);
-  if (!user?.startDate) {
-    const where = { userId, monthId: { gte: monthIdOf(userId, '0000-00'), lte: monthIdOf(userId, '9999-99') } };
-    const [first] = await read.pluck('timeEntry', ENTRY_FIELDS, { where, orderBy: ['monthId', 'start'], limit: 1 });
-    if (first && !entries.some(({ id }) => id === first.id)) entries.push(first);
-  }
-  const own = (record: { userId: string }): boolean => record.userId === userId;
-  const records = {
-    // A worker's device has only the name of a colleague.
-    user: { weeklyTargetHours: 0, holidayDaysPerYear: 0, ...user },
-    timeZone: company?.timeZone ?? DEFAULT_TIME_ZONE,
-    entries: withoutRefused(entries, refused.timeEntry, own),
-    absences: withoutRefused(absences, refused.absence, own),
-    holidays,
-    openings,
-  };
-  return new TimeAccount(records, today);
+  const [accountOf, spans] = await Promise.all([prepareAccount(read, userId, today), readSpans(read, userId, periods)]);
+  return accountOf(spans);
 }
 
 export async function readTimesheet(
@@ -55,6 +69,10 @@ export async function readTimesheet(
   return timesheetOf(await readTimeAccount(read, userId, years, today), yearMonth);
 }
 
+export async function readDays(read: Reader, userId: string, period: Period, today: string): Promise<Day[]> {
+  return (await readTimeAccount(read, userId, [period], today)).days(period);
+}
+
 export interface Standing extends Balances {
   today: Day;
   /** Last year's closing balances, until a manager carries them over or enters others. */
@@ -62,12 +80,9 @@ export interface Standing extends Balances {
 }
 
 export async function readStanding(read: Reader, userId: string, today: string): Promise<Standing> {
-  const account = await readTimeAccount(read, userId, [yearPeriod(yearOf(today))], today);
-  const before = yearPeriod(yearOf(today) - 1);
-  const earlier = account.awaitsCarryOver() ? await readTimeAccount(read, userId, [before], today) : undefined;
+  const [year, before] = [yearPeriod(yearOf(today)), yearPeriod(yearOf(today) - 1)];
+  const [accountOf, spans] = await Promise.all([prepareAccount(read, userId, today), readSpans(read, userId, [year])]);
+  const account = accountOf(spans);
+  const earlier = account.awaitsCarryOver() ? accountOf(await readSpans(read, userId, [before])) : undefined;
   return { ...account.balances(), today: account.days([today, today])[0]!, lastYear: earlier?.balances(before[1]) };
-}
-
-export async function readDays(read: Reader, userId: string, period: Period, today: string): Promise<Day[]> {
-  return (await readTimeAccount(read, userId, [period], today)).days(period);
 }

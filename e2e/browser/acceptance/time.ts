@@ -1,48 +1,10 @@
 import { create } from '@forestry/server/testing/test-server';
 import { expect } from 'vitest';
-import { browserFirm, PASSWORD } from '../../support/browser-firm';
+import { browserTimeFirm, figure, SOON } from '../../support/browser-time-firm';
 import { cameraShowing } from '../../support/qr-camera';
 
-export const SOON = { timeout: 30_000 };
-
-/** A firm with two projects. `entry` takes times in UTC, an hour behind Zurich's winter. */
-export async function timeFirm() {
-  const firm = await browserFirm();
-  const [a, b] = ['Rämisgummen', 'Bäregg'].map((name) => create('project', { name }));
-  await firm.push(firm.manager, a, b);
-  const work = { projectId: a.recordId, costCentreId: firm.costCentreId };
-  return {
-    ...firm,
-    work,
-    otherProjectId: b.recordId,
-    entry: (day, from, to, more = {}) =>
-      create('timeEntry', { ...work, start: `${day}T${from}:00Z`, end: `${day}T${to}:00Z`, ...more }),
-    step: (yearMonth, state) => ({
-      entity: 'month',
-      recordId: `${firm.worker.id}:${yearMonth}`,
-      op: 'update',
-      payload: { state },
-    }),
-    /** A device whose clock starts at that instant. */
-    async signedInAt(instant, user, options?) {
-      const app = await firm.browser(options);
-      await app.context.clock.setSystemTime(instant);
-      await app.signIn(user.email, PASSWORD);
-      return app;
-    },
-  };
-}
-
-/** The value under a figure's label. */
-export const figure = (app, label) =>
-  app
-    .text(new RegExp(`^${label}$`))
-    .last()
-    .locator('xpath=following-sibling::*')
-    .textContent();
-
 export async function startByQr() {
-  const firm = await timeFirm();
+  const firm = await browserTimeFirm();
   await firm.push(firm.manager, create('qrCode', firm.work));
   const [{ payload }] = await firm.stored('qrCode');
   const phone = await firm.signedIn(firm.worker, {
@@ -61,7 +23,7 @@ export async function startByQr() {
 }
 
 export async function secondTimer() {
-  const firm = await timeFirm();
+  const firm = await browserTimeFirm();
   const phone = await firm.signedIn(firm.worker);
   await phone.tap('Start timer');
   await phone.select('Project', 'Rämisgummen');
@@ -78,7 +40,7 @@ export async function secondTimer() {
 }
 
 export async function flexitime() {
-  const firm = await timeFirm();
+  const firm = await browserTimeFirm();
   const phone = await firm.signedInAt('2026-03-09T18:00:00+01:00', firm.worker);
   await expect.poll(() => figure(phone, 'Flexitime'), SOON).toBe('0:00');
   await phone.tap('Week');
@@ -96,7 +58,7 @@ export async function flexitime() {
 }
 
 export async function approvedMonth() {
-  const firm = await timeFirm();
+  const firm = await browserTimeFirm();
   await firm.push(firm.worker, firm.entry('2026-03-10', '06:00', '14:00'), firm.step('2026-03', 'submitted'));
   await firm.push(firm.manager, firm.step('2026-03', 'approved'));
   const phone = await firm.signedIn(firm.worker);
@@ -110,7 +72,7 @@ export async function approvedMonth() {
 }
 
 export async function returnedMonth() {
-  const firm = await timeFirm();
+  const firm = await browserTimeFirm();
   await firm.push(firm.worker, firm.entry('2026-03-10', '05:00', '16:00'), firm.step('2026-03', 'submitted'));
   const [phone, office] = [await firm.signedIn(firm.worker), await firm.signedIn(firm.manager)];
   await office.tab('More');
@@ -135,7 +97,7 @@ export async function returnedMonth() {
 }
 
 export async function cameraDenied() {
-  const firm = await timeFirm();
+  const firm = await browserTimeFirm();
   const phone = await firm.signedIn(firm.worker, {
     args: ['--use-fake-device-for-media-stream', '--deny-permission-prompts'],
   });
