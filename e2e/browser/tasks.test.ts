@@ -78,9 +78,15 @@ test('a foreman hands out work line by line, changes several at once, and reuses
   await app.check('Tomorrow');
   await app.check('Project');
   await app.tap(/Bäregg$/);
-  await app.tap('Add task');
+  await app.field('New task').press('Enter');
   await app.fill({ 'New task': 'Order gravel' });
-  await app.page.keyboard.press('Enter');
+  await app.tap('New task with details');
+  await app.tap('Back');
+  await expect.poll(() => app.field('New task').inputValue()).toBe('Order gravel');
+  await app.tap('New task with details');
+  await app.tap('Save');
+  await app.sees('Order gravel');
+  expect(await app.field('New task').inputValue()).toBe('');
   const mine = { projectId: project.recordId, assigneeId: firm.manager.id, dueDate: expect.any(String), done: false };
   await expect.poll(stored).toMatchObject([mine, mine]);
 

@@ -1,39 +1,15 @@
 import * as Notifications from 'expo-notifications';
 import { AppState } from 'react-native';
+import { centre } from '@/testing/notification-centre';
 import { reminders } from './reminders';
-
-/** A stand-in for the system's notification centre. */
-const mockCentre = { pending: new Map(), status: 'undetermined', answer: 'granted', last: null, listeners: new Set() };
-
-jest.mock('expo-notifications', () => {
-  const permissions = async () => ({ status: mockCentre.status, granted: mockCentre.status === 'granted' });
-  return {
-    ...jest.requireActual('expo-notifications/build/Notifications.types'),
-    ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
-    PermissionStatus: jest.requireActual('expo-modules-core').PermissionStatus,
-    getPermissionsAsync: permissions,
-    requestPermissionsAsync: jest.fn(() => ((mockCentre.status = mockCentre.answer), permissions())),
-    setNotificationChannelAsync: async () => null,
-    setNotificationHandler: () => undefined,
-    getAllScheduledNotificationsAsync: async () => [...mockCentre.pending.values()],
-    scheduleNotificationAsync: jest.fn(async (request) => mockCentre.pending.set(request.identifier, request)),
-    cancelScheduledNotificationAsync: async (identifier) => mockCentre.pending.delete(identifier),
-    getLastNotificationResponse: () => mockCentre.last,
-    clearLastNotificationResponse: () => (mockCentre.last = null),
-    addNotificationResponseReceivedListener: (listener) => {
-      mockCentre.listeners.add(listener);
-      return { remove: () => mockCentre.listeners.delete(listener) };
-    },
-  };
-});
 
 const on = (day, body) => ({ at: `2999-01-0${day}T06:00:00.000Z`, title: 'Today: 1 task', body, taskId: body });
 const set = (...wanted) => reminders.set(wanted, 'Tasks');
-const pending = () => [...mockCentre.pending.values()].map(({ content }) => content.body).sort();
+const pending = () => [...centre.pending.values()].map(({ content }) => content.body).sort();
 
 beforeEach(() => {
   jest.clearAllMocks();
-  Object.assign(mockCentre, { pending: new Map(), status: 'undetermined', answer: 'granted' });
+  Object.assign(centre, { pending: new Map(), status: 'undetermined', answer: 'granted' });
   AppState.currentState = 'active';
 });
 
@@ -41,7 +17,7 @@ test('only what changed is scheduled anew, and the last of two quick changes sta
   await Promise.all([set(on(1, 'Ropes'), on(2, 'Signs'), on(3, 'Oil')), set(on(1, 'Ropes'), on(2, 'Winch'))]);
   expect(pending()).toEqual(['Ropes', 'Winch']);
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(4);
-  expect([...mockCentre.pending.values()][0].trigger).toEqual({
+  expect([...centre.pending.values()][0].trigger).toEqual({
     type: 'date',
     date: Date.UTC(2999, 0, 1, 6),
     channelId: 'tasks',
@@ -51,7 +27,7 @@ test('only what changed is scheduled anew, and the last of two quick changes sta
 });
 
 test('permission is asked once, with something to remind of and the app in view', async () => {
-  mockCentre.answer = 'denied';
+  centre.answer = 'denied';
   await set();
   AppState.currentState = 'background';
   await set(on(1, 'Ropes'));
@@ -65,12 +41,12 @@ test('permission is asked once, with something to remind of and the app in view'
 
 test('a tap opens its task, and the one that started the app does so once', async () => {
   await set(on(1, 'Ropes'), on(2, 'Signs'));
-  const [first, second] = [...mockCentre.pending.values()].map((request) => ({ notification: { request } }));
+  const [first, second] = [...centre.pending.values()].map((request) => ({ notification: { request } }));
   const opened = [];
-  mockCentre.last = first;
+  centre.last = first;
   reminders.onOpen((id) => opened.push(id))();
   const stop = reminders.onOpen((id) => opened.push(id));
-  for (const listener of mockCentre.listeners) listener(second);
+  for (const listener of centre.listeners) listener(second);
   stop();
   expect(opened).toEqual(['Ropes', 'Signs']);
 });

@@ -79,3 +79,5 @@ jest.mock('@forestry/sync/api/http-api', () => ({
     return globalThis.testApi;
   },
 }));
+
+jest.mock('expo-notifications', () => jest.requireActual('./notification-centre'));

@@ -4,7 +4,6 @@ import { RuleError } from '@forestry/core/records/problem';
 import { partsOf, ruleOf } from '@forestry/core/tasks/rule';
 import { workFields, type Task } from '@forestry/core/tasks/task';
 import type { TaskTemplate, TemplateTask } from '@forestry/core/tasks/task-template';
-import { LIMITS } from '@forestry/core/wire/limits';
 import type { Engine } from '../engine';
 import type { Reader } from '../local/reader';
 import { deleteTasks } from './task-changes';
@@ -13,11 +12,16 @@ import type { Undo } from './task-finish';
 
 export type TemplateSource = { taskId: string } | { projectId: string };
 
-/** A finished project is the usual model, so finished tasks count. A series counts once, as its first task. */
+/** A finished project is the usual model, so finished tasks count. A series counts once: as it is now, at its first date. */
 async function tasksOf(read: Reader, source: TemplateSource): Promise<Task[]> {
   if ('taskId' in source) return read.list('task', { where: { id: source.taskId } });
-  const where = { done: { in: [false, true] }, projectId: source.projectId, previousId: null };
-  return read.list('task', { where, orderBy: ['rank', 'id'], limit: LIMITS.listLength + 1 });
+  const where = { done: { in: [false, true] }, projectId: source.projectId };
+  const series = new Map<string, Task>();
+  for (const task of await read.list('task', { where, orderBy: ['rank', 'id'] })) {
+    const first = series.get(task.seriesId ?? task.id) ?? task;
+    series.set(task.seriesId ?? task.id, { ...task, dueDate: first.dueDate });
+  }
+  return [...series.values()];
 }
 
 /** Dates become days from the earliest. People, links and a repeat's last date belong to one job, and are left out. */

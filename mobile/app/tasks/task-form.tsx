@@ -10,6 +10,7 @@ import { AssigneeField } from '@/components/tasks/assignee-field';
 import { LinkFields } from '@/components/tasks/link-fields';
 import { NO_REPEAT, RepeatFields, repeatOf, repeatValues } from '@/components/tasks/repeat-fields';
 import type { TaskLink } from '@/components/tasks/task-link';
+import { lineKey } from '@/components/tasks/use-line';
 import { Columns } from '@/components/ui/layout';
 import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
@@ -17,7 +18,8 @@ import { Complaint } from '@/locales/problems';
 import { tasks } from '@/locales/tasks';
 import { useTimeZone } from '@/stores/session';
 
-type Params = (TaskLink & { id?: string; title?: string; dueDate?: string; assigneeId?: string }) | undefined;
+/** `line` names the quick-add line that the form took over. */
+type Params = (TaskLink & Partial<Record<'id' | 'title' | 'dueDate' | 'assigneeId' | 'line', string>>) | undefined;
 
 function toInput(values: FieldValues, seen: Task | undefined, today: string, timeZone: string): FieldValues {
   const repeat = repeatOf(values, timeZone);
@@ -33,13 +35,13 @@ export function TaskFormScreen({ route }: StaticScreenProps<Params>): ReactEleme
   const t = useText();
   const today = useToday();
   const timeZone = useTimeZone();
-  const { id, ...given } = route.params ?? {};
+  const { id, line, ...given } = route.params ?? {};
   const priorities = PRIORITIES.map((value) => ({ value: value === 'normal' ? null : value, label: t(tasks[value]) }));
   return (
     <RecordForm
       entity="task"
       id={id}
-      scope={[given.siteId ?? given.stackId ?? given.addressId ?? given.projectId, given.title].join()}
+      scope={[line, given.title].join()}
       title={t(id ? tasks.task : tasks.newTask)}
       defaults={{ ...NO_REPEAT, priority: null, ...given }}
       toValues={(task) => ({
@@ -48,7 +50,10 @@ export function TaskFormScreen({ route }: StaticScreenProps<Params>): ReactEleme
         priority: task.priority === 'normal' ? null : (task.priority ?? null),
       })}
       toInput={(values, seen) => toInput(values, seen, today, timeZone)}
-      alsoSave={(writer, task, { steps }) => addSteps(writer, task.id, steps?.split('\n') ?? [])}
+      alsoSave={async (writer, task, { steps }) => {
+        await addSteps(writer, task.id, steps?.split('\n') ?? []);
+        if (line) await writer.keep(lineKey(line), undefined);
+      }}
     >
       <TextField name="title" label={t(tasks.title)} autoFocus={!id && !given.title} />
       <AssigneeField />

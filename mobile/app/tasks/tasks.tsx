@@ -5,10 +5,10 @@ import { ExportButton } from '@/components/imports/export-button';
 import { ImportButton } from '@/components/imports/import-button';
 import { QuickAdd } from '@/components/tasks/quick-add';
 import { SelectionBar } from '@/components/tasks/selection-bar';
-import { TaskFilters } from '@/components/tasks/task-filters';
+import { GroupingChoice, TaskFilters } from '@/components/tasks/task-filters';
 import type { TaskLink } from '@/components/tasks/task-link';
 import { TaskList } from '@/components/tasks/task-list';
-import { filterOf, isFiltered, TABS, type TaskView } from '@/components/tasks/task-view';
+import { filterOf, isFiltered, NO_FILTERS, TABS, type TaskView } from '@/components/tasks/task-view';
 import { TrashButton } from '@/components/trash/trash-button';
 import { IconButton } from '@/components/ui/button';
 import { SearchInput } from '@/components/ui/input';
@@ -60,6 +60,11 @@ function TasksPane({ params, ...pane }: { params: Params; openId?: string; onOpe
   function change(part: Partial<TaskView>): void {
     setView({ ...view, ...part });
     if (chosen) setChosen(new Set());
+  }
+  /** Folding the filters away lifts them, so that none hides tasks unseen. */
+  function toggleFilters(): void {
+    if (filtering) change(NO_FILTERS);
+    setFiltering(!filtering);
   }
   function choose(id: string): void {
     const next = new Set(chosen);
@@ -113,7 +118,11 @@ function TasksPane({ params, ...pane }: { params: Params; openId?: string; onOpe
         <Column grow>
           <SearchInput value={view.search} onChange={(search) => change({ search })} />
         </Column>
-        <IconButton icon="filter-list" label={t(tasks.filter)} onPress={() => setFiltering(!filtering)} />
+        <IconButton
+          icon={filtering ? 'filter-list-off' : 'filter-list'}
+          label={t(filtering ? tasks.unfilter : tasks.filter)}
+          onPress={toggleFilters}
+        />
         <IconButton
           icon="checklist"
           label={t(tasks.select)}
@@ -125,12 +134,13 @@ function TasksPane({ params, ...pane }: { params: Params; openId?: string; onOpe
           onPress={() => navigation.navigate('TaskTemplates')}
         />
       </Inline>
+      {filtering && <TaskFilters view={view} onChange={change} />}
       <TaskList
         {...pane}
         view={view}
         filter={filter}
         today={today}
-        header={<TaskFilters view={view} onChange={change} open={filtering || isFiltered(view)} />}
+        header={tab === 'all' ? <GroupingChoice view={view} onChange={change} /> : undefined}
         chosen={chosen}
         onChoose={choose}
       />

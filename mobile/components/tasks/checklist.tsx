@@ -3,16 +3,17 @@ import { addSteps, moveStep, readChecklist } from '@forestry/sync/actions/task-c
 import { useState, type ReactElement } from 'react';
 import { TextField } from '@/components/form/fields';
 import { Form, FormError, useFormHandle } from '@/components/form/form';
-import { RecordRow } from '@/components/records/record-row';
+import { SyncMark } from '@/components/sync/sync-mark';
 import { Button, IconButton } from '@/components/ui/button';
 import { Column, Columns } from '@/components/ui/layout';
-import { SectionHeading } from '@/components/ui/row';
+import { Row, SectionHeading } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { attempt, useRemove } from '@/hooks/use-action';
 import { useLive } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { tasks } from '@/locales/tasks';
+import { showFlags } from '@/stores/notices';
 import { useEngine } from '@/stores/session';
 import { LineInput } from './line-input';
 import { Tick } from './tick';
@@ -31,16 +32,17 @@ export function Checklist({ taskId }: { taskId: string }): ReactElement {
     <>
       <SectionHeading title={t(tasks.checklist)} value={steps.length > 0 ? progress : undefined} />
       {steps.map((step) => (
-        <RecordRow
+        <Row
           key={step.id}
-          entity="checklistItem"
-          record={step}
           title={step.title}
           before={<Tick label={step.title} checked={step.done} onPress={() => toggle(step)} />}
           after={
             <IconButton icon="more-vert" label={t(tasks.editNamed, { title: step.title })} onPress={() => edit(step)} />
           }
-          onPress={() => toggle(step)}
+          mark={step.syncState !== 'synced' && <SyncMark state={step.syncState} />}
+          onPress={() =>
+            step.syncState === 'conflict' ? showFlags({ entity: 'checklistItem', id: step.id }) : toggle(step)
+          }
         />
       ))}
       <Column padded>

@@ -27,7 +27,8 @@ export function QuickAdd({ today, link = {}, assigneeId }: Props): ReactElement 
   const t = useText();
   const engine = useEngine();
   const navigation = useNavigation();
-  const line = useLine(`task:${link.siteId ?? link.stackId ?? link.addressId ?? link.projectId ?? ''}`);
+  const lineName = `task:${link.siteId ?? link.stackId ?? link.addressId ?? link.projectId ?? ''}`;
+  const line = useLine(lineName);
   const [chosen, setChosen] = useState<Chosen>({});
   const choose = (field: keyof Chosen, value: string | null): void =>
     setChosen({ ...chosen, [field]: value ?? undefined });
@@ -41,7 +42,7 @@ export function QuickAdd({ today, link = {}, assigneeId }: Props): ReactElement 
     notify(t(tasks.added, { title }), () => engine.remove('task', id));
   }
   async function openForm(): Promise<void> {
-    const all = { ...values, title: line.text, projectId: await projectOfLink(engine, values) };
+    const all = { ...values, title: line.text, line: lineName, projectId: await projectOfLink(engine, values) };
     navigation.navigate('TaskForm', Object.fromEntries(Object.entries(all).filter(([, value]) => value)));
   }
 
@@ -68,11 +69,7 @@ export function QuickAdd({ today, link = {}, assigneeId }: Props): ReactElement 
         </Inline>
       ) : null}
       <LineInput line={line} label={t(tasks.newTask)} addLabel={t(tasks.addTask)} onAdd={add}>
-        <IconButton
-          icon="edit-note"
-          label={t(tasks.withDetails)}
-          onPress={() => openForm().then(() => line.setText(''))}
-        />
+        <IconButton icon="edit-note" label={t(tasks.withDetails)} onPress={openForm} />
       </LineInput>
     </Column>
   );

@@ -27,11 +27,16 @@ async function planFor({ engine, user, company }: OpenSession): Promise<PlannedR
   return planReminders(tasks, now, timeZone);
 }
 
+function signedIn(): OpenSession | undefined {
+  const { phase, session } = useSession.getState();
+  return phase === 'ready' ? session : undefined;
+}
+
 /** Brings the phone's reminders in line with the user's open tasks. With nobody signed in there are none. */
 export async function refreshReminders(): Promise<void> {
   if (!reminders) return;
-  const { session } = useSession.getState();
+  const session = signedIn();
   const t = currentText();
   const wanted = (session ? await planFor(session) : []).map((planned) => worded(planned, t));
-  if (useSession.getState().session?.engine === session?.engine) await reminders.set(wanted, t(text.tasks));
+  if (signedIn()?.engine === session?.engine) await reminders.set(wanted, t(text.tasks));
 }

@@ -74,7 +74,14 @@ export function TaskFacts({ task }: { task: Task }): ReactElement {
           onPress={() => navigation.navigate('Project', { id: project.id })}
         />
       )}
-      {site && <Row icon="place" title={site.name} detail={t(tasks.site)} />}
+      {site && (
+        <Row
+          icon="place"
+          title={site.name}
+          detail={t(tasks.site)}
+          onPress={() => navigation.navigate('SiteForm', { id: site.id })}
+        />
+      )}
       {stack && (
         <Row
           icon="forest"
@@ -83,7 +90,14 @@ export function TaskFacts({ task }: { task: Task }): ReactElement {
           onPress={() => navigation.navigate('StackForm', { id: stack.id })}
         />
       )}
-      {address && <Row icon="contacts" title={address.name} detail={t(tasks.address)} />}
+      {address && (
+        <Row
+          icon="contacts"
+          title={address.name}
+          detail={t(tasks.address)}
+          onPress={() => navigation.navigate('Address', { id: address.id })}
+        />
+      )}
       {sheet === 'assign' && <AssignSheet {...sheetProps} current={task.assigneeId ?? null} />}
       {sheet === 'postpone' && <PostponeSheet {...sheetProps} />}
     </>

@@ -1,5 +1,6 @@
 import type { Filter } from '@forestry/sync/local/query';
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { List } from '@/components/ui/list';
 import { EmptyState } from '@/components/ui/notice';
 import { SectionHeading } from '@/components/ui/row';
@@ -14,7 +15,7 @@ interface Props {
   view: TaskView;
   filter: Filter<'task'>;
   today: string;
-  header: ReactElement;
+  header: ReactElement | undefined;
   openId?: string;
   onOpen(id: string): void;
   /** The selected tasks, while several are being selected. */
@@ -36,8 +37,11 @@ export function TaskList({ view, filter, today, header, openId, onOpen, chosen, 
     (read, limit) => readView(read, view, filter, limit),
     ['task'],
   );
+  const list = useRef<FlashListRef<ViewedTask | Heading>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
   return (
     <List
+      ref={list}
       rows={rows && withHeadings(rows, today, { t, format })}
       loadMore={loadMore}
       getItemType={typeOf}

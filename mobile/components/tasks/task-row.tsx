@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { RecordRow } from '@/components/records/record-row';
 import { Badge } from '@/components/ui/badge';
-import { Inline } from '@/components/ui/layout';
+
 import { useFormat, useText } from '@/hooks/use-text';
 import { tasks } from '@/locales/tasks';
 import { Tick } from './tick';
@@ -61,7 +61,7 @@ export function TaskRow({ task, today, without, fresh, highlighted, chosen, onCh
       record={task}
       title={title}
       detail={[
-        done ? wording.format.dateTime(task.doneAt!) : dueText(task, today, wording),
+        done ? wording.format.time(task.doneAt!) : dueText(task, today, wording),
         without !== 'assigneeId' && task.personName,
         without !== 'projectId' && task.projectName,
         comments > 0 && t(tasks.commentCount, { n: comments }),
@@ -76,12 +76,7 @@ export function TaskRow({ task, today, without, fresh, highlighted, chosen, onCh
       selected={chosen || highlighted}
       onPress={choosing ? onChoose : (onOpen ?? (() => navigation.navigate('Task', { id })))}
       onLongPress={onChoose}
-    >
-      {badges.length > 0 && (
-        <Inline wrap gap="xs">
-          {badges}
-        </Inline>
-      )}
-    </RecordRow>
+      footnote={badges}
+    />
   );
 }

@@ -35,8 +35,9 @@ export interface Heading {
 /** A row carries the view that it was read for, since the list keeps its rows while the next view loads. */
 export type ViewedTask = ListedTask & { groupSize?: number; grouping: GroupField | 'due' | 'done' };
 
-export const isFiltered = (view: TaskView): boolean =>
-  [view.personId, view.projectId, view.addressId, view.siteId, view.stackId, view.onlyHigh, view.onlyDue].some(Boolean);
+const FILTERS = ['personId', 'projectId', 'addressId', 'siteId', 'stackId', 'onlyHigh', 'onlyDue'] as const;
+export const NO_FILTERS: Partial<TaskView> = Object.fromEntries(FILTERS.map((name) => [name, undefined]));
+export const isFiltered = (view: TaskView): boolean => FILTERS.some((name) => view[name]);
 
 export function filterOf(view: TaskView, userId: string, today: string): Filter<'task'> {
   const { tab, personId, projectId, addressId, siteId, stackId } = view;

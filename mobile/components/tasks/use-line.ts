@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { attempt } from '@/hooks/use-action';
 import { useEngine } from '@/stores/session';
@@ -9,17 +10,23 @@ export interface Line {
   submit(save: (text: string) => Promise<unknown>): Promise<void>;
 }
 
+export const lineKey = (name: string): string => `draft:line:${name}`;
+
 /** A line that is saved with Enter. What is typed is kept under `name`, so that it survives a killed app. */
 export function useLine(name: string): Line {
   const engine = useEngine();
-  const key = `draft:line:${name}`;
+  const key = lineKey(name);
+  const focused = useIsFocused();
   const [line, setLine] = useState<{ key: string; text: string }>();
   useEffect(() => {
+    if (!focused) return;
     void attempt(async () => {
       const text = await engine.kept<string>(key);
       if (text) setLine((typed) => (typed?.key === key ? typed : { key, text }));
     });
-  }, [engine, key]);
+    // Another screen may take the line over, so it is read again on coming back.
+    return () => setLine(undefined);
+  }, [engine, key, focused]);
 
   const text = line?.key === key ? line.text : '';
   function setText(next: string): void {

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 
 interface Props<T> extends Omit<FlashListProps<T>, 'data' | 'renderItem'> {
   /** `undefined` while they load, when nothing is shown in their place. */
@@ -8,6 +8,7 @@ interface Props<T> extends Omit<FlashListProps<T>, 'data' | 'renderItem'> {
   loadMore?(): void;
   header?: ReactElement;
   empty?: ReactElement;
+  ref?: Ref<FlashListRef<T>>;
 }
 
 const IN_PLACE = { disabled: true };

@@ -1,0 +1,28 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { signOut } from '@/stores/session-actions';
+import { centre } from '@/testing/notification-centre';
+import { openApp, PATIENT } from '@/testing/open-app';
+
+const pending = () =>
+  [...centre.pending.values()].map(({ content, trigger }) => [content.body, new Date(trigger.date).toISOString()]);
+const expectPending = (...wanted) => waitFor(() => expect(pending()).toEqual(wanted), PATIENT);
+
+test('a reminder follows its task from the sync to the next occurrence, and ends with the sign-in', async () => {
+  centre.status = 'granted';
+  const { api, engine, user } = await openApp();
+  const task = { title: 'Depot check', dueDate: '2099-01-05', dueTime: '09:30', repeat: 'FREQ=WEEKLY' };
+  const create = (recordId, more) => ({ entity: 'task', recordId, op: 'create', payload: { ...task, ...more } });
+  await act(async () => {
+    await api.server.push(user, { items: [create('mine', { assigneeId: user.id }), create('nobody’s')] });
+    engine.sync.nudge();
+  });
+  await expectPending(['Depot check', '2099-01-05T08:30:00.000Z']);
+
+  const [request] = centre.pending.values();
+  await act(async () => centre.listeners.forEach((listener) => listener({ notification: { request } })));
+  fireEvent.press(await screen.findByLabelText('Finish', {}, PATIENT));
+  await expectPending(['Depot check', '2099-01-12T08:30:00.000Z']);
+
+  await act(signOut);
+  await expectPending();
+});
