@@ -62,10 +62,6 @@ export const reports = phrases({
 
   previousMonth: ['Previous month', 'Vorheriger Monat', 'Mois précédent', 'Mese precedente'],
   nextMonth: ['Next month', 'Nächster Monat', 'Mois suivant', 'Mese successivo'],
-  open: ['Open', 'Offen', 'Ouvert', 'Aperto'],
-  submitted: ['Submitted', 'Eingereicht', 'Soumis', 'Inviato'],
-  approved: ['Approved', 'Genehmigt', 'Approuvé', 'Approvato'],
-  returned: ['Returned', 'Zurückgewiesen', 'Renvoyé', 'Rinviato'],
   unsettled: [
     '{n} entry is running or needs attention, and is not listed.|{n} entries are running or need attention, and are not listed.',
     '{n} Eintrag läuft noch oder ist ungeklärt und fehlt in der Liste.|{n} Einträge laufen noch oder sind ungeklärt und fehlen in der Liste.',
@@ -87,16 +83,8 @@ export const reports = phrases({
     'Vacanze residue nel {year}, dedotti i giorni pianificati (giorni)',
   ],
   absences: ['Absences', 'Absenzen', 'Absences', 'Assenze'],
-  holiday: ['Holiday', 'Ferien', 'Vacances', 'Vacanze'],
-  sick: ['Sick', 'Krankheit', 'Maladie', 'Malattia'],
-  training: ['Training', 'Weiterbildung', 'Formation', 'Formazione'],
-  other: ['Other', 'Andere', 'Autre', 'Altro'],
-  inLieu: ['Time off in lieu', 'Kompensation', 'Compensation', 'Compensazione'],
-  publicHoliday: ['Public holiday', 'Feiertag', 'Jour férié', 'Giorno festivo'],
   days: ['Days', 'Tage', 'Jours', 'Giorni'],
   entries: ['Entries', 'Einträge', 'Saisies', 'Voci'],
-  target: ['Target', 'Soll', 'Dû', 'Dovuto'],
-  worked: ['Actual', 'Ist', 'Réel', 'Effettivo'],
   absent: ['Absent', 'Absenz', 'Absent', 'Assente'],
   flexitime: ['Flexitime', 'Gleitzeit', 'Écart', 'Scarto'],
 

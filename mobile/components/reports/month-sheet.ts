@@ -13,12 +13,14 @@ import type { Wording } from '@/components/records/kind';
 import { common } from '@/locales/common';
 import { reports } from '@/locales/reports';
 import { time } from '@/locales/time';
+import { months } from '@/locales/time-months';
+import { office } from '@/locales/time-office';
 import { days, duration } from './amounts';
 import { readWorkNames } from './work-names';
 
 const DAY_FIGURES = [
-  ['targetMinutes', reports.target],
-  ['workedMinutes', reports.worked],
+  ['targetMinutes', time.target],
+  ['workedMinutes', time.actual],
   ['absentMinutes', reports.absent],
   ['flexitimeMinutes', reports.flexitime],
 ] as const;
@@ -40,15 +42,18 @@ function absencesTable({ t, format }: Wording, { total: { absences } }: Timeshee
     heading: t(reports.absences),
     columns: [t(time.absence), t(reports.days)],
     textColumns: 1,
-    rows: ABSENCE_KINDS.map((kind) => [t(reports[kind]), days(format, absences[kind] ?? 0)]),
+    rows: ABSENCE_KINDS.map((kind) => [t(time[kind]), days(format, absences[kind] ?? 0)]),
     total: [t(common.total), days(format, exactSum(Object.values(absences)))],
   };
 }
 
 function daysTable({ t, format }: Wording, sheet: Timesheet): Table {
   const remarkOf = ({ publicHoliday, absences }: Day): string =>
-    [...(publicHoliday ? (['publicHoliday'] as const) : []), ...ABSENCE_KINDS.filter((kind) => absences[kind])]
-      .map((remark) => t(reports[remark]))
+    [
+      ...(publicHoliday ? [office.publicHoliday] : []),
+      ...ABSENCE_KINDS.filter((kind) => absences[kind]).map((kind) => time[kind]),
+    ]
+      .map((remark) => t(remark))
       .join(', ');
   const figures = DAY_FIGURES.map(([figure]) => {
     const minutes = summableMinutes(sheet.days.map((day) => day[figure]));
@@ -96,10 +101,7 @@ export async function monthSheet(
   const { name, state, timesheet, entries, unsettled } = await readPayrollMonth(read, userId, yearMonth, today);
   return {
     title: `${t(reports.monthSheet)} ${name}, ${format.date(yearMonth, 'month')}`,
-    lines: [
-      `${t(common.status)}: ${t(reports[state])}`,
-      ...(unsettled ? [t(reports.unsettled, { n: unsettled })] : []),
-    ],
+    lines: [`${t(common.status)}: ${t(months[state])}`, ...(unsettled ? [t(reports.unsettled, { n: unsettled })] : [])],
     blocks: [
       balancesTable(wording, timesheet),
       absencesTable(wording, timesheet),
