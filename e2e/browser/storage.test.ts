@@ -41,8 +41,13 @@ test('an active project’s documents come by themselves, and freeing space spar
   await phone.sees('The documents of active projects are on this device.');
 
   await phone.offline();
-  await phone.open(`/app/Document?id=${(await firm.stored('document')).find(({ title }) => title === 'Plan').id}`);
+  await phone.open();
+  await phone.tab('More');
+  await phone.tap('Documents');
+  await phone.tap(/Plan/);
+  await phone.tab('Details');
   await phone.check('Always keep on this device');
+  await phone.page.getByRole('checkbox', { checked: true }).waitFor();
   await openSettings(phone);
   await phone.tap('Free up space');
   await phone.sees(/kB freed/, /^6\sMB$/);
@@ -69,6 +74,7 @@ test('a large file is uploaded from the browser in pieces', async () => {
     mimeType: 'application/octet-stream',
     buffer: randomBytes(6 * 2 ** 20),
   });
+  await office.sees(/^Plan.dwg · /);
   await office.tap('Save');
   await expect.poll(() => firm.stored('documentText'), { timeout: 120_000 }).toMatchObject([{ size: 6 * 2 ** 20 }]);
   expect(pieces).toHaveLength(6);
