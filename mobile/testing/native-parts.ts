@@ -81,3 +81,6 @@ jest.mock('@forestry/sync/api/http-api', () => ({
 }));
 
 jest.mock('expo-notifications', () => jest.requireActual('./notification-centre'));
+
+// Its classes extend native ones as the package loads.
+jest.mock('expo-contacts', () => ({ ContactField: {} }));

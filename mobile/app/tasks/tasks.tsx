@@ -83,7 +83,12 @@ function TasksPane({ params, ...pane }: { params: Params; openId?: string; onOpe
   ) : (
     <Inline style={styles.tight}>
       <ImportButton entity="task" />
-      <ExportButton entity="task" load={() => engine.list('task', { ...filter, orderBy: ['rank', 'id'] })} />
+      <ExportButton
+        entity="task"
+        load={() =>
+          engine.list('task', { ...(view.search || isFiltered(view) ? filter : {}), orderBy: ['rank', 'id'] })
+        }
+      />
     </Inline>
   );
   const footer = chosen ? (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, type GestureResponderEvent } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { FONT, SIZE, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
@@ -8,7 +8,7 @@ import { tapFeedback } from '@/lib/haptics';
 interface Props {
   label: string;
   checked: boolean;
-  onPress(): void;
+  onPress(event: GestureResponderEvent): void;
   /** A round mark selects. A square one finishes. */
   round?: boolean;
 }
@@ -26,7 +26,7 @@ export function Tick({ label, checked, onPress, round }: Props): ReactElement {
       role="checkbox"
       aria-checked={checked}
       aria-label={label}
-      onPress={() => (tapFeedback(), onPress())}
+      onPress={(event) => (tapFeedback(), onPress(event))}
       style={({ pressed }) => [styles.tick, pressed && styles.pressed]}
     >
       <Icon name={ICONS[round ? 'round' : 'square'][checked ? 1 : 0]} color="primary" size={FONT.xxl} />
