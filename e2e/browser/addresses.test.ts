@@ -84,3 +84,54 @@ test('a worker adds a haulier, stars, shares and links him, and gets him back fr
   await office.tap('Delete');
   await office.sees('This address is the customer of “Bäregg”');
 });
+
+test('a list imported offline is found, edited on two devices and merged', async () => {
+  const firm = await browserFirm();
+  await firm.push(firm.manager, create('address', { name: 'Hans Mueller', phone: '+41795550102', notes: 'Mornings' }));
+  const office = await firm.signedIn(firm.manager, { viewport: DESKTOP });
+  const phone = await firm.signedIn(firm.worker);
+  const csv = 'Name;Vorname;Ort;Natel\r\nMüller;Hans;Trub;079 555 01 02\r\nÄbi;Ueli;Langnau;079 555 77 88\r\n';
+
+  await phone.offline();
+  await openBook(phone);
+  await phone.tap('More actions');
+  await phone.tap('Import');
+  await phone.chooseFiles('Choose a file', { name: 'owners.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+  await phone.tap('Import 2');
+  await phone.tap('Back to the list');
+  await phone.fill({ Search: '555 01' });
+  await phone.seesNo('Äbi');
+  await phone.fill({ Search: 'muller trub' });
+  await phone.seesNo('Hans Mueller');
+  await phone.offline(false);
+  await expect.poll(() => firm.stored('address')).toHaveLength(3);
+
+  await phone.offline();
+  await openBook(office);
+  for (const [app, values] of [
+    [phone, { Street: 'Bäregg 312' }],
+    [office, { 'E-mail': 'hans@example.ch' }],
+  ]) {
+    await app.tap(/^Hans Müller/);
+    await app.tap('Edit');
+    await app.fill(values);
+    await app.tap('Save');
+  }
+  await phone.offline(false);
+  for (const app of [phone, office]) await app.sees('Bäregg 312', 'hans@example.ch');
+
+  await office.tap('More actions');
+  await office.tap('Duplicates');
+  await office.tap(/Same number/);
+  await office.sees('After the merge');
+  await office.tap('Merge');
+  await office.sees('No two addresses look alike.');
+  await phone.sees('Hans Mueller', 'Mornings', 'Bäregg 312', 'hans@example.ch');
+  expect(await firm.stored('address')).toHaveLength(2);
+
+  await office.tap('Back');
+  await office.tap('Undo the merge');
+  await phone.sees('Hans Müller');
+  await phone.seesNo('Mornings');
+  expect(await firm.stored('address')).toHaveLength(3);
+});

@@ -71,7 +71,7 @@ export const addresses = phrases({
   copied: ['Copied', 'Kopiert', 'Copié', 'Copiato'],
   share: ['Share as vCard', 'Als vCard teilen', 'Partager en vCard', 'Condividi come vCard'],
   people: ['People', 'Personen', 'Personnes', 'Persone'],
-  tasks: ['Tasks', 'Aufgaben', 'Tâches', 'Attività'],
+  tasks: ['Tasks', 'Aufgaben', 'Tâches', 'Compiti'],
   documents: ['Documents', 'Dokumente', 'Documents', 'Documenti'],
 
   customer: ['Customer', 'Kunde', 'Client', 'Cliente'],
@@ -102,7 +102,7 @@ export const addresses = phrases({
 });
 
 export const duplicates = phrases({
-  title: ['Duplicates', 'Dubletten', 'Doublons', 'Doppioni'],
+  title: ['Duplicates', 'Duplikate', 'Doublons', 'Doppioni'],
   warning: [
     'This address may be there already.',
     'Diese Adresse gibt es vielleicht schon.',
@@ -139,7 +139,7 @@ export const duplicates = phrases({
   ],
   keep: ['Keep this one', 'Diese behalten', 'Garder celle-ci', 'Tieni questo'],
   result: ['After the merge', 'Ergebnis', 'Résultat', 'Risultato'],
-  distinct: ['Not a duplicate', 'Keine Dublette', 'Pas un doublon', 'Non è un doppione'],
+  distinct: ['Not a duplicate', 'Kein Duplikat', 'Pas un doublon', 'Non è un doppione'],
   markedDistinct: [
     'Both addresses stay',
     'Beide Adressen bleiben',
@@ -177,5 +177,5 @@ export const CHANNEL_LABELS = new Map<string, Phrase>([
   ['mobile', ['Mobile', 'Mobil', 'Mobile', 'Cellulare']],
   ['work', ['Work', 'Geschäft', 'Travail', 'Lavoro']],
   ['home', ['Home', 'Privat', 'Domicile', 'Privato']],
-  ['other', ['Other', 'Andere', 'Autre', 'Altro']],
+  ['main', ['Main', 'Hauptnummer', 'Principal', 'Principale']],
 ]);

@@ -9,7 +9,7 @@ import { ImportButton } from '@/components/imports/import-button';
 import { TrashButton } from '@/components/trash/trash-button';
 import { Button, IconButton } from '@/components/ui/button';
 import { SearchInput } from '@/components/ui/input';
-import { Column, Columns } from '@/components/ui/layout';
+import { Column, Inline } from '@/components/ui/layout';
 import { EmptyState } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Split } from '@/components/ui/split';
@@ -17,6 +17,7 @@ import { SPACE } from '@/constants/tokens';
 import { useText } from '@/hooks/use-text';
 import { addresses, duplicates } from '@/locales/addresses';
 import { common } from '@/locales/common';
+import { imports } from '@/locales/imports';
 import { useEngine } from '@/stores/session';
 import { AddressDetail } from './address';
 
@@ -66,22 +67,29 @@ function Tools({ filter }: { filter: BookFilter }): ReactElement {
   const engine = useEngine();
   const navigation = useNavigation();
   return (
-    <Columns>
+    <Inline>
+      <Column grow>
+        <Button icon="merge" label={t(duplicates.title)} onPress={() => navigation.navigate('Duplicates')} />
+      </Column>
       <ImportButton entity="address" />
       <ExportButton entity="address" load={() => listAddresses(engine, filter)} />
-      <Button icon="merge" label={t(duplicates.title)} onPress={() => navigation.navigate('Duplicates')} />
-      <TrashButton entity="address" labelled />
-    </Columns>
+      <TrashButton entity="address" />
+    </Inline>
   );
 }
 
 function NoAddresses({ filter: { search, category, favourites } }: { filter: BookFilter }): ReactElement {
   const t = useText();
+  const navigation = useNavigation();
   if (search || category) return <EmptyState icon="search-off" text={t(common.nothingFound)} />;
   if (favourites) return <EmptyState icon="star-border" text={t(addresses.noFavourites)} />;
   return (
     <EmptyState icon="contacts" text={t(addresses.empty)}>
-      <ImportButton entity="address" />
+      <Button
+        icon="file-upload"
+        label={t(imports.addressTitle)}
+        onPress={() => navigation.navigate('Import', { entity: 'address' })}
+      />
     </EmptyState>
   );
 }

@@ -12,9 +12,9 @@ import { addresses } from '@/locales/addresses';
 import { showFlags } from '@/stores/notices';
 import { call } from './reach';
 
-/** The number that one tap calls. */
+/** The number that one tap calls, which is never a fax. */
 export const mainNumberOf = (address: Address): string | undefined =>
-  phonesOf(address).find(({ value }) => dialString(value))?.value;
+  phonesOf(address).find(({ label, value }) => dialString(value) && !/fax/i.test(label ?? ''))?.value;
 
 /** What tells two people of one name apart. */
 export const summaryOf = (address: Address): (string | null | undefined | false)[] => [

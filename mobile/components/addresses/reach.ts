@@ -1,5 +1,6 @@
 import type { Address } from '@forestry/core/addresses/address';
 import { dialString } from '@forestry/core/addresses/phone';
+import { toVCard } from '@forestry/core/imports/vcard-export';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { currentText } from '@/hooks/use-text';
@@ -20,6 +21,5 @@ export async function copy(text: string): Promise<void> {
 }
 
 export async function shareCard(address: Address): Promise<void> {
-  const { toVCard } = await import('@forestry/core/imports/vcard-export');
   await shareFile(`${address.name.slice(0, 60)}.vcf`, 'text/vcard', [toVCard([address])]);
 }
