@@ -87,7 +87,7 @@ test('a worker adds a haulier, stars, shares and links him, and gets him back fr
 
 test('a list imported offline is found, edited on two devices and merged', async () => {
   const firm = await browserFirm();
-  await firm.push(firm.manager, create('address', { name: 'Hans Mueller', phone: '+41795550102', notes: 'Mornings' }));
+  await firm.push(firm.manager, create('address', { name: 'H. Mueller', phone: '+41795550102', notes: 'Mornings' }));
   const office = await firm.signedIn(firm.manager, { viewport: DESKTOP });
   const phone = await firm.signedIn(firm.worker);
   const csv = 'Name;Vorname;Ort;Natel\r\nMüller;Hans;Trub;079 555 01 02\r\nÄbi;Ueli;Langnau;079 555 77 88\r\n';
@@ -102,7 +102,7 @@ test('a list imported offline is found, edited on two devices and merged', async
   await phone.fill({ Search: '555 01' });
   await phone.seesNo('Äbi');
   await phone.fill({ Search: 'muller trub' });
-  await phone.seesNo('Hans Mueller');
+  await phone.seesNo('H. Mueller');
   await phone.offline(false);
   await expect.poll(() => firm.stored('address')).toHaveLength(3);
 
@@ -126,7 +126,7 @@ test('a list imported offline is found, edited on two devices and merged', async
   await office.sees('After the merge');
   await office.tap('Merge');
   await office.sees('No two addresses look alike.');
-  await phone.sees('Hans Mueller', 'Mornings', 'Bäregg 312', 'hans@example.ch');
+  await phone.sees('H. Mueller', 'Mornings', 'Bäregg 312', 'hans@example.ch');
   expect(await firm.stored('address')).toHaveLength(2);
 
   await office.tap('Back');
