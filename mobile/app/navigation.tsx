@@ -1,6 +1,7 @@
 import {
   createNavigationContainerRef,
   createStaticNavigation,
+  type ParamListBase,
   type StaticParamList,
   type Theme,
 } from '@react-navigation/native';
@@ -81,7 +82,7 @@ declare global {
   }
 }
 
-export const navigationRef = createNavigationContainerRef();
+export const navigationRef = createNavigationContainerRef<ParamListBase>();
 
 const Container = createStaticNavigation(RootStack);
 const TITLE = { formatter: (): string => common.appName[0] };

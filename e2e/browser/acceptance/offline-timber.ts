@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { create } from '@forestry/server/testing/test-server';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
-import { browserFirm } from '../support/browser-firm';
-import { DESKTOP } from '../support/chromium';
+import { expect } from 'vitest';
+import { browserFirm } from '../../support/browser-firm';
+import { DESKTOP } from '../../support/chromium';
 
 const FOREST = { geolocation: { latitude: 46.886, longitude: 7.862 }, permissions: ['geolocation', 'camera'] };
 const FAKE_CAMERA = ['--use-fake-ui-for-media-stream', '--use-fake-device-for-media-stream'];
@@ -15,7 +15,8 @@ const sidewaysPhoto = () =>
     .jpeg()
     .toBuffer();
 
-test('a day in the forest with no signal reaches the office', async () => {
+/** A day in the forest with no signal reaches the office. */
+export async function offlineTimber() {
   const firm = await browserFirm();
   await firm.push(firm.manager, create('project', { name: 'Bäregg' }));
   const office = await firm.signedIn(firm.manager, { viewport: DESKTOP, colorScheme: 'dark' });
@@ -113,4 +114,4 @@ test('a day in the forest with no signal reaches the office', async () => {
   await office.tap(/2 photos/);
   const loaded = '[...document.querySelectorAll("img[src^=blob]")].filter((image) => image.naturalWidth > 0).length';
   await expect.poll(() => office.page.evaluate(loaded), { timeout: 30_000 }).toBe(2);
-});
+}

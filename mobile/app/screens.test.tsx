@@ -1,0 +1,28 @@
+import { ENTITIES } from '@forestry/core/records/registry';
+import { act, screen } from '@testing-library/react-native';
+import { openApp } from '@/testing/open-app';
+import { screensWith } from '@/testing/screens';
+import { furnish } from '../../e2e/simulation/moves';
+import { randomFrom } from '../../e2e/simulation/random';
+import { navigationRef } from './navigation';
+
+test('every screen renders, with a record of each type', async () => {
+  const { engine, user, go } = await openApp();
+  let words = 0;
+  const world = { random: randomFrom(1), now: Date.now(), firm: { manager: user, worker: user, colleague: user } };
+  await act(() => furnish(world, { engine, user }, { word: () => `Word ${++words}` }));
+  await act(() => engine.create('address', { name: 'Sägerei' }));
+  const ids = {};
+  for (const { name } of ENTITIES) ids[name] = await engine.pluck(name, ['id']);
+  const screens = screensWith((entity, index = 0) => ids[entity][index].id);
+  expect(['Tabs', ...Object.keys(screens)].sort()).toEqual([...navigationRef.getRootState().routeNames].sort());
+
+  const tabs = ['Timber', 'Projects', 'More'].map((tab) => ['Tabs', { screen: tab }]);
+  for (const [name, params] of [...tabs, ...Object.entries(screens)]) {
+    await go(name, params);
+    await act(() => new Promise((resolve) => setTimeout(resolve, 30)));
+    const failures = screen.queryAllByText(/That did not work|has been deleted/).map(({ props }) => props.children);
+    expect([name, failures, screen.queryAllByRole('heading').length > 0]).toEqual([name, [], true]);
+    if (name !== 'Tabs') await act(async () => navigationRef.goBack());
+  }
+});

@@ -1,0 +1,38 @@
+/** Every screen behind the sign-in but the tabs, with its params. `idOf` gives the id of a record of that type. */
+export function screensWith(idOf: (entity: string, index?: number) => string) {
+  const of = (entity) => ({ id: idOf(entity) });
+  const projectId = idOf('project');
+  const plain = `Sync Settings Emergency Addresses Duplicates Trash Documents RescuePoints EmergencyNumbers Reports Tasks
+    TaskTemplates Caliper TimeDay TimeWeek TimeMonth AbsenceForm QrScan Review People CostCentres QrCodes QrCodeForm PublicHolidays`;
+  return {
+    ...Object.fromEntries(plain.split(/\s+/).map((name) => [name, undefined])),
+    Address: of('address'),
+    AddressForm: of('address'),
+    AddressMerge: { firstId: idOf('address'), secondId: idOf('address', 1) },
+    Import: { entity: 'address' },
+    Document: of('document'),
+    DocumentForm: of('document'),
+    Task: of('task'),
+    TaskForm: of('task'),
+    TaskTemplate: of('taskTemplate'),
+    RescuePointForm: of('rescuePoint'),
+    EmergencyNumberForm: of('emergencyNumber'),
+    Project: of('project'),
+    ProjectForm: of('project'),
+    ProjectMap: { projectId },
+    SiteForm: of('site'),
+    AcceptanceForm: { projectId },
+    WoodList: of('woodList'),
+    WoodListForm: of('woodList'),
+    StackForm: of('logStack'),
+    StemForm: of('stem'),
+    ListedNames: { list: 'species' },
+    ListedNameForm: { list: 'species' },
+    EntryForm: of('timeEntry'),
+    Person: of('user'),
+    PersonForm: of('user'),
+    OpeningBalanceForm: { userId: idOf('user') },
+    CostCentreForm: of('costCentre'),
+    QrCode: of('qrCode'),
+  };
+}
