@@ -90,3 +90,5 @@ jest.mock('react-native-ble-plx', () => {
   const idle = { onStateChange: (listener) => (listener('PoweredOff'), { remove() {} }), stopDeviceScan: async () => undefined };
   return { ...jest.requireActual('react-native-ble-plx'), BleManager: jest.fn(() => idle) };
 });
+
+jest.mock('react-native-modal-datetime-picker', () => () => null);
