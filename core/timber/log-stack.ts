@@ -72,10 +72,7 @@ export const logStack = defineEntity('logStack', {
   stepwise: ['status'],
   refs: { woodListId: uses('woodList') },
   lookups: ['woodListId'],
-  indexes: [
-    ['woodListId', 'id', 'volumeM3'],
-    ['status', 'woodListId', 'volumeM3'],
-  ],
+  indexes: [['createdAt'], ['woodListId', 'id', 'volumeM3'], ['status', 'woodListId', 'volumeM3']],
   derive({ after }) {
     after.photoIds ??= [];
     after.conversionFactor ??= DEFAULT_CONVERSION_FACTOR;

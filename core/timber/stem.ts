@@ -24,7 +24,7 @@ export const stem = defineEntity('stem', {
   fields,
   refs: { woodListId: uses('woodList') },
   lookups: ['woodListId'],
-  indexes: [['woodListId', 'id', 'volumeM3']],
+  indexes: [['woodListId', 'id', 'volumeM3'], ['createdAt']],
   derive({ after }) {
     after.volumeM3 = stemVolume(after.lengthM, after.diametersCm);
   },

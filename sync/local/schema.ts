@@ -10,6 +10,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     `CREATE TABLE records (
       entity TEXT NOT NULL, id TEXT NOT NULL, version INTEGER NOT NULL, deleted INTEGER NOT NULL,
       local INTEGER NOT NULL, sort TEXT, search TEXT, body BLOB NOT NULL, PRIMARY KEY (entity, id))`,
+    'CREATE INDEX records_unversioned ON records (entity, version) WHERE version = 0',
     // A record as it is without its unsent changes.
     `CREATE TABLE bases (entity TEXT NOT NULL, id TEXT NOT NULL, body TEXT NOT NULL, PRIMARY KEY (entity, id))`,
     `CREATE TABLE outbox (

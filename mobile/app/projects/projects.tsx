@@ -32,7 +32,7 @@ export function ProjectsScreen(): ReactElement {
         <Screen title={t(common.projects)} layout="fill" footer={add}>
           <List
             rows={rows}
-            loadMore={() => navigation.isFocused() && loadMore()}
+            loadMore={loadMore}
             empty={<EmptyState icon="assignment" text={t(isManager ? projects.emptyManager : projects.emptyWorker)} />}
             renderRow={(project) => (
               <RecordRow

@@ -56,8 +56,7 @@ export function WoodListDetail({ id: woodListId }: { id: string }): ReactElement
     >
       <List
         rows={rows}
-        // In the browser, the rows of a covered screen have no height, so the list would load to its end.
-        loadMore={() => navigation.isFocused() && loadMore()}
+        loadMore={loadMore}
         header={totals && <VolumeTotals totals={totals} />}
         empty={<EmptyState icon="forest" text={t(timber.emptyList)} />}
         renderRow={(piece) => ('method' in piece ? <StackRow stack={piece} /> : <StemRow stem={piece} />)}

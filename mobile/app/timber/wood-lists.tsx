@@ -43,7 +43,7 @@ export function WoodListsScreen(): ReactElement {
           <ListFilterBar filter={filter} onChange={setFilter} />
           <List
             rows={rows}
-            loadMore={() => navigation.isFocused() && loadMore()}
+            loadMore={loadMore}
             empty={<EmptyState icon="forest" text={t(projectId || status ? timber.noMatch : timber.noLists)} />}
             renderRow={(list) => (
               <RecordRow
