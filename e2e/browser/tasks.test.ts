@@ -52,7 +52,7 @@ test('two workers tick a repeating task offline, and one next occurrence appears
   await expect.poll(() => firm.stored('taskComment'), { timeout: 30_000 }).toHaveLength(2);
   for (const app of [ueli, res, office]) {
     await app.tab('Done');
-    await app.sees('2/2', /2 comments/);
+    await app.sees('2/2', /2\scomments/);
     await app.tab('All');
     await app.sees('0/2');
     expect(await boxes(app, 'Done: Depot check').count()).toBe(1);
