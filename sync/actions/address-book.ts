@@ -68,7 +68,8 @@ export async function listAddresses(read: Reader, filter: BookFilter, limit?: nu
     categories: filter.category ? { has: filter.category } : undefined,
     id: filter.favourites ? { in: await readFavouriteIds(read) } : undefined,
   };
-  return read.list('address', { where, search: filter.search, orderBy: ['sortName', 'id'], limit });
+  // Searching for a category's name rules out most addresses without opening them.
+  return read.list('address', { where, search: filter.search || filter.category, orderBy: ['sortName', 'id'], limit });
 }
 
 /** The categories that any address has, A to Z. */

@@ -1,7 +1,8 @@
 import { sectionOf } from '@forestry/core/addresses/sections';
 import { listAddresses, type BookFilter } from '@forestry/sync/actions/address-book';
 import type { Local } from '@forestry/sync/local/reader';
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { List } from '@/components/ui/list';
 import { SectionHeading } from '@/components/ui/row';
 import { usePaged } from '@/hooks/use-live';
@@ -31,8 +32,11 @@ interface Props {
 /** The filtered address book in sections from A to Z. */
 export function AddressList({ filter, selectedId, empty, onOpen }: Props): ReactElement {
   const { rows, loadMore } = usePaged([filter], (read, limit) => listAddresses(read, filter, limit));
+  const list = useRef<FlashListRef<Line>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
   return (
     <List
+      ref={list}
       rows={rows && withHeadings(rows)}
       loadMore={loadMore}
       // Each load is twice the last, so it starts earlier: when three quarters of the rows have gone by.
