@@ -27,7 +27,7 @@ export interface Query<E extends EntityName> extends Filter<E> {
   offset?: number;
 }
 
-const COLUMNS: Record<string, string> = { id: 'id', version: 'version', sortName: 'sort' };
+const COLUMNS: Record<string, string> = { id: 'id', version: 'version', sortName: 'sort', searchText: 'search' };
 const OPERATORS = { not: 'IS NOT', gte: '>=', gt: '>', lte: '<=', lt: '<' } as const;
 
 function checkedName(name: string): string {

@@ -37,7 +37,8 @@ function indexesOf({ name, lookups = [], files = [], indexes = [], sortName }: E
   return [
     ...single.map((field) => index([field], ` AND ${columnOf(field)} IS NOT NULL`)),
     ...indexes.map((fields) => index(fields, ' AND deleted = 0')),
-    ...(sortName ? [index(['sortName', 'id'], ' AND deleted = 0')] : []),
+    // With the search text in it, a search by name order reads no record that it does not show.
+    ...(sortName ? [index(['sortName', 'id', 'searchText'], ' AND deleted = 0')] : []),
   ];
 }
 

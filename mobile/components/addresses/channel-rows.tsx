@@ -64,7 +64,7 @@ export function ChannelRows({ address }: { address: Address }): ReactElement {
             icon="place"
             title={lines.join('\n')}
             detail={named(place.label, addresses.postal)}
-            onPress={() => attempt(() => openInMapApp(lines.join(', ')))}
+            onPress={() => attempt(async () => (await openInMapApp(lines.join(', '))) || copy(lines.join('\n')))}
             after={copyButton(lines.join(', '), [address.name, ...lines].join('\n'))}
           />
         );
