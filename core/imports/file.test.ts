@@ -32,6 +32,7 @@ test('a file past a limit is refused', async () => {
   expect(await refusal('address', new Uint8Array(LIMITS.importBytes + 1))).toBe('too_large');
   expect(await refusal('task', `Task\n${'a\n'.repeat(LIMITS.importRecords + 1)}`)).toBe('too_many');
   expect(await refusal('address', vcard('FN:a').repeat(LIMITS.importRecords + 1))).toBe('too_many');
+  expect(await refusal('address', `Name;Ort\nUeli${';'.repeat(1000)}x`)).toBe('too_wide');
 
   const zip = zipSync({ 'xl/workbook.xml': bytesOf('x') }, { level: 0 });
   const directory = Buffer.from(zip).indexOf('PK\x01\x02');

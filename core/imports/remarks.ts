@@ -1,6 +1,7 @@
 import { LIMITS } from '../wire/limits';
 
 const MB = 1024 * 1024;
+export const MAX_COLUMNS = 1000;
 
 /** Why a whole file is refused, in the command line's words. The app has its own wording in each language. */
 const FAILURES = {
@@ -8,6 +9,7 @@ const FAILURES = {
   too_large: `The file is larger than the limit of ${LIMITS.importBytes / MB} MB`,
   too_large_unpacked: `Unpacked, the file is larger than the limit of ${LIMITS.importUnpackedBytes / MB} MB`,
   too_many: `The file holds more than the limit of ${LIMITS.importRecords.toLocaleString('en-US')} records`,
+  too_wide: `The sheet has more than the limit of ${MAX_COLUMNS.toLocaleString('en-US')} columns`,
   unreadable: 'The file is damaged or protected by a password. Save it again as CSV or Excel',
   not_addresses:
     'The file is not an address list. It must be a vCard file, or a CSV or Excel sheet with headings such as Name, Street and Phone',

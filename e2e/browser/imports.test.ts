@@ -28,6 +28,7 @@ test('addresses are imported offline, with a changed column, exported, and undon
   await phone.offline();
   await phone.tab('More');
   await phone.tap(/Addresses/);
+  await phone.tap('More actions');
   await phone.tap('Import');
   await phone.chooseFiles('Choose a file', fileOf('plan.pdf', Buffer.from('%PDF-1.7')));
   await phone.sees('This file is not an address list');

@@ -21,6 +21,12 @@ export const importFailures = phrases<FailureCode>({
     'Le fichier contient plus de {records} éléments. Divisez-le.',
     'Il file contiene più di {records} elementi. Lo divida.',
   ],
+  too_wide: [
+    'The sheet has more than {columns} columns.',
+    'Die Tabelle hat mehr als {columns} Spalten.',
+    'La feuille a plus de {columns} colonnes.',
+    'Il foglio ha più di {columns} colonne.',
+  ],
   unreadable: [
     'The file is damaged or protected by a password. Save it again as CSV or Excel.',
     'Die Datei ist beschädigt oder mit einem Passwort geschützt. Speichern Sie sie neu als CSV oder Excel.',

@@ -3,8 +3,8 @@ import type { TaskField } from '@forestry/core/imports/tasks/columns';
 import { phrases } from './phrase';
 
 export const imports = phrases({
-  import: ['Import', 'Importieren', 'Importer', 'Importa'],
-  export: ['Export', 'Exportieren', 'Exporter', 'Esporta'],
+  import: ['Import', 'Import', 'Importer', 'Importa'],
+  export: ['Export', 'Export', 'Exporter', 'Esporta'],
   address: ['Addresses', 'Adressen', 'Adresses', 'Indirizzi'],
   task: ['Tasks', 'Aufgaben', 'Tâches', 'Compiti'],
   addressTitle: ['Import addresses', 'Adressen importieren', 'Importer des adresses', 'Importa indirizzi'],
@@ -30,7 +30,7 @@ export const imports = phrases({
     'L’app non può leggere i contatti. Lo consenta nelle impostazioni, oppure importi un file vCard.',
   ],
   reading: ['Read the file', 'Datei lesen', 'Lire le fichier', 'Leggere il file'],
-  comparing: ['Look for duplicates', 'Duplikate suchen', 'Chercher les doublons', 'Cercare i doppioni'],
+  comparing: ['Look for duplicates', 'Dubletten suchen', 'Chercher les doublons', 'Cercare i doppioni'],
   saving: ['Save', 'Speichern', 'Enregistrer', 'Salvare'],
   undoing: ['Undo the import', 'Import zurücknehmen', 'Annuler l’import', 'Annulla l’importazione'],
   preview: ['Preview', 'Vorschau', 'Aperçu', 'Anteprima'],

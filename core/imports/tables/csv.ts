@@ -3,7 +3,7 @@ import { unguard } from '../csv-export';
 import { checkCount, ImportFailure, remarkAt } from '../remarks';
 import type { Subject } from '../subject';
 import { tidy } from '../text';
-import { findHeader, HEADER_ROWS, isFilled, mappedCount, type Table } from './table';
+import { addRow, findHeader, HEADER_ROWS, mappedCount, type Table } from './table';
 
 const SEPARATORS = [';', ',', '\t', '|'];
 const SAMPLE_LENGTH = 50_000;
@@ -12,7 +12,7 @@ const MAX_BROKEN_ROWS = 100;
 /** `="079…"` is how some programs keep Excel from dropping a zero. */
 const TEXT_FORMULA = /^="([^"]*)"$/;
 
-const cellOf = (raw: string): string => tidy(unguard(raw.replace(TEXT_FORMULA, '$1')));
+const cellOf = (raw: string): string => raw && tidy(unguard(raw.replace(TEXT_FORMULA, '$1')));
 
 function countLines(text: string, from: number, to: number): number {
   let count = 0;
@@ -38,8 +38,7 @@ function parse(text: string, delimiter: string, enough: (table: Table) => boolea
           rest = piece.slice(end + 1);
           return parser.abort();
         }
-        const cells = data.map(cellOf);
-        if (isFilled(cells)) table.rows.push({ line, cells });
+        addRow(table.rows, line, data.map(cellOf));
         line += countLines(piece, start, meta.cursor);
         start = meta.cursor;
         if (enough(table)) parser.abort();
@@ -51,21 +50,21 @@ function parse(text: string, delimiter: string, enough: (table: Table) => boolea
 
 const isHopeless = ({ remarks }: Table): boolean => remarks.length > MAX_BROKEN_ROWS;
 
-/** The separator under which the most headings are known, or else the one that splits the most. */
+/** How well a separator fits: best by the headings that it brings out, and else by the rows that it splits. */
+function fitOf(separator: string, text: string, subject: Subject): number {
+  const enough = (table: Table): boolean => table.rows.length > HEADER_ROWS || isHopeless(table);
+  const { rows } = parse(text.slice(0, SAMPLE_LENGTH), separator, enough);
+  const columns = findHeader(rows, subject)?.columns ?? [];
+  const split = rows.filter(({ cells }) => cells.length > 1).length / (rows.length + 1);
+  if (columns.length > 1) return 1 + mappedCount(columns) + split;
+  // Under a single heading, commas are more likely part of the text than separators.
+  if (columns.length === 1) return 0.25;
+  return separator === ',' ? split / 4 : split;
+}
+
 function separatorOf(text: string, subject: Subject): string {
-  const scores = SEPARATORS.map((separator) => {
-    const { rows } = parse(
-      text.slice(0, SAMPLE_LENGTH),
-      separator,
-      (table) => table.rows.length > HEADER_ROWS || isHopeless(table),
-    );
-    const columns = findHeader(rows, subject)?.columns;
-    // Under a wrong separator a title passes for the heading of a single column, and a comma in it splits nothing.
-    if (columns?.length === 1) return separator === SEPARATORS[0] ? 0.5 : 0.25;
-    const splitRows = rows.filter(({ cells }) => cells.length > 1).length;
-    return columns ? mappedCount(columns) * HEADER_ROWS * 2 + splitRows : splitRows > rows.length - 4 ? splitRows : 0;
-  });
-  return SEPARATORS[scores.indexOf(Math.max(...scores))]!;
+  const fits = SEPARATORS.map((separator) => fitOf(separator, text, subject));
+  return SEPARATORS[fits.indexOf(Math.max(...fits))]!;
 }
 
 /** Takes text whose lines end in line feeds. */

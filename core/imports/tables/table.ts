@@ -1,4 +1,4 @@
-import type { Place, Remark } from '../remarks';
+import { ImportFailure, MAX_COLUMNS, type Place, type Remark } from '../remarks';
 import type { Subject } from '../subject';
 import { keyOf, oneLine } from '../text';
 
@@ -15,8 +15,13 @@ export interface Table {
 
 const RULE = /^[-=_*`~]{3,}$/;
 
-/** A row that is only ruled, as with `-----`, counts as blank. */
-export const isFilled = (cells: readonly string[]): boolean => cells.some((cell) => cell && !RULE.test(cell));
+/** Adds a row without the empty cells at its end. One that is blank, or only ruled as with `-----`, is passed over. */
+export function addRow(rows: Row[], line: number, raw: readonly (string | undefined)[]): void {
+  let width = raw.length;
+  while (width > 0 && !raw[width - 1]) width--;
+  const cells = Array.from({ length: Math.min(width, MAX_COLUMNS + 1) }, (_, index) => raw[index] ?? '');
+  if (width > MAX_COLUMNS || cells.some((cell) => cell && !RULE.test(cell))) rows.push({ line, cells });
+}
 
 /** Goes into the notes, after its heading. */
 export const EXTRA = 'extra';
@@ -41,7 +46,6 @@ export interface Layout {
 
 /** How far down the headings may be, under a title or a letterhead. */
 export const HEADER_ROWS = 30;
-const MAX_COLUMNS = 1000;
 
 export const mappedCount = (columns: readonly Column[]): number =>
   columns.filter(({ field }) => field !== EXTRA && field !== IGNORE).length;
@@ -50,7 +54,7 @@ export const mappedCount = (columns: readonly Column[]): number =>
 export function findHeader(rows: readonly Row[], subject: Subject): Layout | undefined {
   let best: Layout | undefined;
   for (const [header, { cells }] of rows.slice(0, HEADER_ROWS).entries()) {
-    const columns = subject.recognise(cells.slice(0, MAX_COLUMNS).map(oneLine));
+    const columns = subject.recognise(cells.map(oneLine));
     // A lone heading counts only over a single column: over several it is the sheet's title.
     const isTitle = cells.filter(Boolean).length === 1 && rows.slice(header + 1, header + 4).some(hasSeveralCells);
     if (isTitle || !subject.isHeader(columns)) continue;
@@ -65,6 +69,7 @@ const hasSeveralCells = ({ cells }: Row): boolean => cells.filter(Boolean).lengt
 export function layoutOf({ rows }: Table, subject: Subject): Layout {
   const found = findHeader(rows, subject);
   const width = rows.reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
+  if (width > MAX_COLUMNS) throw new ImportFailure('too_wide');
   const unnamed = (index: number): Column =>
     found ? { heading: '', field: EXTRA } : { heading: oneLine(rows[0]!.cells[index] ?? ''), field: EXTRA };
   return {

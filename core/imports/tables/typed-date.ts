@@ -54,7 +54,7 @@ export function readTime(typed: string): string | undefined {
   return `${pad(halfDay ? (+hours % 12) + (unit === 'pm' ? 12 : 0) : hours)}:${minutes ?? '00'}`;
 }
 
-/** The order that a column's dates with slashes prove, as 25/04/2027 does, unless others prove the opposite. */
+/** The order that a sheet's dates with slashes prove, as 25/04/2027 does, unless others prove the opposite. */
 export function provenOrder(cells: readonly string[]): DateOrder | undefined {
   const dates = cells.flatMap((cell) => [SLASHED.exec(plain(cell).replace(WEEKDAY, '')) ?? []]);
   const [dayFirst, monthFirst] = [1, 2].map((at) => dates.some((date) => +date[at]! > 12 && +date[3 - at]! <= 12));

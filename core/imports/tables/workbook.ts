@@ -4,7 +4,7 @@ import { LIMITS } from '../../wire/limits';
 import { unguard } from '../csv-export';
 import { ImportFailure } from '../remarks';
 import { tidy } from '../text';
-import { isFilled, type Row, type Table } from './table';
+import { addRow, type Row, type Table } from './table';
 
 /** Packs the parts again without compression, so that none can unpack to more than the size that it declares. */
 function unpacked(zip: Uint8Array): Uint8Array {
@@ -46,8 +46,7 @@ export function readWorkbook(bytes: Uint8Array, zipped: boolean): Table[] {
     const rows: Row[] = [];
     // The arrays have holes, which `forEach` passes over.
     (book.Sheets[sheet]?.['!data'] as CellObject[][] | undefined)?.forEach((row, index) => {
-      const cells = Array.from(row ?? [], (cell) => textOf(cell, date1904));
-      if (isFilled(cells)) rows.push({ line: index + 1, cells });
+      addRow(rows, index + 1, row?.map((cell) => textOf(cell, date1904)) ?? []);
     });
     return { sheet, rows, remarks: [] };
   }).filter(({ rows }) => rows.length > 0);

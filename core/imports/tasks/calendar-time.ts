@@ -26,30 +26,33 @@ function namedZone(id: string): Zone | undefined {
   return undefined;
 }
 
-/** A zone as the file describes it. Outlook's "W. Europe Standard Time" is known in no other way. */
-function describedZone(id: string, text: string): Zone | undefined {
-  for (const block of text.split(/^BEGIN:VTIMEZONE$/m).slice(1)) {
-    const body = block.split(/^END:VTIMEZONE$/m)[0]!;
-    // A zone changes once a year. Any other rule could keep the library busy for hours.
-    if (/^RRULE:(?!.*FREQ=YEARLY)|BY(HOUR|MINUTE|SECOND)=\d+,/im.test(body)) continue;
-    try {
-      const zone = new ICAL.Timezone(ICAL.Component.fromString(`BEGIN:VTIMEZONE${body}END:VTIMEZONE`));
-      const toInstant: Zone = (date, time) => {
-        const wall = ICAL.Time.fromDateTimeString(`${date}T${time}:00`);
-        return Date.parse(`${date}T${time}Z`) - zone.utcOffset(wall) * 1000;
-      };
-      if (zone.tzid.replace(/\\/g, '') === id && toInstant('2000-01-01', '00:00')) return toInstant;
-    } catch {
-      // A description that cannot be read leaves the zone unknown.
-    }
+/** The file's own descriptions of zones, by their ids. */
+function descriptionsIn(text: string): Map<string | undefined, string> {
+  const blocks = text.split(/^BEGIN:VTIMEZONE$/m).slice(1);
+  const bodies = blocks.map((block) => block.split(/^END:VTIMEZONE$/m)[0]!);
+  return new Map(bodies.map((body) => [/^TZID:(.*)/m.exec(body.replace(/\n[ \t]|\\/g, ''))?.[1], body]));
+}
+
+/** Outlook's "W. Europe Standard Time" is known in no other way than by its description. */
+function describedZone(body: string | undefined): Zone | undefined {
+  // A zone changes once a year. Any other rule could keep the library busy for hours.
+  if (!body || /^RRULE:(?!.*FREQ=YEARLY)|BY(HOUR|MINUTE|SECOND)=\d+,/im.test(body)) return undefined;
+  try {
+    const zone = new ICAL.Timezone(ICAL.Component.fromString(`BEGIN:VTIMEZONE${body}END:VTIMEZONE`));
+    const toInstant: Zone = (date, time) =>
+      Date.parse(`${date}T${time}Z`) - zone.utcOffset(ICAL.Time.fromDateTimeString(`${date}T${time}:00`)) * 1000;
+    // The library reads the rules only when it is first asked.
+    return toInstant('2000-01-01', '00:00') ? toInstant : undefined;
+  } catch {
+    return undefined;
   }
-  return undefined;
 }
 
 export type MomentReader = (property: Property) => CalendarMoment | 'bad_date' | 'unknown_zone';
 
 /** Reads the dates of one file into the company's zone. A date alone, or a time without a zone, stays as it is. */
 export function momentReader(text: string, timeZone: string): MomentReader {
+  const descriptions = descriptionsIn(text);
   const zones = new Map<string, Zone | undefined>();
   return (property) => {
     const [, year, month, day, hours, minutes, utc] = VALUE.exec(property.raw.trim()) ?? [];
@@ -58,7 +61,7 @@ export function momentReader(text: string, timeZone: string): MomentReader {
     const time = hours && `${hours}:${minutes}`;
     const id = utc ? 'UTC' : parameterOf(property, 'TZID');
     if (!time || !id) return { date, time, writtenDate: date };
-    if (!zones.has(id)) zones.set(id, namedZone(id) ?? describedZone(id, text));
+    if (!zones.has(id)) zones.set(id, namedZone(id) ?? describedZone(descriptions.get(id)));
     const instant = zones.get(id)?.(date, time);
     if (instant === undefined) return 'unknown_zone';
     return { date: dateIn(instant, timeZone), time: timeIn(instant, timeZone), writtenDate: date };

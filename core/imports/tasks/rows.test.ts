@@ -26,7 +26,7 @@ test('a date that cannot be read is named with its line, never guessed', async (
   expect(remarks).toEqual([2, 3, 4, 5, 6, 7].map((line) => [line, line === 5 ? 'unclear_date' : 'bad_date']));
 });
 
-test('the order of a date with slashes comes from its column, or from the user', async () => {
+test('the order of a date with slashes comes from its sheet, or from the user', async () => {
   expect(await dueDates(['03/04/2027', '25/04/2027'])).toEqual(['2027-04-03', '2027-04-25']);
   expect(await dueDates(['03/04/2027', '4/25/2027'])).toEqual(['2027-03-04', '2027-04-25']);
   expect(await dueDates(['03/04/2027'], { dateOrder: 'day-first' })).toEqual(['2027-04-03']);
@@ -52,6 +52,13 @@ test.each([
       assigneeId: 'u',
       projectId: 'p',
     },
+  ]);
+});
+
+test('a list of one column keeps its commas', async () => {
+  expect((await preview('task', 'Aufgabe\nZaun, Süd\nWeg, Nord')).records).toMatchObject([
+    { title: 'Zaun, Süd' },
+    { title: 'Weg, Nord' },
   ]);
 });
 

@@ -43,14 +43,14 @@ function stepOf(line: string): Step {
 
 interface Context extends Sheet {
   timeZone: string;
-  orders: readonly (DateOrder | undefined)[];
+  dateOrder: DateOrder | undefined;
   remarks: Remark[];
 }
 
 /** Returns why the row is left out, if it is. */
 function take(draft: Draft, cell: string, index: number, context: Context): RemarkCode | undefined {
   const { field, heading } = context.columns[index]!;
-  const { timeZone, orders, remarks } = context;
+  const { timeZone, dateOrder, remarks } = context;
   const note = (): undefined => void draft.extras.push(noteLine(heading, cell));
   if (field === 'title') draft.title = oneLine(`${draft.title} ${cell}`);
   else if (field === 'notes') draft.notes.push(cell);
@@ -59,7 +59,7 @@ function take(draft: Draft, cell: string, index: number, context: Context): Rema
   else if (NO_VALUE.test(cell) || isFiller('', cell)) return undefined;
   else if (field === 'assignee' || field === 'project') draft[field] = oneLine(cell);
   else if (field === 'dueDate') {
-    const moment = readMoment(cell, timeZone, orders[index]);
+    const moment = readMoment(cell, timeZone, dateOrder);
     if (typeof moment === 'string') return moment;
     draft.dueDate = moment.date;
     draft.dueTime ??= moment.time;
@@ -68,7 +68,7 @@ function take(draft: Draft, cell: string, index: number, context: Context): Rema
     if (!draft.dueTime) return 'bad_time';
   } else if (field === 'done' && answerOf(cell)) draft.done ||= answerOf(cell) === 'yes';
   else if (field === 'done' || field === 'doneAt') {
-    const moment = readMoment(cell, timeZone, orders[index]);
+    const moment = readMoment(cell, timeZone, dateOrder);
     if (typeof moment === 'string') return field === 'done' && moment === 'bad_date' ? note() : moment;
     draft.done = true;
     draft.doneAt = instantAt(moment.date, moment.time ?? '00:00', timeZone);
@@ -95,8 +95,7 @@ function draftOf({ cells, ...place }: Row, context: Context): Draft[] {
 
 /** A row whose date cannot be read is left out whole, so that the mended file can be imported again. */
 export function readTaskRows(sheet: Sheet, timeZone: string, order: DateOrder | undefined, remarks: Remark[]): Draft[] {
-  const orders = sheet.columns.map(({ field }, index) =>
-    /^(dueDate|done)/.test(field) ? (order ?? provenOrder(sheet.rows.map(({ cells }) => cells[index] ?? ''))) : order,
-  );
-  return sheet.rows.flatMap((row) => draftOf(row, { ...sheet, timeZone, orders, remarks }));
+  const dated = sheet.columns.flatMap(({ field }, index) => (/^(dueDate|done)/.test(field) ? index : []));
+  const dateOrder = order ?? provenOrder(sheet.rows.flatMap(({ cells }) => dated.map((index) => cells[index] ?? '')));
+  return sheet.rows.flatMap((row) => draftOf(row, { ...sheet, timeZone, dateOrder, remarks }));
 }

@@ -15,9 +15,11 @@ interface Props<E extends ImportEntity> {
   entity: E;
   /** The whole list, as it is filtered now. */
   load(): Promise<RecordOf<E>[]>;
+  /** A button with its word, in place of the icon for a header. */
+  labelled?: boolean;
 }
 
-export function ExportButton<E extends ImportEntity>({ entity, load }: Props<E>): ReactElement {
+export function ExportButton<E extends ImportEntity>({ entity, load, labelled }: Props<E>): ReactElement {
   const t = useText();
   const engine = useEngine();
   const timeZone = useTimeZone();
@@ -30,10 +32,11 @@ export function ExportButton<E extends ImportEntity>({ entity, load }: Props<E>)
     await shareFile(`${t(imports[entity])} ${today}.${extension}`, mimeType, [text]);
     setRecords(undefined);
   };
+  const Opener = labelled ? Button : IconButton;
   const none = records?.length === 0;
   return (
     <>
-      <IconButton icon="file-download" label={t(imports.export)} onPress={async () => setRecords(await load())} />
+      <Opener icon="file-download" label={t(imports.export)} onPress={async () => setRecords(await load())} />
       {records && (
         <Sheet title={t(imports.export)} onClose={() => setRecords(undefined)}>
           <Text>{t(imports.exportsList, { n: records.length })}</Text>

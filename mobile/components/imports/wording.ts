@@ -1,4 +1,4 @@
-import { ImportFailure, type Place, type Remark } from '@forestry/core/imports/remarks';
+import { ImportFailure, MAX_COLUMNS, type Place, type Remark } from '@forestry/core/imports/remarks';
 import { LIMITS } from '@forestry/core/wire/limits';
 import type { Format } from '@/lib/format';
 import { importFailures, importRemarks } from '@/locales/import-remarks';
@@ -13,6 +13,7 @@ export function explainFailure(t: Translate, format: Format, error: unknown): st
   return t(importFailures[error.code], {
     mb: LIMITS.importBytes / MB,
     unpackedMb: LIMITS.importUnpackedBytes / MB,
+    columns: format.number(MAX_COLUMNS),
     records: format.number(LIMITS.importRecords),
   });
 }
