@@ -1,7 +1,7 @@
-import { addressesToCsv } from '@forestry/core/imports/addresses/export';
+import { addressesToCsv } from '@forestry/core/imports/addresses/address-export';
 import { toCsv } from '@forestry/core/imports/csv-export';
 import { withoutEmpty } from '@forestry/core/imports/new-records';
-import { tasksToCsv, toICalendar } from '@forestry/core/imports/tasks/export';
+import { tasksToCsv, toICalendar } from '@forestry/core/imports/tasks/task-export';
 import { preview } from '@forestry/core/imports/testing/preview';
 import { toVCard } from '@forestry/core/imports/vcard-export';
 import fc from 'fast-check';

@@ -14,7 +14,7 @@ import { noteLine, oneLine } from '../text';
 import { ruleFor, skipClosed } from './calendar-repeat';
 import { momentReader, type CalendarMoment, type MomentReader } from './calendar-time';
 import type { Draft } from './draft';
-import { OWN } from './export';
+import { OWN } from './task-export';
 import { nest } from './subtasks';
 
 interface Context {

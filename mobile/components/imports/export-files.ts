@@ -1,6 +1,6 @@
 import type { Address } from '@forestry/core/addresses/address';
 import type { Step } from '@forestry/core/imports/tasks/draft';
-import type { ExportedTask } from '@forestry/core/imports/tasks/export';
+import type { ExportedTask } from '@forestry/core/imports/tasks/task-export';
 import type { Task } from '@forestry/core/tasks/task';
 import type { Reader } from '@forestry/sync/local/reader';
 import { columnNames } from '@/locales/imports';
@@ -18,7 +18,7 @@ export async function addressFile(addresses: Address[], format: ExportFormat, t:
     const { toVCard } = await import('@forestry/core/imports/vcard-export');
     return ['vcf', 'text/vcard', toVCard(addresses)];
   }
-  const { addressesToCsv } = await import('@forestry/core/imports/addresses/export');
+  const { addressesToCsv } = await import('@forestry/core/imports/addresses/address-export');
   return ['csv', 'text/csv', addressesToCsv(addresses, wordsIn(t))];
 }
 
@@ -45,7 +45,7 @@ export async function taskFile(
   format: ExportFormat,
   { t, read, timeZone }: { t: Translate; read: Reader; timeZone: string },
 ): Promise<ExportFile> {
-  const { tasksToCsv, toICalendar } = await import('@forestry/core/imports/tasks/export');
+  const { tasksToCsv, toICalendar } = await import('@forestry/core/imports/tasks/task-export');
   const whole = await withNamesAndSteps(read, tasks);
   return format === 'own'
     ? ['ics', 'text/calendar', toICalendar(whole)]
