@@ -52,6 +52,7 @@ test('the office files a permit, and the crew finds it by a word in it with no s
   await office.select('Project', 'Rämisgummen');
   await office.fill({ 'Expiry date': plusDays(dateIn(Date.now(), 'Europe/Zurich'), 10) });
   await office.tap('Save');
+  await office.seesNo('Add documents');
 
   await office.chooseFiles('Add files', [named('Lohnliste.pdf', await pdfOf(['Habitatbäume und Löhne']))]);
   await office.sees('Lohnliste.pdf ·');

@@ -1,4 +1,5 @@
 import { viewOf } from '@forestry/core/documents/file-type';
+import { fold } from '@forestry/core/search/fold';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -62,7 +63,9 @@ function Viewer({ uri, view, file, find = '' }: Props & { uri: string; view: 'pd
   const send = (command: Command): void => viewer.current?.send(command);
   const shown = state?.type === 'shown';
   useEffect(() => {
-    if (shown) viewer.current?.send({ type: 'find', words: find.match(/\S+/g) ?? [] });
+    // The viewer ignores accents, but does not know that ae can stand for ä.
+    const words = new Set(`${find} ${fold(find)}`.match(/\S+/g));
+    if (shown) viewer.current?.send({ type: 'find', words: [...words] });
   }, [shown, find]);
 
   if (state?.type === 'broken') return <Elsewhere file={file} text={t(documents.broken)} />;

@@ -1,4 +1,5 @@
-// The library comes first: its viewer finds it in a global.
+// The worker starts while the rest loads. The library comes before its viewer, which finds it in a global.
+import { worker } from './worker';
 import {
   AnnotationMode,
   getDocument,
@@ -10,8 +11,7 @@ import { EventBus, PDFFindController, PDFLinkService, PDFViewer } from 'pdfjs-di
 import type { Zoom } from './gestures';
 import { fromBase64, on, readRange, report } from './host';
 
-/** The build fills these in: the source of pdf.js's worker, and its fonts and decoders in base64. */
-declare const PDF_WORKER: string;
+/** The build fills this in with pdf.js's fonts and decoders, in base64. */
 declare const PDF_DATA: Record<string, string>;
 
 const CHUNK_BYTES = 2 ** 18;
@@ -34,7 +34,7 @@ class FilePieces extends PDFDataRangeTransport {
 }
 
 function load(size: number): ReturnType<typeof getDocument> {
-  GlobalWorkerOptions.workerPort = new Worker(URL.createObjectURL(new Blob([PDF_WORKER], { type: 'text/javascript' })));
+  GlobalWorkerOptions.workerPort = worker;
   const task = getDocument({
     range: new FilePieces(size, null),
     rangeChunkSize: CHUNK_BYTES,
