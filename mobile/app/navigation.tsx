@@ -18,7 +18,7 @@ import { addressRoutes } from './addresses/routes';
 import { documentRoutes } from './documents/routes';
 import { EmergencyScreen } from './emergency/emergency';
 import { importRoutes } from './imports/routes';
-import { mapRoutes } from './map/routes';
+import { emergencyRoutes } from './emergency/routes';
 import { SettingsScreen } from './more/settings';
 import { projectRoutes } from './projects/routes';
 import { reportRoutes } from './reports/routes';
@@ -62,7 +62,7 @@ const RootStack = createNativeStackNavigator({
         ...timeRoutes,
         ...timberRoutes,
         ...projectRoutes,
-        ...mapRoutes,
+        ...emergencyRoutes,
         ...reportRoutes,
         ...addressRoutes,
         ...taskRoutes,

@@ -87,7 +87,10 @@ jest.mock('expo-contacts', () => ({ ContactField: {} }));
 
 // A phone whose Bluetooth is off. The caliper's own tests put a simulated device in its place.
 jest.mock('react-native-ble-plx', () => {
-  const idle = { onStateChange: (listener) => (listener('PoweredOff'), { remove() {} }), stopDeviceScan: async () => undefined };
+  const idle = {
+    onStateChange: (listener) => (listener('PoweredOff'), { remove() {} }),
+    stopDeviceScan: async () => undefined,
+  };
   return { ...jest.requireActual('react-native-ble-plx'), BleManager: jest.fn(() => idle) };
 });
 

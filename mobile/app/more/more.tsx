@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { AddressMoreRows } from '@/components/addresses/more-rows';
 import { DocumentMoreRows } from '@/components/documents/more-rows';
-import { MapMoreRows } from '@/components/map/more-rows';
+import { EmergencyMoreRows } from '@/components/emergency/more-rows';
 import { ReportMoreRows } from '@/components/reports/more-rows';
 import { TaskMoreRows } from '@/components/tasks/more-rows';
 import { TimberMoreRows } from '@/components/timber/more-rows';
@@ -41,7 +41,7 @@ export function MoreScreen(): ReactElement {
       <ReportMoreRows />
       <TimeMoreRows />
       <TimberMoreRows />
-      <MapMoreRows />
+      <EmergencyMoreRows />
       <SectionHeading title={t(session.thisDevice)} />
       <Row icon="sync" title={t(sync.title)} onPress={() => navigation.navigate('Sync')} />
       <Row icon="settings" title={t(session.settings)} onPress={() => navigation.navigate('Settings')} />

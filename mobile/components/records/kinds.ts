@@ -1,7 +1,7 @@
 import type { StoredRecord } from '@forestry/core/records/types';
 import { addressKinds } from '@/components/addresses/kinds';
 import { documentKinds } from '@/components/documents/kinds';
-import { mapKinds } from '@/components/map/kinds';
+import { emergencyKinds } from '@/components/emergency/kinds';
 import { projectKinds } from '@/components/projects/kinds';
 import { taskKinds } from '@/components/tasks/kinds';
 import { timberKinds } from '@/components/timber/kinds';
@@ -13,7 +13,7 @@ const KINDS: Kinds = {
   ...timeKinds,
   ...timberKinds,
   ...projectKinds,
-  ...mapKinds,
+  ...emergencyKinds,
   ...addressKinds,
   ...taskKinds,
   ...documentKinds,

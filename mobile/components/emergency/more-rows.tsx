@@ -5,7 +5,7 @@ import { useText } from '@/hooks/use-text';
 import { emergency } from '@/locales/emergency';
 import { useIsManager } from '@/stores/session';
 
-export function MapMoreRows(): ReactElement | null {
+export function EmergencyMoreRows(): ReactElement | null {
   const t = useText();
   const navigation = useNavigation();
   if (!useIsManager()) return null;

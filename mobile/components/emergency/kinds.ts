@@ -6,7 +6,7 @@ import { starterName } from '@/locales/starters';
 
 const { code, accessNote, number } = emergency;
 
-export const mapKinds: Kinds = {
+export const emergencyKinds: Kinds = {
   rescuePoint: {
     label: emergency.point,
     title: rescuePointTitle,
