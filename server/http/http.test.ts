@@ -187,6 +187,17 @@ describe('limits and bad input', () => {
     }
   });
 
+  test('long texts make more pages, and not larger ones', async () => {
+    const { as, worker } = await testServer();
+    const { push, pull } = as(worker);
+    for (let i = 0; i < 2; i++)
+      await push(Array.from({ length: 300 }, () => create('task', { title: 'x'.repeat(10_000) })));
+    const first = await pull();
+    const second = await pull(first.next);
+    expect(JSON.stringify(first).length).toBeLessThan(4_050_000);
+    expect([first.records.task.length + second.records.task.length, second.more]).toEqual([600, false]);
+  });
+
   test('no item, however odd, fails a request', async () => {
     const { as, manager } = await testServer();
     const odd = fc.oneof(

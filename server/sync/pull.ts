@@ -14,7 +14,7 @@ import { addressedTo, readableBy } from './visibility';
 
 /** A page ends early past this size, so that long texts do not make memory grow. */
 const PAGE_CHARACTERS = 4_000_000;
-const ROWS_PER_READ = 1000;
+const ROWS_PER_READ = 250;
 const ESSENTIAL = ENTITIES.filter(({ essential }) => essential).map(({ name }) => sql.lit(name));
 
 export interface Pulled {
@@ -85,13 +85,15 @@ export async function pull({ db, now }: Storage, session: Session, request: Pull
       .orderBy('version')
       .limit(ROWS_PER_READ)
       .execute();
-    for (const { entity, text } of rows) {
+    for (const { entity, version, text } of rows) {
+      if (characters >= PAGE_CHARACTERS) break;
       const body = text[0] === '!' ? JSON.stringify(tombstoneOf(JSON.parse(text.slice(1)))) : text;
       (bodies.get(entity) ?? bodies.set(entity, []).get(entity)!).push(body);
       characters += body.length;
+      count++;
+      after = version;
     }
-    count += rows.length;
-    after = rows.length < ROWS_PER_READ ? top : rows.at(-1)!.version;
+    if (rows.length < ROWS_PER_READ && after >= (rows.at(-1)?.version ?? 0)) after = top;
   }
 
   let next: Position = { stage, after, top };
