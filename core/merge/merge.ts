@@ -46,8 +46,10 @@ function mergeGroup(row: Row, edit: Edit, sender: Sender, group: string, merged:
   const given = fields.filter((field) => edit.values[field] !== undefined);
   const values = pick(edit.values, given);
   const changed = given.filter((field) => !sameValue(values[field], row.record[field]));
-  const differs = changed.some((field) => !edit.entity.incidental?.includes(field));
   const result = contest(row, edit, sender, group);
+  // The app keeps an incidental value that loses by other means, such as a file's version. Other clients do not.
+  const unkept = !result.wins && edit.op === 'update' && !edit.seen;
+  const differs = changed.some((field) => unkept || !edit.entity.incidental?.includes(field));
   if (changed.length === 0 && (creates || (edit.offer && result.at === result.storedAt))) return;
 
   if (result.wins) {

@@ -156,3 +156,13 @@ test('the list filters, sorts, and knows where each file is', async () => {
   expect(await titles(phone, { order: 'expiry' })).toEqual(['Bewilligung', 'Zufahrt', 'Ärztliches Zeugnis']);
   expect(await titles(phone, { where: { projectId: work.projectId } })).toEqual(['Zufahrt']);
 });
+
+test("a plain client's replacement that loses is kept as a conflict", async () => {
+  const { server } = await firm();
+  const client = server.as(server.worker);
+  const [fileKey, older] = [await client.upload('current'), await client.upload('older')];
+  const plain = create('document', { title: 'Permit', fileKey });
+  const late = update('document', plain.recordId, { fileKey: older, updatedAt: '2020-01-01T00:00:00Z' });
+  expect(await client.push([plain, late])).toMatchObject([{ status: 'ok' }, { status: 'conflict' }]);
+  expect(await client.all('conflict')).toMatchObject([{ lost: { values: { fileKey: older } } }]);
+});

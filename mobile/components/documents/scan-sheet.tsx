@@ -48,7 +48,7 @@ export function ScanSheet({ pages, onChange, onDone, onClose }: Props): ReactEle
     for (const uri of await pickPhotos(PAGES_A_PICK)) await attempt(() => add(uri));
   }
   async function finish(): Promise<void> {
-    const { pagesToPdf } = await import('@forestry/core/documents/scan');
+    const { pagesToPdf } = await import('@/lib/pdf-writers');
     const loading = pages.map(async ({ key, quarterTurns }) => ({
       jpeg: await engine.device.fileStore.read(key),
       quarterTurns,
