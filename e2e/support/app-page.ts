@@ -15,8 +15,10 @@ export class AppPage {
     return this.page.getByRole('button', { name, exact: true }).last();
   }
 
+  /** A tab that is not chosen lies behind the chosen one, and counts as not shown. */
   text(text: string | RegExp): Locator {
-    return this.page.getByText(text).filter({ visible: true });
+    const uncovered = this.page.locator('xpath=//*[not(ancestor::*[@aria-hidden="true"])]');
+    return this.page.getByText(text).filter({ visible: true }).and(uncovered);
   }
 
   field(label: string): Locator {

@@ -1,5 +1,6 @@
 import { ENTITIES } from '@forestry/core/records/registry';
 import { act, screen } from '@testing-library/react-native';
+import { PermissionsAndroid } from 'react-native';
 import { openApp } from '@/testing/open-app';
 import { screensWith } from '@/testing/screens';
 import { furnish } from '../../e2e/simulation/moves';
@@ -7,6 +8,8 @@ import { randomFrom } from '../../e2e/simulation/random';
 import { navigationRef } from './navigation';
 
 test('every screen renders, with a record of each type', async () => {
+  jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({});
+  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
   const { engine, user, go } = await openApp();
   let words = 0;
   const world = { random: randomFrom(1), now: Date.now(), firm: { manager: user, worker: user, colleague: user } };
