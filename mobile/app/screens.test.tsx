@@ -7,6 +7,15 @@ import { furnish } from '../../e2e/simulation/moves';
 import { randomFrom } from '../../e2e/simulation/random';
 import { navigationRef } from './navigation';
 
+// A phone whose Bluetooth is off.
+jest.mock('react-native-ble-plx', () => {
+  const idle = {
+    onStateChange: (listener) => (listener('PoweredOff'), { remove() {} }),
+    stopDeviceScan: async () => undefined,
+  };
+  return { ...jest.requireActual('react-native-ble-plx'), BleManager: jest.fn(() => idle) };
+});
+
 test('every screen renders, with a record of each type', async () => {
   jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({});
   jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);

@@ -85,13 +85,4 @@ jest.mock('expo-notifications', () => jest.requireActual('./notification-centre'
 // Its classes extend native ones as the package loads.
 jest.mock('expo-contacts', () => ({ ContactField: {} }));
 
-// A phone whose Bluetooth is off. The caliper's own tests put a simulated device in its place.
-jest.mock('react-native-ble-plx', () => {
-  const idle = {
-    onStateChange: (listener) => (listener('PoweredOff'), { remove() {} }),
-    stopDeviceScan: async () => undefined,
-  };
-  return { ...jest.requireActual('react-native-ble-plx'), BleManager: jest.fn(() => idle) };
-});
-
 jest.mock('react-native-modal-datetime-picker', () => () => null);
