@@ -120,7 +120,7 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: OUTLINE.thick,
     borderColor: colors.outline,
   },
-  title: { flex: 1, paddingLeft: SPACE.sm },
+  title: { flex: 1, minWidth: 0, paddingLeft: SPACE.sm },
   emergency: {
     minWidth: SIZE.mainAction,
     minHeight: SIZE.touch,
