@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { SPACE } from '@/constants/tokens';
 
 interface Props extends ViewProps {
@@ -17,14 +17,15 @@ export function Inline({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: b
   return <Column {...props} gap={gap} style={[styles.inline, wrap && styles.wrap, style]} />;
 }
 
-/** Equal columns that fall under each other when there is no room. */
+/** Equal columns that fall under each other when there is no room, which large text brings about sooner. */
 export function Columns({ children, min = 140 }: { children: readonly ReactNode[]; min?: number }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.columns}>
       {children.map(
         (child, index) =>
           child && (
-            <View key={index} style={[styles.cell, { flexBasis: min }]}>
+            <View key={index} style={[styles.cell, { flexBasis: min * fontScale }]}>
               {child}
             </View>
           ),

@@ -62,7 +62,7 @@ export function Screen({
             variant={typedTitle ? 'name' : 'title'}
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={1.2}
             style={styles.title}
           >
             {title}
