@@ -50,7 +50,7 @@ export function openAudit(world) {
 
     /** What only the server held dies with it: no device can offer that. */
     async beforeRestore() {
-      const held = (await Promise.all(world.devices.map(heldBy))).flat();
+      const held = (await Promise.all(world.devices.map(heldBy))).flat().filter(({ record }) => !record.hidden);
       const rows = await serverRows(world);
       const [anywhere, heldKeys] = [wordsIn(held), new Set(held.map(({ entity, record }) => keyOf(entity, record.id)))];
       for (const word of wordsIn(rows.map(({ record }) => record))) if (!anywhere.has(word)) excused.add(word);

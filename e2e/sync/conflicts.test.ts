@@ -2,6 +2,7 @@ import { flagsOf, keepWinner, restoreLoser } from '@forestry/sync/actions/settle
 import { startTimer, stopTimer } from '@forestry/sync/actions/timer';
 import { describe, expect, test } from 'vitest';
 import { bytesOf, firm, refusals, unsent } from '../support/firm';
+import { loseReply } from '../support/link';
 
 const HOUR = 3_600_000;
 const ORDERS = [['earlier'], ['later']];
@@ -322,4 +323,20 @@ test('20. once quiet, all devices agree with the server', async () => {
       );
     }
   }
+});
+
+test('15. a value that arrived under an unsent edit was never seen, and is kept when a further edit replaces it', async () => {
+  const { phone, office, sawmill, settle, later } = await firm();
+  await phone.update('address', sawmill, { town: 'Trub' });
+  phone.link.meddle = loseReply;
+  await expect(phone.sync.push()).rejects.toThrow();
+  phone.link.meddle = undefined;
+  await settle(office);
+  await office.update('address', sawmill, { town: 'Eggiwil' });
+  await settle(office);
+  await phone.sync.pull();
+  later();
+  await phone.update('address', sawmill, { town: 'Schangnau' });
+  await settle();
+  expect(await office.list('conflict')).toMatchObject([{ lost: { values: { town: 'Eggiwil' } } }]);
 });

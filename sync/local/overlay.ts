@@ -1,4 +1,4 @@
-import { CREATION, DELETION, stampIn, stampsOf } from '@forestry/core/merge/stamps';
+import { CREATION, DELETION, groupsOf, stampIn, stampsOf } from '@forestry/core/merge/stamps';
 import type { Change, Entity, RuleContext } from '@forestry/core/records/entity';
 import { pick, type Values } from '@forestry/core/records/parse';
 import { findEntity } from '@forestry/core/records/registry';
@@ -17,12 +17,18 @@ export function freshRecord(id: string, at: string, { actor }: RuleContext): Sto
   return { id, version: 0, updatedAt: at, companyId, createdBy, createdAt: at, stamps: { [CREATION]: 0 } };
 }
 
-/** What an update or a delete makes of a record. The stamps stay the server's. */
+/**
+ * What an update or a delete makes of a record. The stamps are those of the server's values that the user has seen:
+ * one that arrives under an unsent edit is covered by it, so a further edit must not claim to know it.
+ */
 export function changeBy(
+  entity: Entity,
   before: StoredRecord,
-  { op, payload }: Pick<OutboxItem, 'op' | 'payload'>,
+  { op, payload, seen }: Pick<OutboxItem, 'op' | 'payload' | 'seen'>,
 ): Change<StoredRecord> {
-  const after: StoredRecord = { ...before, ...payload, stamps: stampsOf(before) };
+  const stamps = { ...stampsOf(before) };
+  if (seen) for (const group of groupsOf(entity, Object.keys(payload))) stamps[group] = stampIn(seen, group);
+  const after: StoredRecord = { ...before, ...payload, stamps };
   if (op === 'delete') Object.assign(after, { deleted: true, deletedAt: payload.updatedAt });
   else Object.assign(after, { deleted: undefined, deletedAt: undefined });
   return { op, before, after, given: payload, unseen: [], offer: false };
@@ -44,7 +50,7 @@ async function overlay(base: StoredRecord, items: readonly Queued[], context: Ru
     const entity = findEntity(item.entity);
     // A create is in the base already. A refused delete leaves the record in its list, flagged.
     if (!entity || (item.op === 'create' && !item.offer) || (item.op === 'delete' && problem)) continue;
-    const change = changeBy(record, item);
+    const change = changeBy(entity, record, item);
     if (item.offer)
       Object.assign(change, { offer: true, after: withOffer(entity, record, item.payload as StoredRecord) });
     await entity.derive?.(change, context);

@@ -96,8 +96,9 @@ export class Writer {
     if (changed.length === 0 && !before.deleted) return before as RecordOf<E>;
 
     const fields = groupsOf(entity, changed).flatMap((group) => fieldsOf(entity, group));
-    const change = changeBy(before, {
+    const change = changeBy(entity, before, {
       op: 'update',
+      seen: stampsOf(seen),
       payload: { ...pick({ ...seen, ...typed }, fields), updatedAt: this.stamp() },
     });
     change.given = pick(typed, changed);
@@ -121,7 +122,7 @@ export class Writer {
     const before = await this.existing(entity, id);
     if (before.deleted) return;
     const draft = { op: 'delete', payload: { updatedAt: this.stamp() } } as const;
-    const change = changeBy(before, draft);
+    const change = changeBy(entity, before, draft);
     await this.judge(entity, change, {});
     const seenUpTo = (this.upTo ??= (await readProgress(this.transaction))!.upTo);
     this.buffer.add(change.after, { ...(await this.itemFor(entity, change.after, draft, before)), seenUpTo }, before);
