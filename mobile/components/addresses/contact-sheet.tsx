@@ -1,14 +1,14 @@
 import { linkContact, unlinkContact, type Involvement, type Pair } from '@forestry/sync/actions/address-links';
 import type { ReactElement } from 'react';
 import { TextField } from '@/components/form/fields';
-import { Form, FormError, useFormHandle } from '@/components/form/form';
+import { Form, useFormHandle } from '@/components/form/form';
+import { SaveFooter } from '@/components/form/save-footer';
 import { ProjectField } from '@/components/projects/project-field';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useText } from '@/hooks/use-text';
 import { addresses } from '@/locales/addresses';
-import { common } from '@/locales/common';
 import { notify } from '@/stores/notices';
 import { useEngine } from '@/stores/session';
 import { AddressField } from './address-field';
@@ -38,15 +38,9 @@ export function ContactSheet({ ends, current, onClose }: Props): ReactElement {
     notify(t(addresses.unlinked), undo);
   }
 
-  const footer = (
-    <>
-      <FormError />
-      <Button kind="primary" icon="check" label={t(common.save)} onPress={handle.submit} />
-    </>
-  );
   return (
     <Form handle={handle}>
-      <Sheet title={t(addresses.contact)} onClose={onClose} footer={footer}>
+      <Sheet title={t(addresses.contact)} onClose={onClose} footer={<SaveFooter />}>
         {current && <Text variant="strong">{`${current.address.name} · ${current.project.name}`}</Text>}
         {!ends.addressId && <AddressField name="addressId" label={t(addresses.address)} />}
         {!ends.projectId && <ProjectField />}

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { Form, FormError, useFormHandle } from '@/components/form/form';
-import { Button } from '@/components/ui/button';
+import { Form, useFormHandle } from '@/components/form/form';
+import { SaveFooter } from '@/components/form/save-footer';
 import { Sheet } from '@/components/ui/sheet';
 import { useText } from '@/hooks/use-text';
 import { addresses } from '@/locales/addresses';
-import { common } from '@/locales/common';
 import { useEngine } from '@/stores/session';
 import { AddressFields } from './address-fields';
 import { toAddressInput } from './address-input';
@@ -23,15 +22,9 @@ export function QuickAddress({ name, onChoose, onClose }: Props): ReactElement {
   const handle = useFormHandle({ name, kind: 'person' }, async (values) =>
     onChoose((await engine.create('address', toAddressInput(values))).id),
   );
-  const footer = (
-    <>
-      <FormError />
-      <Button kind="primary" icon="check" label={t(common.save)} onPress={handle.submit} />
-    </>
-  );
   return (
     <Form handle={handle}>
-      <Sheet title={t(addresses.add)} onClose={onClose} footer={footer}>
+      <Sheet title={t(addresses.add)} onClose={onClose} footer={<SaveFooter />}>
         <AddressFields onOpenLookalike={onChoose} />
       </Sheet>
     </Form>

@@ -15,7 +15,8 @@ import { useRecord } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { useEngine } from '@/stores/session';
-import { Form, FormError, useFormHandle } from './form';
+import { Form, useFormHandle } from './form';
+import { SaveFooter } from './save-footer';
 import { useDraft, useDraftSaving, type Draft, type DraftOptions } from './use-draft';
 
 export interface RecordFormProps<E extends EntityName> extends DraftOptions<E> {
@@ -96,13 +97,7 @@ function OpenForm<E extends EntityName>(
         actions={
           id && deletable && <IconButton icon="delete" color="danger" label={t(common.delete)} onPress={onDelete} />
         }
-        footer={
-          <>
-            <FormError />
-            {summary}
-            <Button kind="primary" icon="check" label={t(common.save)} onPress={handle.submit} />
-          </>
-        }
+        footer={<SaveFooter>{summary}</SaveFooter>}
       >
         {record && <FlagNotice entity={entity} record={record} />}
         {restored && (

@@ -1,3 +1,4 @@
+import { toVCard } from '@forestry/core/imports/vcard-export';
 import type { Address } from '@forestry/core/addresses/address';
 import type { Step } from '@forestry/core/imports/tasks/draft';
 import type { ExportedTask } from '@forestry/core/imports/tasks/task-export';
@@ -15,7 +16,6 @@ const wordsIn = (t: Translate): Words =>
 
 export async function addressFile(addresses: Address[], format: ExportFormat, t: Translate): Promise<ExportFile> {
   if (format === 'own') {
-    const { toVCard } = await import('@forestry/core/imports/vcard-export');
     return ['vcf', 'text/vcard', toVCard(addresses)];
   }
   const { addressesToCsv } = await import('@forestry/core/imports/addresses/address-export');
