@@ -43,7 +43,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             style={({ pressed }) => [styles.tab, pressed && styles.pressed, selected && styles.selected]}
           >
             <Icon name={icon} color={color} />
-            <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Text variant="label" color={color} numberOfLines={1} maxScale={1.2}>
               {t(label)}
             </Text>
             {count ? (

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components/ui/button';
 import { Choice, Toggle, type Option } from '@/components/ui/chips';
-import { boxStyle, Input, Labelled, type InputProps } from '@/components/ui/input';
+import { Input, Labelled, useBoxStyle, type InputProps } from '@/components/ui/input';
 import { Column, Inline } from '@/components/ui/layout';
 import { Select, type SelectProps } from '@/components/ui/select';
 import { useFormat, useText } from '@/hooks/use-text';
-import { useColors } from '@/hooks/use-theme';
 import { DateInput } from '@/lib/date-input';
 import { common } from '@/locales/common';
 import { useField, useSubmit } from './form';
@@ -83,7 +82,7 @@ export function DateField({
   const { value = null, onChange, error } = useField<string>(name);
   const shown = value && mode === 'date' ? format.date(value) : (value ?? '');
   const texts = { confirm: t(common.ok), cancel: t(common.cancel) };
-  const style = boxStyle(useColors(), !!error);
+  const style = useBoxStyle(!!error);
   return (
     <Labelled label={label} error={error} hint={hint}>
       <Inline gap="xs">

@@ -1,10 +1,10 @@
 import { readNumber } from '@forestry/core/numbers/typed-number';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Input, Labelled, type InputProps } from '@/components/ui/input';
 import { Inline } from '@/components/ui/layout';
 import { useFormat } from '@/hooks/use-text';
+import { useTextScale } from '@/hooks/use-text-scale';
 import type { FieldProps } from './fields';
 import { useField, useSubmit } from './form';
 
@@ -61,9 +61,12 @@ interface ListProps extends FieldProps, Pick<InputProps, 'onSubmitEditing' | 'su
   boxes: number;
 }
 
+const BOX_WIDTH = 64;
+
 /** Several measurements of one kind. Empty boxes stay in the value as `null`; `filled` leaves them out. */
 export function NumberListField({ name, label, hint, itemLabel, addLabel, boxes, ...props }: ListProps): ReactElement {
   const { value, onChange, error, attach } = useField<Typed[]>(name);
+  const width = BOX_WIDTH * useTextScale();
   const values = Array.from({ length: Math.max(boxes, value?.length ?? 0) }, (_, index) => value?.[index] ?? null);
   return (
     <Labelled label={label} error={error} hint={hint}>
@@ -76,7 +79,7 @@ export function NumberListField({ name, label, hint, itemLabel, addLabel, boxes,
             value={item}
             onChange={(next) => onChange(values.map((other, at) => (at === index ? next : other)))}
             invalid={!!error}
-            style={styles.box}
+            style={{ width }}
             {...props}
           />
         ))}
@@ -88,5 +91,3 @@ export function NumberListField({ name, label, hint, itemLabel, addLabel, boxes,
 
 export const filled = (values: readonly Typed[] | null | undefined): number[] =>
   (values ?? []).filter((value) => value !== null) as number[];
-
-const styles = StyleSheet.create({ box: { width: 80 } });

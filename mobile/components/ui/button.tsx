@@ -1,7 +1,8 @@
 import { useRef, type ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, type PressableProps } from 'react-native';
 import { FONT, hardShadow, OUTLINE, RADIUS, SHADOW_OFFSET, SIZE, SPACE, type Colors } from '@/constants/tokens';
 import { attempt } from '@/hooks/use-action';
+import { useIsLargeText } from '@/hooks/use-text-scale';
 import { themedStyles } from '@/hooks/use-theme';
 import { tapFeedback } from '@/lib/haptics';
 import { Icon, type IconName } from './icon';
@@ -23,67 +24,51 @@ const TEXT_COLORS = {
   warn: 'danger',
 } as const;
 
-/** A gloved finger often taps twice, which must not save twice. */
-function useSinglePress(onPress: Props['onPress']): () => void {
+function PressOnce({ label, onPress, disabled, ...props }: Omit<Props, 'icon'> & Pick<PressableProps, 'style' | 'children'>): ReactElement {
+  // A gloved finger often taps twice, which must not save twice.
   const busy = useRef(false);
-  return () => {
+  function press(): void {
     if (busy.current) return;
     busy.current = true;
     tapFeedback();
     void attempt(async () => onPress()).then(() => (busy.current = false));
-  };
+  }
+  return <Pressable role="button" aria-label={label} disabled={disabled} onPress={press} {...props} />;
 }
 
 /** `primary` is a screen's main action, and `danger` the same in red. `warn` is a quiet one in red. */
-export function Button({
-  label,
-  onPress,
-  icon,
-  disabled,
-  kind = 'outline',
-}: Props & { kind?: keyof typeof TEXT_COLORS }): ReactElement {
+export function Button({ icon, kind = 'outline', ...props }: Props & { kind?: keyof typeof TEXT_COLORS }): ReactElement {
   const styles = useStyles();
   const color = TEXT_COLORS[kind];
   const filled = kind === 'primary' || kind === 'danger';
+  const roomForIcon = !useIsLargeText();
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      disabled={disabled}
-      onPress={useSinglePress(onPress)}
+    <PressOnce
+      {...props}
       style={({ pressed }) => [
         styles.button,
         styles[kind],
         pressed && (filled ? styles.sunk : styles.pressed),
-        disabled && styles.disabled,
+        props.disabled && styles.disabled,
       ]}
     >
-      {icon && <Icon name={icon} color={color} size={FONT.xl} />}
+      {icon && roomForIcon && <Icon name={icon} color={color} size={FONT.xl} />}
       <Text variant="heading" color={color} style={[styles.label, filled && styles.mainLabel]}>
-        {label}
+        {props.label}
       </Text>
-    </Pressable>
+    </PressOnce>
   );
 }
 
-export function IconButton({
-  label,
-  onPress,
-  icon,
-  disabled,
-  color = 'primary',
-}: Props & { icon: IconName; color?: keyof Colors }): ReactElement {
+export function IconButton({ icon, color = 'primary', ...props }: Props & { icon: IconName; color?: keyof Colors }): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      disabled={disabled}
-      onPress={useSinglePress(onPress)}
-      style={({ pressed }) => [styles.iconButton, pressed && styles.pressed, disabled && styles.disabled]}
+    <PressOnce
+      {...props}
+      style={({ pressed }) => [styles.iconButton, pressed && styles.pressed, props.disabled && styles.disabled]}
     >
       <Icon name={icon} color={color} />
-    </Pressable>
+    </PressOnce>
   );
 }
 

@@ -25,7 +25,7 @@ export function Figure({
       <Text variant="label" color="secondaryText">
         {label}
       </Text>
-      <Text variant={size} maxFontSizeMultiplier={size === 'display' ? 1.2 : undefined}>
+      <Text variant={size} maxScale={size === 'display' ? 1.2 : undefined}>
         {value}
       </Text>
     </View>

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
-import { FONT, OUTLINE, RADIUS, SIZE, SPACE, type Colors } from '@/constants/tokens';
+import { FONT, OUTLINE, RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { useText } from '@/hooks/use-text';
+import { fontSizeAt, useTextScale } from '@/hooks/use-text-scale';
 import { useColors } from '@/hooks/use-theme';
 import { common } from '@/locales/common';
 import { IconButton } from './button';
@@ -10,7 +11,10 @@ import { Column, Inline } from './layout';
 import { Text } from './text';
 
 /** The box that every kind of input shares. */
-export const boxStyle = (colors: Colors, invalid?: boolean): TextStyle => ({
+export function useBoxStyle(invalid?: boolean): TextStyle {
+  const colors = useColors();
+  const scale = useTextScale();
+  return {
   minHeight: SIZE.touch,
   minWidth: 0,
   paddingHorizontal: SPACE.sm,
@@ -20,8 +24,8 @@ export const boxStyle = (colors: Colors, invalid?: boolean): TextStyle => ({
   borderRadius: RADIUS.control,
   backgroundColor: colors.background,
   color: colors.text,
-  fontSize: FONT.lg,
-});
+  fontSize: fontSizeAt(FONT.lg, scale),
+};}
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -31,13 +35,14 @@ export interface InputProps extends TextInputProps {
 
 export function Input({ label, invalid, style, ...props }: InputProps): ReactElement {
   const colors = useColors();
+  const box = useBoxStyle(invalid);
   return (
-    <TextInput
+    <TextInput allowFontScaling={false}
       aria-label={label}
       aria-invalid={invalid}
       placeholderTextColor={colors.secondaryText}
       {...props}
-      style={[boxStyle(colors, invalid), props.multiline && { minHeight: SIZE.touch * 2, verticalAlign: 'top' }, style]}
+      style={[box, props.multiline && { minHeight: SIZE.touch * 2, verticalAlign: 'top' }, style]}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '@/constants/tokens';
+import { useTextScale } from '@/hooks/use-text-scale';
 
 interface Props extends ViewProps {
   gap?: keyof typeof SPACE;
@@ -19,13 +20,13 @@ export function Inline({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: b
 
 /** Equal columns that fall under each other when there is no room, which large text brings about sooner. */
 export function Columns({ children, min = 140 }: { children: readonly ReactNode[]; min?: number }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const scale = useTextScale();
   return (
     <View style={styles.columns}>
       {children.map(
         (child, index) =>
           child && (
-            <View key={index} style={[styles.cell, { flexBasis: min * fontScale }]}>
+            <View key={index} style={[styles.cell, { flexBasis: min * scale }]}>
               {child}
             </View>
           ),

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { OUTLINE, SIZE, SPACE } from '@/constants/tokens';
+import { useIsLargeText } from '@/hooks/use-text-scale';
 import { themedStyles } from '@/hooks/use-theme';
 import { Icon, type IconName } from './icon';
 import { Column, Inline } from './layout';
@@ -44,6 +45,14 @@ export function Row({
 }: RowProps): ReactElement {
   const styles = useStyles();
   const details = typeof detail === 'string' ? detail : detail?.filter(Boolean).join(' · ');
+  const stacked = useIsLargeText();
+  const end = !!(value || mark) && (
+    <View style={stacked ? styles.under : styles.end}>
+      {value ? <Text variant="figure">{value}</Text> : null}
+      {mark && <View style={styles.mark}>{mark}</View>}
+    </View>
+  );
+  const main = [styles.main, stacked && styles.tight];
   const content = (
     <>
       {picture}
@@ -58,13 +67,9 @@ export function Row({
           </Text>
         ) : null}
         {children}
+        {stacked && end}
       </Column>
-      {(value || mark) && (
-        <Column gap="xs" style={styles.end}>
-          {value ? <Text variant="figure">{value}</Text> : null}
-          {mark && <View>{mark}</View>}
-        </Column>
-      )}
+      {!stacked && end}
     </>
   );
   return (
@@ -75,12 +80,12 @@ export function Row({
           role="button"
           onPress={onPress}
           onLongPress={onLongPress}
-          style={({ pressed }) => [styles.main, pressed && styles.selected]}
+          style={({ pressed }) => [main, pressed && styles.selected]}
         >
           {content}
         </Pressable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={main}>{content}</View>
       )}
       {after}
     </Inline>
@@ -91,7 +96,7 @@ export function Row({
 export function SectionHeading({ title, value }: { title: string; value?: string }): ReactElement {
   const styles = useStyles();
   return (
-    <Inline style={styles.heading}>
+    <Inline wrap style={styles.heading}>
       <Text variant="heading" role="heading" aria-level={2} style={styles.headingTitle}>
         {title}
       </Text>
@@ -112,7 +117,10 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: SPACE.sm,
   },
   selected: { backgroundColor: colors.sunken },
-  end: { alignItems: 'flex-end', maxWidth: '45%' },
+  tight: { gap: SPACE.sm, paddingRight: SPACE.sm },
+  end: { alignItems: 'flex-end', gap: SPACE.xs, maxWidth: '45%' },
+  under: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
+  mark: { maxWidth: '100%' },
   heading: {
     paddingHorizontal: SPACE.md,
     paddingTop: SPACE.md,
@@ -121,5 +129,5 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.background,
   },
-  headingTitle: { flex: 1 },
+  headingTitle: { flexGrow: 1, flexShrink: 1 },
 }));

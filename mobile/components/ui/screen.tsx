@@ -4,7 +4,7 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncBanner } from '@/components/sync/sync-banner';
-import { OUTLINE, RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { OUTLINE, RADIUS, SIZE, SPACE, TEXT_SCALE } from '@/constants/tokens';
 import { useText } from '@/hooks/use-text';
 import { themedStyles } from '@/hooks/use-theme';
 import { common } from '@/locales/common';
@@ -62,7 +62,7 @@ export function Screen({
             variant={typedTitle ? 'name' : 'title'}
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.2}
+            maxScale={1.2}
             style={styles.title}
           >
             {title}
@@ -75,7 +75,7 @@ export function Screen({
               onPress={() => navigation.navigate('Emergency')}
               style={({ pressed }) => [styles.emergency, pressed && styles.pressed]}
             >
-              <Text variant="heading" color="onDanger">
+              <Text variant="heading" color="onDanger" maxScale={TEXT_SCALE.large}>
                 {t(common.sos)}
               </Text>
             </Pressable>

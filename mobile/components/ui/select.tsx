@@ -6,7 +6,7 @@ import { useColors } from '@/hooks/use-theme';
 import { common } from '@/locales/common';
 import type { Option } from './chips';
 import { Icon } from './icon';
-import { boxStyle, SearchInput } from './input';
+import { SearchInput, useBoxStyle } from './input';
 import { Column } from './layout';
 import { List } from './list';
 import { EmptyState } from './notice';
@@ -29,7 +29,7 @@ export function SelectBox({ label, shown, placeholder, invalid, onPress }: BoxPr
   const t = useText();
   const colors = useColors();
   const text = shown ?? placeholder ?? t(common.choose);
-  const box = { ...boxStyle(colors, invalid), flexDirection: 'row', alignItems: 'center' } as ViewStyle;
+  const box = { ...useBoxStyle(invalid), flexDirection: 'row', alignItems: 'center' } as ViewStyle;
   return (
     <Pressable
       role="button"

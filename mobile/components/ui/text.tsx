@@ -1,18 +1,31 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { FONT, type Colors } from '@/constants/tokens';
+import { fontSizeAt, useTextScale } from '@/hooks/use-text-scale';
 import { useColors } from '@/hooks/use-theme';
 
-interface Props extends TextProps {
+export interface TextProps extends Omit<NativeTextProps, 'maxFontSizeMultiplier'> {
   /** `title`, `heading` and `label` are in capitals. What people typed takes one of the others. */
   variant?: keyof typeof styles;
   color?: keyof Colors;
+  /** For the frame of a screen, which must leave room for the content. */
+  maxScale?: number;
 }
 
-export function Text({ variant = 'body', color, style, ...props }: Props): ReactElement {
+export function Text({ variant = 'body', color, maxScale = Infinity, numberOfLines, style, ...props }: TextProps): ReactElement {
   const colors = useColors();
   const tone = color ?? (variant === 'detail' ? 'secondaryText' : 'text');
-  return <NativeText {...props} style={[styles[variant], { color: colors[tone] }, style]} />;
+  const scale = Math.min(useTextScale(), maxScale);
+  const scaled = scale !== 1 && { fontSize: fontSizeAt(StyleSheet.flatten([styles[variant], style]).fontSize, scale) };
+  return (
+    <NativeText
+      {...props}
+      allowFontScaling={false}
+      // Larger text gets more lines, so that it says no less.
+      numberOfLines={numberOfLines && Math.max(numberOfLines, Math.round(numberOfLines * scale))}
+      style={[styles[variant], { color: colors[tone] }, style, scaled]}
+    />
+  );
 }
 
 const capitals = { textTransform: 'uppercase', letterSpacing: 1 } as const;
