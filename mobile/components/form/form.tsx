@@ -19,9 +19,10 @@ export interface FormHandle<Values extends FieldValues> {
   /** Runs `onSubmit`. If that fails, the cause is shown at its field, or else in `FormError`, and the input stays. */
   submit(): Promise<void>;
   shownFields: Set<string>;
+  awaited: Set<Promise<boolean>>;
 }
 
-const FormContext = createContext<Pick<FormHandle<FieldValues>, 'submit' | 'shownFields'> | undefined>(undefined);
+const FormContext = createContext<Omit<FormHandle<FieldValues>, 'methods'> | undefined>(undefined);
 
 /** The rules are not declared here: `onSubmit` throws what the record's declaration, or the server, has to say. */
 export function useFormHandle<Values extends FieldValues>(
@@ -31,6 +32,7 @@ export function useFormHandle<Values extends FieldValues>(
   const t = useText();
   const methods = useForm<FieldValues>({ defaultValues: initial });
   const [shownFields] = useState(() => new Set<string>());
+  const [awaited] = useState(() => new Set<Promise<boolean>>());
   const busy = useRef(false);
 
   function show(error: unknown): void {
@@ -48,10 +50,12 @@ export function useFormHandle<Values extends FieldValues>(
     if (busy.current) return;
     busy.current = true;
     methods.clearErrors();
-    await onSubmit(methods.getValues() as Values, methods.reset).catch(show);
+    let complete = true;
+    for (const work of awaited) complete = (await work) && complete;
+    if (complete) await onSubmit(methods.getValues() as Values, methods.reset).catch(show);
     busy.current = false;
   }
-  return { methods: methods as UseFormReturn<Values>, submit, shownFields };
+  return { methods: methods as UseFormReturn<Values>, submit, shownFields, awaited };
 }
 
 export function Form<Values extends FieldValues>({
@@ -69,6 +73,18 @@ export function Form<Values extends FieldValues>({
 }
 
 export const useSubmit = (): (() => Promise<void>) => use(FormContext)!.submit;
+
+/**
+ * Makes the Save of the surrounding form, if there is one, wait for what a field is still reading, such as a photo.
+ * The work reports its own failure and resolves to false. The form then stays open.
+ */
+export function useSaveAfter(): (work: Promise<boolean>) => void {
+  const awaited = use(FormContext)?.awaited;
+  return (work) => {
+    awaited?.add(work);
+    void work.then(() => awaited?.delete(work));
+  };
+}
 
 export interface Field<T> {
   value: T | null | undefined;

@@ -22,7 +22,7 @@ import { useDraft, useDraftSaving, type Draft, type DraftOptions } from './use-d
 export interface RecordFormProps<E extends EntityName> extends DraftOptions<E> {
   title: string;
   /** The record's fields, if they are not simply the form's values. It may throw a `Complaint`. */
-  toInput?(values: FieldValues, seen: RecordOf<E> | undefined): Input<E>;
+  toInput?(values: FieldValues, seen: RecordOf<E> | undefined): Input<E> | Promise<Input<E>>;
   /** Further writes, in the same transaction. */
   alsoSave?(writer: Writer, record: RecordOf<E>, values: FieldValues): Promise<unknown>;
   /** In place of leaving the screen. If it returns values, the form stays open and starts again with them. */
@@ -69,7 +69,7 @@ function OpenForm<E extends EntityName>(
 
   const handle = useFormHandle(draft.values, async (values, reset) => {
     const { seen } = draft;
-    const input = toInput?.(values, seen) ?? (values as Input<E>);
+    const input = (await toInput?.(values, seen)) ?? (values as Input<E>);
     const saved = await engine.write(async (writer) => {
       const written = id ? await writer.update(entity, id, input, { seen }) : await writer.create(entity, input);
       await alsoSave?.(writer, written, values);
