@@ -47,7 +47,9 @@ export function layoutFaults(): string[] {
   }
 
   // Longer text scrolls in its box. A date, a number or a hint must be seen whole.
-  for (const input of all('input:is([type=date], [type=time], [inputmode=decimal], :placeholder-shown)') as HTMLInputElement[]) {
+  for (const input of all(
+    'input:is([type=date], [type=time], [inputmode=decimal], :placeholder-shown)',
+  ) as HTMLInputElement[]) {
     const copy = input.cloneNode() as HTMLInputElement;
     copy.style.cssText += 'position: fixed; width: auto; field-sizing: content';
     input.after(copy);

@@ -21,10 +21,13 @@ export class ScreenTour {
   async visit(name: string, params?: Record<string, string>): Promise<void> {
     const { page } = this.app;
     const path = `/app/${name.replace(/\B[A-Z]/g, '-$&').toLowerCase()}`;
-    await page.evaluate((address) => {
-      history.pushState(null, '', address);
-      dispatchEvent(new PopStateEvent('popstate'));
-    }, `${path}?${new URLSearchParams(params)}`);
+    await page.evaluate(
+      (address) => {
+        history.pushState(null, '', address);
+        dispatchEvent(new PopStateEvent('popstate'));
+      },
+      `${path}?${new URLSearchParams(params)}`,
+    );
     await page.getByRole('heading').first().waitFor();
     await this.settle();
   }

@@ -22,6 +22,9 @@ const LOOKS = {
   More: { icon: 'menu', label: common.more },
 } as const;
 
+/** Four labels share a phone's width. */
+const LABEL_SCALE = 1.2;
+
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const t = useText();
   const styles = useStyles();
@@ -43,12 +46,12 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             style={({ pressed }) => [styles.tab, pressed && styles.pressed, selected && styles.selected]}
           >
             <Icon name={icon} color={color} />
-            <Text variant="label" color={color} numberOfLines={1} maxScale={1.2}>
+            <Text variant="label" color={color} numberOfLines={1} maxScale={LABEL_SCALE}>
               {t(label)}
             </Text>
             {count ? (
               <View style={styles.count}>
-                <Badge tone="danger" label={String(count)} />
+                <Badge tone="danger" label={String(count)} maxScale={LABEL_SCALE} />
               </View>
             ) : null}
           </Pressable>

@@ -5,12 +5,13 @@ import { StyleSheet } from 'react-native';
 import { TextField } from '@/components/form/fields';
 import { Form, FormError, useFormHandle } from '@/components/form/form';
 import { Button } from '@/components/ui/button';
-import { Column, Inline } from '@/components/ui/layout';
+import { Inline } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/constants/tokens';
 import { useText } from '@/hooks/use-text';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { readServerAddress } from '@/lib/server-address';
 import { common } from '@/locales/common';
 import { Complaint, problems } from '@/locales/problems';
@@ -27,6 +28,7 @@ function reword(error: unknown): never {
 
 export function SignInScreen(): ReactElement {
   const t = useText();
+  const scale = useTextScale();
   const expired = useSession((state) => state.expired);
   const { server, lastEmail } = useSettings();
   const [busy, setBusy] = useState(false);
@@ -56,11 +58,11 @@ export function SignInScreen(): ReactElement {
           </>
         }
       >
-        <Inline gap="md">
+        <Inline wrap gap="md">
           <Image source={require('@/assets/icon.png')} accessibilityLabel={t(common.appName)} style={styles.mark} />
-          <Column grow>
-            <Text variant="large">{t(session.tagline)}</Text>
-          </Column>
+          <Text variant="large" style={[styles.tagline, { flexBasis: 200 * scale }]}>
+            {t(session.tagline)}
+          </Text>
         </Inline>
         {expired && <Notice tone="warning" text={t(session.expired)} />}
         <TextField name="email" label={t(common.email)} inputMode="email" autoComplete="username" {...EXACT} />
@@ -77,4 +79,7 @@ export function SignInScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ mark: { width: 96, height: 96, borderRadius: RADIUS.card } });
+const styles = StyleSheet.create({
+  mark: { width: 96, height: 96, borderRadius: RADIUS.card },
+  tagline: { flexGrow: 1, flexShrink: 1 },
+});

@@ -61,7 +61,7 @@ interface ListProps extends FieldProps, Pick<InputProps, 'onSubmitEditing' | 'su
   boxes: number;
 }
 
-const BOX_WIDTH = 64;
+const BOX_WIDTH = 68;
 
 /** Several measurements of one kind. Empty boxes stay in the value as `null`; `filled` leaves them out. */
 export function NumberListField({ name, label, hint, itemLabel, addLabel, boxes, ...props }: ListProps): ReactElement {

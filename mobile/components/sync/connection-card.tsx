@@ -28,7 +28,7 @@ export function ConnectionCard(): ReactElement {
           {t(online ? sync.online : connection === 'unknown' ? sync.connecting : sync.offline)}
         </Text>
       </Inline>
-      <Text variant="strong">{t(sync.unsent, { n: unsent })}</Text>
+      {unsent > 0 && <Text variant="strong">{t(sync.unsent, { n: unsent })}</Text>}
       <Text variant="detail">
         {downloading || t(sync.lastSync, { when: lastSyncAt ? format.dateTime(lastSyncAt) : '–' })}
       </Text>

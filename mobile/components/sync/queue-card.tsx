@@ -70,19 +70,20 @@ function Frame({
   return (
     <Column style={styles.frame}>
       <Card plain>
-        <Inline>
-          <Column grow>
-            <Text variant="label" color="secondaryText">
-              {label}
-            </Text>
-            <Text variant="strong">{title}</Text>
-          </Column>
+        <Inline wrap style={styles.top}>
+          <Text variant="label" color="secondaryText">
+            {label}
+          </Text>
           <SyncMark state={flagged ? 'conflict' : 'pending'} />
         </Inline>
+        <Text variant="strong">{title}</Text>
         {children}
       </Card>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ frame: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm } });
+const styles = StyleSheet.create({
+  frame: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
+  top: { justifyContent: 'space-between' },
+});

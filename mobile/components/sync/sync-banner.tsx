@@ -5,7 +5,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { TONES } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { FONT, SIZE, SPACE } from '@/constants/tokens';
+import { FONT, SIZE, SPACE, TEXT_SCALE } from '@/constants/tokens';
 import { useOutboxCounts } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
 import { useColors } from '@/hooks/use-theme';
@@ -52,7 +52,9 @@ export function SyncBanner(): ReactElement | null {
   ].filter(Boolean);
   if (parts.length === 0) return null;
   const urgent = flagged > 0 || !!fault;
-  const [fill, color] = TONES[urgent ? 'danger' : download && !offline ? 'info' : 'warning'];
+  // No signal is the usual state in the forest, and no warning while nothing waits.
+  const calm = offline && parts.length === 1;
+  const [fill, color] = TONES[urgent ? 'danger' : calm ? 'neutral' : download && !offline ? 'info' : 'warning'];
   return (
     <Pressable
       role="button"
@@ -60,7 +62,7 @@ export function SyncBanner(): ReactElement | null {
       style={({ pressed }) => [styles.banner, { backgroundColor: colors[fill], opacity: pressed ? 0.8 : 1 }]}
     >
       <Icon name={urgent ? 'error' : offline ? 'cloud-off' : 'sync'} color={color} size={FONT.xl} />
-      <Text variant="strong" color={color} style={styles.text}>
+      <Text variant="strong" color={color} maxScale={TEXT_SCALE.large} style={styles.text}>
         {parts.join(' · ')}
       </Text>
       <Icon name="chevron-right" color={color} size={FONT.xl} />

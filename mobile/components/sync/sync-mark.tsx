@@ -16,7 +16,7 @@ export function SyncMark({ state }: { state: SyncState }): ReactElement {
   return (
     <Inline gap="xs">
       <Icon name="cloud-done" size={SIZE.smallIcon} color="secondaryText" />
-      <Text variant="label" color="secondaryText">
+      <Text variant="caption" color="secondaryText">
         {label}
       </Text>
     </Inline>

@@ -20,16 +20,18 @@ export function Badge({
   label,
   tone = 'neutral',
   icon,
+  maxScale,
 }: {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  maxScale?: number;
 }): ReactElement {
   const [fill, color] = TONES[tone];
   return (
     <Inline gap="xs" style={[styles.badge, { backgroundColor: useColors()[fill] }]}>
       {icon && <Icon name={icon} size={SIZE.smallIcon} color={color} />}
-      <Text variant="label" color={color} style={styles.label}>
+      <Text variant="label" color={color} maxScale={maxScale} style={styles.label}>
         {label}
       </Text>
     </Inline>

@@ -24,7 +24,12 @@ const TEXT_COLORS = {
   warn: 'danger',
 } as const;
 
-function PressOnce({ label, onPress, disabled, ...props }: Omit<Props, 'icon'> & Pick<PressableProps, 'style' | 'children'>): ReactElement {
+function PressOnce({
+  label,
+  onPress,
+  disabled,
+  ...props
+}: Omit<Props, 'icon'> & Pick<PressableProps, 'style' | 'children'>): ReactElement {
   // A gloved finger often taps twice, which must not save twice.
   const busy = useRef(false);
   function press(): void {
@@ -37,11 +42,16 @@ function PressOnce({ label, onPress, disabled, ...props }: Omit<Props, 'icon'> &
 }
 
 /** `primary` is a screen's main action, and `danger` the same in red. `warn` is a quiet one in red. */
-export function Button({ icon, kind = 'outline', ...props }: Props & { kind?: keyof typeof TEXT_COLORS }): ReactElement {
+export function Button({
+  icon,
+  kind = 'outline',
+  ...props
+}: Props & { kind?: keyof typeof TEXT_COLORS }): ReactElement {
   const styles = useStyles();
   const color = TEXT_COLORS[kind];
   const filled = kind === 'primary' || kind === 'danger';
-  const roomForIcon = !useIsLargeText();
+  // Large text needs the whole width for its words.
+  const roomy = !useIsLargeText();
   return (
     <PressOnce
       {...props}
@@ -52,15 +62,19 @@ export function Button({ icon, kind = 'outline', ...props }: Props & { kind?: ke
         props.disabled && styles.disabled,
       ]}
     >
-      {icon && roomForIcon && <Icon name={icon} color={color} size={FONT.xl} />}
-      <Text variant="heading" color={color} style={[styles.label, filled && styles.mainLabel]}>
+      {icon && roomy && <Icon name={icon} color={color} size={FONT.xl} />}
+      <Text variant="heading" color={color} style={[styles.label, filled && roomy && styles.mainLabel]}>
         {props.label}
       </Text>
     </PressOnce>
   );
 }
 
-export function IconButton({ icon, color = 'primary', ...props }: Props & { icon: IconName; color?: keyof Colors }): ReactElement {
+export function IconButton({
+  icon,
+  color = 'primary',
+  ...props
+}: Props & { icon: IconName; color?: keyof Colors }): ReactElement {
   const styles = useStyles();
   return (
     <PressOnce
@@ -82,6 +96,8 @@ const useStyles = themedStyles((colors) => {
   return {
     button: {
       minHeight: SIZE.touch,
+      minWidth: SIZE.touch,
+      maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',

@@ -1,6 +1,7 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ComponentProps, ReactElement } from 'react';
-import { SIZE, type Colors } from '@/constants/tokens';
+import { FONT, SIZE, TEXT_SCALE, type Colors } from '@/constants/tokens';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { useColors } from '@/hooks/use-theme';
 
 export type IconName = ComponentProps<typeof MaterialIcons>['name'];
@@ -13,5 +14,7 @@ interface Props {
 
 /** It is decoration: the control or the word beside it carries the meaning. */
 export function Icon({ name, size = SIZE.icon, color = 'text' }: Props): ReactElement {
-  return <MaterialIcons name={name} size={size} color={useColors()[color]} aria-hidden />;
+  // A small icon stands in a line of text, and grows with it.
+  const scale = Math.min(useTextScale(), size <= FONT.lg ? TEXT_SCALE.large : 1);
+  return <MaterialIcons name={name} size={size * scale} color={useColors()[color]} aria-hidden />;
 }

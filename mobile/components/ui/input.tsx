@@ -15,17 +15,18 @@ export function useBoxStyle(invalid?: boolean): TextStyle {
   const colors = useColors();
   const scale = useTextScale();
   return {
-  minHeight: SIZE.touch,
-  minWidth: 0,
-  paddingHorizontal: SPACE.sm,
-  paddingVertical: SPACE.sm,
-  borderWidth: OUTLINE.thin,
-  borderColor: invalid ? colors.danger : colors.outline,
-  borderRadius: RADIUS.control,
-  backgroundColor: colors.background,
-  color: colors.text,
-  fontSize: fontSizeAt(FONT.lg, scale),
-};}
+    minHeight: SIZE.touch,
+    minWidth: 0,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.sm,
+    borderWidth: OUTLINE.thin,
+    borderColor: invalid ? colors.danger : colors.outline,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.background,
+    color: colors.text,
+    fontSize: fontSizeAt(FONT.lg, scale),
+  };
+}
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -37,7 +38,8 @@ export function Input({ label, invalid, style, ...props }: InputProps): ReactEle
   const colors = useColors();
   const box = useBoxStyle(invalid);
   return (
-    <TextInput allowFontScaling={false}
+    <TextInput
+      allowFontScaling={false}
       aria-label={label}
       aria-invalid={invalid}
       placeholderTextColor={colors.secondaryText}

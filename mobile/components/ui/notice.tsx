@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FONT, RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { useIsLargeText } from '@/hooks/use-text-scale';
 import { useColors } from '@/hooks/use-theme';
 import { TONES, type Tone } from './badge';
 import { Icon, type IconName } from './icon';
@@ -28,17 +29,21 @@ export function Notice({
   children?: ReactNode;
 }): ReactElement {
   const [fill, color] = TONES[tone];
+  const stacked = useIsLargeText();
   return (
-    <Inline
+    <Column
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.notice, { backgroundColor: useColors()[fill] }]}
     >
-      <Icon name={icon ?? ICONS[tone]} color={color} size={FONT.xl} />
-      <Text color={color} style={styles.text}>
-        {text}
-      </Text>
-      {children}
-    </Inline>
+      <Inline>
+        <Icon name={icon ?? ICONS[tone]} color={color} size={FONT.xl} />
+        <Text color={color} style={styles.text}>
+          {text}
+        </Text>
+        {!stacked && children}
+      </Inline>
+      {stacked && children}
+    </Column>
   );
 }
 
@@ -66,6 +71,6 @@ export function EmptyState({
 const styles = StyleSheet.create({
   notice: { padding: SPACE.sm, borderRadius: RADIUS.control },
   text: { flex: 1 },
-  empty: { alignItems: 'center', padding: SPACE.xl },
-  centred: { textAlign: 'center' },
+  empty: { alignItems: 'center', paddingHorizontal: SPACE.md, paddingVertical: SPACE.xl },
+  centred: { textAlign: 'center', maxWidth: SIZE.listPane },
 });

@@ -10,6 +10,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { common } from '@/locales/common';
 import { useSession } from '@/stores/session';
 import { IconButton } from './button';
+import { FittedText } from './fitted-text';
 import { Column, Inline } from './layout';
 import { EmptyState } from './notice';
 import { useIsPane, useLeave } from './split';
@@ -48,6 +49,7 @@ export function Screen({
   const inPane = useIsPane();
   const leave = useLeave();
   const ready = useSession((state) => state.phase === 'ready');
+  const hasBack = !inTabs && !inPane && navigation.canGoBack();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Column
@@ -55,18 +57,16 @@ export function Screen({
         style={{ paddingTop: top, paddingBottom: inTabs ? 0 : bottom, paddingLeft: left, paddingRight: right }}
       >
         <Inline gap="xs" style={styles.header}>
-          {!inTabs && !inPane && navigation.canGoBack() && (
-            <IconButton icon="arrow-back" label={t(common.back)} onPress={leave} />
-          )}
-          <Text
+          {hasBack && <IconButton icon="arrow-back" label={t(common.back)} onPress={leave} />}
+          <FittedText
             variant={typedTitle ? 'name' : 'title'}
             role="heading"
-            numberOfLines={2}
-            maxScale={1.2}
-            style={styles.title}
+            numberOfLines={3}
+            maxScale={TEXT_SCALE.large}
+            style={[styles.title, !hasBack && styles.titleAlone]}
           >
             {title}
-          </Text>
+          </FittedText>
           {actions}
           {!inPane && without !== 'emergency' && (
             <Pressable
@@ -120,7 +120,8 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: OUTLINE.thick,
     borderColor: colors.outline,
   },
-  title: { flex: 1, minWidth: 0, paddingLeft: SPACE.sm },
+  title: { flex: 1, minWidth: 0, marginVertical: SPACE.xs },
+  titleAlone: { marginLeft: SPACE.md - SPACE.xs },
   emergency: {
     minWidth: SIZE.mainAction,
     minHeight: SIZE.touch,

@@ -6,8 +6,8 @@ import { useText } from '@/hooks/use-text';
 import { themedStyles, useIsWide } from '@/hooks/use-theme';
 import { common } from '@/locales/common';
 import { IconButton } from './button';
+import { FittedText } from './fitted-text';
 import { Column, Inline } from './layout';
-import { Text } from './text';
 import { Toast } from './toast';
 
 interface Props {
@@ -40,9 +40,9 @@ export function Sheet({ title, onClose, children, layout = 'padded', footer }: P
           style={[styles.sheet, layout === 'fill' && styles.fill, { marginTop: top + SPACE.lg, paddingBottom: bottom }]}
         >
           <Inline style={styles.header}>
-            <Text variant="title" role="heading" style={styles.fill}>
+            <FittedText variant="title" role="heading" style={styles.fill}>
               {title}
-            </Text>
+            </FittedText>
             <IconButton icon="close" label={t(common.close)} onPress={onClose} />
           </Inline>
           {layout === 'fill' ? (

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { OUTLINE, SIZE, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Option } from './chips';
 import { Text } from './text';
 
-/** The parts of one screen. */
+/** The parts of one screen. They take a second line before one is out of sight. */
 export function Tabs<T extends string>({
   tabs,
   value,
@@ -17,7 +17,7 @@ export function Tabs<T extends string>({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView horizontal role="tablist" style={styles.bar} showsHorizontalScrollIndicator={false}>
+    <View role="tablist" style={styles.bar}>
       {tabs.map((tab) => (
         <Pressable
           key={tab.value}
@@ -31,16 +31,19 @@ export function Tabs<T extends string>({
           </Text>
         </Pressable>
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: OUTLINE.rule, borderColor: colors.rule },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', borderBottomWidth: OUTLINE.rule, borderColor: colors.rule },
   tab: {
     minHeight: SIZE.touch,
+    minWidth: SIZE.mainAction,
+    flexGrow: 1,
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: SPACE.sm,
     borderBottomWidth: OUTLINE.thick,
     borderColor: 'transparent',
   },

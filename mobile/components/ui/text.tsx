@@ -10,20 +10,32 @@ export interface TextProps extends Omit<NativeTextProps, 'maxFontSizeMultiplier'
   color?: keyof Colors;
   /** For the frame of a screen, which must leave room for the content. */
   maxScale?: number;
+  maxSize?: number;
 }
 
-export function Text({ variant = 'body', color, maxScale = Infinity, numberOfLines, style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color,
+  maxScale = Infinity,
+  maxSize = Infinity,
+  numberOfLines,
+  style,
+  ...props
+}: TextProps): ReactElement {
   const colors = useColors();
   const tone = color ?? (variant === 'detail' ? 'secondaryText' : 'text');
   const scale = Math.min(useTextScale(), maxScale);
-  const scaled = scale !== 1 && { fontSize: fontSizeAt(StyleSheet.flatten([styles[variant], style]).fontSize, scale) };
+  const fontSize = Math.min(
+    fontSizeAt(StyleSheet.flatten(style)?.fontSize ?? styles[variant].fontSize, scale),
+    maxSize,
+  );
   return (
     <NativeText
       {...props}
       allowFontScaling={false}
       // Larger text gets more lines, so that it says no less.
       numberOfLines={numberOfLines && Math.max(numberOfLines, Math.round(numberOfLines * scale))}
-      style={[styles[variant], { color: colors[tone] }, style, scaled]}
+      style={[styles[variant], { color: colors[tone] }, style, { fontSize }]}
     />
   );
 }
@@ -34,6 +46,7 @@ const styles = StyleSheet.create({
   body: { fontSize: FONT.md },
   strong: { fontSize: FONT.md, fontWeight: '700' },
   detail: { fontSize: FONT.sm },
+  caption: { fontSize: FONT.xs },
   name: { fontSize: FONT.lg, fontWeight: '900' },
   title: { fontSize: FONT.lg, fontWeight: '900', ...capitals },
   heading: { fontSize: FONT.sm, fontWeight: '900', ...capitals },

@@ -7,6 +7,7 @@ import { attempt } from '@/hooks/use-action';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { useOverlays } from '@/stores/notices';
+import { Text } from './text';
 
 const SHOWN_MS = 7000;
 const useOpenSheets = create(() => 0);
@@ -39,7 +40,7 @@ export function Toast({ inSheet = false }: { inSheet?: boolean }): ReactElement 
       wrapperStyle={styles.place}
       style={styles.toast}
     >
-      {text}
+      <Text color="background">{text}</Text>
     </Snackbar>
   );
 }

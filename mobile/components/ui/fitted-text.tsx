@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from 'react';
+import { FONT } from '@/constants/tokens';
+import { Text, type TextProps } from './text';
+
+const LETTER_WIDTHS = [
+  [/[fijlrtI.,:'’]/, 0.36],
+  [/[mwMW]/, 0.92],
+  [/\p{Lu}/u, 0.74],
+] as const;
+const USUAL_WIDTH = 0.58;
+
+/** As a multiple of the font size. It is an estimate for the heavy system fonts, on the wide side. */
+function widthOf(word: string): number {
+  const widths = [...word].map((letter) => LETTER_WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? USUAL_WIDTH);
+  return widths.reduce((sum, width) => sum + width, 0);
+}
+
+/** A title that gets smaller before one of its words breaks. Its width must come from its parent. */
+export function FittedText({ children, ...props }: TextProps & { children: string }): ReactElement {
+  const [room, setRoom] = useState(0);
+  const words = (props.variant === 'title' ? children.toUpperCase() : children).split(/[\s-]/);
+  const fitting = Math.floor(room / Math.max(...words.map(widthOf)));
+  return (
+    <Text
+      {...props}
+      maxSize={room ? Math.max(FONT.sm, fitting) : undefined}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+    >
+      {children}
+    </Text>
+  );
+}
