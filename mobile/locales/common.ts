@@ -6,6 +6,7 @@ export const common = phrases({
   timber: ['Timber', 'Holz', 'Bois', 'Legname'],
   projects: ['Projects', 'Projekte', 'Projets', 'Progetti'],
   more: ['More', 'Mehr', 'Plus', 'Altro'],
+  moreActions: ['More actions', 'Weitere Aktionen', 'Autres actions', 'Altre azioni'],
   emergency: ['Emergency', 'Notfall', 'Urgence', 'Emergenza'],
   sos: ['SOS', 'SOS', 'SOS', 'SOS'],
   back: ['Back', 'Zurück', 'Retour', 'Indietro'],
