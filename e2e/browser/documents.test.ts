@@ -94,8 +94,14 @@ test('a scan is put in order, survives a restart, and reaches the office as one 
   const firm = await browserFirm();
   let phone = await openDocuments(await firm.signedIn(firm.worker, CAMERA));
   await phone.offline();
+  // A slow camera has no picture yet when the button is tapped.
+  await phone.page.evaluate(
+    () =>
+      Object.defineProperty(HTMLVideoElement.prototype, 'readyState', { configurable: true, value: 0 }) && undefined,
+  );
   await phone.tap('Scan');
   await phone.tap('Take photo');
+  await phone.page.evaluate(() => Reflect.deleteProperty(HTMLVideoElement.prototype, 'readyState'));
   await phone.tap('Done, 1 page');
   await phone.chooseFiles('Library', [named('note.jpg', await sidewaysJpeg(), 'image/jpeg')]);
   await phone.tap('Move page 2 up');

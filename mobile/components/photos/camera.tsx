@@ -33,6 +33,19 @@ export function Camera({ denied, ...props }: CameraProps): ReactElement | null {
   );
 }
 
+const WARM_UP = { tries: 100, pauseMs: 50 };
+
+/** In a browser the camera calls itself ready before it has a picture, so an early tap waits for one. */
+async function takePicture(camera: CameraView, tries = WARM_UP.tries): Promise<string> {
+  try {
+    return (await camera.takePictureAsync()).uri;
+  } catch (error) {
+    if (tries === 0 || (error as { code?: string }).code !== 'ERR_CAMERA_NOT_READY') throw error;
+    await new Promise((resolve) => setTimeout(resolve, WARM_UP.pauseMs));
+    return takePicture(camera, tries - 1);
+  }
+}
+
 /** Takes photos until its owner stops rendering it. */
 export function CameraSheet({
   onPhoto,
@@ -49,7 +62,7 @@ export function CameraSheet({
   const t = useText();
   const camera = useRef<CameraView>(null);
   const [ready, setReady] = useState(false);
-  const take = async (): Promise<void> => onPhoto((await camera.current!.takePictureAsync()).uri);
+  const take = async (): Promise<void> => onPhoto(await takePicture(camera.current!));
   return (
     <Sheet
       title={title ?? t(photos.camera)}
