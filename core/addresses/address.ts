@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { knownLabel } from '../imports/addresses/labels';
 import { defineEntity, links } from '../records/entity';
 import { id, listOf, name, text } from '../records/fields';
 import { crewWrites } from '../records/permissions';
@@ -50,11 +51,17 @@ declare module '../records/types' {
   }
 }
 
+/** Such as a driver's name. Nearly every address has a Mobile or a Work, so a search for those would tell nothing. */
+const ownLabelsOf = ({ morePhones, moreEmails, moreAddresses }: Address): string[] =>
+  [...(morePhones ?? []), ...(moreEmails ?? []), ...(moreAddresses ?? [])].flatMap(({ label }) =>
+    label && !knownLabel(label) ? label : [],
+  );
+
 export const address = defineEntity('address', {
   fields,
   incidental: ['distinctFrom', 'mergedIntoId'],
   refs: { projectId: links('project') },
-  lookups: ['projectId'],
+  lookups: ['projectId', 'mergedIntoId'],
   indexes: [['organisation'], ['categories']],
   search: (address) => [
     address.name,
@@ -64,6 +71,7 @@ export const address = defineEntity('address', {
     address.email,
     ...[address, ...(address.moreAddresses ?? [])].flatMap((at) => [at.street, at.postcode, at.town, at.country]),
     ...[...(address.morePhones ?? []), ...(address.moreEmails ?? [])].map(({ value }) => value),
+    ...ownLabelsOf(address),
     ...(address.categories ?? []),
     address.notes,
   ],

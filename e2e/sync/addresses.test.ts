@@ -3,7 +3,6 @@ import {
   listAddresses,
   readCategories,
   readFavouriteIds,
-  resolveAddress,
   setFavourite,
 } from '@forestry/sync/actions/address-book';
 import {
@@ -13,6 +12,9 @@ import {
   unlinkContact,
 } from '@forestry/sync/actions/address-links';
 import { findMergeObstacle, mergeAddresses, readUndoableMerge, undoMerge } from '@forestry/sync/actions/address-merge';
+import { resolveAddress } from '@forestry/sync/actions/address-successors';
+import { listDocuments } from '@forestry/sync/actions/document-list';
+import { listGrouped, listOpen, readTaskIds } from '@forestry/sync/actions/task-lists';
 import { expect, test } from 'vitest';
 import { firm, refusals, unsent } from '../support/firm';
 
@@ -33,7 +35,7 @@ test('the book is listed from A to Z, and filtered by any field and by category'
     categories: ['Haulier', 'Buyer'],
   });
   expect(await names(phone, {})).toEqual(['Äbi Transporte', 'Hans Müller', 'Sägerei Bärtschi']);
-  for (const search of ['aebi', '078 555', 'eggi', 'long timber', 'haulier'])
+  for (const search of ['aebi', '078 555', 'eggi', 'long timber', 'haulier', 'driver'])
     expect(await names(phone, { search })).toEqual(['Äbi Transporte']);
   expect(await names(phone, { search: '555 01' })).toEqual(['Hans Müller']);
   expect(await names(phone, { category: 'Buyer' })).toEqual(['Äbi Transporte']);
@@ -71,6 +73,7 @@ test('a project’s contacts are its customer, its links and the addresses that 
   await settle();
   for (const crew of [phone, tablet]) await linkContact(crew, pair, 'Owner');
   await settle();
+  await linkContact(office, pair);
   const all = [
     ['Sägerei Bärtschi', '', true],
     ['Anna Forster', 'Forester', false],
@@ -163,6 +166,33 @@ test('what a colleague links or edits offline during a merge is not lost', async
   await settle();
   expect((await contacts(office, projectId))[0][1].split(', ').sort()).toEqual(['Key holder', 'Owner']);
   expect(await office.get('address', hans.id)).toMatchObject({ street: 'Bäregg 2', email: TWIN.email });
+});
+
+test('what was linked offline to a merged address is listed on the one that stays, until the merge is undone', async () => {
+  const { office, phone, settle, hans, twin, sawmill } = await twins();
+  const project = await office.create('project', { name: 'Bäregg' });
+  await settle();
+  const merge = await mergeAddresses(office, hans.id, twin.id);
+  const second = await mergeAddresses(office, sawmill, hans.id);
+  await phone.create('task', { title: 'Fetch the key', addressId: twin.id });
+  const fileKey = await phone.files.add(Buffer.from('Contract'));
+  await phone.create('document', { title: 'Contract', fileKey, addressId: twin.id });
+  await linkContact(phone, { projectId: project.id, addressId: twin.id }, 'Owner');
+  await settle();
+  async function linkedTo(addressId) {
+    const where = { addressId };
+    const tasks = await listOpen(office, { where }, 9);
+    expect(await listGrouped(office, { where }, 'projectId', 9)).toHaveLength(tasks.length);
+    expect(await readTaskIds(office, { where })).toHaveLength(tasks.length);
+    const documents = await listDocuments(office, { where, today: '2027-01-01', limit: 9 });
+    const projects = (await readAddressProjects(office, addressId)).filter((tie) => tie.project.id === project.id);
+    return [...[...tasks, ...documents].map(({ title }) => title), ...projects.map(({ role }) => role)];
+  }
+  const all = ['Call about the gate', 'Fetch the key', 'Contract', 'Owner'];
+  expect(await linkedTo(sawmill)).toEqual(all);
+  await undoMerge(office, second);
+  await undoMerge(office, merge);
+  expect([await linkedTo(sawmill), await linkedTo(hans.id), await linkedTo(twin.id)]).toEqual([[], [], all]);
 });
 
 test('a worker merges away only their own addresses, and a refused merge changes nothing', async () => {

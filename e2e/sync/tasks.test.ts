@@ -2,7 +2,8 @@ import { assignTasks, deleteTasks, postponeTasks } from '@forestry/sync/actions/
 import { addSteps, moveStep, readChecklist } from '@forestry/sync/actions/task-checklist';
 import { finishTasks, reopenTasks } from '@forestry/sync/actions/task-finish';
 import { countPressing, listDone, listGrouped, listOpen } from '@forestry/sync/actions/task-lists';
-import { applyTemplate, saveTemplate } from '@forestry/sync/actions/task-templates';
+import { applyTemplate, saveTemplate, setTemplateTask } from '@forestry/sync/actions/task-templates';
+import { listTrash } from '@forestry/sync/actions/trash';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { firm, unsent } from '../support/firm';
 
@@ -197,6 +198,32 @@ test('a project’s tasks become a template, with a series once, and are dated f
   expect(titles(await readChecklist(office, (await made())[1].id))).toEqual(['First aid', 'Ropes']);
   await undo();
   expect(await made()).toEqual([]);
+});
+
+test('a template’s tasks are added, changed and removed in place, in the order of their days', async () => {
+  const { office, phone, settle, id, expectCalm } = await crewWith({});
+  const { id: templateId } = await saveTemplate(office, 'Depot', { taskId: id });
+  const set = async (index, task) => setTemplateTask(office, await office.get('taskTemplate', templateId), index, task);
+  await set(1, { title: 'Invoice' });
+  await set(2, { title: 'Mark trees', offsetDays: 3 });
+  await set(0, { title: 'Check ropes', offsetDays: 5 });
+  const undo = await set(2);
+  expect(titles((await office.get('taskTemplate', templateId)).tasks)).toEqual(['Mark trees', 'Check ropes']);
+  await undo();
+  await settle();
+  expect(titles((await phone.get('taskTemplate', templateId)).tasks)).toEqual(['Mark trees', 'Check ropes', 'Invoice']);
+  await expectCalm();
+});
+
+test('the trash holds a deleted occurrence for 30 days, but not one that Undo took back', async () => {
+  const { phone, id } = await crewWith({ repeat: 'FREQ=DAILY' });
+  const trashed = async (days = 0) =>
+    (await listTrash(phone, 'task', { now: phone.clock.now() + days * 86_400_000, limit: 9 })).map(({ id }) => id);
+  await (await finishTasks(phone, [id])).undo();
+  expect(await trashed()).toEqual([]);
+  const [next] = (await finishTasks(phone, [id])).next;
+  await deleteTasks(phone, [next.id]);
+  expect([await trashed(29), await trashed(31)]).toEqual([[next.id], []]);
 });
 
 test('only its author rewords a comment', async () => {

@@ -6,6 +6,10 @@ export const templates = phrases({
   saveAs: ['Save as template', 'Als Vorlage speichern', 'Enregistrer comme modèle', 'Salva come modello'],
   saved: ['Template saved', 'Vorlage gespeichert', 'Modèle enregistré', 'Modello salvato'],
   use: ['Use a template', 'Vorlage anwenden', 'Utiliser un modèle', 'Usa un modello'],
+  rename: ['Rename', 'Umbenennen', 'Renommer', 'Rinomina'],
+  extend: ['Add to the template', 'Vorlage ergänzen', 'Compléter le modèle', 'Aggiungi al modello'],
+  delete: ['Delete the template', 'Vorlage löschen', 'Supprimer le modèle', 'Elimina il modello'],
+  offsetDays: ['Days after the start', 'Tage nach dem Start', 'Jours après le début', 'Giorni dall’inizio'],
   apply: [
     'Add task|Add {n} tasks',
     'Aufgabe anlegen|{n} Aufgaben anlegen',

@@ -6,6 +6,7 @@ import type { Engine } from '../engine';
 import { columnOf, filterSql, type Query } from '../local/query';
 import type { Local, Reader } from '../local/reader';
 import type { Writer } from '../local/writer';
+import { resolveAddresses } from './address-successors';
 
 export interface BookFilter {
   search?: string;
@@ -13,30 +14,9 @@ export interface BookFilter {
   favourites?: boolean;
 }
 
-const MERGE_HOPS = 10;
 const CANDIDATES = 50;
 /** A number's last digits are the same with and without its country code. */
 const LOCAL_DIGITS = 9;
-
-/** The address that each id stands for today: itself, or the one that it was merged into. Deleted ones are left out. */
-export async function resolveAddresses(read: Reader, ids: readonly string[]): Promise<Map<string, Local<'address'>>> {
-  const resolved = new Map<string, Local<'address'>>();
-  let open = ids.map((id) => ({ id, at: id }));
-  for (let hop = 0; hop < MERGE_HOPS && open.length > 0; hop++) {
-    const where = { id: { in: open.map(({ at }) => at) } };
-    const live = new Map((await read.list('address', { where })).map((address) => [address.id, address]));
-    for (const { id, at } of open) if (live.has(at)) resolved.set(id, live.get(at)!);
-    open = open.filter(({ at }) => !live.has(at));
-    if (open.length === 0) break;
-    const deleted = await read.pluck('address', ['id', 'mergedIntoId'], { where, deleted: true });
-    const successors = new Map(deleted.map(({ id, mergedIntoId }) => [id, mergedIntoId]));
-    open = open.flatMap(({ id, at }) => (successors.get(at) ? [{ id, at: successors.get(at)! }] : []));
-  }
-  return resolved;
-}
-
-export const resolveAddress = async (read: Reader, id: string): Promise<Local<'address'> | undefined> =>
-  (await resolveAddresses(read, [id])).get(id);
 
 /** This user's stars. Nobody else can re-point them in a merge, so they follow it here. */
 async function readStars(read: Reader): Promise<{ id: string; addressId: string }[]> {

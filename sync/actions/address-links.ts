@@ -1,7 +1,7 @@
 import { foldName } from '@forestry/core/search/fold';
 import type { Engine } from '../engine';
 import type { Local, Reader } from '../local/reader';
-import { resolveAddresses } from './address-book';
+import { readAliases, resolveAddresses } from './address-successors';
 
 export interface Pair {
   projectId: string;
@@ -59,7 +59,7 @@ export async function readProjectContacts(read: Reader, projectId: string): Prom
 export async function readAddressProjects(read: Reader, addressId: string): Promise<Involvement[]> {
   const ownId = (await read.get('address', addressId))?.projectId;
   const ordered = await read.pluck('project', ['id'], { where: { customerAddressId: addressId } });
-  const links = await read.list('projectContact', { where: { addressId } });
+  const links = await read.list('projectContact', { where: { addressId: { in: await readAliases(read, addressId) } } });
   const projectIds = [...(ownId ? [ownId] : []), ...ordered.map(({ id }) => id)];
   const found = await gather(read, [...projectIds.map((projectId) => ({ projectId, addressId })), ...links.map(tieOf)]);
   const closed = ({ project }: Involvement): number => Number(project.status === 'closed');
@@ -70,10 +70,11 @@ async function linksOf(read: Reader, { projectId, addressId }: Pair): Promise<Lo
   return (await readProjectContacts(read, projectId)).find(({ address }) => address.id === addressId)?.links ?? [];
 }
 
-/** Makes an address a contact of a project, or gives it another role there. */
-export function linkContact(engine: Engine, pair: Pair, role: string | null): Promise<void> {
+/** Makes an address a contact of a project, or gives it another role there. With no `role` it keeps the one it has. */
+export function linkContact(engine: Engine, pair: Pair, role?: string | null): Promise<void> {
   return engine.write(async (writer) => {
     const [first, ...spare] = await linksOf(writer.read, pair);
+    if (first && role === undefined) return;
     if (first) await writer.update('projectContact', first.id, { role });
     else await writer.create('projectContact', { ...pair, role });
     for (const { id } of spare) await writer.remove('projectContact', id);

@@ -8,6 +8,7 @@ import type { LocalFile } from '../files/files';
 import type { SqlValue } from '../local/database';
 import { columnOf, filterSql, type Filter } from '../local/query';
 import type { Local, Reader } from '../local/reader';
+import { withAliases } from './address-successors';
 
 const MAX_TERMS = 20;
 const ORDERS = {
@@ -46,7 +47,7 @@ async function findIds(
   { where, search = '', order = 'added', today, limit }: DocumentQuery,
 ): Promise<string[]> {
   const parameters: SqlValue[] = [];
-  const conditions = [filterSql('document', { where }, parameters)];
+  const conditions = [filterSql('document', { where: await withAliases(read, where) }, parameters)];
   for (const spellings of searchTerms(search).slice(0, MAX_TERMS)) {
     const occursIn = (column: string): string => spellings.map(() => `instr(${column}, ?)`).join(' OR ');
     conditions.push(

@@ -3,6 +3,7 @@ import { foldName } from '@forestry/core/search/fold';
 import type { SqlValue } from '../local/database';
 import { columnOf, filterSql, type Filter, type Query } from '../local/query';
 import type { Local, Reader } from '../local/reader';
+import { withAliases } from './address-successors';
 
 /** A task with what its row shows of other records. */
 export type ListedTask = Local<'task'> & {
@@ -54,7 +55,14 @@ async function listed(read: Reader, tasks: readonly Local<'task'>[]): Promise<Li
 }
 
 export const listTasks = async (read: Reader, query: Query<'task'>): Promise<ListedTask[]> =>
-  listed(read, await read.list('task', query));
+  listed(read, await read.list('task', { ...query, where: await withAliases(read, query.where) }));
+
+/** Every task that a filter lets through, by due date, for an export. */
+export const readTasks = async (read: Reader, { where, search }: Filter<'task'>): Promise<Local<'task'>[]> =>
+  read.list('task', { where: await withAliases(read, where), search, orderBy: BY_DUE });
+
+export const readTaskIds = async (read: Reader, { where, search }: Filter<'task'>): Promise<string[]> =>
+  (await read.pluck('task', ['id'], { where: await withAliases(read, where), search })).map(({ id }) => id);
 
 /** By due date, with the undated last. */
 export const listOpen = (read: Reader, { where, search }: Filter<'task'>, limit: number): Promise<ListedTask[]> =>
@@ -86,7 +94,7 @@ export async function listGrouped(
   by: GroupField,
   limit: number,
 ): Promise<(ListedTask & { groupSize: number })[]> {
-  const open = { where: { ...where, done: false }, search };
+  const open = { where: { ...(await withAliases(read, where)), done: false }, search };
   const groups = await groupsOf(read, open, by);
   const inGroups = (condition: string | null | { in: string[] }, most?: number): Promise<Local<'task'>[]> =>
     read.list('task', { where: { ...open.where, [by]: condition }, search, orderBy: [by, ...BY_DUE], limit: most });

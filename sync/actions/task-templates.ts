@@ -44,6 +44,22 @@ export function saveTemplate(engine: Engine, name: string, source: TemplateSourc
   });
 }
 
+/**
+ * Replaces a template's task, adds one past the last `index`, or with no `task` takes one out. They stay in the order
+ * of their days. `seen` is the template as it was on the screen.
+ */
+export async function setTemplateTask(
+  engine: Engine,
+  seen: TaskTemplate,
+  index: number,
+  task?: TemplateTask,
+): Promise<Undo> {
+  const dayOf = ({ offsetDays }: TemplateTask): number => offsetDays ?? Number.MAX_SAFE_INTEGER;
+  const tasks = [...seen.tasks.slice(0, index), ...(task ? [task] : []), ...seen.tasks.slice(index + 1)];
+  await engine.update('taskTemplate', seen.id, { tasks: tasks.sort((a, b) => dayOf(a) - dayOf(b)) }, { seen });
+  return () => engine.update('taskTemplate', seen.id, { tasks: seen.tasks });
+}
+
 export interface TemplateUse {
   startDate: string;
   projectId?: string | null;

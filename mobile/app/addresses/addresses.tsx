@@ -9,7 +9,7 @@ import { ImportButton } from '@/components/imports/import-button';
 import { TrashButton } from '@/components/trash/trash-button';
 import { Button, IconButton } from '@/components/ui/button';
 import { SearchInput } from '@/components/ui/input';
-import { Column, Inline } from '@/components/ui/layout';
+import { Column, Columns } from '@/components/ui/layout';
 import { EmptyState } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Split } from '@/components/ui/split';
@@ -67,14 +67,12 @@ function Tools({ filter }: { filter: BookFilter }): ReactElement {
   const engine = useEngine();
   const navigation = useNavigation();
   return (
-    <Inline>
-      <Column grow>
-        <Button icon="merge" label={t(duplicates.title)} onPress={() => navigation.navigate('Duplicates')} />
-      </Column>
-      <ImportButton entity="address" />
-      <ExportButton entity="address" load={() => listAddresses(engine, filter)} />
-      <TrashButton entity="address" />
-    </Inline>
+    <Columns>
+      <ImportButton labelled entity="address" />
+      <ExportButton labelled entity="address" load={() => listAddresses(engine, filter)} />
+      <Button icon="merge" label={t(duplicates.title)} onPress={() => navigation.navigate('Duplicates')} />
+      <TrashButton labelled entity="address" />
+    </Columns>
   );
 }
 

@@ -6,12 +6,12 @@ import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { AddressField } from '@/components/addresses/address-field';
 import { FilesField, type StagedFile } from '@/components/documents/files-field';
-import { StackLinkField, TaskLinkField } from '@/components/documents/link-fields';
 import { TypeField } from '@/components/documents/type-field';
 import type { DocumentLink } from '@/components/documents/use-adding';
 import { DateField, TextField, ToggleField } from '@/components/form/fields';
 import { RecordForm } from '@/components/form/record-form';
 import { ProjectField } from '@/components/projects/project-field';
+import { StackLinkField, TaskLinkField } from '@/components/tasks/link-fields';
 import { Columns } from '@/components/ui/layout';
 import { useLeave } from '@/components/ui/split';
 import { useToday } from '@/hooks/use-now';
@@ -89,7 +89,7 @@ function SharedFields(): ReactElement {
       <TextField name="notes" label={t(documents.notes)} multiline />
       <AddressField name="addressId" label={t(documents.address)} optional />
       <TaskLinkField />
-      <StackLinkField />
+      <StackLinkField deliveredToo />
     </>
   );
 }

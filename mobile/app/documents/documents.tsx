@@ -26,10 +26,11 @@ export function DocumentsScreen({
   const navigation = useNavigation();
   const today = useToday();
   const projects = useLookup('project');
-  const { view, projectId, addressId, taskId, stackId } = route.params ?? {};
+  const { view, ...given } = route.params ?? {};
   const [search, setSearch] = useState('');
-  const [filters, setFilters] = useState<Filters>({ projectId, expiring: view === 'expiring' });
-  const link = { projectId: filters.projectId, addressId, taskId, stackId };
+  const [filters, setFilters] = useState<Filters>({ ...given, expiring: view === 'expiring' });
+  const { projectId, addressId, taskId, stackId } = filters;
+  const link = { projectId, addressId, taskId, stackId };
   const adding = useAdding(link);
   const where = { ...link, type: filters.type, expiresOn: filters.expiring ? { gte: '0' } : undefined };
   const order = filters.order ?? (filters.expiring ? 'expiry' : 'added');
@@ -38,7 +39,7 @@ export function DocumentsScreen({
     (read, limit) => listDocuments(read, { where, search, order, today, limit }),
     DOCUMENT_TOPICS,
   );
-  const narrowed = search || filters.projectId || filters.type;
+  const narrowed = search || filters.type || Object.values(link).some(Boolean);
   const emptyText = narrowed ? documents.noMatch : filters.expiring ? documents.noneExpiring : documents.empty;
 
   return (
@@ -52,7 +53,7 @@ export function DocumentsScreen({
           actions={<TrashButton entity="document" />}
           footer={<AddButtons main {...adding} />}
         >
-          <Column padded style={{ paddingVertical: SPACE.sm }}>
+          <Column padded style={{ paddingTop: SPACE.sm, paddingBottom: 0 }}>
             <SearchInput value={search} onChange={setSearch} />
           </Column>
           <DocumentFilters filters={filters} onChange={setFilters} />

@@ -1,16 +1,18 @@
-import { PRIORITIES, type Priority, type Task } from '@forestry/core/tasks/task';
+import type { Task } from '@forestry/core/tasks/task';
 import { addSteps } from '@forestry/sync/actions/task-checklist';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { ChoiceField, DateField, TextField } from '@/components/form/fields';
+import { AddressField } from '@/components/addresses/address-field';
+import { DateField, TextField } from '@/components/form/fields';
 import { RecordForm } from '@/components/form/record-form';
 import { ProjectField } from '@/components/projects/project-field';
 import { AssigneeField } from '@/components/tasks/assignee-field';
-import { LinkFields } from '@/components/tasks/link-fields';
-import { NO_REPEAT, RepeatFields, repeatOf, repeatValues } from '@/components/tasks/repeat-fields';
+import { SiteLinkField, StackLinkField } from '@/components/tasks/link-fields';
+import { RepeatFields, repeatOf } from '@/components/tasks/repeat-fields';
 import type { TaskLink } from '@/components/tasks/task-link';
 import { lineKey } from '@/components/tasks/use-line';
+import { WorkFields, workValues } from '@/components/tasks/work-fields';
 import { Columns } from '@/components/ui/layout';
 import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
@@ -22,10 +24,10 @@ import { useTimeZone } from '@/stores/session';
 type Params = (TaskLink & Partial<Record<'id' | 'title' | 'dueDate' | 'assigneeId' | 'line', string>>) | undefined;
 
 function toInput(values: FieldValues, seen: Task | undefined, today: string, timeZone: string): FieldValues {
-  const repeat = repeatOf(values, timeZone);
+  const { repeat, repeatFromCompletion } = repeatOf(values, timeZone);
   const dueDate = values.dueDate ?? (repeat && !seen?.repeat ? today : null);
   if (values.dueTime && !dueDate) throw new Complaint(tasks.needsDate, 'dueDate');
-  const input = { ...values, repeat, dueDate, repeatFromCompletion: !!repeat && !!values.repeatFromCompletion };
+  const input = { ...values, repeat, dueDate, repeatFromCompletion };
   // Unlike a postponement, a date or a rule that is changed here starts the schedule anew.
   const rescheduled = seen && (dueDate !== seen.dueDate || repeat !== seen.repeat);
   return rescheduled ? { ...input, repeatStart: null, countedDate: null } : input;
@@ -36,19 +38,14 @@ export function TaskFormScreen({ route }: StaticScreenProps<Params>): ReactEleme
   const today = useToday();
   const timeZone = useTimeZone();
   const { id, line, ...given } = route.params ?? {};
-  const priorities = PRIORITIES.map((value) => ({ value: value === 'normal' ? null : value, label: t(tasks[value]) }));
   return (
     <RecordForm
       entity="task"
       id={id}
       scope={[line, given.title].join()}
       title={t(id ? tasks.task : tasks.newTask)}
-      defaults={{ ...NO_REPEAT, priority: null, ...given }}
-      toValues={(task) => ({
-        ...task,
-        ...repeatValues(task.repeat, timeZone),
-        priority: task.priority === 'normal' ? null : (task.priority ?? null),
-      })}
+      defaults={{ ...workValues({}, timeZone), ...given }}
+      toValues={(task) => workValues(task, timeZone)}
       toInput={(values, seen) => toInput(values, seen, today, timeZone)}
       alsoSave={async (writer, task, { steps }) => {
         await addSteps(writer, task.id, steps?.split('\n') ?? []);
@@ -63,10 +60,10 @@ export function TaskFormScreen({ route }: StaticScreenProps<Params>): ReactEleme
         <DateField name="dueTime" label={t(tasks.dueTime)} mode="time" optional />
       </Columns>
       <RepeatFields />
-      <ChoiceField<Priority | null> name="priority" label={t(tasks.priority)} options={priorities} />
-      {!id && <TextField name="steps" label={t(tasks.checklist)} hint={t(tasks.checklistHint)} multiline />}
-      <TextField name="notes" label={t(tasks.notes)} multiline />
-      <LinkFields />
+      <WorkFields withChecklist={!id} />
+      <SiteLinkField />
+      <StackLinkField />
+      <AddressField name="addressId" label={t(tasks.address)} optional />
     </RecordForm>
   );
 }

@@ -1,3 +1,4 @@
+import { readTaskIds, readTasks } from '@forestry/sync/actions/task-lists';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -71,8 +72,7 @@ function TasksPane({ params, ...pane }: { params: Params; openId?: string; onOpe
     if (!next.delete(id)) next.add(id);
     setChosen(next);
   }
-  const chooseAll = async (): Promise<void> =>
-    setChosen(new Set((await engine.pluck('task', ['id'], filter)).map(({ id }) => id)));
+  const chooseAll = async (): Promise<void> => setChosen(new Set(await readTaskIds(engine, filter)));
   const stopChoosing = (): void => setChosen(undefined);
 
   const actions = chosen ? (
@@ -83,12 +83,7 @@ function TasksPane({ params, ...pane }: { params: Params; openId?: string; onOpe
   ) : (
     <Inline style={styles.tight}>
       <ImportButton entity="task" />
-      <ExportButton
-        entity="task"
-        load={() =>
-          engine.list('task', { ...(view.search || isFiltered(view) ? filter : {}), orderBy: ['rank', 'id'] })
-        }
-      />
+      <ExportButton entity="task" load={() => readTasks(engine, view.search || isFiltered(view) ? filter : {})} />
     </Inline>
   );
   const footer = chosen ? (

@@ -1,27 +1,25 @@
-import { date } from '@forestry/core/records/fields';
 import { isOwnerOrManager } from '@forestry/core/records/permissions';
-import type { TaskTemplate } from '@forestry/core/tasks/task-template';
-import { applyTemplate, dueDateIn, type TemplateUse } from '@forestry/sync/actions/task-templates';
+import { applyTemplate, type TemplateUse } from '@forestry/sync/actions/task-templates';
+import type { Local } from '@forestry/sync/local/reader';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
 import { DateField } from '@/components/form/fields';
 import { Form, FormError, useFormHandle } from '@/components/form/form';
 import { ProjectField } from '@/components/projects/project-field';
+import { FlagNotice } from '@/components/sync/flag-notice';
 import { AssigneeField } from '@/components/tasks/assignee-field';
-import { rhythmText } from '@/components/tasks/wording';
+import { TemplateNameSheet } from '@/components/tasks/template-name-sheet';
+import { TemplateTasks } from '@/components/tasks/template-tasks';
 import { Button, IconButton } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
-import { Row, SectionHeading } from '@/components/ui/row';
 import { AbsentScreen, Screen } from '@/components/ui/screen';
 import { useLeave } from '@/components/ui/split';
 import { useRemove } from '@/hooks/use-action';
 import { useRecord } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
-import { useFormat, useText } from '@/hooks/use-text';
+import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { templates } from '@/locales/task-templates';
-import { tasks } from '@/locales/tasks';
 import { notify } from '@/stores/notices';
 import { useEngine, useMe } from '@/stores/session';
 
@@ -44,12 +42,13 @@ export function TemplateDetail({ id, ...props }: Props & { id: string }): ReactE
   return <ApplyForm {...props} template={template} />;
 }
 
-function ApplyForm({ template, projectId, onApplied }: Props & { template: TaskTemplate }): ReactElement {
+function ApplyForm({ template, projectId, onApplied }: Props & { template: Local<'taskTemplate'> }): ReactElement {
   const t = useText();
   const me = useMe();
   const engine = useEngine();
   const remove = useRemove();
   const leave = useLeave();
+  const [renaming, setRenaming] = useState(false);
   const n = template.tasks.length;
   const handle = useFormHandle<TemplateUse>({ projectId, startDate: useToday() }, async (use) => {
     notify(t(templates.applied, { n }), await applyTemplate(engine, template, use));
@@ -62,11 +61,7 @@ function ApplyForm({ template, projectId, onApplied }: Props & { template: TaskT
         title={template.name}
         typedTitle
         layout="rows"
-        actions={
-          isOwnerOrManager(template.createdBy, me) && (
-            <IconButton icon="delete" color="danger" label={t(common.delete)} onPress={onDelete} />
-          )
-        }
+        actions={<IconButton icon="edit" label={t(templates.rename)} onPress={() => setRenaming(true)} />}
         footer={
           <>
             <FormError />
@@ -75,32 +70,26 @@ function ApplyForm({ template, projectId, onApplied }: Props & { template: TaskT
         }
       >
         <Column padded gap="md">
+          <FlagNotice entity="taskTemplate" record={template} />
           <ProjectField optional />
           <DateField name="startDate" label={t(templates.startDate)} />
           <AssigneeField />
         </Column>
-        <Preview template={template} />
+        <TemplateTasks template={template} />
+        {isOwnerOrManager(template.createdBy, me) && (
+          <Column padded>
+            <Button kind="warn" icon="delete" label={t(templates.delete)} onPress={onDelete} />
+          </Column>
+        )}
+        {renaming && (
+          <TemplateNameSheet
+            title={t(templates.rename)}
+            name={template.name}
+            onSave={(name) => engine.update('taskTemplate', template.id, { name })}
+            onClose={() => setRenaming(false)}
+          />
+        )}
       </Screen>
     </Form>
-  );
-}
-
-function Preview({ template }: { template: TaskTemplate }): ReactElement {
-  const t = useText();
-  const format = useFormat();
-  const startDate = date.safeParse(useWatch({ name: 'startDate' })).data;
-  return (
-    <>
-      <SectionHeading title={t(tasks.tasks)} />
-      {template.tasks.map((task, index) => {
-        const due = startDate && dueDateIn(task, startDate);
-        const detail = [
-          due ? format.date(due) : t(tasks.undated),
-          task.repeat && rhythmText(task.repeat, { t, format }),
-          task.checklist?.join(', '),
-        ];
-        return <Row key={index} title={task.title} detail={detail} />;
-      })}
-    </>
   );
 }

@@ -1,9 +1,8 @@
 import { HOUR_MS } from '@forestry/core/calendar/zone';
-import { trashStart } from '@forestry/core/records/trash';
 import { LIMITS } from '@forestry/core/wire/limits';
+import { listTrash, TRASHED_ENTITIES, type TrashedEntity } from '@forestry/sync/actions/trash';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { TRASHED_ENTITIES, type TrashedEntity } from '@/components/trash/trash-button';
 import { TrashRow } from '@/components/trash/trash-row';
 import { SearchInput } from '@/components/ui/input';
 import { Column } from '@/components/ui/layout';
@@ -27,11 +26,9 @@ export function TrashScreen({ route }: StaticScreenProps<{ entity?: string } | u
   const [entity, setEntity] = useState<TrashedEntity>(
     TRASHED_ENTITIES.find((name) => name === route.params?.entity) ?? 'address',
   );
-  const { rows, loadMore } = usePaged([entity, search, now], async (read, limit) => {
-    const where = { deletedAt: { gt: trashStart(now) } };
-    const records = await read.list(entity, { deleted: true, where, search, orderBy: ['-deletedAt', 'id'], limit });
-    return records.map((record) => ({ id: record.id, entity, record }));
-  });
+  const { rows, loadMore } = usePaged([entity, search, now], async (read, limit) =>
+    (await listTrash(read, entity, { search, now, limit })).map((record) => ({ id: record.id, entity, record })),
+  );
   const emptyText = search ? t(common.nothingFound) : t(trash.empty, { n: LIMITS.trashDays });
   return (
     <Screen title={t(trash.trash)} layout="fill">

@@ -27,7 +27,7 @@ export function ContactSheet({ ends, current, onClose }: Props): ReactElement {
   const engine = useEngine();
   const initial = { ...ends, role: current?.role || null };
   const handle = useFormHandle(initial, async ({ projectId = '', addressId = '', role }) => {
-    await linkContact(engine, { projectId, addressId }, role);
+    await linkContact(engine, { projectId, addressId }, current ? role : (role ?? undefined));
     onClose();
   });
   const removable = current && (current.links.length > 0 || current.address.projectId === current.project.id);

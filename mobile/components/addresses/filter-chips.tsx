@@ -1,8 +1,7 @@
 import { readCategories, type BookFilter } from '@forestry/sync/actions/address-book';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ChipBar } from '@/components/search/chip-bar';
 import { Chip } from '@/components/ui/chips';
-import { SPACE } from '@/constants/tokens';
 import { useLive } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { addresses } from '@/locales/addresses';
@@ -21,7 +20,7 @@ export function FilterChips({
   // The chosen category stays in reach when its last address goes.
   const categories = new Set([...useCategories(), ...(category ? [category] : [])]);
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.bar} contentContainerStyle={styles.chips}>
+    <ChipBar>
       <Chip
         icon={favourites ? 'star' : 'star-border'}
         label={t(addresses.favourites)}
@@ -36,11 +35,6 @@ export function FilterChips({
           onPress={() => onChange({ ...filter, category: name === category ? undefined : name })}
         />
       ))}
-    </ScrollView>
+    </ChipBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
-});

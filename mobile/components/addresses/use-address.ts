@@ -1,4 +1,4 @@
-import { resolveAddress } from '@forestry/sync/actions/address-book';
+import { resolveAddress } from '@forestry/sync/actions/address-successors';
 import type { Local } from '@forestry/sync/local/reader';
 import { useLive } from '@/hooks/use-live';
 

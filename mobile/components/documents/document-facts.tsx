@@ -3,6 +3,7 @@ import type { EntityName, StoredRecord } from '@forestry/core/records/types';
 import type { ListedDocument } from '@forestry/sync/actions/document-list';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useAddress } from '@/components/addresses/use-address';
 import { describeRecord } from '@/components/records/kinds';
 import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
@@ -31,6 +32,7 @@ export function DocumentFacts({ document }: { document: ListedDocument }): React
   const remove = useRemove();
   const leave = useLeave();
   const author = useRecord('user', document.createdBy);
+  const address = useAddress(document.addressId);
   const { id, type, date, notes, expiresOn, findings } = document;
   const size = sizeOf(document);
   const about = [type && typeName(t, type), date && format.date(date)].filter(Boolean).join(' · ');
@@ -66,7 +68,7 @@ export function DocumentFacts({ document }: { document: ListedDocument }): React
       />
       <LinkRow
         entity="address"
-        id={document.addressId}
+        id={address?.id}
         icon="contacts"
         open={({ id }) => navigation.navigate('Address', { id })}
       />

@@ -1,17 +1,22 @@
 import type { DocumentOrder } from '@forestry/sync/actions/document-list';
-import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Chip, type Option } from '@/components/ui/chips';
-import { OptionSheet } from '@/components/ui/select';
-import { SPACE } from '@/constants/tokens';
+import type { ReactElement } from 'react';
+import { ChipBar } from '@/components/search/chip-bar';
+import { OptionChip } from '@/components/search/option-chip';
+import { Chip } from '@/components/ui/chips';
 import { useRecords } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { documents } from '@/locales/documents';
 import { useTypeOptions } from './type-field';
+import type { DocumentLink } from './use-adding';
 
-export interface Filters {
-  projectId?: string;
+const LINKS = [
+  ['addressId', documents.address],
+  ['taskId', documents.task],
+  ['stackId', documents.stack],
+] as const;
+
+export interface Filters extends DocumentLink {
   type?: string;
   order?: DocumentOrder;
   expiring?: boolean;
@@ -33,25 +38,23 @@ export function DocumentFilters({
   ];
   const set = (change: Filters): void => onChange({ ...filters, ...change });
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipBar>
+      {LINKS.filter(([field]) => filters[field]).map(([field, label]) => (
+        <Chip key={field} label={t(label)} selected onPress={() => set({ [field]: undefined })} />
+      ))}
       <OptionChip
         label={t(common.project)}
         none={t(common.all)}
         options={projects.map(({ id, name }) => ({ value: id, label: name }))}
         value={filters.projectId}
-        onChange={(projectId) => set({ projectId })}
+        onChange={(projectId) => set({ projectId: projectId ?? undefined })}
       />
       <OptionChip
         label={t(documents.type)}
         none={t(common.all)}
         options={types}
         value={filters.type}
-        onChange={(type) => set({ type })}
+        onChange={(type) => set({ type: type ?? undefined })}
       />
       <Chip
         label={t(documents.expiring)}
@@ -63,39 +66,8 @@ export function DocumentFilters({
         none={t(filters.expiring ? documents.expiresOn : documents.lastAdded)}
         options={orders}
         value={filters.order}
-        onChange={(order) => set({ order: order as DocumentOrder | undefined })}
+        onChange={(order) => set({ order: (order as DocumentOrder | null) ?? undefined })}
       />
-    </ScrollView>
+    </ChipBar>
   );
 }
-
-interface ChipProps {
-  label: string;
-  none: string;
-  options: Option[];
-  value: string | undefined;
-  onChange(value: string | undefined): void;
-}
-
-function OptionChip({ onChange, ...choice }: ChipProps): ReactElement {
-  const [open, setOpen] = useState(false);
-  const chosen = choice.options.find(({ value }) => value === choice.value);
-  return (
-    <>
-      <Chip
-        icon="arrow-drop-down"
-        label={chosen?.label ?? choice.label}
-        selected={!!chosen}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <OptionSheet {...choice} onChange={(value) => onChange(value ?? undefined)} onClose={() => setOpen(false)} />
-      )}
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
-});

@@ -2,13 +2,10 @@ import { documentTextId } from '@forestry/core/documents/document-text';
 import { excerptOf } from '@forestry/core/documents/excerpt';
 import { viewOf } from '@forestry/core/documents/file-type';
 import type { ListedDocument } from '@forestry/sync/actions/document-list';
-import { Image } from 'expo-image';
 import { Fragment, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { RecordRow } from '@/components/records/record-row';
-import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { FONT, OUTLINE, RADIUS, SIZE } from '@/constants/tokens';
+import { FONT, SIZE } from '@/constants/tokens';
 import { useFileUri } from '@/hooks/use-file-uri';
 import { useLive } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
@@ -16,9 +13,11 @@ import { themedStyles } from '@/hooks/use-theme';
 import { documents } from '@/locales/documents';
 import { ExpiryBadge } from './expiry-badge';
 import { Fact, FileStatus } from './file-status';
+import { Thumbnail } from './thumbnail';
 import { typeName } from './type-field';
 
 const ICONS = { pdf: 'picture-as-pdf', image: 'image', other: 'insert-drive-file' } as const;
+const SHEET = { width: SIZE.mainAction, height: (SIZE.mainAction * 4) / 3 };
 
 interface Props {
   document: ListedDocument;
@@ -42,7 +41,7 @@ export function DocumentRow({ document, projectName, search, selected, onPress }
         date && format.date(date),
         projectName,
       ]}
-      picture={<Thumbnail key={document.fileKey} document={document} />}
+      picture={<FirstPage key={document.fileKey} document={document} />}
       footnote={<FileStatus document={document} />}
       selected={selected}
       onPress={onPress}
@@ -55,21 +54,12 @@ export function DocumentRow({ document, projectName, search, selected, onPress }
   );
 }
 
-function Thumbnail({ document }: { document: ListedDocument }): ReactElement {
-  const styles = useStyles();
+function FirstPage({ document }: { document: ListedDocument }): ReactElement {
   const view = viewOf(document);
   // Until the server has made one, a picture that is here stands for itself.
   const own = view === 'image' && document.local ? document.fileKey : undefined;
   const uri = useFileUri(document.findings?.thumbnailKey ?? own);
-  return (
-    <View aria-hidden style={styles.thumbnail}>
-      {uri ? (
-        <Image source={{ uri }} alt="" contentPosition="top" style={styles.picture} />
-      ) : (
-        <Icon name={ICONS[view ?? 'other']} color="secondaryText" />
-      )}
-    </View>
-  );
+  return <Thumbnail uri={uri} icon={ICONS[view ?? 'other']} size={SHEET} anchor="top" />;
 }
 
 /** The words that the search found, in the file or else in the notes. */
@@ -99,18 +89,5 @@ function Excerpt({ document, search }: { document: ListedDocument; search: strin
 }
 
 const useStyles = themedStyles((colors) => ({
-  thumbnail: {
-    width: SIZE.mainAction,
-    aspectRatio: 3 / 4,
-    alignSelf: 'flex-start',
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderWidth: OUTLINE.thin,
-    borderColor: colors.outline,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.sunken,
-  },
-  picture: { width: '100%', height: '100%' },
   match: { fontSize: FONT.sm, backgroundColor: colors.accent },
 }));

@@ -1,8 +1,11 @@
+import { projectOfLink } from '@forestry/sync/actions/linked-project';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { create } from 'zustand';
+import { attempt } from '@/hooks/use-action';
 import { watchDrops } from '@/lib/drop';
 import { pickFiles, type PickedFile } from '@/lib/pick-files';
+import { useEngine } from '@/stores/session';
 
 export type DocumentLink = {
   projectId?: string;
@@ -24,14 +27,18 @@ export function useAdding(link: DocumentLink): {
   take(files: PickedFile[]): void;
 } {
   const navigation = useNavigation();
+  const engine = useEngine();
+  // Without its project, a task's or a stack's document would not download by itself.
+  const openForm = async (): Promise<void> =>
+    navigation.navigate('DocumentForm', { ...link, projectId: await projectOfLink(engine, link) });
   const take = (files: PickedFile[]): void => {
     if (files.length === 0) return;
     handToForm(files);
-    navigation.navigate('DocumentForm', link);
+    void attempt(openForm);
   };
   const scan = (): void => {
     useIncoming.setState({ scan: true });
-    navigation.navigate('DocumentForm', link);
+    void attempt(openForm);
   };
   return { take, scan, pick: async () => take(await pickFiles(true)) };
 }

@@ -1,17 +1,15 @@
 import { toInstant } from '@forestry/core/calendar/zone';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
+import { Thumbnail } from '@/components/documents/thumbnail';
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
 import { Column, Columns, Inline } from '@/components/ui/layout';
 import { EmptyState } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
-import { OUTLINE, RADIUS } from '@/constants/tokens';
 import { attempt } from '@/hooks/use-action';
 import { useFileUri } from '@/hooks/use-file-uri';
 import { useText } from '@/hooks/use-text';
-import { themedStyles } from '@/hooks/use-theme';
 import { compressPhoto, pickPhotos } from '@/lib/photos';
 import { common } from '@/locales/common';
 import { photos as text } from '@/locales/photos';
@@ -61,7 +59,7 @@ export function PhotoStrip({ shots, max, onAdd, onRemove }: Props): ReactElement
       {shots.length > 0 && (
         <Inline wrap>
           {shots.map((shot, index) => (
-            <Thumbnail
+            <SmallPhoto
               key={`${index} ${shot.remoteKey}`}
               shot={shot}
               label={t(text.numbered, { n: index + 1 })}
@@ -98,41 +96,26 @@ export function PhotoStrip({ shots, max, onAdd, onRemove }: Props): ReactElement
   );
 }
 
-function Thumbnail({ shot, label, onPress }: { shot: Shot; label: string; onPress(): void }): ReactElement {
-  const styles = useStyles();
+function SmallPhoto({ shot, label, onPress }: { shot: Shot; label: string; onPress(): void }): ReactElement {
   const uri = useFileUri(shot.remoteKey);
   return (
-    <Pressable role="button" aria-label={label} onPress={onPress} style={styles.thumbnail}>
-      {uri ? (
-        <Image source={{ uri }} accessibilityLabel={label} style={styles.picture} />
-      ) : (
-        <Icon name={uri === null ? 'cloud-download' : 'image'} color="secondaryText" />
-      )}
+    <Pressable role="button" aria-label={label} onPress={onPress} style={({ pressed }) => pressed && styles.pressed}>
+      <Thumbnail uri={uri} icon={uri === null ? 'cloud-download' : 'image'} size={styles.small} />
     </Pressable>
   );
 }
 
 function LargePhoto({ shot }: { shot: Shot }): ReactElement | null {
   const t = useText();
-  const styles = useStyles();
   const uri = useFileUri(shot.remoteKey, true);
   if (uri === null) return <EmptyState icon="cloud-download" text={t(text.notHere)} />;
   return uri ? (
-    <Image source={{ uri }} accessibilityLabel={t(text.photo)} contentFit="contain" style={styles.picture} />
+    <Image source={{ uri }} accessibilityLabel={t(text.photo)} contentFit="contain" style={styles.large} />
   ) : null;
 }
 
-const useStyles = themedStyles((colors) => ({
-  thumbnail: {
-    width: 96,
-    height: 96,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderWidth: OUTLINE.thin,
-    borderColor: colors.outline,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.sunken,
-  },
-  picture: { width: '100%', height: '100%' },
-}));
+const styles = StyleSheet.create({
+  small: { width: 96, height: 96 },
+  large: { width: '100%', height: '100%' },
+  pressed: { opacity: 0.6 },
+});

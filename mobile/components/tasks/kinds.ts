@@ -39,5 +39,9 @@ export const taskKinds: Kinds = {
     fields: { text: tasks.comment, taskId: tasks.task },
     edit: (navigation, { taskId }) => navigation.navigate('Task', { id: taskId }),
   },
-  taskTemplate: { label: templates.template, fields: { name: common.name, tasks: tasks.tasks } },
+  taskTemplate: {
+    label: templates.template,
+    fields: { name: common.name, tasks: tasks.tasks },
+    edit: (navigation, { id }) => navigation.navigate('TaskTemplate', { id }),
+  },
 };

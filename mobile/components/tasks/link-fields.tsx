@@ -2,9 +2,7 @@ import type { StoredRecord } from '@forestry/core/records/types';
 import type { Reader } from '@forestry/sync/local/reader';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { AddressField } from '@/components/addresses/address-field';
 import { SelectField } from '@/components/form/fields';
-import type { Wording } from '@/components/records/kind';
 import { describeRecord } from '@/components/records/kinds';
 import type { Option } from '@/components/ui/chips';
 import { useLive } from '@/hooks/use-live';
@@ -12,53 +10,67 @@ import { useFormat, useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { tasks } from '@/locales/tasks';
 
-const MOST_OFFERED = 300;
+/** The newest are offered, so that the form stays quick after years. An older one is linked from its own screen. */
+const NEWEST = { orderBy: ['-id'], limit: 300 } as const;
 
-/** The `current` one is offered even if it lies in another project. */
-function withCurrent<T extends { id: string }>(offered: T[], current: T | undefined): T[] {
-  return current && !offered.some(({ id }) => id === current.id) ? [current, ...offered] : offered;
+/** The `current` one is offered even if it is older, or lies in another project. */
+const withCurrent = <R extends { id: string }>(offered: R[], current: R | undefined): R[] =>
+  current && !offered.some(({ id }) => id === current.id) ? [current, ...offered] : offered;
+
+interface Props {
+  name: string;
+  label: string;
+  readOptions(read: Reader, projectId: string | undefined, currentId: string): Promise<Option[]>;
 }
 
-async function siteOptions(read: Reader, projectId: string | undefined, current: string): Promise<Option[]> {
-  const sites = await read.list('site', { where: { projectId }, orderBy: ['-id'], limit: MOST_OFFERED });
-  return withCurrent(sites, await read.get('site', current)).map(({ id, name }) => ({ value: id, label: name }));
+/** An optional link of a task or a document, to a record of the form's project if it has one. */
+function LinkField({ name, label, readOptions }: Props): ReactElement | null {
+  const t = useText();
+  const [projectId, currentId] = useWatch({ name: ['projectId', name] });
+  const options = useLive([projectId, currentId, label], (read) =>
+    readOptions(read, projectId ?? undefined, currentId ?? ''),
+  );
+  return options?.length ? <SelectField name={name} label={label} options={options} none={t(common.none)} /> : null;
 }
 
-async function stackOptions(
-  read: Reader,
-  projectId: string | undefined,
-  current: string,
-  wording: Wording,
-): Promise<Option[]> {
-  const lists = await read.pluck('woodList', ['id', 'name'], {
-    where: { projectId },
-    orderBy: ['-id'],
-    limit: MOST_OFFERED,
-  });
-  const names = new Map(lists.map(({ id, name }) => [id, name]));
-  const where = { woodListId: { in: [...names.keys()] }, status: { not: 'delivered' } };
-  const stacks = await read.list('logStack', { where, orderBy: ['-id'], limit: MOST_OFFERED });
-  return withCurrent(stacks, await read.get('logStack', current)).map((stack) => ({
-    value: stack.id,
-    label: describeRecord('logStack', stack as StoredRecord, wording).title,
-    detail: names.get(stack.woodListId),
-  }));
+export function SiteLinkField(): ReactElement {
+  const t = useText();
+  const readOptions: Props['readOptions'] = async (read, projectId, currentId) => {
+    const sites = await read.list('site', { where: { projectId }, ...NEWEST });
+    return withCurrent(sites, await read.get('site', currentId)).map(({ id, name }) => ({ value: id, label: name }));
+  };
+  return <LinkField name="siteId" label={t(tasks.site)} readOptions={readOptions} />;
 }
 
-/** The site, stack and address that a task is about. With a project chosen, only its sites and stacks are offered. */
-export function LinkFields(): ReactElement {
+/** A delivered stack has no work left, but may still get its delivery note. */
+export function StackLinkField({ deliveredToo }: { deliveredToo?: boolean }): ReactElement {
   const t = useText();
   const format = useFormat();
-  const [chosenProject, siteId, stackId] = useWatch({ name: ['projectId', 'siteId', 'stackId'] });
-  const projectId = chosenProject ?? undefined;
-  const sites = useLive([projectId, siteId], (read) => siteOptions(read, projectId, siteId ?? ''));
-  const stacks = useLive([projectId, stackId], (read) => stackOptions(read, projectId, stackId ?? '', { t, format }));
-  const none = t(common.none);
-  return (
-    <>
-      {sites?.length ? <SelectField name="siteId" label={t(tasks.site)} options={sites} none={none} /> : null}
-      {stacks?.length ? <SelectField name="stackId" label={t(tasks.stack)} options={stacks} none={none} /> : null}
-      <AddressField name="addressId" label={t(tasks.address)} optional />
-    </>
-  );
+  const readOptions: Props['readOptions'] = async (read, projectId, currentId) => {
+    const lists = await read.pluck('woodList', ['id', 'name'], { where: { projectId }, ...NEWEST });
+    const names = new Map(lists.map(({ id, name }) => [id, name]));
+    const where = { woodListId: { in: [...names.keys()] }, status: deliveredToo ? undefined : { not: 'delivered' } };
+    const stacks = await read.list('logStack', { where, ...NEWEST });
+    return withCurrent(stacks, await read.get('logStack', currentId)).map((stack) => ({
+      value: stack.id,
+      label: describeRecord('logStack', stack as StoredRecord, { t, format }).title,
+      detail: [names.get(stack.woodListId), format.dateTime(stack.createdAt)].filter(Boolean).join(' · '),
+    }));
+  };
+  return <LinkField name="stackId" label={t(tasks.stack)} readOptions={readOptions} />;
+}
+
+/** It offers the open tasks. A repeating one keeps its documents with its series. */
+export function TaskLinkField(): ReactElement {
+  const t = useText();
+  const readOptions: Props['readOptions'] = async (read, projectId, currentId) => {
+    const open = await read.list('task', { where: { done: false, projectId }, ...NEWEST });
+    const series = new Map(open.map((task) => [task.seriesId ?? task.id, task.title]));
+    const offered = [...series].map(([id, title]) => ({ id, title }));
+    return withCurrent(offered, await read.get('task', currentId)).map(({ id, title }) => ({
+      value: id,
+      label: title,
+    }));
+  };
+  return <LinkField name="taskId" label={t(tasks.task)} readOptions={readOptions} />;
 }

@@ -1,8 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useProjectOptions } from '@/components/projects/project-field';
-import { Chip, type Option } from '@/components/ui/chips';
-import type { IconName } from '@/components/ui/icon';
-import { OptionSheet } from '@/components/ui/select';
+import { OptionChip } from '@/components/search/option-chip';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { tasks } from '@/locales/tasks';
@@ -13,17 +11,6 @@ interface Props {
   onChange(value: string | null): void;
   /** The label of the option that chooses nothing. */
   none: string;
-}
-
-function OptionChip({ icon, ...props }: Props & { icon: IconName; label: string; options: Option[] }): ReactElement {
-  const [open, setOpen] = useState(false);
-  const chosen = props.options.find(({ value }) => value === props.value);
-  return (
-    <>
-      <Chip icon={icon} label={chosen?.label ?? props.label} selected={!!props.value} onPress={() => setOpen(true)} />
-      {open && <OptionSheet {...props} onClose={() => setOpen(false)} />}
-    </>
-  );
 }
 
 export function PersonChip(props: Props): ReactElement {

@@ -1,4 +1,5 @@
 import { quickDates } from '@forestry/core/tasks/due';
+import { projectOfLink } from '@forestry/sync/actions/linked-project';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/ui/button';
@@ -10,7 +11,7 @@ import { notify } from '@/stores/notices';
 import { useEngine } from '@/stores/session';
 import { LineInput } from './line-input';
 import { PersonChip, ProjectChip } from './option-chips';
-import { projectOfLink, type TaskLink } from './task-link';
+import type { TaskLink } from './task-link';
 import { useLine } from './use-line';
 
 interface Props {

@@ -1,4 +1,4 @@
-import { choiceOf, ruleFor } from '@forestry/core/tasks/repeat-choice';
+import { ruleFor } from '@forestry/core/tasks/repeat-choice';
 import { FREQUENCIES, MAX_COUNT, MAX_INTERVAL, WEEKDAYS, type Frequency } from '@forestry/core/tasks/rule';
 import type { ReactElement } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
@@ -12,11 +12,6 @@ import { useText } from '@/hooks/use-text';
 import { Complaint } from '@/locales/problems';
 import { repeats } from '@/locales/task-repeats';
 
-export const NO_REPEAT = { frequency: null, interval: 1 };
-
-export const repeatValues = (rule: string | null | undefined, timeZone: string): FieldValues =>
-  rule ? choiceOf(rule, timeZone) : NO_REPEAT;
-
 function wholeNumber(values: FieldValues, field: string, max: number): number | null {
   const value = values[field] ?? null;
   if (value === null || (Number.isInteger(value) && value >= 1 && value <= max)) return value;
@@ -24,18 +19,22 @@ function wholeNumber(values: FieldValues, field: string, max: number): number | 
 }
 
 /** The rule that the form's values stand for. */
-export function repeatOf(values: FieldValues, timeZone: string): string | null {
+export function repeatOf(
+  values: FieldValues,
+  timeZone: string,
+): { repeat: string | null; repeatFromCompletion: boolean } {
   const { frequency, weekdays = [], until = null, dueDate, repeat: former } = values;
-  if (!frequency) return null;
+  if (!frequency) return { repeat: null, repeatFromCompletion: false };
   const interval = wholeNumber(values, 'interval', MAX_INTERVAL) ?? 1;
   const count = wholeNumber(values, 'count', MAX_COUNT);
   if (until && count) throw new Complaint(repeats.oneEnd, 'count');
   const rule = ruleFor({ frequency, interval, weekdays, until, count }, former, timeZone);
   if (rule !== former && until && until < dueDate) throw new Complaint(repeats.endsEarly, 'until');
-  return rule;
+  return { repeat: rule, repeatFromCompletion: !!values.repeatFromCompletion };
 }
 
-export function RepeatFields(): ReactElement {
+/** A template's tasks are `undated`, and so have no last date. */
+export function RepeatFields({ undated }: { undated?: boolean }): ReactElement {
   const t = useText();
   const frequency: Frequency | null = useWatch({ name: 'frequency' });
   const interval = useWatch({ name: 'interval' });
@@ -57,7 +56,7 @@ export function RepeatFields(): ReactElement {
           />
           <ToggleField name="repeatFromCompletion" label={t(repeats.fromCompletion)} />
           <Columns min={200}>
-            <DateField name="until" label={t(repeats.lastDate)} optional />
+            {!undated && <DateField name="until" label={t(repeats.lastDate)} optional />}
             <NumberField name="count" label={t(repeats.times)} inputMode="numeric" />
           </Columns>
         </>

@@ -3,6 +3,7 @@ import { dueGroupOf } from '@forestry/core/tasks/due';
 import type { Task } from '@forestry/core/tasks/task';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useAddress } from '@/components/addresses/use-address';
 import { describeRecord } from '@/components/records/kinds';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -30,7 +31,7 @@ export function TaskFacts({ task }: { task: Task }): ReactElement {
   const project = useRecord('project', task.projectId);
   const site = useRecord('site', task.siteId);
   const stack = useRecord('logStack', task.stackId);
-  const address = useRecord('address', task.addressId);
+  const address = useAddress(task.addressId);
   const { done, repeat } = task;
   const badges = [
     done && <Badge key="done" tone="success" icon="check" label={t(tasks.done)} />,

@@ -1,16 +1,16 @@
+import type { TrashedEntity } from '@forestry/sync/actions/trash';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { IconButton } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { useText } from '@/hooks/use-text';
 import { trash } from '@/locales/trash';
 
-export const TRASHED_ENTITIES = ['address', 'task', 'document'] as const;
-export type TrashedEntity = (typeof TRASHED_ENTITIES)[number];
-
-export function TrashButton({ entity }: { entity: TrashedEntity }): ReactElement {
+/** An icon for a header, or `labelled`, a button with its word. */
+export function TrashButton({ entity, labelled }: { entity: TrashedEntity; labelled?: boolean }): ReactElement {
   const t = useText();
   const navigation = useNavigation();
+  const Opener = labelled ? Button : IconButton;
   return (
-    <IconButton icon="delete-outline" label={t(trash.trash)} onPress={() => navigation.navigate('Trash', { entity })} />
+    <Opener icon="delete-outline" label={t(trash.trash)} onPress={() => navigation.navigate('Trash', { entity })} />
   );
 }

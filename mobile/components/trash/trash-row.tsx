@@ -1,6 +1,7 @@
 import { dateIn } from '@forestry/core/calendar/zone';
 import { trashDaysLeft } from '@forestry/core/records/trash';
 import type { StoredRecord } from '@forestry/core/records/types';
+import type { TrashedEntity } from '@forestry/sync/actions/trash';
 import type { ReactElement } from 'react';
 import { describeRecord } from '@/components/records/kinds';
 import { IconButton } from '@/components/ui/button';
@@ -9,7 +10,6 @@ import { useFormat, useText } from '@/hooks/use-text';
 import { trash } from '@/locales/trash';
 import { notify } from '@/stores/notices';
 import { useEngine } from '@/stores/session';
-import type { TrashedEntity } from './trash-button';
 
 export function TrashRow({
   entity,
