@@ -106,7 +106,7 @@ function changeOf({ record: before }: Row, edit: Edit, merged: Merged): Change<S
   }
   const unseen = merged.won.flatMap(({ group, known }) => (known ? [] : fieldsOf(edit.entity, group)));
   const op = edit.op === 'delete' || merged.deleted ? 'delete' : 'update';
-  return { op, before, after, given: merged.values, unseen, offer: !!edit.offer };
+  return { op, before, after, given: merged.values, unseen, offer: !!edit.offer, foreign: !edit.seen && !edit.offer };
 }
 
 function historyAfter({ history }: Row, edit: Edit, sender: Sender, merged: Merged, ledger: Ledger): History {

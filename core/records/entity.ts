@@ -41,6 +41,8 @@ export interface Change<R> {
   unseen: readonly string[];
   /** The record comes back after a restore, so the steps that led to it are not replayed. */
   offer: boolean;
+  /** On the server: the edit is from a client other than the app, which sends none of the records that go with it. */
+  foreign?: boolean;
 }
 
 export interface Reference {

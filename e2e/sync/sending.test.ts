@@ -167,6 +167,14 @@ describe('8. a file is uploaded before the record that refers to it', () => {
     expect(await office.fileStore.read(remoteKey)).toEqual(bytesOf('photo'));
   });
 
+  test('once, even if a background task syncs beside the open app', async () => {
+    const { phone, stack } = await firm();
+    const remoteKey = await phone.files.add(bytesOf('photo'));
+    await phone.create('photo', { ownerId: (await phone.create('logStack', stack)).id, remoteKey });
+    await Promise.all([phone.sync.upload(), phone.sync.upload()]);
+    expect(phone.link.requests.filter(({ path }) => path === '/media')).toHaveLength(1);
+  });
+
   test('an upload times out when it stalls, never on its total time', async () => {
     const { device, server, stack } = await firm();
     const { timers, clock } = heldTimers();

@@ -8,6 +8,7 @@ import { mayRead } from '@forestry/core/records/audience';
 import { entityOf } from '@forestry/core/records/registry';
 import { recordKey, type Actor, type Input } from '@forestry/core/records/types';
 import type { OutboxEnvelope, OutboxItem, Verdict } from '@forestry/core/wire/messages';
+import pLimit from 'p-limit';
 import { v7 as newId } from 'uuid';
 import { systemClock, type Clock } from '../clock';
 
@@ -23,7 +24,7 @@ export class MemoryServer {
   version = 0;
   private readonly receipts = new Map<string, Receipt>();
   private readonly self: Actor = { id: 'server', companyId: this.companyId, role: 'manager' };
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
 
   private constructor(readonly clock: Clock) {}
 
@@ -65,7 +66,7 @@ export class MemoryServer {
   }
 
   private write<T>(actor: Actor, work: (ledger: Ledger) => Promise<T>): Promise<T> {
-    const result = this.queue.then(async () => {
+    return this.inTurn(async () => {
       const setting = { timeZone: DEFAULT_TIME_ZONE, lastVersion: this.version, restoredVersion: undefined, newId };
       const ledger = new Ledger({ store: this.storeFor(actor), actor, now: this.clock.now(), ...setting });
       const value = await work(ledger);
@@ -74,8 +75,6 @@ export class MemoryServer {
       for (const wake of this.watchers) wake();
       return value;
     });
-    this.queue = result.catch(() => undefined);
-    return result;
   }
 
   private storeFor(actor: Actor): Store {

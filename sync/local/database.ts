@@ -1,4 +1,5 @@
 import type { EntityName } from '@forestry/core/records/types';
+import pLimit from 'p-limit';
 
 export type SqlValue = string | number | null;
 
@@ -35,7 +36,7 @@ export const explainStorageError = (error: unknown): unknown =>
 
 /** One connection and one queue, so that no read sees half of a write and no two transactions mix. */
 export class LocalDatabase implements Reading {
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly enqueue = pLimit(1);
   private readonly listeners = new Set<(topics: ReadonlySet<Topic>) => void>();
 
   constructor(private readonly driver: SqlDriver) {}
@@ -76,11 +77,5 @@ export class LocalDatabase implements Reading {
 
   close(): Promise<void> {
     return this.enqueue(() => this.driver.close());
-  }
-
-  private enqueue<T>(task: () => Promise<T>): Promise<T> {
-    const result = this.queue.then(task);
-    this.queue = result.catch(() => undefined);
-    return result;
   }
 }

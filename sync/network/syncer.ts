@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { ApiError } from '../api/api';
 import type { Device } from '../device';
 import type { Files } from '../files/files';
@@ -15,7 +16,8 @@ export class Syncer {
   private readonly pushes: Lane;
   private readonly pulls: Lane;
   private readonly lanes: readonly Lane[];
-  private pushing: Promise<unknown> = Promise.resolve();
+  private readonly uploadInTurn = pLimit(1);
+  private readonly pushInTurn = pLimit(1);
   private waitSeconds = 0;
 
   constructor(
@@ -78,15 +80,14 @@ export class Syncer {
     );
   }
 
+  /** Passes take turns, since a background task can run beside the lane and would send each file a second time. */
   upload(signal?: AbortSignal): Promise<void> {
-    return this.watch(uploadFiles(this.device, this.files, signal), signal);
+    return this.uploadInTurn(() => this.watch(uploadFiles(this.device, this.files, signal), signal));
   }
 
   /** Passes take turns, since two at once could send a record's items out of order. */
   push(signal?: AbortSignal): Promise<void> {
-    const pass = this.pushing.then(() => this.watch(push(this.device, signal), signal));
-    this.pushing = pass.catch(() => undefined);
-    return pass;
+    return this.pushInTurn(() => this.watch(push(this.device, signal), signal));
   }
 
   pull(signal?: AbortSignal, wait = 0): Promise<void> {
