@@ -1,4 +1,4 @@
-import { fold, foldName } from '../search/fold';
+import { fold, foldName, searchWords } from '../search/fold';
 
 const WORDS_BEFORE = 4;
 const WORDS_AFTER = 10;
@@ -11,7 +11,7 @@ export interface ExcerptPart {
 
 /** The words around the first match of a search, with the matching ones marked. Empty if none matches. */
 export function excerptOf(text: string, search: string): ExcerptPart[] {
-  const terms = fold(search).match(/\S+/g) ?? [];
+  const terms = searchWords(fold(search));
   const matches = (piece: string): boolean => {
     const spellings = `${fold(piece)} ${foldName(piece)}`;
     return terms.some((term) => spellings.includes(term));

@@ -29,9 +29,11 @@ export function searchText(texts: readonly (string | null | undefined)[]): strin
   return [fold(plain), ...respelt, ...(plain.match(PHONE_IN_TEXT) ?? []).map(phoneDigits)].join('\n');
 }
 
+export const searchWords = (query: string): string[] => query.match(/[^\s,;]+/g) ?? [];
+
 /** The pieces that must all occur in a record's search text. Groups of digits are one number: "555 01". */
 export function searchTerms(query: string): string[][] {
   const text = query.trim();
   if (ONLY_A_NUMBER.test(text)) return [[text.replace('(0)', '').replace(/\D/g, ''), text]];
-  return (fold(text).match(/[^\s,;]+/g) ?? []).map((word) => [word]);
+  return searchWords(fold(text)).map((word) => [word]);
 }

@@ -159,9 +159,16 @@ test('an empty, an oversized and a repeated file are explained, and a photo is s
 test('a file is replaced, and its first version is opened and restored on another device', async () => {
   const firm = await browserFirm();
   const office = await openDocuments(await firm.signedIn(firm.manager, { viewport: DESKTOP }));
+  // Save is tapped while the file is still being read.
+  await office.page.evaluate(() => {
+    const { digest } = SubtleCrypto.prototype;
+    const held = new Promise((release) => (window.release = release));
+    SubtleCrypto.prototype.digest = (...input) => held.then(() => digest.apply(crypto.subtle, input));
+  });
   await office.chooseFiles('Add files', [named('plan.pdf', await pdfOf(['Alte Linie']))]);
-  await office.sees('plan.pdf ·');
+  await office.sees('Reading plan.pdf');
   await office.tap('Save');
+  await office.page.evaluate(() => window.release());
   await office.tap(/^plan.pdf/);
   await office.tab('Versions');
   await office.chooseFiles('Replace file', [named('plan-2.pdf', await pdfOf(['Neue Linie']))]);
@@ -188,6 +195,8 @@ test('a file is replaced, and its first version is opened and restored on anothe
   await office.tab('Details');
   await office.tap('Delete');
   await phone.sees('This record has been deleted');
-  await office.tap('Undo');
+  await office.tap('More actions');
+  await office.tap('Trash');
+  await office.tap('Restore plan.pdf');
   await phone.sees('Added by');
 });

@@ -87,12 +87,6 @@ export const documents = phrases({
   ],
 
   reading: ['Reading {name} …', '{name} wird gelesen …', 'Lecture de {name} …', 'Lettura di {name} …'],
-  stillReading: [
-    'Wait until all files have been read.',
-    'Warten Sie, bis alle Dateien gelesen sind.',
-    'Attendez que tous les fichiers soient lus.',
-    'Attenda che tutti i file siano stati letti.',
-  ],
   noFile: [
     'Add a file or a scan first.',
     'Fügen Sie zuerst eine Datei oder einen Scan hinzu.',

@@ -71,7 +71,7 @@ function Tools({ filter }: { filter: BookFilter }): ReactElement {
       <ImportButton labelled entity="address" />
       <ExportButton labelled entity="address" load={() => listAddresses(engine, filter)} />
       <Button icon="merge" label={t(duplicates.title)} onPress={() => navigation.navigate('Duplicates')} />
-      <TrashButton labelled entity="address" />
+      <TrashButton entity="address" />
     </Columns>
   );
 }

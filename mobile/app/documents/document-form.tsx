@@ -2,7 +2,7 @@ import { fileOf } from '@forestry/core/documents/file-fields';
 import type { Input } from '@forestry/core/records/types';
 import { addDocument } from '@forestry/sync/actions/documents';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { AddressField } from '@/components/addresses/address-field';
 import { FilesField, type StagedFile } from '@/components/documents/files-field';
@@ -49,17 +49,13 @@ function NewDocuments({ link }: { link: DocumentLink }): ReactElement {
   const t = useText();
   const leave = useLeave();
   const today = useToday();
-  const [busy, setBusy] = useState(false);
   return (
     <RecordForm
       entity="document"
       title={t(documents.add)}
       scope={Object.values(link).join('')}
       defaults={{ ...link, date: today }}
-      toInput={(values) => {
-        if (busy) throw new Complaint(documents.stillReading);
-        return documentsOf(values)[0]!;
-      }}
+      toInput={(values) => documentsOf(values)[0]!}
       alsoSave={async (writer, _first, values) => {
         for (const input of documentsOf(values).slice(1)) await addDocument(writer, input);
       }}
@@ -68,7 +64,7 @@ function NewDocuments({ link }: { link: DocumentLink }): ReactElement {
         leave();
       }}
     >
-      <FilesField onBusy={setBusy} />
+      <FilesField />
       <SharedFields />
     </RecordForm>
   );

@@ -9,6 +9,7 @@ import { TrashButton } from '@/components/trash/trash-button';
 import { SearchInput } from '@/components/ui/input';
 import { Column } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
+import { Menu } from '@/components/ui/menu';
 import { EmptyState } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Split } from '@/components/ui/split';
@@ -16,6 +17,7 @@ import { SPACE } from '@/constants/tokens';
 import { useLookup, usePaged } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
+import { common } from '@/locales/common';
 import { documents } from '@/locales/documents';
 import { DocumentDetail } from './document';
 
@@ -50,7 +52,7 @@ export function DocumentsScreen({
         <Screen
           title={t(documents.documents)}
           layout="fill"
-          actions={<TrashButton entity="document" />}
+          actions={<Menu label={t(common.moreActions)}>{() => <TrashButton entity="document" />}</Menu>}
           footer={<AddButtons main {...adding} />}
         >
           <Column padded style={{ paddingTop: SPACE.sm, paddingBottom: 0 }}>

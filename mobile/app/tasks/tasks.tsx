@@ -11,9 +11,10 @@ import type { TaskLink } from '@/components/tasks/task-link';
 import { TaskList } from '@/components/tasks/task-list';
 import { filterOf, isFiltered, NO_FILTERS, TABS, type TaskView } from '@/components/tasks/task-view';
 import { TrashButton } from '@/components/trash/trash-button';
-import { IconButton } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { SearchInput } from '@/components/ui/input';
 import { Column, Inline } from '@/components/ui/layout';
+import { Menu } from '@/components/ui/menu';
 import { Screen } from '@/components/ui/screen';
 import { Split } from '@/components/ui/split';
 import { Tabs } from '@/components/ui/tabs';
@@ -81,10 +82,25 @@ function TasksPane({ params, ...pane }: { params: Params; openId?: string; onOpe
       <IconButton icon="close" label={t(common.cancel)} onPress={stopChoosing} />
     </>
   ) : (
-    <Inline style={styles.tight}>
-      <ImportButton entity="task" />
-      <ExportButton entity="task" load={() => readTasks(engine, view.search || isFiltered(view) ? filter : {})} />
-    </Inline>
+    <Menu label={t(common.moreActions)}>
+      {(close) => (
+        <>
+          <Button icon="checklist" label={t(tasks.select)} onPress={() => (close(), setChosen(new Set()))} />
+          <Button
+            icon="bookmarks"
+            label={t(templates.templates)}
+            onPress={() => navigation.navigate('TaskTemplates')}
+          />
+          <ImportButton labelled entity="task" />
+          <ExportButton
+            labelled
+            entity="task"
+            load={() => readTasks(engine, view.search || isFiltered(view) ? filter : {})}
+          />
+          <TrashButton entity="task" />
+        </>
+      )}
+    </Menu>
   );
   const footer = chosen ? (
     <SelectionBar ids={[...chosen]} done={tab === 'done'} onChanged={stopChoosing} />
@@ -104,17 +120,12 @@ function TasksPane({ params, ...pane }: { params: Params; openId?: string; onOpe
       actions={actions}
       footer={footer}
     >
-      <Inline style={styles.tight}>
-        <Column grow>
-          <Tabs
-            tabs={TABS.map((value) => ({ value, label: t(tasks[value]) }))}
-            value={tab}
-            onChange={(next) => change({ tab: next })}
-          />
-        </Column>
-        <TrashButton entity="task" />
-      </Inline>
-      <Inline style={[styles.tight, styles.tools]}>
+      <Tabs
+        tabs={TABS.map((value) => ({ value, label: t(tasks[value]) }))}
+        value={tab}
+        onChange={(next) => change({ tab: next })}
+      />
+      <Inline style={styles.search}>
         <Column grow>
           <SearchInput value={view.search} onChange={(search) => change({ search })} />
         </Column>
@@ -122,16 +133,6 @@ function TasksPane({ params, ...pane }: { params: Params; openId?: string; onOpe
           icon={filtering ? 'filter-list-off' : 'filter-list'}
           label={t(filtering ? tasks.unfilter : tasks.filter)}
           onPress={toggleFilters}
-        />
-        <IconButton
-          icon="checklist"
-          label={t(tasks.select)}
-          onPress={() => setChosen(chosen ? undefined : new Set())}
-        />
-        <IconButton
-          icon="bookmarks"
-          label={t(templates.templates)}
-          onPress={() => navigation.navigate('TaskTemplates')}
         />
       </Inline>
       {filtering && <TaskFilters view={view} onChange={change} />}
@@ -148,4 +149,4 @@ function TasksPane({ params, ...pane }: { params: Params; openId?: string; onOpe
   );
 }
 
-const styles = StyleSheet.create({ tight: { gap: 0 }, tools: { paddingLeft: SPACE.md, paddingVertical: SPACE.sm } });
+const styles = StyleSheet.create({ search: { gap: 0, paddingLeft: SPACE.md, paddingVertical: SPACE.sm } });

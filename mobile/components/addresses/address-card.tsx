@@ -2,6 +2,7 @@ import type { Local } from '@forestry/sync/local/reader';
 import type { ReactElement } from 'react';
 import { SyncMark } from '@/components/sync/sync-mark';
 import { Card } from '@/components/ui/card';
+import { FittedText } from '@/components/ui/fitted-text';
 import { Icon } from '@/components/ui/icon';
 import { Column, Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -15,9 +16,9 @@ export function AddressCard({ address }: { address: Local<'address'> }): ReactEl
       <Inline gap="md">
         <Icon name={kind === 'organisation' ? 'business' : 'person'} color="primary" />
         <Column grow gap="xs">
-          <Text variant="large" selectable>
+          <FittedText variant="large" selectable>
             {name}
-          </Text>
+          </FittedText>
           {position ? <Text selectable>{position}</Text> : null}
           {categories?.length ? <Text variant="detail">{categories.join(', ')}</Text> : null}
         </Column>

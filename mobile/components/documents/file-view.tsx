@@ -1,5 +1,5 @@
 import { viewOf } from '@forestry/core/documents/file-type';
-import { fold } from '@forestry/core/search/fold';
+import { fold, searchWords } from '@forestry/core/search/fold';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -64,7 +64,7 @@ function Viewer({ uri, view, file, find = '' }: Props & { uri: string; view: 'pd
   const shown = state?.type === 'shown';
   useEffect(() => {
     // The viewer ignores accents, but does not know that ae can stand for ä.
-    const words = new Set(`${find} ${fold(find)}`.match(/\S+/g));
+    const words = new Set(searchWords(`${find} ${fold(find)}`));
     if (shown) viewer.current?.send({ type: 'find', words: [...words] });
   }, [shown, find]);
 

@@ -1,7 +1,7 @@
 import type { DocumentFile } from '@forestry/core/documents/file-fields';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { useField, useSubmit } from '@/components/form/form';
+import { useField, useSaveAfter, useSubmit } from '@/components/form/form';
 import { IconButton } from '@/components/ui/button';
 import { Toggle } from '@/components/ui/chips';
 import { Input, Labelled } from '@/components/ui/input';
@@ -28,7 +28,7 @@ export interface StagedFile extends DocumentFile {
 }
 
 /** The form's `files` and the `pages` of a scan in progress. Both are part of its draft, and so survive a killed app. */
-export function FilesField({ onBusy }: { onBusy(busy: boolean): void }): ReactElement {
+export function FilesField(): ReactElement {
   const t = useText();
   const format = useFormat();
   const engine = useEngine();
@@ -39,60 +39,72 @@ export function FilesField({ onBusy }: { onBusy(busy: boolean): void }): ReactEl
   const [reading, setReading] = useState<string>();
   const [failures, setFailures] = useState<string[]>([]);
   const draining = useRef(false);
-  const staged = files.value ?? [];
+  const saveAfter = useSaveAfter();
+  // A file may have come in since the last render.
+  const current = (): StagedFile[] => getValues('files') ?? [];
   const setScanning = (scan: boolean): void => useIncoming.setState({ scan });
 
-  async function stage(file: DocumentFile, title: string): Promise<void> {
+  /** Resolves to whether the file is new to the firm. */
+  async function stage(file: DocumentFile, title: string): Promise<boolean> {
     const [twin] = await engine.list('document', { where: { fileKey: file.fileKey }, limit: 1 });
-    const others: StagedFile[] = getValues('files') ?? [];
-    if (others.some(({ fileKey }) => fileKey === file.fileKey)) throw new Complaint(documents.chosenTwice);
-    files.onChange([...others, { ...file, title, filedAs: twin?.title }]);
+    if (current().some(({ fileKey }) => fileKey === file.fileKey)) throw new Complaint(documents.chosenTwice);
+    files.onChange([...current(), { ...file, title, filedAs: twin?.title }]);
+    return !twin;
   }
 
-  // One at a time, since each may fill a phone's memory. One that fails does not stop the others.
-  const drain = useEffectEvent(async () => {
-    if (draining.current || useIncoming.getState().files.length === 0) return;
+  /**
+   * One at a time, since each may fill a phone's memory. One that fails does not stop the others.
+   * Resolves to false if there is a failure or a duplicate for the user to see.
+   */
+  async function readIncoming(): Promise<boolean> {
     draining.current = true;
-    onBusy(true);
     setFailures([]);
+    let smooth = true;
     for (let next: PickedFile | undefined; (next = useIncoming.getState().files[0]);) {
-      const { name } = next;
       useIncoming.setState((waiting) => ({ files: waiting.files.slice(1) }));
-      setReading(name);
-      await takeIn(engine, next)
-        .then((file) => stage(file, file.fileName!))
-        .catch((error: unknown) => setFailures((earlier) => [...earlier, `${name}: ${explainError(t, error)}`]));
+      setReading(next.name);
+      try {
+        const file = await takeIn(engine, next);
+        if (!(await stage(file, file.fileName!))) smooth = false;
+      } catch (error) {
+        const failure = `${next.name}: ${explainError(t, error)}`;
+        setFailures((earlier) => [...earlier, failure]);
+        smooth = false;
+      }
     }
     setReading(undefined);
-    onBusy(false);
     draining.current = false;
+    return smooth;
+  }
+  const drain = useEffectEvent(() => {
+    if (!draining.current && useIncoming.getState().files.length > 0) saveAfter(readIncoming());
   });
   useEffect(() => {
-    const stop = useIncoming.subscribe(() => void drain());
-    queueMicrotask(() => void drain());
+    const stop = useIncoming.subscribe(() => drain());
+    queueMicrotask(() => drain());
     return () => {
       stop();
       useIncoming.setState({ files: [], scan: false });
     };
   }, []);
 
-  async function finishScan(pdf: Uint8Array): Promise<void> {
+  async function finishScan(pdf: Uint8Array, pageCount: number): Promise<void> {
     const title = t(documents.scanTitle, { date: format.dateTime(engine.device.clock.now()) });
     await stage(await storeFile(engine, `${title}.pdf`, pdf), title);
-    pages.onChange([]);
+    pages.onChange(getValues('pages').slice(pageCount));
     setScanning(false);
   }
 
   return (
     <Column gap="md">
-      {staged.map((file) => (
+      {files.value?.map((file) => (
         <StagedRow
           key={file.fileKey}
           file={file}
           onChange={(change) =>
-            files.onChange(staged.map((other) => (other === file ? { ...file, ...change } : other)))
+            files.onChange(current().map((other) => (other.fileKey === file.fileKey ? { ...other, ...change } : other)))
           }
-          onRemove={() => files.onChange(staged.filter((other) => other !== file))}
+          onRemove={() => files.onChange(current().filter(({ fileKey }) => fileKey !== file.fileKey))}
         />
       ))}
       {pages.value?.length ? (

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
+import { useSaveAfter } from '@/components/form/form';
 import { CameraSheet } from '@/components/photos/camera';
 import { Button, IconButton } from '@/components/ui/button';
 import { Column, Columns, Inline } from '@/components/ui/layout';
@@ -29,7 +30,7 @@ export interface ScanPage {
 interface Props {
   pages: readonly ScanPage[];
   onChange(change: (pages: readonly ScanPage[]) => ScanPage[]): void;
-  onDone(pdf: Uint8Array): Promise<void>;
+  onDone(pdf: Uint8Array, pageCount: number): Promise<void>;
   onClose(): void;
 }
 
@@ -38,22 +39,35 @@ export function ScanSheet({ pages, onChange, onDone, onClose }: Props): ReactEle
   const t = useText();
   const engine = useEngine();
   const [shooting, setShooting] = useState(pages.length === 0);
+  const [adding, setAdding] = useState(0);
+  const saveAfter = useSaveAfter();
 
   async function add(uri: string): Promise<void> {
     const jpeg = await compressPhoto(uri, PAGE_PIXELS).catch(() => Promise.reject(new Complaint(photos.unreadable)));
     const key = await engine.files.add(jpeg);
     onChange((all) => [...all, { key, quarterTurns: 0 }]);
   }
-  async function addFromLibrary(): Promise<void> {
-    for (const uri of await pickPhotos(PAGES_A_PICK)) await attempt(() => add(uri));
+  /** Neither the PDF nor the form's Save goes ahead without these pages. */
+  async function addAll(uris: readonly string[]): Promise<void> {
+    async function addEach(): Promise<boolean> {
+      let all = true;
+      for (const uri of uris) all = (await attempt(() => add(uri))) && all;
+      return all;
+    }
+    setAdding((count) => count + 1);
+    const work = addEach();
+    saveAfter(work);
+    await work;
+    setAdding((count) => count - 1);
   }
+  const addFromLibrary = async (): Promise<void> => addAll(await pickPhotos(PAGES_A_PICK));
   async function finish(): Promise<void> {
     const { pagesToPdf } = await import('@/lib/pdf-writers');
     const loading = pages.map(async ({ key, quarterTurns }) => ({
       jpeg: await engine.device.fileStore.read(key),
       quarterTurns,
     }));
-    await onDone(await pagesToPdf(await Promise.all(loading)));
+    await onDone(await pagesToPdf(await Promise.all(loading)), pages.length);
   }
   const swap = (a: number, b: number): void =>
     onChange((all) => all.map((page, index) => (index === a ? all[b]! : index === b ? all[a]! : page)));
@@ -66,7 +80,7 @@ export function ScanSheet({ pages, onChange, onDone, onClose }: Props): ReactEle
     return (
       <CameraSheet
         title={t(documents.page, { n: pages.length + 1 })}
-        onPhoto={add}
+        onPhoto={(uri) => addAll([uri])}
         onClose={() => setShooting(false)}
         done={pages.length > 0 ? t(documents.scanDone, { n: pages.length }) : undefined}
       />
@@ -86,7 +100,7 @@ export function ScanSheet({ pages, onChange, onDone, onClose }: Props): ReactEle
             kind="primary"
             icon="check"
             label={t(documents.makePdf)}
-            disabled={pages.length === 0}
+            disabled={pages.length === 0 || adding > 0}
             onPress={finish}
           />
         </>

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Thumbnail } from '@/components/documents/thumbnail';
+import { useSaveAfter } from '@/components/form/form';
 import { Button } from '@/components/ui/button';
 import { Column, Columns, Inline } from '@/components/ui/layout';
 import { EmptyState } from '@/components/ui/notice';
@@ -38,6 +39,7 @@ const stamp = (): string => toInstant(Date.now());
 export function PhotoStrip({ shots, max, onAdd, onRemove }: Props): ReactElement {
   const t = useText();
   const engine = useEngine();
+  const saveAfter = useSaveAfter();
   const [shooting, setShooting] = useState(false);
   const [openIndex, open] = useState(-1);
   const opened = shots[openIndex];
@@ -47,11 +49,19 @@ export function PhotoStrip({ shots, max, onAdd, onRemove }: Props): ReactElement
     const bytes = await compressPhoto(uri).catch(() => Promise.reject(new Complaint(text.unreadable)));
     await onAdd({ remoteKey: await engine.files.add(bytes), takenAt: stamp() });
   }
-  async function addFromLibrary(): Promise<void> {
-    const uris = await pickPhotos(room);
+  async function addEach(uris: readonly string[]): Promise<void> {
     const failures: unknown[] = uris.length > room ? [new Complaint(text.tooMany, undefined, { n: max })] : [];
     for (const uri of uris.slice(0, room)) await add(uri).catch((error: unknown) => failures.push(error));
     if (failures.length > 0) throw failures.at(-1);
+  }
+  /** A form's Save waits for them, or it would leave them behind. */
+  function addAll(uris: readonly string[]): Promise<boolean> {
+    const work = attempt(() => addEach(uris));
+    saveAfter(work);
+    return work;
+  }
+  async function addFromCamera(uri: string): Promise<void> {
+    if (await addAll([uri])) setShooting(false);
   }
 
   return (
@@ -74,12 +84,10 @@ export function PhotoStrip({ shots, max, onAdd, onRemove }: Props): ReactElement
           icon="photo-library"
           label={t(text.library)}
           disabled={room <= 0}
-          onPress={() => void attempt(addFromLibrary)}
+          onPress={() => void attempt(async () => addAll(await pickPhotos(room)))}
         />
       </Columns>
-      {shooting && (
-        <CameraSheet onClose={() => setShooting(false)} onPhoto={(uri) => add(uri).then(() => setShooting(false))} />
-      )}
+      {shooting && <CameraSheet onClose={() => setShooting(false)} onPhoto={addFromCamera} />}
       {opened && (
         <Sheet
           title={t(text.numbered, { n: openIndex + 1 })}

@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Input } from '@/components/ui/input';
 import { Inline } from '@/components/ui/layout';
+import { useTextScale } from '@/hooks/use-text-scale';
 import type { Line } from './use-line';
+
+/** With less room, as under large text, the buttons go below the line. */
+const LEAST_WIDTH = 130;
 
 interface Props {
   line: Line;
@@ -15,9 +18,10 @@ interface Props {
 
 /** It keeps the focus after Enter, for the next line. */
 export function LineInput({ line, label, addLabel, onAdd, children }: Props): ReactElement {
+  const scale = useTextScale();
   const submit = (): void => void line.submit(onAdd);
   return (
-    <Inline gap="xs">
+    <Inline wrap gap="xs">
       <Input
         label={label}
         placeholder={label}
@@ -27,12 +31,10 @@ export function LineInput({ line, label, addLabel, onAdd, children }: Props): Re
         submitBehavior="submit"
         blurOnSubmit={false}
         enterKeyHint="done"
-        style={styles.input}
+        style={{ flexGrow: 1, flexShrink: 1, flexBasis: LEAST_WIDTH * scale }}
       />
       <IconButton icon="add" label={addLabel} disabled={!line.text.trim()} onPress={submit} />
       {children}
     </Inline>
   );
 }
-
-const styles = StyleSheet.create({ input: { flex: 1 } });
