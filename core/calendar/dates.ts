@@ -1,4 +1,8 @@
 import { addDays, addMonths, differenceInCalendarDays, formatISO, parseISO } from 'date-fns';
+import { date } from '../records/fields';
+
+/** A date that someone can have meant. A browser takes a year typed as 27 for the year 0027. */
+export const workDate = date.regex(/^(19|2\d)/);
 
 /** Calendar dates are `YYYY-MM-DD` text. Noon keeps them clear of any clock change on the device. */
 export const toLocalDate = (date: string): Date => parseISO(`${date}T12:00`);

@@ -1,13 +1,15 @@
 import { z } from 'zod';
+import { workDate } from '../calendar/dates';
 import { dateIn } from '../calendar/zone';
 import { MANAGERS, only } from '../records/audience';
-import { defineEntity } from '../records/entity';
-import { date, listOf, name } from '../records/fields';
+import { defineEntity, type Change } from '../records/entity';
+import { name } from '../records/fields';
 import { sameValue } from '../records/parse';
 import { managersOnly } from '../records/permissions';
 import { FORBIDDEN } from '../records/problem';
 import type { RecordWith } from '../records/types';
-import { datedTarget, isInOrder, weeklyHours, withWeeklyTarget } from './weekly-target';
+import { checkTermsAgainstApproved } from '../time/approved-months';
+import { HISTORY_OF, historyField, historyWith, TERM_VALUES, type Term } from './terms';
 
 export const ROLES = ['worker', 'manager'] as const;
 
@@ -22,12 +24,14 @@ const fields = {
     .regex(/^\P{Cc}+$/u)
     .nullish(),
   role: z.enum(ROLES),
-  weeklyTargetHours: weeklyHours.default(42),
+  weeklyTargetHours: TERM_VALUES.weeklyTargetHours.default(42),
   /** Each target with its first day, once there has been a change. The last one is `weeklyTargetHours`. */
-  weeklyTargets: listOf(datedTarget).refine(isInOrder).nullish(),
-  holidayDaysPerYear: z.number().min(0).max(366).default(25),
-  startDate: date.nullish(),
-  leavingDate: date.nullish(),
+  weeklyTargets: historyField('weeklyTargetHours'),
+  holidayDaysPerYear: TERM_VALUES.holidayDaysPerYear.default(25),
+  /** The same for the holiday days. A year has those of its last day. */
+  holidayAllowances: historyField('holidayDaysPerYear'),
+  startDate: workDate.nullish(),
+  leavingDate: workDate.nullish(),
   active: z.boolean().default(true),
 };
 
@@ -40,29 +44,36 @@ declare module '../records/types' {
 
 const manages = (user: User | undefined): boolean => user?.role === 'manager' && user.active;
 
+/** Keeps a term and its history in step, whichever of the two was written. */
+function deriveTerm({ before, after, offer }: Change<User>, term: Term, from: string): void {
+  const history = HISTORY_OF[term];
+  const last = after[history]?.at(-1);
+  if (last && !sameValue(after[history], before?.[history])) after[term] = last.value;
+  else if (before && !offer) {
+    after[history] = before[term] === after[term] ? before[history] : historyWith(before, term, after[term], from);
+  }
+}
+
 export const user = defineEntity('user', {
   fields,
   together: [
     ['startDate', 'leavingDate'],
     ['weeklyTargetHours', 'weeklyTargets'],
+    ['holidayDaysPerYear', 'holidayAllowances'],
   ],
   essential: true,
   sortName: (user) => user.name,
   readers: (user) => only(user.id, MANAGERS),
   publicFields: ['name', 'role', 'active'],
-  /** A new target that comes without a date holds from today. */
-  derive({ before, after, offer }, { now, timeZone }) {
-    const dated = after.weeklyTargets?.at(-1);
-    if (dated && !sameValue(after.weeklyTargets, before?.weeklyTargets)) after.weeklyTargetHours = dated.hours;
-    else if (before && !offer) {
-      after.weeklyTargets =
-        before.weeklyTargetHours === after.weeklyTargetHours
-          ? before.weeklyTargets
-          : withWeeklyTarget(before, after.weeklyTargetHours, dateIn(now, timeZone));
-    }
+  /** A new target that comes without a date holds from today, and new holiday days from this year. */
+  derive(change, { now, timeZone }) {
+    const today = dateIn(now, timeZone);
+    deriveTerm(change, 'weeklyTargetHours', today);
+    deriveTerm(change, 'holidayDaysPerYear', `${today.slice(0, 4)}-01-01`);
   },
   permit: (change, context) => (change.op === 'delete' ? FORBIDDEN : managersOnly(change, context)),
-  async check({ before, after }, context) {
+  async check(change, context) {
+    const { before, after } = change;
     if (after.id === MANAGERS) return { code: 'invalid', field: 'id' };
     if (after.startDate && after.leavingDate && after.leavingDate < after.startDate) {
       return { code: 'end_before_start', field: 'leavingDate' };
@@ -77,6 +88,6 @@ export const user = defineEntity('user', {
       const managers = await context.find('user', 'role', 'manager');
       if (!managers.some((other) => other.id !== after.id && other.active)) return { code: 'last_manager' };
     }
-    return undefined;
+    return checkTermsAgainstApproved(change, context);
   },
 });

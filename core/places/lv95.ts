@@ -59,3 +59,7 @@ export function formatLv95(point: Point): string | undefined {
 /** `46.04413 N, 8.73050 E` */
 export const formatLatLon = ({ lat, lon }: Point): string =>
   `${Math.abs(lat).toFixed(5)} ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lon).toFixed(5)} ${lon < 0 ? 'W' : 'E'}`;
+
+/** Both forms, each on a line. */
+export const formatCoordinates = (point: Point): string =>
+  [formatLv95(point), formatLatLon(point)].filter(Boolean).join('\n');

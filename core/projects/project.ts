@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { workDate } from '../calendar/dates';
 import { defineEntity, uses } from '../records/entity';
-import { date, francs, id, name } from '../records/fields';
+import { francs, id, name } from '../records/fields';
 import { managersOnly } from '../records/permissions';
 import type { RecordWith } from '../records/types';
 
@@ -10,8 +11,8 @@ export const PROJECT_STATUSES = ['active', 'closed'] as const;
 const fields = {
   name,
   customerAddressId: id.nullish(),
-  startDate: date.nullish(),
-  endDate: date.nullish(),
+  startDate: workDate.nullish(),
+  endDate: workDate.nullish(),
   outputTarget: z.number().min(0).max(1e9).nullish(),
   outputUnit: z.enum(OUTPUT_UNITS).nullish(),
   /** The recorded output of a project that counts pieces. */

@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import { daysBetween, monthsOf } from '../calendar/dates';
+import { daysBetween, monthsOf, workDate } from '../calendar/dates';
 import { MANAGERS, only } from '../records/audience';
-import { defineEntity, uses } from '../records/entity';
-import { date, id, text } from '../records/fields';
+import { defineEntity, uses, type Change } from '../records/entity';
+import { id, text } from '../records/fields';
+import { sameValue } from '../records/parse';
 import type { RecordWith } from '../records/types';
 import { monthIdOf, permitInMonths } from './month';
+import { monthPeriod } from './periods';
 
 export const ABSENCE_TYPES = ['holiday', 'sick', 'training', 'other'] as const;
 const MAX_ABSENCE_DAYS = 731;
@@ -12,8 +14,8 @@ const MAX_ABSENCE_DAYS = 731;
 const fields = {
   userId: id.nullish(),
   type: z.enum(ABSENCE_TYPES),
-  from: date,
-  to: date,
+  from: workDate,
+  to: workDate,
   halfDay: z.boolean().default(false),
   /** Time off in lieu: it meets no target, so it uses up flexitime. */
   inLieu: z.boolean().nullish(),
@@ -35,6 +37,19 @@ function findExcess(absence: Absence, all: readonly Absence[]): Absence | undefi
   return others.find((other) => !absence.halfDay || !other.halfDay || others.some((third) => overlaps(other, third)));
 }
 
+/** The months in which a change shows. So a sick leave can be cut short although the month of its start is locked. */
+function changedMonths({ before, after }: Change<Absence>): string[] {
+  const months = [before, after].flatMap((absence) => (absence ? monthsOf(absence.from, absence.to) : []));
+  const kept = ['type', 'halfDay', 'inLieu', 'note', 'deleted'] as const;
+  const onlyMoved = before && kept.every((field) => sameValue(before[field], after[field]));
+  if (!onlyMoved || (before.from === after.from && before.to === after.to)) return months;
+  return months.filter((month) => {
+    const [first, last] = monthPeriod(month);
+    const part = ({ from, to }: Absence): string[] => [from < first ? first : from, to > last ? last : to];
+    return !sameValue(part(before), part(after));
+  });
+}
+
 export const absence = defineEntity('absence', {
   fields,
   together: [
@@ -52,12 +67,11 @@ export const absence = defineEntity('absence', {
     if (after.inLieu && after.type !== 'other') after.inLieu = false;
   },
   permit(change, context) {
-    const { before, after } = change;
+    const { after } = change;
     if (daysBetween(after.from, after.to) >= MAX_ABSENCE_DAYS) {
       return { code: 'out_of_range', field: 'to', max: MAX_ABSENCE_DAYS };
     }
-    const months = [before, after].flatMap((absence) => (absence ? monthsOf(absence.from, absence.to) : []));
-    const monthIds = months.map((month) => monthIdOf(after.userId, month));
+    const monthIds = changedMonths(change).map((month) => monthIdOf(after.userId, month));
     return permitInMonths('absence', change, monthIds, context);
   },
   async check({ after }, context) {

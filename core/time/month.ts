@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { workDate } from '../calendar/dates';
 import { toInstant } from '../calendar/zone';
 import { MANAGERS, only } from '../records/audience';
 import { defineEntity, uses, type Change, type RuleContext } from '../records/entity';
-import { instant, text, yearMonth } from '../records/fields';
+import { instant, text } from '../records/fields';
 import { isManager, isOwnerOrManager } from '../records/permissions';
 import { FORBIDDEN, type Problem } from '../records/problem';
 import type { RecordRef, RecordWith } from '../records/types';
@@ -28,6 +29,10 @@ declare module '../records/types' {
 }
 
 export const monthIdOf = (userId: string, month: string): string => `${userId}:${month}`;
+export const splitMonthId = (id: string): Pick<Month, 'userId' | 'yearMonth'> => ({
+  userId: id.slice(0, -':YYYY-MM'.length),
+  yearMonth: id.slice(-'YYYY-MM'.length),
+});
 export const isLocked = (state: MonthState | undefined): boolean => state === 'submitted' || state === 'approved';
 
 /** A submission waits on its device for a flagged record, so it must not stand in the way of that record's fix. */
@@ -72,14 +77,13 @@ export const month = defineEntity('month', {
   essential: true,
   readers: (month) => only(month.userId, MANAGERS),
   derive({ before, after, given }, { now }) {
-    after.userId = after.id.slice(0, -':YYYY-MM'.length);
-    after.yearMonth = after.id.slice(-'YYYY-MM'.length);
+    Object.assign(after, splitMonthId(after.id));
     if (after.state === 'submitted' && before?.state !== 'submitted' && !given.submittedAt) {
       after.submittedAt = toInstant(now);
     }
   },
   permit({ op, before, after }, { actor }) {
-    if (after.id !== monthIdOf(after.userId, after.yearMonth) || !yearMonth.safeParse(after.yearMonth).success) {
+    if (after.id !== monthIdOf(after.userId, after.yearMonth) || !workDate.safeParse(`${after.yearMonth}-01`).success) {
       return { code: 'invalid', field: 'id' };
     }
     if (op === 'delete' || !isOwnerOrManager(after.userId, actor)) return FORBIDDEN;

@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { workDate } from '../calendar/dates';
 import { defineEntity } from '../records/entity';
-import { date, listOf, name } from '../records/fields';
+import { listOf, name } from '../records/fields';
 import { managersOnly } from '../records/permissions';
 import type { RecordWith } from '../records/types';
+import { checkHolidayAgainstApproved } from './approved-months';
 
 /** The years for which a new company gets its canton's list. */
 export const HOLIDAY_YEARS = { first: 2000, last: 2060 } as const;
@@ -12,7 +14,7 @@ const fields = {
   /** The name by language, on the canton's own holidays. */
   translations: z.object({ en: name, de: name, fr: name, it: name }).partial().nullish(),
   /** One record holds a holiday's dates in all years, which keeps the list small. */
-  dates: listOf(date).min(1),
+  dates: listOf(workDate).min(1),
   halfDay: z.boolean().default(false),
 };
 
@@ -28,4 +30,5 @@ export const publicHoliday = defineEntity('publicHoliday', {
   together: [['name', 'translations']],
   essential: true,
   permit: managersOnly,
+  check: checkHolidayAgainstApproved,
 });

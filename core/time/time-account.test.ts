@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { plusDays } from '../calendar/dates';
 import { instantAt } from '../calendar/zone';
-import { weeklyHoursOn, withWeeklyTarget } from '../company/weekly-target';
+import { historyWith, termOn } from '../company/terms';
 import { figuresOfDay } from './day';
 import { hoursAndMinutes, readMinutes } from './minutes';
 import { TimeAccount } from './time-account';
@@ -49,9 +49,9 @@ test('a new weekly target holds from its day, and no earlier day changes', () =>
   const holds = (changes, day) => {
     let user = { weeklyTargetHours: 42 };
     for (const [from, weeklyTargetHours] of changes) {
-      const expected = day < from ? weeklyHoursOn(user, day) : weeklyTargetHours;
-      user = { weeklyTargetHours, weeklyTargets: withWeeklyTarget(user, weeklyTargetHours, from) };
-      expect(weeklyHoursOn(user, day)).toBe(expected);
+      const expected = day < from ? termOn(user, 'weeklyTargetHours', day) : weeklyTargetHours;
+      user = { weeklyTargetHours, weeklyTargets: historyWith(user, 'weeklyTargetHours', weeklyTargetHours, from) };
+      expect(termOn(user, 'weeklyTargetHours', day)).toBe(expected);
     }
   };
   fc.assert(fc.property(fc.array(fc.tuple(date, hours)), date, holds), RUNS);

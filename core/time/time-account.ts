@@ -1,6 +1,6 @@
 import { dateIn, DAY_MS, MINUTE_MS, toInstant } from '../calendar/zone';
+import { termOn, type Terms } from '../company/terms';
 import type { User } from '../company/user';
-import { weeklyHoursOn } from '../company/weekly-target';
 import { figuresOfDay, type AbsenceFacts, type DayFigures } from './day';
 import type { OpeningBalance } from './opening-balance';
 import { yearOf, yearPeriod, type Period } from './periods';
@@ -11,7 +11,7 @@ const WORKING_DAYS_A_WEEK = 5;
 
 /** What one person's figures are made from. */
 export interface TimeRecords {
-  user: Pick<User, 'weeklyTargetHours' | 'weeklyTargets' | 'holidayDaysPerYear' | 'startDate' | 'leavingDate'>;
+  user: Terms & Pick<User, 'startDate' | 'leavingDate'>;
   timeZone: string;
   /** Those of the years that are asked about, and the person's very first. */
   entries: readonly Omit<Span, 'id'>[];
@@ -71,9 +71,10 @@ export class TimeAccount {
 
   /** Flexitime up to and including `date`, and the holiday that is left of that year, booked days taken off. */
   balances(date = this.today): Balances {
-    const days = this.days(yearPeriod(yearOf(date)));
+    const year = yearPeriod(yearOf(date));
+    const days = this.days(year);
     const opening = this.openingOf(yearOf(date));
-    const allowance = this.records.user.holidayDaysPerYear + (opening?.holidayDays ?? 0);
+    const allowance = termOn(this.records.user, 'holidayDaysPerYear', year[1]) + (opening?.holidayDays ?? 0);
     const gained = sumOf(days, (day) => (day.date <= date ? day.flexitimeMinutes : 0));
     return {
       flexitimeMinutes: (opening?.flexitimeMinutes ?? 0) + gained,
@@ -99,7 +100,7 @@ export class TimeAccount {
     const weekend = new Date(ms).getUTCDay() % 6 === 0;
     const off = weekend || date < this.firstDay || date > (user.leavingDate ?? date);
     const figures = figuresOfDay({
-      fullMinutes: (weeklyHoursOn(user, date) * 60) / WORKING_DAYS_A_WEEK,
+      fullMinutes: (termOn(user, 'weeklyTargetHours', date) * 60) / WORKING_DAYS_A_WEEK,
       workingShare: off ? 0 : !publicHoliday ? 1 : publicHoliday.halfDay ? 0.5 : 0,
       workedMinutes: (this.workedMsByDate.get(date) ?? 0) / MINUTE_MS,
       absences: absences.filter(({ from, to }) => from <= date && date <= to),

@@ -8,7 +8,7 @@ import { id, instant, latitude, longitude, text } from '../records/fields';
 import type { RecordWith } from '../records/types';
 import { hourlyRate } from './cost-centre';
 import { monthIdOf, permitInMonths } from './month';
-import { checkLength, costOf, findOverlap, MAX_ENTRY_MS, runningSpan, workedMs } from './span';
+import { checkLength, costOf, findOverlap, MAX_ENTRY_MS, runningSpan, workedMs, type Span } from './span';
 
 const fields = {
   userId: id.nullish(),
@@ -60,7 +60,7 @@ async function neighboursOf({ userId, start }: TimeEntry, context: RuleContext):
 }
 
 /** How a running entry ends when something else starts at `end`. If that is no valid entry, no time is invented. */
-export async function endingAt(
+async function endingAt(
   entry: TimeEntry,
   end: string,
   context: RuleContext,
@@ -71,6 +71,16 @@ export async function endingAt(
 
 async function otherTimers(entry: TimeEntry, context: RuleContext): Promise<TimeEntry[]> {
   return (await context.find('timeEntry', 'runningFor', entry.userId)).filter(({ id }) => id !== entry.id);
+}
+
+/** The first timer that was started after this one. On another device it may have been stopped again by now. */
+async function nextTimerStart({ before, after }: Change<TimeEntry>, context: RuleContext): Promise<string | undefined> {
+  const now = toInstant(context.now);
+  const stopped = (before ? [] : await neighboursOf(after, context)).filter(
+    ({ source, start }) => source !== 'manual' && start <= now,
+  );
+  const starts = [...stopped, ...(await otherTimers(after, context))].map(({ start }) => start);
+  return starts.filter((start) => start > after.start).sort()[0];
 }
 
 async function deriveRate({ before, after, given }: Change<TimeEntry>, context: RuleContext): Promise<void> {
@@ -129,8 +139,8 @@ export const timeEntry = defineEntity('timeEntry', {
     if (context.actor.id !== after.userId && !change.offer) after.recordedBy = context.actor.id;
     await deriveRate(change, context);
     if (isRunning(after)) {
-      const later = (await otherTimers(after, context)).find(({ start }) => start > after.start);
-      if (later) Object.assign(after, await endingAt(after, later.start, context));
+      const next = await nextTimerStart(change, context);
+      if (next) Object.assign(after, await endingAt(after, next, context));
     }
     if (after.end && after.overrun) after.overrun = false;
     after.runningFor = isRunning(after) ? after.userId : undefined;
@@ -144,14 +154,14 @@ export const timeEntry = defineEntity('timeEntry', {
 
   async check({ before, after }, context) {
     const untouched = before && !before.deleted && before.start === after.start && before.end === after.end;
-    if (after.deleted || untouched || !after.end) return checkLength(after);
-    const problem = checkLength(after) ?? findOverlap(after, await neighboursOf(after, context));
+    if (after.deleted || untouched) return checkLength(after);
     // Only the device knows that a timer is still running now. The server waits for it to be finished.
-    if (problem || context.side === 'server') return problem;
-    const timers = await otherTimers(after, context);
-    return findOverlap(
-      after,
-      timers.map((timer) => runningSpan(timer, context.now)),
+    const soFar = (entry: TimeEntry): Span =>
+      entry.runningFor && context.side === 'device' ? runningSpan(entry, context.now) : entry;
+    if (!soFar(after).end) return undefined;
+    const timers = context.side === 'device' ? (await otherTimers(after, context)).map(soFar) : [];
+    return (
+      checkLength(after) ?? findOverlap(soFar(after), await neighboursOf(after, context)) ?? findOverlap(after, timers)
     );
   },
 

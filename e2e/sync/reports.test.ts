@@ -1,5 +1,7 @@
 import { projectTotalId } from '@forestry/core/projects/project-total';
 import { sumHours } from '@forestry/core/reports/hours';
+import { submitMonth } from '@forestry/sync/actions/month';
+import { readProjectWork } from '@forestry/sync/actions/project-work';
 import { readPayrollMonth } from '@forestry/sync/actions/report-month';
 import { readHours, readVolumes } from '@forestry/sync/actions/reports';
 import { expect, test } from 'vitest';
@@ -61,6 +63,25 @@ test('the month sheet lists the entries that count, and says how many it leaves 
     entries: [{ id: booked.id }],
     unsettled: 1,
     timesheet: { total: { workedMinutes: 240 } },
+  });
+});
+
+test('a refused entry or edit counts in no report and in no project, and what the server has still does', async () => {
+  const { server, phone, office, entry, work, settle } = await firm();
+  const { id } = await phone.create('timeEntry', entry('06:00', '07:00'));
+  await submitMonth(office, server.worker.id, '2026-04');
+  await settle(phone);
+  await phone.update('timeEntry', id, entry('06:00', '09:00', '2026-04-01'));
+  await phone.create('timeEntry', entry('10:00', '12:00', '2026-04-01'));
+  await office.sync.syncOnce();
+  await settle(phone);
+  expect(await refusals(phone)).toEqual(['month_locked', 'month_locked']);
+  expect(await hours(phone, { from: '2026-03-01', to: '2026-03-31' })).toEqual({ minutes: 60, cost: 85 });
+  expect(await hours(phone, { from: '2026-04-01' })).toEqual({ minutes: 0, cost: 0 });
+  expect(await readProjectWork(phone, work.projectId)).toEqual({ workedMs: 3_600_000, cost: 85 });
+  expect(await readPayrollMonth(phone, server.worker.id, '2026-03', '2026-05-01')).toMatchObject({
+    entries: [{ id, end: '2026-03-10T07:00:00.000Z' }],
+    timesheet: { total: { workedMinutes: 60 } },
   });
 });
 

@@ -2,6 +2,7 @@ import { HOUR_MS } from '@forestry/core/calendar/zone';
 import { create, update } from '@forestry/server/testing/test-server';
 import { approveMonth, readReview, returnMonth, submitMonth } from '@forestry/sync/actions/month';
 import { sendAgain } from '@forestry/sync/actions/settle';
+import { removeHoliday, saveHoliday } from '@forestry/sync/actions/time-settings';
 import { addPosition, startScanned, startTimer, stopTimer } from '@forestry/sync/actions/timer';
 import { expect, test } from 'vitest';
 import { refusals, unsent } from '../support/firm';
@@ -35,6 +36,19 @@ inEachDeviceZone(() => {
     const first = await startTimer(phone, work);
     later(HOUR_MS);
     const next = await startTimer(second, work);
+    await settle(second, phone);
+    expect((await phone.get('timeEntry', first.id)).end).toBe(next.start);
+  });
+
+  test('it ends there too when the later timer was stopped and sent first', async () => {
+    const { phone, device, server, work, later, settle } = await timeFirm();
+    const second = await device(server.worker);
+    await settle();
+    const first = await startTimer(phone, work);
+    later(HOUR_MS);
+    const next = await startTimer(second, work);
+    later(HOUR_MS);
+    await stopTimer(second);
     await settle(second, phone);
     expect((await phone.get('timeEntry', first.id)).end).toBe(next.start);
   });
@@ -109,6 +123,104 @@ inEachDeviceZone(() => {
   });
 });
 
+test("a running timer's start cannot be moved back over an earlier entry", async () => {
+  const { phone, work, log, setNow } = await timeFirm();
+  await setNow('2040-06-05 10:00');
+  const morning = await log('2040-06-05 07:00 09:00', { source: 'timer' });
+  const { id } = await startTimer(phone, work);
+  await refused(phone.update('timeEntry', id, { start: '2040-06-05T06:30:00Z' }), 'time_overlap');
+  expect(await phone.update('timeEntry', id, { start: morning.end })).toMatchObject({ end: null });
+});
+
+test('a refused entry does not hide the first day', async () => {
+  const { phone, office, log, day, me, settle } = await timeFirm();
+  await log('2026-05-04 08:00 12:00', { userId: me }, office);
+  await log('2026-05-04 07:00 09:00');
+  await settle(office, phone);
+  expect([await refusals(phone), (await day('2026-06-02')).targetMinutes]).toEqual([['time_overlap'], 480]);
+});
+
+test('an absence that began in a locked month can be changed in the open one, and only there', async () => {
+  const { phone, away, me, settle } = await timeFirm();
+  const { id } = await away('sick', '2026-04-27', { to: '2026-05-15' });
+  await submitMonth(phone, me, '2026-04');
+  await settle();
+  for (const change of [
+    { to: '2026-04-29' },
+    { from: '2026-05-01' },
+    { halfDay: true },
+    { type: 'holiday' },
+    { note: 'Flu' },
+  ])
+    await refused(phone.update('absence', id, change), 'month_locked');
+  await refused(phone.remove('absence', id), 'month_locked');
+  await phone.update('absence', id, { to: '2026-04-30' });
+  await settle();
+  expect(await phone.get('absence', id)).toMatchObject({ to: '2026-04-30', syncState: 'synced' });
+});
+
+/** The worker has no start date, and began on 4 May, which is approved. */
+async function approvedMay() {
+  const firm = await timeFirm();
+  await firm.log('2026-05-04 08:00 16:00');
+  const { id } = await submitMonth(firm.phone, firm.me, '2026-05');
+  await firm.settle();
+  await approveMonth(firm.office, id);
+  await firm.settle();
+  return { ...firm, id, target: async () => (await firm.sheet('2026-05')).total.targetMinutes / 60 };
+}
+
+test('a target, a start date or a leaving date changes an approved month only once it is returned', async () => {
+  const { office, server, me, id, settle, target } = await approvedMay();
+  const halfFrom = (from) => ({ weeklyTargets: [{ value: 40 }, { from, value: 20 }] });
+  const changes = [halfFrom('2026-05-29'), { startDate: '2026-05-01' }, { leavingDate: '2026-05-28' }];
+  for (const change of changes) await refused(office.update('user', me, change), 'month_locked');
+  const verdicts = await server.as(server.manager).push(changes.map((change) => update('user', me, change)));
+  expect(verdicts.map(({ code }) => code)).toEqual(Array(3).fill('month_locked'));
+  await office.update('user', me, { ...halfFrom('2026-05-30'), startDate: '2026-05-02', leavingDate: '2026-06-30' });
+  await settle();
+  expect([await target(), await refusals(office)]).toEqual([144, []]);
+  await returnMonth(office, id, 'Half time from Friday');
+  await office.update('user', me, halfFrom('2026-05-29'));
+  await settle();
+  expect(await target()).toBe(140);
+});
+
+test('so does a public holiday, though one can be renamed', async () => {
+  const { office, server, id, day, settle, target } = await approvedMay();
+  const ascension = { id: (await day('2026-05-14')).publicHoliday.id, date: '2026-05-14' };
+  const bridge = { name: 'Brücke', date: '2026-05-15', halfDay: false, onward: false };
+  const renamed = { ...bridge, date: ascension.date };
+  await refused(saveHoliday(office, bridge), 'month_locked');
+  await refused(saveHoliday(office, { ...renamed, halfDay: true }, ascension), 'month_locked');
+  await refused(removeHoliday(office, ascension, false), 'month_locked');
+  const [verdict] = await server
+    .as(server.manager)
+    .push([create('publicHoliday', { name: 'x', dates: [bridge.date] })]);
+  expect(verdict.code).toBe('month_locked');
+  await removeHoliday(office, { ...ascension, date: '2027-05-06' }, true);
+  await saveHoliday(office, renamed, ascension);
+  await settle();
+  expect([await target(), (await day(ascension.date)).publicHoliday.name]).toEqual([144, 'Brücke']);
+  await returnMonth(office, id, 'The Friday was off');
+  await saveHoliday(office, bridge);
+  await settle();
+  expect([await target(), await refusals(office)]).toEqual([136, []]);
+});
+
+test('a year that nobody can have meant is refused', async () => {
+  const { server, me } = await timeFirm();
+  const verdicts = await server
+    .as(server.manager)
+    .push([
+      create('absence', { type: 'sick', from: '9999-12-30', to: '9999-12-31' }),
+      create('absence', { type: 'sick', from: '0027-01-04', to: '0027-01-05' }),
+      update('user', me, { leavingDate: '0027-06-30' }),
+      update('month', `${me}:9999-12`, { state: 'submitted' }),
+    ]);
+  expect(verdicts.map(({ code }) => code)).toEqual(Array(4).fill('invalid'));
+});
+
 test('only a code of ours, for work that can be booked on, starts the timer', async () => {
   const { phone, office, work, settle } = await timeFirm();
   const code = (more) => JSON.stringify({ t: 'fc-time', p: work.projectId, c: work.costCentreId, ...more });
@@ -167,7 +279,7 @@ test('the server holds a client that skips the forms to the same rules', async (
       server.manager,
       create('openingBalance', {}),
       { ...create('openingBalance', { holidayDays: 3 }), recordId: `${me}:2026` },
-      update('user', me, { weeklyTargets: [{ hours: 40 }, { hours: 20 }] }),
+      update('user', me, { weeklyTargets: [{ value: 40 }, { value: 20 }] }),
     ),
   ).toEqual(['invalid', 'ok', 'invalid']);
   await settle();

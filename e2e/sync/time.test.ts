@@ -1,8 +1,9 @@
 import { instantAt, toInstant } from '@forestry/core/calendar/zone';
-import { withWeeklyTarget } from '@forestry/core/company/weekly-target';
+import { historyWith } from '@forestry/core/company/terms';
 import { weekNumberOf, weekPeriod } from '@forestry/core/time/periods';
 import { costOf } from '@forestry/core/time/span';
 import { spanOfTyped, typedSpanOf } from '@forestry/core/time/typed-span';
+import { touchingStart } from '@forestry/sync/actions/time-entry';
 import { carryOver, removeHoliday, saveHoliday } from '@forestry/sync/actions/time-settings';
 import { readStanding } from '@forestry/sync/actions/timesheet';
 import { expect, test } from 'vitest';
@@ -113,7 +114,9 @@ inEachDeviceZone(() => {
   test('a change of weekly target has a date and leaves the past alone', async () => {
     const { day, office, settle, me, server, setNow } = await timeFirm({ startDate: '2026-01-01' });
     const change = async (hours, from) => {
-      await office.update('user', me, { weeklyTargets: withWeeklyTarget(await office.get('user', me), hours, from) });
+      await office.update('user', me, {
+        weeklyTargets: historyWith(await office.get('user', me), 'weeklyTargetHours', hours, from),
+      });
       await settle();
     };
     const targets = (...dates) => Promise.all(dates.map(async (date) => (await day(date)).targetMinutes));
@@ -127,6 +130,34 @@ inEachDeviceZone(() => {
     await server.as(server.manager).push([{ entity: 'user', recordId: me, op: 'update', payload }]);
     await settle();
     expect(await targets('2026-06-01', '2040-06-05', '2040-06-06')).toEqual([480, 360, 120]);
+  });
+
+  test('a change of holiday days holds from a year, and leaves earlier years alone', async () => {
+    const { sheet, office, settle, me, setNow } = await timeFirm({ startDate: '2026-01-01' });
+    const left = (...years) =>
+      Promise.all(years.map(async (year) => (await sheet(`${year}-01`)).closing.holidayDaysLeft));
+    const holidayAllowances = historyWith(await office.get('user', me), 'holidayDaysPerYear', 30, '2030-01-01');
+    await office.update('user', me, { holidayAllowances });
+    await settle();
+    expect(await left(2029, 2030)).toEqual([25, 30]);
+    await setNow('2040-01-01 00:30');
+    await office.update('user', me, { holidayDaysPerYear: 32 });
+    await settle();
+    expect(await left(2029, 2039, 2040)).toEqual([25, 30, 32]);
+  });
+
+  test('work typed as starting at 12:00 touches a timer that stopped at 12:00:40', async () => {
+    const { phone, work, me } = await timeFirm();
+    const [start, end] = ['2026-05-31T21:00:00.000Z', '2026-06-01T10:00:40.000Z'];
+    const { id } = await phone.create('timeEntry', { ...work, start, end });
+    const meant = (clock, more) =>
+      touchingStart(phone, { userId: me, start: instantAt('2026-06-01', clock, ZONE), ...more }, ZONE);
+    expect([await meant('12:00'), await meant('11:59'), await meant('12:01'), await meant('12:00', { id })]).toEqual([
+      end,
+      '2026-06-01T09:59:00.000Z',
+      '2026-06-01T10:01:00.000Z',
+      '2026-06-01T10:00:00.000Z',
+    ]);
   });
 
   test("the canton's holidays hold in every year, and managers edit them, half days too", async () => {

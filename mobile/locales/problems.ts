@@ -1,4 +1,5 @@
 import { RuleError, type Problem, type ProblemCode } from '@forestry/core/records/problem';
+import { splitMonthId } from '@forestry/core/time/month';
 import { ApiError } from '@forestry/sync/api/api';
 import { DiskFullError } from '@forestry/sync/local/database';
 import { phrases, type Phrase, type Translate } from './phrase';
@@ -125,7 +126,7 @@ export const problems = phrases<ProblemCode>({
     'The month is submitted or approved. Ask a manager to return it.',
     'Der Monat ist eingereicht oder genehmigt. Bitten Sie die Leitung, ihn zurückzugeben.',
     'Le mois est soumis ou approuvé. Demandez à un responsable de le renvoyer.',
-    'Il mese è inviato o approvato. Chieda a un responsabile di restituirlo.',
+    'Il mese è inoltrato o approvato. Chieda a un responsabile di rinviarlo.',
   ],
   month_transition: [
     'The month is no longer in a state that allows this.',
@@ -161,6 +162,12 @@ export const problems = phrases<ProblemCode>({
 
 const failures = phrases({
   atMost: ['The most is {max}.', 'Höchstens {max}.', 'Au plus {max}.', 'Al massimo {max}.'],
+  lockedMonth: [
+    'This would change {month}, which is submitted or approved. A manager must return that month first.',
+    'Das würde den Monat {month} ändern, der eingereicht oder genehmigt ist. Die Leitung muss ihn zuerst zurückgeben.',
+    'Cela modifierait le mois {month}, qui est soumis ou approuvé. Un responsable doit d’abord le renvoyer.',
+    'Modificherebbe il mese {month}, che è inoltrato o approvato. Un responsabile deve prima rinviarlo.',
+  ],
   tooSmall: [
     'This number is too small.',
     'Diese Zahl ist zu klein.',
@@ -220,8 +227,11 @@ export class Complaint extends Error {
 
 export function explainProblem(
   t: Translate,
-  { code, min, max }: Pick<Problem, 'min' | 'max'> & { code: string },
+  { code, min, max, otherId }: Pick<Problem, 'min' | 'max' | 'otherId'> & { code: string },
 ): string {
+  if (code === 'month_locked' && otherId) {
+    return t(failures.lockedMonth, { month: splitMonthId(otherId).yearMonth.split('-').reverse().join('.') });
+  }
   if (min !== undefined) return t(failures.tooSmall);
   const sentence = t(byCode[code] ?? failures.other, { cause: code, max: max ?? '' });
   return max !== undefined && (code === 'too_long' || code === 'out_of_range')

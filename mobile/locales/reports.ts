@@ -73,8 +73,8 @@ export const reports = phrases({
   closingFlexitime: [
     'Flexitime at the end of the month (hours)',
     'Gleitzeit am Monatsende (Stunden)',
-    'Horaire mobile à la fin du mois (heures)',
-    'Orario flessibile a fine mese (ore)',
+    'Solde d’heures à la fin du mois (heures)',
+    'Saldo ore a fine mese (ore)',
   ],
   holidayLeft: [
     'Holiday left in {year}, booked days taken off (days)',
@@ -82,11 +82,7 @@ export const reports = phrases({
     'Vacances restantes en {year}, jours planifiés déduits (jours)',
     'Vacanze residue nel {year}, dedotti i giorni pianificati (giorni)',
   ],
-  absences: ['Absences', 'Absenzen', 'Absences', 'Assenze'],
   days: ['Days', 'Tage', 'Jours', 'Giorni'],
-  entries: ['Entries', 'Einträge', 'Saisies', 'Voci'],
-  absent: ['Absent', 'Absenz', 'Absent', 'Assente'],
-  flexitime: ['Flexitime', 'Gleitzeit', 'Écart', 'Scarto'],
 
   acceptance: ['Acceptance report', 'Abnahmeprotokoll', 'Procès-verbal de réception', 'Verbale di collaudo'],
   addAcceptance: [

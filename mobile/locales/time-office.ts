@@ -42,7 +42,7 @@ export const office = phrases({
   role: ['Role', 'Rolle', 'Rôle', 'Ruolo'],
   weeklyTarget: ['Target (h a week)', 'Soll (h pro Woche)', 'Heures dues par semaine', 'Ore dovute a settimana'],
   perWeek: ['{hours} h a week', '{hours} h pro Woche', '{hours} h par semaine', '{hours} h a settimana'],
-  targetSince: ['{hours} h from {date}', '{hours} h ab {date}', '{hours} h dès le {date}', '{hours} h dal {date}'],
+  since: ['{value} from {date}', '{value} ab {date}', '{value} dès {date}', '{value} dal {date}'],
   targetFrom: ['New target from', 'Neues Soll ab', 'Nouvelles heures dès le', 'Nuove ore dal'],
   targetFromHint: [
     'Earlier days keep their target.',
@@ -51,6 +51,13 @@ export const office = phrases({
     'I giorni precedenti mantengono le ore dovute.',
   ],
   holidayDays: ['Holiday days a year', 'Ferientage pro Jahr', 'Jours de vacances par an', 'Giorni di vacanza all’anno'],
+  holidayFrom: ['From the year', 'Ab dem Jahr', 'Dès l’année', 'Dall’anno'],
+  holidayFromHint: [
+    'Earlier years keep their holiday days.',
+    'Frühere Jahre behalten ihre Ferientage.',
+    'Les années précédentes gardent leurs jours de vacances.',
+    'Gli anni precedenti mantengono i loro giorni di vacanza.',
+  ],
   startDate: ['Start date', 'Eintritt', 'Date d’entrée', 'Data di entrata'],
   startHint: [
     'The target and flexitime count from this day.',
@@ -75,6 +82,12 @@ export const office = phrases({
     'Registra saldi iniziali',
   ],
   year: ['Year', 'Jahr', 'Année', 'Anno'],
+  yearTaken: [
+    'This year has opening balances already. Go back and change those.',
+    'Für dieses Jahr gibt es schon Anfangssaldi. Gehen Sie zurück und ändern Sie diese.',
+    'Cette année a déjà des soldes d’ouverture. Revenez en arrière pour les modifier.',
+    'Quest’anno ha già dei saldi iniziali. Torni indietro per modificarli.',
+  ],
   flexitimeHint: [
     'Hours, such as 12:30 or -4:15.',
     'Stunden, etwa 12:30 oder -4:15.',
@@ -136,6 +149,12 @@ export const office = phrases({
     'Dieses Jahr hat keine Feiertage. Erfassen Sie jene, die in Ihrem Betrieb gelten.',
     'Cette année n’a pas de jours fériés. Ajoutez ceux de votre entreprise.',
     'Quest’anno non ha giorni festivi. Aggiunga quelli della sua azienda.',
+  ],
+  changesApproved: [
+    'This would change {month} of {name}, which is approved. Return that month first.',
+    'Das würde den genehmigten {month} von {name} ändern. Geben Sie diesen Monat zuerst zurück.',
+    'Cela modifierait {month} de {name}, qui est approuvé. Renvoyez d’abord ce mois.',
+    'Modificherebbe {month} di {name}, che è approvato. Rinvii prima quel mese.',
   ],
   onward: ['In later years too', 'Auch in späteren Jahren', 'Aussi les années suivantes', 'Anche negli anni seguenti'],
 });

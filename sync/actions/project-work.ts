@@ -3,6 +3,7 @@ import { projectTotalId, type ProjectTotal } from '@forestry/core/projects/proje
 import { costOf, workedMs } from '@forestry/core/time/span';
 import type { TimeEntry } from '@forestry/core/time/time-entry';
 import type { Reader } from '../local/reader';
+import { readRefused } from './time-refused';
 
 export type ProjectWork = Pick<ProjectTotal, 'workedMs' | 'cost'>;
 
@@ -11,17 +12,19 @@ const CHANGED_ENTRIES = `SELECT b.body AS sent, json(r.body) AS shown
   FROM bases b CROSS JOIN records r ON r.entity = b.entity AND r.id = b.id
   WHERE b.entity = 'timeEntry' AND r.version > 0`;
 
-/** A project's time and cost: the server's total, with the difference that this device's unsent entries make. */
+/** A project's time and cost: the server's total, with the difference that this device's unsent entries make. Refused ones make none. */
 export async function readProjectWork(read: Reader, projectId: string): Promise<ProjectWork> {
   const total = await read.get('projectTotal', projectTotalId(projectId));
   // An entry keeps version 0 until it comes back from the server, and the total that includes it comes with it.
-  const fresh = await read.pluck('timeEntry', ['start', 'end', 'rate'], { where: { version: 0, projectId } });
+  const fresh = await read.pluck('timeEntry', ['id', 'start', 'end', 'rate'], { where: { version: 0, projectId } });
   const changed = await read.sql.all<Record<'sent' | 'shown', string>>(CHANGED_ENTRIES);
   const counted = (side: 'sent' | 'shown'): TimeEntry[] =>
     changed
       .map((row): TimeEntry => JSON.parse(row[side]))
       .filter((entry) => !entry.deleted && entry.projectId === projectId);
-  const [added, removed] = [[...fresh, ...counted('shown')], counted('sent')];
+  const refused = (await readRefused(read)).timeEntry;
+  const unrefused = ({ id }: { id: string }): boolean => !refused.has(id);
+  const [added, removed] = [[...fresh, ...counted('shown')].filter(unrefused), counted('sent').filter(unrefused)];
   const terms = (measure: typeof costOf): number[] => [
     ...added.map(measure),
     ...removed.map((entry) => -measure(entry)),

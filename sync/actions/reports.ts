@@ -7,6 +7,7 @@ import { monthIdOf } from '@forestry/core/time/month';
 import type { SqlValue } from '../local/database';
 import { columnOf, filterSql } from '../local/query';
 import type { Reader } from '../local/reader';
+import { acceptedOf, readRefused } from './time-refused';
 
 /** Days of the company's time zone, both included. A missing end leaves the period open. */
 export interface Scope {
@@ -39,7 +40,7 @@ const ENTRY = "json_extract(body, '$.projectId', '$.costCentreId', '$.start', '$
 
 /**
  * An entry counts, whole, on the day on which it starts. A worker gets only their own.
- * A live query must name the topic `timeEntry`.
+ * A live query must name the topics `timeEntry` and `outbox`.
  */
 export async function readHours(read: Reader, user: Actor, scope: Scope): Promise<HoursRow[]> {
   const { from, to, projectId } = scope;
@@ -58,11 +59,25 @@ export async function readHours(read: Reader, user: Actor, scope: Scope): Promis
     // `NOT INDEXED` leaves SQLite only the rowid, so it cannot choose to walk through every year's entries.
     select = `${select.replace('FROM records', 'FROM records NOT INDEXED')} AND ${IN_MONTHS}`;
   }
+  const refused = (await readRefused(read)).timeEntry;
+  if (refused.size > 0) {
+    parameters.push(JSON.stringify([...refused.keys()]));
+    select += ' AND id NOT IN (SELECT value FROM json_each(?))';
+  }
   const [all] = await read.sql.all<{ text: string | null }>(select, parameters);
-  const entries: [string, string, string, string | null, number][] = JSON.parse(`[${all!.text ?? ''}]`);
-  return hoursRows(
-    entries.map(([projectId, costCentreId, start, end, rate]) => ({ projectId, costCentreId, start, end, rate })),
+  const rows: [string, string, string, string | null, number][] = JSON.parse(`[${all!.text ?? ''}]`);
+  const entries = rows.map(([projectId, costCentreId, start, end, rate]) => ({
+    projectId,
+    costCentreId,
+    start,
+    end,
+    rate,
+  }));
+  const { gte = '', lt } = where.start;
+  const accepted = acceptedOf(refused).filter(
+    (entry) => (!projectId || entry.projectId === projectId) && gte <= entry.start && (!lt || entry.start < lt),
   );
+  return hoursRows([...entries, ...accepted]);
 }
 
 /**

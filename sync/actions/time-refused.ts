@@ -18,14 +18,15 @@ export async function readRefused({ sql }: Reader): Promise<{ [E in Counted]: Re
   return refused;
 }
 
+/** What the server has of the refused records. */
+export const acceptedOf = <R extends RecordOf<Counted>>(refused: Refused<R>): R[] =>
+  [...refused.values()].flatMap((record) => (record && !record.deleted ? [record] : []));
+
 /** A change that the server refused stays on show, but counts nothing, so the figures are the same on every device. */
 export function withoutRefused<Part extends { id: string }, Whole extends Part & RecordOf<Counted>>(
   records: readonly Part[],
   refused: Refused<Whole>,
   wanted: (record: Whole) => boolean,
 ): Part[] {
-  const accepted = [...refused.values()].flatMap((record) =>
-    record && !record.deleted && wanted(record) ? [record] : [],
-  );
-  return [...records.filter(({ id }) => !refused.has(id)), ...accepted];
+  return [...records.filter(({ id }) => !refused.has(id)), ...acceptedOf(refused).filter(wanted)];
 }

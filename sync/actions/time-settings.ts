@@ -1,4 +1,4 @@
-import { date as dateField } from '@forestry/core/records/fields';
+import { workDate } from '@forestry/core/calendar/dates';
 import { RuleError } from '@forestry/core/records/problem';
 import { wholeMinutes } from '@forestry/core/time/minutes';
 import { openingBalanceId, type OpeningBalance } from '@forestry/core/time/opening-balance';
@@ -32,16 +32,24 @@ export interface HolidayInput extends Pick<PublicHoliday, 'name' | 'translations
 function sameDayOnward(date: string): string[] {
   const years = Math.max(1, HOLIDAY_YEARS.last + 1 - yearOf(date));
   const dates = Array.from({ length: years }, (_, index) => `${yearOf(date) + index}${date.slice(4)}`);
-  return dates.filter((day) => dateField.safeParse(day).success);
+  return dates.filter((day) => workDate.safeParse(day).success);
 }
 
-/** Takes dates out of their record, and returns them. */
-async function takeOut(writer: Writer, { id, date }: Occurrence, onward: boolean): Promise<string[]> {
+/** The dates of a holiday that a change takes out of its record, and those that it leaves. */
+async function splitDates(
+  writer: Writer,
+  { id, date }: Occurrence,
+  onward: boolean,
+): Promise<Record<'taken' | 'left', string[]>> {
   const { dates = [] } = (await writer.get('publicHoliday', id)) ?? {};
   const taken = dates.filter((day) => (onward ? day >= date : day === date));
-  const left = dates.filter((day) => !taken.includes(day));
+  return { taken, left: dates.filter((day) => !taken.includes(day)) };
+}
+
+async function takeOut(writer: Writer, occurrence: Occurrence, onward: boolean): Promise<void> {
+  const { id } = occurrence;
+  const { left } = await splitDates(writer, occurrence, onward);
   await (left.length > 0 ? writer.update('publicHoliday', id, { dates: left }) : writer.remove('publicHoliday', id));
-  return taken;
 }
 
 /** Adds a holiday, or changes an `earlier` one. One that moves with Easter goes on doing so unless its date is changed. */
@@ -51,12 +59,14 @@ export function saveHoliday(
   earlier?: Occurrence,
 ): Promise<void> {
   return engine.write(async (writer) => {
-    if (!date || date < `${HOLIDAY_YEARS.first}` || !dateField.safeParse(date).success) {
+    if (!date || date < `${HOLIDAY_YEARS.first}` || !workDate.safeParse(date).success) {
       throw new RuleError([{ code: date ? 'invalid' : 'required', field: 'date' }]);
     }
-    const taken = earlier ? await takeOut(writer, earlier, onward) : [];
+    const taken = earlier ? (await splitDates(writer, earlier, onward)).taken : [];
     const dates = taken.includes(date) && earlier?.date === date ? taken : onward ? sameDayOnward(date) : [date];
+    // The new record comes first, so that a day that is only renamed is never without its holiday.
     await writer.create('publicHoliday', { ...fields, dates });
+    if (earlier) await takeOut(writer, earlier, onward);
   });
 }
 

@@ -17,22 +17,23 @@ function readSpans(read: Reader, userId: string, periods: readonly Period[]): Pr
   return read.pluck('timeEntry', ENTRY_FIELDS, { where: { monthId: { in: monthIds } } });
 }
 
-function readFirstSpan(read: Reader, userId: string): Promise<Span[]> {
+function readFirstSpans(read: Reader, userId: string, limit: number): Promise<Span[]> {
   const where = { userId, monthId: { gte: monthIdOf(userId, '0000-00'), lte: monthIdOf(userId, '9999-99') } };
-  return read.pluck('timeEntry', ENTRY_FIELDS, { where, orderBy: ['monthId', 'start'], limit: 1 });
+  return read.pluck('timeEntry', ENTRY_FIELDS, { where, orderBy: ['monthId', 'start'], limit });
 }
 
 /** Reads all but the entries. What it returns makes the account from some of those. */
 async function prepareAccount(read: Reader, userId: string, today: string): Promise<(spans: Span[]) => TimeAccount> {
-  const [user, [company], first, absences, holidays, openings, refused] = await Promise.all([
+  const [user, [company], absences, holidays, openings, refused] = await Promise.all([
     read.get('user', userId),
     read.pluck('company', ['timeZone']),
-    readFirstSpan(read, userId),
     read.pluck('absence', ABSENCE_FIELDS, { where: { userId } }),
     read.list('publicHoliday'),
     read.list('openingBalance', { where: { userId } }),
     readRefused(read),
   ]);
+  // The first entry that counts may come after some that were refused.
+  const first = await readFirstSpans(read, userId, 1 + refused.timeEntry.size);
   const own = (record: { userId: string }): boolean => record.userId === userId;
   const records = {
     // A worker's device has only the name of a colleague.
@@ -43,7 +44,7 @@ async function prepareAccount(read: Reader, userId: string, today: string): Prom
     openings,
   };
   return (spans) => {
-    const entries = [...first, ...spans.filter(({ id }) => id !== first[0]?.id)];
+    const entries = [...new Map([...first, ...spans].map((span) => [span.id, span])).values()];
     return new TimeAccount({ ...records, entries: withoutRefused(entries, refused.timeEntry, own) }, today);
   };
 }

@@ -1,11 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { RecordRow } from '@/components/records/record-row';
-import { Button } from '@/components/ui/button';
-import { List } from '@/components/ui/list';
+import { RecordList } from '@/components/records/record-list';
 import { EmptyState } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
-import { Split } from '@/components/ui/split';
 import { usePaged } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
@@ -21,32 +17,20 @@ export function ProjectsScreen(): ReactElement {
   const { rows, loadMore } = usePaged([], (read, limit) =>
     read.list('project', { orderBy: ['status', 'sortName'], limit }),
   );
-  const add = isManager && (
-    <Button kind="primary" icon="add" label={t(projects.add)} onPress={() => navigation.navigate('ProjectForm')} />
-  );
   return (
-    <Split
-      navigate={(id) => navigation.navigate('Project', { id })}
+    <RecordList
+      title={t(common.projects)}
+      entity="project"
+      rows={rows}
+      loadMore={loadMore}
+      row={({ name, status, startDate, endDate }) => ({
+        title: name,
+        detail: [t(projects[status]), format.period(startDate, endDate)],
+      })}
+      empty={<EmptyState icon="assignment" text={t(isManager ? projects.emptyManager : projects.emptyWorker)} />}
+      add={isManager && { label: t(projects.add), onPress: () => navigation.navigate('ProjectForm') }}
       detail={(id) => <ProjectDetail id={id} />}
-      list={(open, selectedId) => (
-        <Screen title={t(common.projects)} layout="fill" footer={add}>
-          <List
-            rows={rows}
-            loadMore={loadMore}
-            empty={<EmptyState icon="assignment" text={t(isManager ? projects.emptyManager : projects.emptyWorker)} />}
-            renderRow={(project) => (
-              <RecordRow
-                entity="project"
-                record={project}
-                title={project.name}
-                detail={[t(projects[project.status]), format.period(project.startDate, project.endDate)]}
-                selected={project.id === selectedId}
-                onPress={() => open(project.id)}
-              />
-            )}
-          />
-        </Screen>
-      )}
+      navigate={(id) => navigation.navigate('Project', { id })}
     />
   );
 }

@@ -4,7 +4,8 @@ import { addDocument } from '@forestry/sync/actions/documents';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { DateField, TextField } from '@/components/form/fields';
-import { Form, FormError, useFormHandle } from '@/components/form/form';
+import { Form, useFormHandle } from '@/components/form/form';
+import { SaveFooter } from '@/components/form/save-footer';
 import { useDraft, useDraftSaving, type Draft } from '@/components/form/use-draft';
 import { newPhotosOf, PhotosField } from '@/components/photos/photos-field';
 import { acceptanceReport } from '@/components/reports/acceptance-report';
@@ -76,15 +77,7 @@ function OpenForm({
   useDraftSaving(draft, handle.methods);
   return (
     <Form handle={handle}>
-      <Screen
-        title={t(reports.acceptance)}
-        footer={
-          <>
-            <FormError />
-            <Button kind="primary" icon="check" label={t(common.save)} onPress={handle.submit} />
-          </>
-        }
-      >
+      <Screen title={t(reports.acceptance)} footer={<SaveFooter />}>
         {draft.restored && (
           <Notice icon="history" text={t(common.draftRestored)}>
             <Button kind="quiet" label={t(common.discard)} onPress={discard} />

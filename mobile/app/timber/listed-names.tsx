@@ -4,12 +4,10 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { TextField } from '@/components/form/fields';
 import { RecordForm } from '@/components/form/record-form';
-import { RecordRow } from '@/components/records/record-row';
+import { RecordList } from '@/components/records/record-list';
 import { useListedNames, type NameList } from '@/components/timber/class-fields';
-import { Button } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
 import { EmptyState } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { Complaint } from '@/locales/problems';
@@ -26,38 +24,25 @@ export function ListedNamesScreen({ route }: StaticScreenProps<{ list: NameList 
   const navigation = useNavigation();
   const list = listOf(route.params);
   return (
-    <Screen
+    <RecordList
       title={t(timber[`${list}List`])}
-      layout="fill"
-      footer={
-        <Button
-          kind="primary"
-          icon="add"
-          label={t(common.add)}
-          onPress={() => navigation.navigate('ListedNameForm', { list })}
-        />
-      }
-    >
-      <List
-        rows={useListedNames(list)}
-        empty={<EmptyState icon="forest" text={t(timber.noNames)} />}
-        renderRow={(entry) => (
-          <RecordRow
-            entity={list}
-            record={entry}
-            title={starterName(t, entry.name)}
-            onPress={() => navigation.navigate('ListedNameForm', { list, id: entry.id })}
-          />
-        )}
-      />
-    </Screen>
+      entity={list}
+      rows={useListedNames(list)}
+      row={({ name }) => ({ title: starterName(t, name) })}
+      empty={<EmptyState icon="forest" text={t(timber.noNames)} />}
+      add={{ label: t(common.add), onPress: () => navigation.navigate('ListedNameForm', { list }) }}
+      detail={(id) => <ListedNameForm list={list} id={id} />}
+      navigate={(id) => navigation.navigate('ListedNameForm', { list, id })}
+    />
   );
 }
 
 export function ListedNameFormScreen({ route }: StaticScreenProps<{ list: NameList; id?: string }>): ReactElement {
+  return <ListedNameForm list={listOf(route.params)} id={route.params?.id} />;
+}
+
+function ListedNameForm({ list, id }: { list: NameList; id: string | undefined }): ReactElement {
   const t = useText();
-  const list = listOf(route.params);
-  const id = route.params?.id;
   const entries = useListedNames(list) ?? [];
 
   function toInput(values: FieldValues, seen: { name: string } | undefined): FieldValues {

@@ -3,14 +3,9 @@ import type { ReactElement } from 'react';
 import { TextField, ToggleField } from '@/components/form/fields';
 import { NumberField } from '@/components/form/number-fields';
 import { RecordForm } from '@/components/form/record-form';
-import { RecordRow } from '@/components/records/record-row';
-import { costCentreName } from '@/components/time/cost-centre-field';
-import { useWording } from '@/components/time/wording';
-import { Button } from '@/components/ui/button';
-import { List } from '@/components/ui/list';
+import { RecordList } from '@/components/records/record-list';
+import { costCentreName, useWording } from '@/components/time/wording';
 import { EmptyState } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
-import { Split } from '@/components/ui/split';
 import { useRecords } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
@@ -23,38 +18,18 @@ export function CostCentresScreen(): ReactElement {
   const navigation = useNavigation();
   const centres = useRecords('costCentre', { orderBy: ['sortName'] });
   return (
-    <Split
-      navigate={(id) => navigation.navigate('CostCentreForm', { id })}
+    <RecordList
+      title={t(office.costCentres)}
+      entity="costCentre"
+      rows={centres}
+      row={(centre) => ({
+        title: costCentreName(t, centre),
+        detail: [`${format.money(centre.rate)}/h`, !centre.active && t(office.inactive)],
+      })}
+      empty={<EmptyState icon="account-balance" text={t(office.noCostCentres)} />}
+      add={{ label: t(office.newCostCentre), onPress: () => navigation.navigate('CostCentreForm') }}
       detail={(id) => <CostCentreForm id={id} />}
-      list={(open, selectedId) => (
-        <Screen
-          title={t(office.costCentres)}
-          layout="fill"
-          footer={
-            <Button
-              kind="primary"
-              icon="add"
-              label={t(office.newCostCentre)}
-              onPress={() => navigation.navigate('CostCentreForm')}
-            />
-          }
-        >
-          <List
-            rows={centres}
-            empty={<EmptyState icon="account-balance" text={t(office.noCostCentres)} />}
-            renderRow={(centre) => (
-              <RecordRow
-                entity="costCentre"
-                record={centre}
-                title={costCentreName(t, centre)}
-                detail={[`${format.money(centre.rate)}/h`, !centre.active && t(office.inactive)]}
-                selected={centre.id === selectedId}
-                onPress={() => open(centre.id)}
-              />
-            )}
-          />
-        </Screen>
-      )}
+      navigate={(id) => navigation.navigate('CostCentreForm', { id })}
     />
   );
 }

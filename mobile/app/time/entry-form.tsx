@@ -1,6 +1,9 @@
+import { formatLatLon } from '@forestry/core/places/lv95';
 import type { Input } from '@forestry/core/records/types';
 import type { TimeEntry } from '@forestry/core/time/time-entry';
 import { spanOfTyped, typedSpanOf } from '@forestry/core/time/typed-span';
+import { touchingStart } from '@forestry/sync/actions/time-entry';
+import type { Reader } from '@forestry/sync/local/reader';
 import type { Writer } from '@forestry/sync/local/writer';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
@@ -25,6 +28,7 @@ import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { Complaint, problems } from '@/locales/problems';
 import { time } from '@/locales/time';
+import { useEngine } from '@/stores/session';
 import { dateParam } from './params';
 
 /** The rate field holds only a rate that someone typed. */
@@ -35,16 +39,25 @@ function toValues(entry: TimeEntry, zone: string): FieldValues {
   return { projectId, costCentreId, note, rate: typedRateOf(entry), ...typedSpanOf(entry, zone) };
 }
 
-function toInput(
+async function toInput(
   { date, start, end, rate, ...rest }: FieldValues,
   seen: TimeEntry | undefined,
+  read: Reader,
   zone: string,
-): Input<'timeEntry'> {
+): Promise<Input<'timeEntry'>> {
   const missing = !date ? 'date' : !start ? 'start' : !end && !seen?.runningFor ? 'end' : undefined;
   if (missing) throw new Complaint(problems.required, missing);
   if (!dateParam(date)) throw new Complaint(problems.invalid, 'date');
   const cleared = seen && typedRateOf(seen) !== null ? null : undefined;
-  return { ...rest, rate: rate ?? cleared, ...spanOfTyped({ date, start, end }, zone, seen) };
+  const span = spanOfTyped({ date, start, end }, zone, seen);
+  if (span.start !== seen?.start) {
+    span.start = await touchingStart(
+      read,
+      { id: seen?.id, userId: seen?.userId ?? rest.userId, start: span.start },
+      zone,
+    );
+  }
+  return { ...rest, rate: rate ?? cleared, ...span };
 }
 
 /** A move to another cost centre takes that one's rate, unless the earlier rate was typed in again. */
@@ -57,6 +70,7 @@ export function EntryFormScreen({
 }: StaticScreenProps<{ id?: string; date?: string; userId?: string } | undefined>): ReactElement {
   const { t, format } = useWording();
   const { id, date, userId: asked } = route.params ?? {};
+  const engine = useEngine();
   const today = useToday();
   const loaded = useLive([id], async (read) => {
     const entry = id ? await read.get('timeEntry', id) : undefined;
@@ -83,7 +97,7 @@ export function EntryFormScreen({
       scope={`${userId} ${date}`}
       remember={['projectId', 'costCentreId']}
       toValues={(record) => toValues(record, format.timeZone)}
-      toInput={(values, seen) => toInput(values, seen, format.timeZone)}
+      toInput={(values, seen) => toInput(values, seen, engine, format.timeZone)}
       alsoSave={keepTypedRate}
     >
       <PersonLine name={name} />
@@ -94,9 +108,9 @@ export function EntryFormScreen({
       <SpanFields />
       <RateField entry={entry} />
       <TextField name="note" label={t(common.note)} multiline />
-      {typeof entry?.lat === 'number' && (
+      {typeof entry?.lat === 'number' && typeof entry.lon === 'number' && (
         <Text variant="detail" selectable>
-          {t(time.position, { position: `${entry.lat}, ${entry.lon}` })}
+          {t(time.position, { position: formatLatLon({ lat: entry.lat, lon: entry.lon }) })}
         </Text>
       )}
     </RecordForm>

@@ -15,7 +15,7 @@ import { PersonLine } from '@/components/time/person-line';
 import { Stepper } from '@/components/time/stepper';
 import { usePerson } from '@/components/time/use-person';
 import { useWording } from '@/components/time/wording';
-import { Button, IconButton } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { Column, Inline } from '@/components/ui/layout';
 import { EmptyState } from '@/components/ui/notice';
 import { SectionHeading } from '@/components/ui/row';
@@ -68,7 +68,6 @@ export function MonthDetail({ person, yearMonth, onMonth }: Props): ReactElement
     <Screen
       title={t(time.month)}
       layout="rows"
-      actions={<IconButton icon="date-range" label={t(time.week)} onPress={openWeek} />}
       footer={sheet && (manager || !isLocked(state)) && <MonthActions userId={userId} sheet={sheet} state={state} />}
     >
       <Column padded gap="sm">
@@ -82,6 +81,7 @@ export function MonthDetail({ person, yearMonth, onMonth }: Props): ReactElement
             {current && <Text variant="detail">{t(months.upToToday)}</Text>}
           </FiguresCard>
         )}
+        <Button icon="date-range" label={t(time.week)} onPress={openWeek} />
       </Column>
       {!!sheet?.missingDays.length && (
         <>

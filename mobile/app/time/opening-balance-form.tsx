@@ -9,22 +9,27 @@ import { TextField } from '@/components/form/fields';
 import { NumberField } from '@/components/form/number-fields';
 import { RecordForm } from '@/components/form/record-form';
 import { PersonLine } from '@/components/time/person-line';
-import { useRecord } from '@/hooks/use-live';
+import { useRecord, useRecords } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
-import { Complaint, problems } from '@/locales/problems';
+import { Complaint } from '@/locales/problems';
 import { time } from '@/locales/time';
 import { office } from '@/locales/time-office';
+import { typedYear } from './params';
 
 function toInput({ year, flexitimeMinutes, holidayDays }: FieldValues, userId: string): Input<'openingBalance'> {
-  if (!/^2\d{3}$/.test(String(year))) throw new Complaint(problems.invalid, 'year');
-  return { id: openingBalanceId(userId, year), flexitimeMinutes: readMinutes(flexitimeMinutes ?? ''), holidayDays };
+  return {
+    id: openingBalanceId(userId, typedYear(year, 'year')),
+    flexitimeMinutes: readMinutes(flexitimeMinutes ?? ''),
+    holidayDays: holidayDays ?? 0,
+  };
 }
 
 export function OpeningBalanceFormScreen({ route }: StaticScreenProps<{ userId: string; id?: string }>): ReactElement {
   const t = useText();
   const { userId, id } = route.params;
   const person = useRecord('user', userId);
+  const entered = useRecords('openingBalance', { where: { userId } });
   return (
     <RecordForm
       entity="openingBalance"
@@ -34,7 +39,11 @@ export function OpeningBalanceFormScreen({ route }: StaticScreenProps<{ userId: 
       scope={userId}
       defaults={{ year: yearOf(useToday()) }}
       toValues={(opening) => ({ ...opening, flexitimeMinutes: hoursAndMinutes(opening.flexitimeMinutes) })}
-      toInput={(values) => toInput(values, userId)}
+      toInput={(values) => {
+        // Saving would replace that year's balances unseen.
+        if (!id && entered?.some(({ year }) => year === values.year)) throw new Complaint(office.yearTaken, 'year');
+        return toInput(values, userId);
+      }}
     >
       <PersonLine name={person?.name} />
       <NumberField name="year" label={t(office.year)} readOnly={!!id} />

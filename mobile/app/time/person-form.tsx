@@ -1,6 +1,7 @@
+import { HISTORY_OF, historyWith, TERM_VALUES, type Term } from '@forestry/core/company/terms';
 import { ROLES, type User } from '@forestry/core/company/user';
-import { weeklyHours, withWeeklyTarget } from '@forestry/core/company/weekly-target';
 import type { Input } from '@forestry/core/records/types';
+import { yearOf, yearPeriod } from '@forestry/core/time/periods';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
@@ -16,15 +17,25 @@ import { Complaint, problems } from '@/locales/problems';
 import { session } from '@/locales/session';
 import { office } from '@/locales/time-office';
 import { notify } from '@/stores/notices';
+import { dateParam, typedYear } from './params';
 
-function toInput({ targetFrom, ...values }: FieldValues, seen: User | undefined): Input<'user'> {
-  // Left empty, these would quietly go back to their defaults.
-  const empty = ['weeklyTargetHours', 'holidayDaysPerYear'].find((field) => (values[field] ?? null) === null);
-  if (empty) throw new Complaint(problems.required, empty);
-  const hours = weeklyHours.safeParse(values.weeklyTargetHours).data;
-  if (!seen || hours === undefined || hours === seen.weeklyTargetHours) return values;
-  if (!targetFrom) throw new Complaint(problems.required, 'targetFrom');
-  return { ...values, weeklyTargets: withWeeklyTarget(seen, hours, targetFrom) };
+function firstDayOf(term: Term, { targetFrom, holidayFrom }: FieldValues): string {
+  if (term === 'holidayDaysPerYear') return yearPeriod(typedYear(holidayFrom, 'holidayFrom'))[0];
+  if (!dateParam(targetFrom)) throw new Complaint(targetFrom ? problems.invalid : problems.required, 'targetFrom');
+  return targetFrom;
+}
+
+function toInput(values: FieldValues, seen: User | undefined): Input<'user'> {
+  const input = { ...values };
+  for (const term of ['weeklyTargetHours', 'holidayDaysPerYear'] as const) {
+    // Left empty, it would quietly go back to its default.
+    if ((values[term] ?? null) === null) throw new Complaint(problems.required, term);
+    const value = TERM_VALUES[term].safeParse(values[term]).data;
+    if (seen && value !== undefined && value !== seen[term]) {
+      input[HISTORY_OF[term]] = historyWith(seen, term, value, firstDayOf(term, values));
+    }
+  }
+  return input;
 }
 
 export function PersonFormScreen({ route }: StaticScreenProps<{ id?: string } | undefined>): ReactElement {
@@ -42,7 +53,7 @@ export function PersonFormScreen({ route }: StaticScreenProps<{ id?: string } | 
       id={id}
       title={t(common.person)}
       defaults={{ role: 'worker', weeklyTargetHours: 42, holidayDaysPerYear: 25, startDate: today }}
-      toValues={(person) => ({ ...person, targetFrom: today })}
+      toValues={(person) => ({ ...person, targetFrom: today, holidayFrom: yearOf(today) })}
       toInput={toInput}
       onSaved={id ? undefined : onAdded}
     >
@@ -60,26 +71,41 @@ export function PersonFormScreen({ route }: StaticScreenProps<{ id?: string } | 
         label={t(office.role)}
         options={ROLES.map((value) => ({ value, label: t(session[value]) }))}
       />
-      <TargetFields id={id} />
-      <NumberField name="holidayDaysPerYear" label={t(office.holidayDays)} />
+      <TermFields id={id} />
       <DateField name="startDate" label={t(office.startDate)} hint={t(office.startHint)} optional />
       <DateField name="leavingDate" label={t(office.leavingDate)} optional />
     </RecordForm>
   );
 }
 
-function TargetFields({ id }: { id: string | undefined }): ReactElement {
+/** A change of either term asks from when it holds. */
+function TermFields({ id }: { id: string | undefined }): ReactElement {
   const { t, format } = useWording();
   const person = useRecord('user', id);
-  const typed: unknown = useWatch({ name: 'weeklyTargetHours' });
-  const history = person?.weeklyTargets?.map(({ from, hours }) =>
-    t(from ? office.targetSince : office.perWeek, { hours: format.number(hours), date: from ? format.date(from) : '' }),
-  );
+  const [hours, days] = useWatch({ name: ['weeklyTargetHours', 'holidayDaysPerYear'] });
+  const historyText = (term: Term, dateText: (from: string) => string): string | undefined =>
+    person?.[HISTORY_OF[term]]
+      ?.map(({ from, value }) =>
+        from ? t(office.since, { value: format.number(value), date: dateText(from) }) : format.number(value),
+      )
+      .join(' → ');
   return (
     <>
-      <NumberField name="weeklyTargetHours" label={t(office.weeklyTarget)} hint={history?.join(' · ')} />
-      {person && typed !== person.weeklyTargetHours && (
+      <NumberField
+        name="weeklyTargetHours"
+        label={t(office.weeklyTarget)}
+        hint={historyText('weeklyTargetHours', (from) => format.date(from))}
+      />
+      {person && hours !== person.weeklyTargetHours && (
         <DateField name="targetFrom" label={t(office.targetFrom)} hint={t(office.targetFromHint)} />
+      )}
+      <NumberField
+        name="holidayDaysPerYear"
+        label={t(office.holidayDays)}
+        hint={historyText('holidayDaysPerYear', (from) => String(yearOf(from)))}
+      />
+      {person && days !== person.holidayDaysPerYear && (
+        <NumberField name="holidayFrom" label={t(office.holidayFrom)} hint={t(office.holidayFromHint)} />
       )}
     </>
   );

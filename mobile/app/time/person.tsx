@@ -46,7 +46,11 @@ export function PersonDetail({ id: userId }: { id: string }): ReactElement {
       <Row
         icon="edit"
         title={t(office.details)}
-        detail={[t(session[person.role]), person.email, format.period(person.startDate, person.leavingDate)]}
+        detail={[
+          t(session[person.role]),
+          person.email,
+          person.leavingDate && `${t(office.leavingDate)} ${format.date(person.leavingDate)}`,
+        ]}
         onPress={() => navigation.navigate('PersonForm', { id: userId })}
       />
       <Row icon="date-range" title={t(time.week)} onPress={() => navigation.navigate('TimeWeek', { userId })} />

@@ -4,14 +4,14 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { lazy, Suspense, type ReactElement } from 'react';
 import { RecordForm } from '@/components/form/record-form';
 import { ProjectField } from '@/components/projects/project-field';
-import { RecordRow } from '@/components/records/record-row';
-import { CostCentreField, costCentreName } from '@/components/time/cost-centre-field';
+import { RecordList } from '@/components/records/record-list';
+import { CostCentreField } from '@/components/time/cost-centre-field';
 import { printQrSheet, type QrLabel } from '@/components/time/qr-sheet';
+import { costCentreName } from '@/components/time/wording';
 import { Button, IconButton } from '@/components/ui/button';
-import { List } from '@/components/ui/list';
 import { EmptyState } from '@/components/ui/notice';
 import { AbsentScreen, Screen } from '@/components/ui/screen';
-import { Split, useLeave } from '@/components/ui/split';
+import { useLeave } from '@/components/ui/split';
 import { Text } from '@/components/ui/text';
 import { useRemove } from '@/hooks/use-action';
 import { useLookup, useRecords } from '@/hooks/use-live';
@@ -41,47 +41,20 @@ export function QrCodesScreen(): ReactElement {
   const codes = useCodes();
   const usable = codes?.filter((code) => code.usable) ?? [];
   return (
-    <Split
-      navigate={(id) => navigation.navigate('QrCode', { id })}
+    <RecordList
+      title={t(office.qrCodes)}
+      entity="qrCode"
+      rows={codes}
+      row={(code) => ({ title: code.project, detail: [code.costCentre, !code.usable && t(office.inactive)] })}
+      empty={<EmptyState icon="qr-code" text={t(office.noQrCodes)} />}
+      add={{ label: t(office.newQrCode), onPress: () => navigation.navigate('QrCodeForm') }}
+      actions={
+        usable.length > 0 && (
+          <IconButton icon="print" label={t(office.printAll)} onPress={() => printQrSheet(t(office.qrCodes), usable)} />
+        )
+      }
       detail={(id) => <QrCodeDetail id={id} />}
-      list={(open, selectedId) => (
-        <Screen
-          title={t(office.qrCodes)}
-          layout="fill"
-          actions={
-            usable.length > 0 && (
-              <IconButton
-                icon="print"
-                label={t(office.printAll)}
-                onPress={() => printQrSheet(t(office.qrCodes), usable)}
-              />
-            )
-          }
-          footer={
-            <Button
-              kind="primary"
-              icon="add"
-              label={t(office.newQrCode)}
-              onPress={() => navigation.navigate('QrCodeForm')}
-            />
-          }
-        >
-          <List
-            rows={codes}
-            empty={<EmptyState icon="qr-code" text={t(office.noQrCodes)} />}
-            renderRow={(code) => (
-              <RecordRow
-                entity="qrCode"
-                record={code}
-                title={code.project}
-                detail={[code.costCentre, !code.usable && t(office.inactive)]}
-                selected={code.id === selectedId}
-                onPress={() => open(code.id)}
-              />
-            )}
-          />
-        </Screen>
-      )}
+      navigate={(id) => navigation.navigate('QrCode', { id })}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { nearestFirst, type Point } from '@forestry/core/places/distance';
-import { formatLatLon, formatLv95 } from '@forestry/core/places/lv95';
-import type { RescuePoint } from '@forestry/core/projects/rescue-point';
+import { formatCoordinates } from '@forestry/core/places/lv95';
+import { rescuePointTitle, type RescuePoint } from '@forestry/core/projects/rescue-point';
 import type { Site } from '@forestry/core/projects/site';
 import type { MapTiles } from '@forestry/core/wire/messages';
 import { useNavigation } from '@react-navigation/native';
@@ -26,8 +26,6 @@ interface Props {
   sites: readonly Site[];
 }
 
-const nameOf = ({ code, name }: RescuePoint): string => [code, name].filter(Boolean).join(' ');
-
 /** A project's sites, the rescue points and the user's position. */
 export function SiteMap({ MapView, tiles, projectId, sites }: Props): ReactElement | null {
   const t = useText();
@@ -42,7 +40,7 @@ export function SiteMap({ MapView, tiles, projectId, sites }: Props): ReactEleme
   const markers: MapMarker[] = [
     ...points.map((point): MapMarker => {
       const { id, lat, lon, code, name } = point;
-      const label = `${t(text.rescuePoint)} ${nameOf(point)}`;
+      const label = `${t(text.rescuePoint)} ${rescuePointTitle(point)}`;
       return { id, lat, lon, kind: 'rescuePoint', caption: code || name!, label, onPress: () => showPoint(point) };
     }),
     ...sites.map(({ id, lat, lon, name }): MapMarker => {
@@ -73,8 +71,8 @@ export function SiteMap({ MapView, tiles, projectId, sites }: Props): ReactEleme
       </Column>
       {shownPoint && (
         <Sheet title={t(text.rescuePoint)} onClose={() => showPoint(undefined)}>
-          <Text variant="name">{nameOf(shownPoint)}</Text>
-          <Text variant="figure">{[formatLv95(shownPoint), formatLatLon(shownPoint)].filter(Boolean).join('\n')}</Text>
+          <Text variant="name">{rescuePointTitle(shownPoint)}</Text>
+          <Text variant="figure">{formatCoordinates(shownPoint)}</Text>
           {shownPoint.accessNote ? <Text>{shownPoint.accessNote}</Text> : null}
         </Sheet>
       )}

@@ -19,7 +19,7 @@ export function ProjectSummary({ project }: { project: Project }): ReactElement 
   const format = useFormat();
   const { id, budget } = project;
   const customer = useRecord('address', project.customerAddressId);
-  const work = useLive([id], (read) => readProjectWork(read, id));
+  const work = useLive([id], (read) => readProjectWork(read, id), ['outbox']);
   const volumeM3 = useLive([id], (read) => readProjectVolume(read, id));
   const period = format.period(project.startDate, project.endDate);
   const output = {

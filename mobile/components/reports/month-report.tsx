@@ -1,11 +1,8 @@
 import { plusMonths } from '@forestry/core/calendar/dates';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { IconButton } from '@/components/ui/button';
+import { Stepper } from '@/components/time/stepper';
 import { Labelled } from '@/components/ui/input';
-import { Inline } from '@/components/ui/layout';
 import { Select } from '@/components/ui/select';
-import { Text } from '@/components/ui/text';
 import { useLive, useRecords } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { useFormat, useText } from '@/hooks/use-text';
@@ -32,7 +29,6 @@ export function MonthReport({ tabs }: { tabs: ReactNode }): ReactElement {
     async (read) => ({ key, report: await monthSheet(read, { t, format }, { userId, yearMonth, today }) }),
     ['outbox'],
   );
-  const step = (months: number): void => setYearMonth(plusMonths(yearMonth, months));
   return (
     <ReportView tabs={tabs} report={loaded?.key === key ? loaded.report : undefined}>
       {isManager && (
@@ -45,15 +41,11 @@ export function MonthReport({ tabs }: { tabs: ReactNode }): ReactElement {
           />
         </Labelled>
       )}
-      <Inline>
-        <IconButton icon="chevron-left" label={t(reports.previousMonth)} onPress={() => step(-1)} />
-        <Text variant="name" style={styles.month}>
-          {format.date(yearMonth, 'month')}
-        </Text>
-        <IconButton icon="chevron-right" label={t(reports.nextMonth)} onPress={() => step(1)} />
-      </Inline>
+      <Stepper
+        label={format.date(yearMonth, 'month')}
+        steps={[reports.previousMonth, reports.nextMonth]}
+        onStep={(by) => setYearMonth(plusMonths(yearMonth, by))}
+      />
     </ReportView>
   );
 }
-
-const styles = StyleSheet.create({ month: { flex: 1, textAlign: 'center' } });

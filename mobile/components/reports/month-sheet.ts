@@ -21,8 +21,8 @@ import { readWorkNames } from './work-names';
 const DAY_FIGURES = [
   ['targetMinutes', time.target],
   ['workedMinutes', time.actual],
-  ['absentMinutes', reports.absent],
-  ['flexitimeMinutes', reports.flexitime],
+  ['absentMinutes', time.absent],
+  ['flexitimeMinutes', time.flexitimeChange],
 ] as const;
 
 function balancesTable({ t, format }: Wording, { closing, yearMonth }: Timesheet): Table {
@@ -39,7 +39,7 @@ function balancesTable({ t, format }: Wording, { closing, yearMonth }: Timesheet
 
 function absencesTable({ t, format }: Wording, { total: { absences } }: Timesheet): Table {
   return {
-    heading: t(reports.absences),
+    heading: t(time.absences),
     columns: [t(time.absence), t(reports.days)],
     textColumns: 1,
     rows: ABSENCE_KINDS.map((kind) => [t(time[kind]), days(format, absences[kind] ?? 0)]),
@@ -76,7 +76,7 @@ async function entriesTable(read: Reader, { t, format }: Wording, entries: reado
   const { project, centre } = await readWorkNames(read, t);
   const minutes = summableMinutes(entries.map((entry) => workedMs(entry) / MINUTE_MS));
   return {
-    heading: t(reports.entries),
+    heading: t(time.entries),
     columns: [t(common.date), t(common.time), project.label, centre.label, t(common.note), t(reports.hours)],
     textColumns: 5,
     rows: entries.map((entry, row) => [

@@ -1,5 +1,4 @@
-import { plusMonths } from '@forestry/core/calendar/dates';
-import { date } from '@forestry/core/records/fields';
+import { plusMonths, workDate } from '@forestry/core/calendar/dates';
 import { monthPeriod, yearOf, yearPeriod } from '@forestry/core/time/periods';
 import type { Scope } from '@forestry/sync/actions/reports';
 import type { ReactElement, ReactNode } from 'react';
@@ -35,8 +34,7 @@ function presetsOn(today: string): Record<(typeof PRESETS)[number], readonly [st
 
 /** While someone types 2027, a browser reports the years 2, 20 and 202. */
 const isUsable = ({ from, to }: Filter): boolean =>
-  [from, to].every((day) => !day || (date.safeParse(day).success && day >= '1900' && day < '3000')) &&
-  !(from && to && to < from);
+  [from, to].every((day) => !day || workDate.safeParse(day).success) && !(from && to && to < from);
 
 /** Hours or volume, for a period and optionally one project. The choice stays when the kind changes. */
 export function PeriodReport({ kind, tabs }: { kind: keyof typeof REPORTS; tabs: ReactNode }): ReactElement {
@@ -53,7 +51,7 @@ export function PeriodReport({ kind, tabs }: { kind: keyof typeof REPORTS; tabs:
     [key],
     async (read) =>
       usable && { key, report: await REPORTS[kind](read, { t, format }, { ...filter, timeZone: format.timeZone }, me) },
-    ['timeEntry', 'logStack', 'stem'],
+    ['timeEntry', 'outbox', 'logStack', 'stem'],
   );
 
   function choose(preset: (typeof PRESETS)[number] | undefined): void {

@@ -1,11 +1,12 @@
 import { barsOf, textOf, type Table } from '@forestry/core/reports/report';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Column, Inline } from '@/components/ui/layout';
 import { SectionHeading } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { FONT, OUTLINE, SIZE, SPACE } from '@/constants/tokens';
+import { useIsLargeText, useTextScale } from '@/hooks/use-text-scale';
 import { themedStyles, useColors } from '@/hooks/use-theme';
 
 /** One line of a table, so that a long report can be drawn as a list. */
@@ -48,14 +49,15 @@ export function linesOf(table: Table, index: number): TableLine[] {
 export function TableRow({ kind, heading, texts, amounts, lengths, bar }: TableLine): ReactElement {
   const styles = useStyles();
   const { primary } = useColors();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
+  const textsWidth = { minWidth: useIsLargeText() ? '100%' : 80 * fontScale } as const;
   const color = kind === 'head' ? 'secondaryText' : 'text';
   return (
     <View style={styles.table}>
       {kind === 'head' && <SectionHeading title={heading} />}
       <Column gap="xs" style={styles.line}>
-        <Inline wrap gap="xs">
-          <Text color={color} style={[styles.row, styles[kind], styles.texts]}>
+        <Inline wrap gap="xs" style={styles.cells}>
+          <Text color={color} style={[styles.row, styles[kind], styles.texts, textsWidth]}>
             {texts.join(' · ')}
           </Text>
           {amounts.map((amount, column) => (
@@ -89,6 +91,7 @@ const useStyles = themedStyles((colors) => ({
   head: { fontSize: FONT.xs, fontWeight: '700' },
   row: { fontSize: FONT.sm },
   total: { fontWeight: '900' },
-  texts: { flex: 1, minWidth: 80 },
+  texts: { flex: 1 },
+  cells: { justifyContent: 'flex-end' },
   amount: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

@@ -44,7 +44,7 @@ export function ReportView({ tabs, children, report }: Props): ReactElement {
       title={t(reports.title)}
       layout="fill"
       footer={
-        <Columns min={100}>
+        <Columns min={64}>
           <Button icon="table-chart" label={t(reports.csv)} disabled={!exported} onPress={() => shareCsv(exported!)} />
           <Button
             icon="picture-as-pdf"

@@ -1,8 +1,8 @@
 import type { TimeEntry } from '@forestry/core/time/time-entry';
 import type { Reader } from '@forestry/sync/local/reader';
+import { costCentreName } from '@/components/time/wording';
 import { common } from '@/locales/common';
 import type { Translate } from '@/locales/phrase';
-import { starterName } from '@/locales/starters';
 import { time } from '@/locales/time';
 import type { Dimension } from './breakdown';
 
@@ -14,9 +14,7 @@ export async function readWorkNames(
   t: Translate,
 ): Promise<Record<'project' | 'centre', Dimension<Work>>> {
   const projects = new Map((await read.pluck('project', ['id', 'name'])).map(({ id, name }) => [id, name]));
-  const centres = new Map(
-    (await read.list('costCentre')).map(({ id, code, name }) => [id, `${code} ${starterName(t, name)}`]),
-  );
+  const centres = new Map((await read.list('costCentre')).map((centre) => [centre.id, costCentreName(t, centre)]));
   return {
     project: {
       label: t(common.project),

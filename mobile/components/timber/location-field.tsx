@@ -4,6 +4,7 @@ import { useFormContext } from 'react-hook-form';
 import { useField } from '@/components/form/form';
 import { Button } from '@/components/ui/button';
 import { Labelled } from '@/components/ui/input';
+import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useText } from '@/hooks/use-text';
 import { locate } from '@/lib/location';
@@ -37,13 +38,9 @@ export function LocationField({ automatic, children }: { automatic: boolean; chi
 
   const point = typeof lat.value === 'number' && typeof lon.value === 'number' && { lat: lat.value, lon: lon.value };
   const grid = point && formatLv95(point);
-  return (
-    <Labelled
-      label={t(timber.location)}
-      hint={state && t(timber[state])}
-      error={children ? undefined : (lat.error ?? lon.error)}
-    >
-      {children ?? (point && <Text variant="figure">{`${point.lat.toFixed(5)}, ${point.lon.toFixed(5)}`}</Text>)}
+  const hint = state && t(timber[state]);
+  const finding = (
+    <>
       {grid && <Text variant="detail">{`LV95 ${grid}`}</Text>}
       <Button
         icon="my-location"
@@ -51,6 +48,19 @@ export function LocationField({ automatic, children }: { automatic: boolean; chi
         disabled={state === 'locating'}
         onPress={() => setState('locating')}
       />
+    </>
+  );
+  // Typed fields have labels and errors of their own.
+  return children ? (
+    <Column gap="sm">
+      {children}
+      {finding}
+      {hint && <Text variant="detail">{hint}</Text>}
+    </Column>
+  ) : (
+    <Labelled label={t(timber.location)} hint={hint} error={lat.error ?? lon.error}>
+      {point && <Text variant="figure">{`${point.lat.toFixed(5)}, ${point.lon.toFixed(5)}`}</Text>}
+      {finding}
     </Labelled>
   );
 }

@@ -1,15 +1,10 @@
-import type { CostCentre } from '@forestry/core/time/cost-centre';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { SelectField } from '@/components/form/fields';
 import { useRecords } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import type { Translate } from '@/locales/phrase';
-import { starterName } from '@/locales/starters';
 import { time } from '@/locales/time';
-
-export const costCentreName = (t: Translate, centre: CostCentre | null | undefined): string =>
-  centre ? `${centre.code} ${starterName(t, centre.name)}` : '';
+import { costCentreName } from './wording';
 
 export function CostCentreField(): ReactElement {
   const t = useText();

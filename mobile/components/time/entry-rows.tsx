@@ -9,8 +9,7 @@ import { RecordRow } from '@/components/records/record-row';
 import { Badge } from '@/components/ui/badge';
 import { useRecord } from '@/hooks/use-live';
 import { time } from '@/locales/time';
-import { costCentreName } from './cost-centre-field';
-import { useWording } from './wording';
+import { costCentreName, useWording } from './wording';
 
 export interface NamedEntry extends Local<'timeEntry'> {
   projectName: string;

@@ -1,11 +1,10 @@
 import type { Kinds } from '@/components/records/kind';
 import { common } from '@/locales/common';
 import { session } from '@/locales/session';
-import { starterName } from '@/locales/starters';
 import { time } from '@/locales/time';
 import { months } from '@/locales/time-months';
 import { office } from '@/locales/time-office';
-import { holidayName } from './wording';
+import { costCentreName, holidayName } from './wording';
 
 export const timeKinds: Kinds = {
   timeEntry: {
@@ -25,7 +24,7 @@ export const timeKinds: Kinds = {
   },
   costCentre: {
     label: time.costCentre,
-    title: ({ code, name }, { t }) => `${code} ${starterName(t, name)}`,
+    title: (centre, { t }) => costCentreName(t, centre),
     fields: { code: office.code, name: common.name, rate: time.rate, active: office.active },
     edit: (navigation, { id }) => navigation.navigate('CostCentreForm', { id }),
   },

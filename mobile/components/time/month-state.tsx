@@ -39,12 +39,13 @@ export function MonthNotice({ month }: { month: Month | null | undefined }): Rea
   return <Notice icon="lock" text={t(phrase, values)} />;
 }
 
-/** Of the months that a record touches, one that makes it read-only. */
+/** A month that makes a record read-only. An absence can still be changed in any of its months that is open. */
 export async function readLockedMonth(
   read: Reader,
   record: Local<'timeEntry' | 'absence'>,
   ids: readonly string[],
 ): Promise<Month | undefined> {
   const touched = await read.list('month', { where: { id: { in: ids } } });
-  return touched.find((month) => isLocked(month.state) && !waitsForFix(month, record));
+  const locked = touched.filter((month) => isLocked(month.state) && !waitsForFix(month, record));
+  return locked.length === ids.length ? locked[0] : undefined;
 }

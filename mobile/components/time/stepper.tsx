@@ -4,20 +4,23 @@ import { IconButton } from '@/components/ui/button';
 import { Column, Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useText } from '@/hooks/use-text';
+import type { Phrase } from '@/locales/phrase';
 import { time } from '@/locales/time';
 
 interface Props {
   label: string;
   detail?: string;
+  /** What the two buttons are called, where "Earlier" and "Later" would not say enough. */
+  steps?: readonly [Phrase, Phrase];
   onStep(by: -1 | 1): void;
 }
 
 /** Names a day, a week, a month or a year, and goes to the one before or after it. */
-export function Stepper({ label, detail, onStep }: Props): ReactElement {
+export function Stepper({ label, detail, steps = [time.earlier, time.later], onStep }: Props): ReactElement {
   const t = useText();
   return (
     <Inline>
-      <IconButton icon="chevron-left" label={t(time.earlier)} onPress={() => onStep(-1)} />
+      <IconButton icon="chevron-left" label={t(steps[0])} onPress={() => onStep(-1)} />
       <Column grow>
         <Text variant="strong" style={styles.centred}>
           {label}
@@ -28,7 +31,7 @@ export function Stepper({ label, detail, onStep }: Props): ReactElement {
           </Text>
         ) : null}
       </Column>
-      <IconButton icon="chevron-right" label={t(time.later)} onPress={() => onStep(1)} />
+      <IconButton icon="chevron-right" label={t(steps[1])} onPress={() => onStep(1)} />
     </Inline>
   );
 }

@@ -9,7 +9,7 @@ import { useNow } from '@/hooks/use-now';
 import { useFormat, useText } from '@/hooks/use-text';
 import { time } from '@/locales/time';
 import { useEngine } from '@/stores/session';
-import { costCentreName } from './cost-centre-field';
+import { costCentreName } from './wording';
 
 /** The running timer, or the work that Resume would start. */
 export function TimerCard({
