@@ -3,6 +3,7 @@ import { LIMITS } from '../wire/limits';
 
 /** No control characters, no lone surrogates and no `|`: ids are stored in text columns and in lists. */
 const ID_PATTERN = /^[^\u0000-\u001f|\ud800-\udfff]+$/u;
+const PLAUSIBLE_YEAR = /^(19|2\d)/;
 const CANONICAL_INSTANT_LENGTH = '2027-01-01T00:00:00.000Z'.length;
 
 export const isId = (value: unknown): value is string =>
@@ -11,7 +12,7 @@ export const isId = (value: unknown): value is string =>
 export const id = z.string().max(LIMITS.idLength).regex(ID_PATTERN);
 export const text = z.string().max(LIMITS.textLength);
 export const name = text.trim().min(1);
-export const date = z.iso.date();
+export const date = z.iso.date().regex(PLAUSIBLE_YEAR);
 export const timeOfDay = z.iso.time({ precision: -1 });
 export const yearMonth = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 export const francs = z.number().min(0).max(1e9);
@@ -22,9 +23,18 @@ export const fileKey = z.string().regex(/^[0-9a-f]{64}$/);
 /** Kept in UTC with milliseconds, so that instants compare and sort as text. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true })
-  .regex(/^(19|2\d)/)
+  .regex(PLAUSIBLE_YEAR)
   .overwrite((value) =>
     value.length === CANONICAL_INSTANT_LENGTH && value.endsWith('Z') ? value : new Date(value).toISOString(),
   );
 
-export const listOf = <T extends z.ZodType>(item: T): z.ZodArray<T> => z.array(item).max(LIMITS.listLength);
+/** Its characters are limited as a whole too, since every verdict and conflict can carry the record. */
+export const listOf = <T extends z.ZodType>(item: T): z.ZodArray<T> =>
+  z
+    .array(item)
+    .max(LIMITS.listLength)
+    .check(({ value, issues }) => {
+      const maximum = LIMITS.listCharacters;
+      if (JSON.stringify(value).length > maximum)
+        issues.push({ code: 'too_big', origin: 'string', maximum, input: value });
+    });

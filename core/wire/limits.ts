@@ -8,6 +8,7 @@ export const LIMITS = {
   idLength: 100,
   textLength: 10_000,
   listLength: 100,
+  listCharacters: 50_000,
   fileBytes: 100 * MB,
   importBytes: 20 * MB,
   importUnpackedBytes: 100 * MB,

@@ -58,8 +58,10 @@ async function startOf(
   if (typeof cursor === 'number') return { stage: 'live', after: Math.min(cursor, top), top };
   if (!epoch) checkEpoch(session, cursor.epoch);
   const restored = cursor.epoch !== session.epoch;
-  if (cursor.scope !== session.scope || (restored && cursor.stage === 'recheck'))
-    return { stage: 'recheck', after: 0, top };
+  // A recheck names every record, so it is only for those whose role has changed, or may have before a restore.
+  const again = session.scope !== 0 || session.past_epochs !== '{}' ? 'recheck' : 'live';
+  if (cursor.scope !== session.scope || (cursor.stage === 'recheck' && (restored || again === 'live')))
+    return { stage: again, after: 0, top };
   if (restored) return { stage: 'live', after: 0, top };
   return cursor.stage === 'live' ? { ...cursor, top } : cursor;
 }
