@@ -26,7 +26,8 @@ export interface NewCompany {
 }
 
 export async function addCompany(storage: Storage, details: NewCompany): Promise<string> {
-  if (!companyName.safeParse(details.name).success) throw new Failure(400, 'invalid', 'The company needs a name');
+  const name = companyName.safeParse(details.name).data;
+  if (!name) throw new Failure(400, 'invalid', `A company's name has 1 to ${LIMITS.textLength} characters`);
   const id = newId();
   const starters = [...starterRecords(details.canton), ...(await starterHolidays(details.canton))];
   await storage.db.transaction().execute(async (transaction) => {
@@ -44,7 +45,7 @@ export async function addCompany(storage: Storage, details: NewCompany): Promise
       .returning('company')
       .executeTakeFirstOrThrow();
     await writeWithin(transaction, storage, { company, actor: serverActor(id) }, async (ledger) => {
-      await ledger.put('company', id, { ...details, timeZone: DEFAULT_TIME_ZONE });
+      await ledger.put('company', id, { ...details, name, timeZone: DEFAULT_TIME_ZONE });
       await applyAll(
         starters.map(([entity, values]) => createItem(entity, values)),
         ledger,
@@ -86,8 +87,11 @@ export async function addUser(
   const writer = await findCompany(storage, companyId);
   const hash = password === undefined ? undefined : await hashNewPassword(password);
   const item = createItem('user', user);
-  await writeCompany(storage, writer, (ledger) => applyAll([item], ledger));
-  if (hash) await storeHash(storage.db, writer.company, item.recordId, hash);
+  await storage.db.transaction().execute(async (transaction) => {
+    await writeWithin(transaction, storage, writer, (ledger) => applyAll([item], ledger));
+    if (hash) await storeHash(transaction, writer.company, item.recordId, hash);
+  });
+  storage.wakeUps.wake(writer.company);
   return item.recordId;
 }
 
@@ -109,19 +113,27 @@ export async function setPassword(storage: Storage, company: number, userId: str
   });
 }
 
-export async function findAccount({ db }: Storage, email: string): Promise<Tables['accounts'] | undefined> {
+const plainEmail = (email: string): string => email.trim().toLowerCase();
+
+async function findAccount({ db }: Storage, email: string): Promise<Tables['accounts'] | undefined> {
   if (email.includes('\0')) return undefined;
-  return db.selectFrom('accounts').selectAll().where('email', '=', email.trim().toLowerCase()).executeTakeFirst();
+  return db.selectFrom('accounts').selectAll().where('email', '=', plainEmail(email)).executeTakeFirst();
+}
+
+export async function requireAccount(storage: Storage, email: string): Promise<Tables['accounts']> {
+  const account = await findAccount(storage, email);
+  if (!account) throw new Failure(404, 'not_found', `There is no account for ${email}`);
+  return account;
 }
 
 export async function signIn(storage: Storage, guess: Guess): Promise<SignInReply> {
-  const account = await findAccount(storage, guess.account);
-  const right = await checkGuess(
-    storage,
-    { ...guess, account: guess.account.trim().toLowerCase() },
-    account?.password_hash,
-  );
-  if (!right || !account?.active) throw new Failure(401, 'invalid_credentials', 'The e-mail or the password is wrong');
+  const hash = (await findAccount(storage, guess.account))?.password_hash;
+  const right = await checkGuess(storage, { ...guess, account: plainEmail(guess.account) }, hash);
+  // The password may have been replaced, or the person deactivated, while the guess waited for its turn.
+  const account = right ? await findAccount(storage, guess.account) : undefined;
+  if (!account?.active || account.password_hash !== hash) {
+    throw new Failure(401, 'invalid_credentials', 'The e-mail or the password is wrong');
+  }
   const { company, user_id: id } = account;
   const { active, epoch, body } = await storage.db
     .selectFrom('companies as c')

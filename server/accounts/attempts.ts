@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@forestry/core/calendar/zone';
 import { LIMITS } from '@forestry/core/wire/limits';
+import fastq from 'fastq';
 import { Failure } from '../failure';
 import type { Storage } from '../storage/storage';
 import { verifyPassword } from './passwords';
@@ -12,12 +13,18 @@ export interface Guess {
   password: string;
 }
 
-/** Checks a password within the limit on failures. A guess counts from its start, so that many at once gain nothing. */
-export async function checkGuess(
-  { db, now }: Storage,
-  guess: Guess,
-  hash: string | null | undefined,
-): Promise<boolean> {
+type Hash = string | null | undefined;
+
+/** Hashing shares Node's four threads with files and gzip, so a flood of sign-ins must leave some free. */
+const GUESSES_AT_ONCE = 2;
+const turns = fastq.promise((weigh: () => Promise<boolean>) => weigh(), GUESSES_AT_ONCE);
+
+/** Checks a password within the limit on failures. */
+export const checkGuess = (storage: Storage, guess: Guess, hash: Hash): Promise<boolean> =>
+  turns.push(() => weighGuess(storage, guess, hash));
+
+/** A guess counts as failed until it is found right, so that many at once, on several servers, gain nothing. */
+async function weighGuess({ db, now }: Storage, guess: Guess, hash: Hash): Promise<boolean> {
   const { failedSignIns, failedSignInMinutes } = LIMITS;
   const attempt = { id: randomUUID(), who: sha256(`${guess.address} ${guess.account}`), at: now() };
   const attempts = db.deleteFrom('sign_in_attempts');

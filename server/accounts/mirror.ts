@@ -10,10 +10,10 @@ export async function mirrorAccounts(db: Db, company: number, rows: readonly Row
     if (row.entity !== 'user') continue;
     const user = row.record as User;
     const state = { email: user.email ?? null, role: user.role, active: user.active ? 1 : 0 };
-    const scope = sql<number>`case when accounts.role = excluded.role then accounts.scope else excluded.scope end`;
+    const scope = sql<number>`case when accounts.role = excluded.role then accounts.scope else ${user.version} end`;
     await db
       .insertInto('accounts')
-      .values({ company, user_id: user.id, scope: user.version, ...state })
+      .values({ company, user_id: user.id, scope: 0, ...state })
       .onConflict((conflict) => conflict.columns(['company', 'user_id']).doUpdateSet({ ...state, scope }))
       .execute();
     if (!user.active) await endAllSessions(db, company, user.id);

@@ -15,6 +15,6 @@ export function backupCommands(program: Command): void {
     .option('--force', 'replace what the store holds')
     .action(async (file: string, { force = false }: { force?: boolean }, command: Command) => {
       const { restore } = await import('../storage/backup');
-      await withStorage(command, (storage) => restore(storage, typedPath(file), force));
+      await withStorage(command, (storage) => restore(storage, typedPath(file), force), { create: true });
     });
 }

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { InvalidArgumentError, type Command } from 'commander';
 import { readNumber } from '@forestry/core/numbers/typed-number';
@@ -6,13 +7,28 @@ import { openStorage, type Storage } from '../storage/storage';
 /** npm runs a script in the package's folder, but a path that someone typed starts from their own. */
 export const typedPath = (path: string): string => resolve(process.env.INIT_CWD ?? '', path);
 
-export function storageOf(command: Command): Promise<Storage> {
-  const { data } = command.optsWithGlobals<{ data?: string }>();
-  return openStorage({ dataDir: data ? typedPath(data) : resolve('data'), databaseUrl: process.env.DATABASE_URL });
+interface Opening {
+  /** Only a command that can fill an empty store makes one. For any other, a missing folder is a typing mistake. */
+  create?: boolean;
 }
 
-export async function withStorage<T>(command: Command, work: (storage: Storage) => Promise<T>): Promise<T> {
-  const storage = await storageOf(command);
+export function storageOf(command: Command, { create }: Opening): Promise<Storage> {
+  const { data } = command.optsWithGlobals<{ data?: string }>();
+  if (data === '') throw new Error('--data is empty. It must name a folder.');
+  const dataDir = data ? typedPath(data) : resolve('data');
+  const databaseUrl = process.env.DATABASE_URL;
+  if (!create && !databaseUrl && !existsSync(dataDir)) {
+    throw new Error(`There is no data folder ${dataDir}. Name the right one with --data.`);
+  }
+  return openStorage({ dataDir, databaseUrl });
+}
+
+export async function withStorage<T>(
+  command: Command,
+  work: (storage: Storage) => Promise<T>,
+  opening: Opening = {},
+): Promise<T> {
+  const storage = await storageOf(command, opening);
   return work(storage).finally(() => storage.close());
 }
 

@@ -16,7 +16,7 @@ export function companyCommands(program: Command): void {
     .description('add a company and print its id')
     .option('--canton <code>', 'the canton, for public holidays and emergency numbers', cantonOption)
     .action(async (name: string, { canton }: { canton?: Canton }, command: Command) => {
-      console.log(await withStorage(command, (storage) => addCompany(storage, { name, canton })));
+      console.log(await withStorage(command, (storage) => addCompany(storage, { name, canton }), { create: true }));
     });
   company
     .command('subscription <id>')

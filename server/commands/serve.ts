@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { dateIn, DEFAULT_TIME_ZONE } from '@forestry/core/calendar/zone';
-import { Option, type Command } from 'commander';
-import { numberOption, storageOf } from './command';
+import type { MapTiles } from '@forestry/core/wire/messages';
+import { InvalidArgumentError, Option, type Command } from 'commander';
+import { storageOf } from './command';
 
 interface ServeOptions {
   port: number;
@@ -10,16 +11,30 @@ interface ServeOptions {
   sample?: boolean;
 }
 
+function portOption(typed: string): number {
+  if (!/^\d+$/.test(typed) || Number(typed) > 65_535) throw new InvalidArgumentError('It must be from 0 to 65535.');
+  return Number(typed);
+}
+
+function mapTiles(): MapTiles | undefined {
+  const { MAP_TILE_URL: urlTemplate, MAP_ATTRIBUTION: attribution = '' } = process.env;
+  if (!urlTemplate) return undefined;
+  if (!/^https?:\/\//.test(urlTemplate) || !['{z}', '{x}', '{y}'].every((part) => urlTemplate.includes(part))) {
+    throw new Error('MAP_TILE_URL must be a web address that holds {z}, {x} and {y}');
+  }
+  return { urlTemplate, attribution };
+}
+
 async function serve({ port, host, sample }: ServeOptions, command: Command): Promise<void> {
-  const storage = await storageOf(command);
+  const map = mapTiles();
+  const storage = await storageOf(command, { create: true });
   if (sample) await (await import('../sample/sample-company')).offerSample(storage);
-  const { MAP_TILE_URL, MAP_ATTRIBUTION = '', TRUST_PROXY } = process.env;
   const webRoot = fileURLToPath(new URL('../web', import.meta.url));
   const { buildApp } = await import('../http/app');
   const app = await buildApp(storage, {
     webRoot: existsSync(webRoot) ? webRoot : undefined,
-    map: MAP_TILE_URL ? { urlTemplate: MAP_TILE_URL, attribution: MAP_ATTRIBUTION } : undefined,
-    trustProxy: TRUST_PROXY,
+    map,
+    trustProxy: process.env.TRUST_PROXY,
   });
   const { startFileJobs } = await import('../media/file-jobs');
   let stopFileJobs: (() => Promise<void>) | undefined;
@@ -40,7 +55,7 @@ export function serveCommand(program: Command): void {
   program
     .command('serve')
     .description('serve the API and the web app')
-    .addOption(new Option('--port <number>').env('PORT').argParser(numberOption).default(8080))
+    .addOption(new Option('--port <number>').env('PORT').argParser(portOption).default(8080))
     .option('--host <address>', 'the address to listen on', '127.0.0.1')
     .addOption(new Option('--sample', 'make a sample company if the store is empty').hideHelp())
     .action(serve);

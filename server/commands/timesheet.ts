@@ -6,8 +6,7 @@ import { hoursAndMinutes, wholeMinutes } from '@forestry/core/time/minutes';
 import { TimeAccount } from '@forestry/core/time/time-account';
 import { timesheetOf, type Timesheet } from '@forestry/core/time/timesheet';
 import { InvalidArgumentError, type Command } from 'commander';
-import { findAccount } from '../accounts/accounts';
-import { Failure } from '../failure';
+import { requireAccount } from '../accounts/accounts';
 import type { Storage } from '../storage/storage';
 import { SqlStore } from '../sync/sql-store';
 import { serverActor } from '../sync/write';
@@ -19,9 +18,7 @@ interface Options {
 }
 
 async function loadTimesheet(storage: Storage, email: string, month: string, today?: string): Promise<Timesheet> {
-  const account = await findAccount(storage, email);
-  if (!account) throw new Failure(404, 'not_found', `There is no account for ${email}`);
-  const { company, user_id: userId } = account;
+  const { company, user_id: userId } = await requireAccount(storage, email);
   const { id: companyId, time_zone: timeZone } = await storage.db
     .selectFrom('companies')
     .select(['id', 'time_zone'])

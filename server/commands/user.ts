@@ -1,9 +1,7 @@
-import { text } from 'node:stream/consumers';
 import { ROLES, type User } from '@forestry/core/company/user';
 import { Option, type Command } from 'commander';
-import { addUser, findAccount, setPassword } from '../accounts/accounts';
+import { addUser, requireAccount, setPassword } from '../accounts/accounts';
 import { generatePassword } from '../accounts/passwords';
-import { Failure } from '../failure';
 import { numberOption, withStorage } from './command';
 
 interface PasswordOptions {
@@ -15,12 +13,25 @@ interface AddOptions extends PasswordOptions, Pick<User, 'name' | 'email' | 'rol
   holidayDays: number;
 }
 
+/** Far more than any password, which is refused with its limit once it is set. */
+const ENOUGH_INPUT = 10_000;
+
+/** Without the byte order mark and the line end that a shell may add. No sign-in form could take a line break. */
+async function readPassword(): Promise<string> {
+  let input = '';
+  for await (const piece of process.stdin.setEncoding('utf8')) if ((input += piece).length > ENOUGH_INPUT) break;
+  const password = input.replace(/^\ufeff|[\r\n]+$/g, '');
+  if (/[\r\n]/.test(password)) throw new Error('The password must be one line');
+  if (password.includes('\ufffd')) throw new Error('The password must be UTF-8');
+  return password;
+}
+
 /** A generated password is shown only once it has been set. */
 async function withPassword(
   { passwordStdin }: PasswordOptions,
   set: (password: string) => Promise<void>,
 ): Promise<void> {
-  const password = passwordStdin ? (await text(process.stdin)).replace(/\r?\n$/, '') : generatePassword();
+  const password = passwordStdin ? await readPassword() : generatePassword();
   await set(password);
   if (!passwordStdin) console.error(password);
 }
@@ -52,8 +63,7 @@ export function userCommands(program: Command): void {
     .action((email: string, options: PasswordOptions, command: Command) =>
       withPassword(options, (password) =>
         withStorage(command, async (storage) => {
-          const account = await findAccount(storage, email);
-          if (!account) throw new Failure(404, 'not_found', `There is no account for ${email}`);
+          const account = await requireAccount(storage, email);
           await setPassword(storage, account.company, account.user_id, password);
         }),
       ),

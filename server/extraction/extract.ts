@@ -1,4 +1,3 @@
-import { stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import type { Document } from '@forestry/core/documents/document';
 import { documentTextId, type DocumentText } from '@forestry/core/documents/document-text';
@@ -38,7 +37,7 @@ async function examine(storage: Storage, job: Job, options: ReadOptions): Promis
   if (twin?.state === 'read') return twin;
 
   const path = storage.media.pathOf(job.companyId, key);
-  const size = (await stat(path).catch(() => undefined))?.size ?? 0;
+  const size = (await storage.media.sizeOf(job.companyId, key)) ?? 0;
   const format = size > 0 && job.attempts <= MAX_ATTEMPTS && (await formatOf(path));
   if (!format) return { text: '', size };
   if (format === 'image' && pass === 'text') return 'ocr';

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import type { MapTiles } from '@forestry/core/wire/messages';
@@ -6,7 +7,7 @@ import { authenticate } from '../accounts/sessions';
 import { Failure } from '../failure';
 import type { Storage } from '../storage/storage';
 import { passwordRoutes, signInRoutes } from './auth-routes';
-import { sendError } from './errors';
+import { sendConnectionError, sendError } from './errors';
 import { mediaRoutes } from './media-routes';
 import { tokenOf } from './request';
 import { resumableRoutes } from './resumable-routes';
@@ -23,6 +24,18 @@ export interface AppOptions {
   trustProxy?: string;
 }
 
+/** Text in another encoding is refused, since its umlauts would be stored as question marks. */
+function acceptOnlyJson(app: FastifyInstance): void {
+  // A key such as `__proto__` is dropped like any unknown field, and does not fail the other items.
+  const parse = app.getDefaultJsonParser('remove', 'remove');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (request, body: Buffer, done) =>
+    isUtf8(body)
+      ? parse(request, body.toString(), done)
+      : done(new Failure(400, 'bad_request', 'The body must be UTF-8')),
+  );
+}
+
 export async function buildApp(
   storage: Storage,
   { webRoot, map, trustProxy }: AppOptions = {},
@@ -31,17 +44,16 @@ export async function buildApp(
     logger: { level: 'warn', stream: process.stderr },
     connectionTimeout: IDLE_CONNECTION_MS,
     frameworkErrors: sendError,
+    clientErrorHandler: sendConnectionError,
     trustProxy,
-    // Such a key is dropped like any unknown field, and does not fail the other items.
-    onProtoPoisoning: 'remove',
-    onConstructorPoisoning: 'remove',
     routerOptions: { maxParamLength: 1000 },
   });
+  acceptOnlyJson(app);
   app.decorateRequest('session');
   app.decorateRequest('arrivedAt', 0);
   app.setErrorHandler(sendError);
-  app.setNotFoundHandler((_request, reply) =>
-    reply.code(404).type('application/json').send({ code: 'not_found', message: 'There is no such path' }),
+  app.setNotFoundHandler((request, reply) =>
+    sendError(new Failure(404, 'not_found', 'There is no such path'), request, reply),
   );
   app.addHook('onRequest', async (request, reply) => {
     request.arrivedAt = storage.now();
@@ -62,9 +74,11 @@ export async function buildApp(
     signedIn.addHook('onRequest', async (request) => {
       request.session = await authenticate(storage, tokenOf(request));
     });
-    await signedIn.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1, chunkSize: 256 * 1024 } });
     passwordRoutes(signedIn, storage);
-    syncRoutes(signedIn, storage);
+    await signedIn.register(async (scope) => {
+      await scope.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1, chunkSize: 256 * 1024 } });
+      syncRoutes(scope, storage);
+    });
     await signedIn.register((scope) => mediaRoutes(scope, storage));
     await signedIn.register(async (scope) => resumableRoutes(scope, storage));
   });

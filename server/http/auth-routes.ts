@@ -6,7 +6,7 @@ import { checkGuess } from '../accounts/attempts';
 import { endSession, startSession } from '../accounts/sessions';
 import { Failure } from '../failure';
 import type { Storage } from '../storage/storage';
-import { read, tokenOf } from './request';
+import { leaveBodiesUnread, read, tokenOf } from './request';
 
 export function signInRoutes(app: FastifyInstance, storage: Storage, map: MapTiles | undefined): void {
   app.post('/auth/sign-in', async (request) => {
@@ -15,9 +15,7 @@ export function signInRoutes(app: FastifyInstance, storage: Storage, map: MapTil
   });
 
   app.register(async (scope) => {
-    // Signing out takes no body, whatever type the client says that it has.
-    scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser('*', (_request, _body, done) => done(null));
+    leaveBodiesUnread(scope);
     scope.post('/auth/sign-out', async (request, reply) => {
       await endSession(storage, tokenOf(request));
       return reply.code(204).send();

@@ -1,23 +1,52 @@
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { maxHeaderSize, STATUS_CODES } from 'node:http';
+import type { Duplex } from 'node:stream';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Failure } from '../failure';
 
 const CODES: Record<number, string> = { 404: 'not_found', 413: 'too_large', 415: 'unsupported_type', 416: 'bad_range' };
 
+/** An error of Fastify or a plug-in that is the sender's fault. */
+function refusalOf(
+  { statusCode: status = 500, code, message }: FastifyError,
+  request: FastifyRequest,
+): Failure | undefined {
+  if (status >= 500) return undefined;
+  const clearer: Record<string, string> = {
+    FST_ERR_CTP_BODY_TOO_LARGE: `The body may have at most ${request.routeOptions.bodyLimit / 2 ** 20} MB, unpacked`,
+    FST_ERR_CTP_INVALID_MEDIA_TYPE: 'Content-Type must be application/json, or multipart/form-data for a file',
+  };
+  return new Failure(status, CODES[status] ?? 'bad_request', clearer[code] ?? message);
+}
+
 /** Every error leaves as `{ code, message }`. */
-export function sendError(error: FastifyError | Failure, request: FastifyRequest, reply: FastifyReply): void {
-  reply.type('application/json');
-  if (error instanceof Failure) {
-    reply.code(error.status).send({ code: error.code, message: error.message, ...error.details });
-    return;
-  }
-  const status = error.statusCode ?? 500;
-  if (status < 500) {
-    const limit = `The body may have at most ${request.routeOptions.bodyLimit / 2 ** 20} MB, unpacked`;
-    reply.code(status).send({ code: CODES[status] ?? 'bad_request', message: status === 413 ? limit : error.message });
+export function sendError(
+  error: (FastifyError | Failure) & { headers?: Record<string, string> },
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  // The rest of the body is read and dropped. A sender that is cut off sees a broken connection, and not the reason.
+  request.raw.unpipe().resume();
+  const failure = error instanceof Failure ? error : refusalOf(error, request);
+  if (failure?.status === 413) reply.header('connection', 'keep-alive');
+  reply.type('application/json').headers(error.headers ?? {});
+  if (failure) {
+    reply.code(failure.status).send({ code: failure.code, message: failure.message, ...failure.details });
     return;
   }
   // A database's message can quote a record, so only its code and the place are logged.
   const at = error.stack?.split('\n').filter((line) => line.startsWith('    at '));
   request.log.error({ route: request.routeOptions.url, name: error.name, code: error.code, at }, 'request failed');
   reply.code(500).send({ code: 'server_error', message: 'The server failed. Nothing was changed; try again.' });
+}
+
+/** Answers what Node cannot read as a request, and so never hands to a route. */
+export function sendConnectionError(error: ConnectionError, socket: Duplex): void {
+  const [status, code, message] =
+    error.code === 'HPE_HEADER_OVERFLOW'
+      ? [431, 'too_large', `The address and the headers may have at most ${maxHeaderSize / 1024} KB`]
+      : [400, 'bad_request', 'The request is not valid HTTP, or it broke off'];
+  const body = JSON.stringify({ code, message });
+  const head = `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nContent-Type: application/json\r\nContent-Length: ${body.length}`;
+  if (socket.writable) socket.write(`${head}\r\nConnection: close\r\n\r\n${body}`);
+  socket.destroy();
 }

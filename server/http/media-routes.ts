@@ -1,16 +1,18 @@
+import { once } from 'node:events';
 import { relative } from 'node:path';
+import { addAbortSignal } from 'node:stream';
 import multipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
 import { fileKey } from '@forestry/core/records/fields';
 import { LIMITS } from '@forestry/core/wire/limits';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Failure } from '../failure';
 import { mayReadFile } from '../media/access';
 import { receiveFile, tooLarge } from '../media/receive';
 import type { Storage } from '../storage/storage';
 
 /** Room for the multipart framing around a file at the limit. */
-const FRAMING_BYTES = 64 * 1024;
+const BODY_BYTES = LIMITS.fileBytes + 64 * 1024;
 
 /** Whatever its bytes are, a browser saves the file and never shows it as a page. */
 const INERT_HEADERS = {
@@ -21,12 +23,20 @@ const INERT_HEADERS = {
 
 const malformed = (): Failure => new Failure(400, 'bad_request', 'Send one file as the multipart field `file`');
 
-/** A body that breaks off is the sender's fault, and not the server's. */
-async function* bodyOf(stream: AsyncIterable<Uint8Array>): AsyncIterable<Uint8Array> {
+/** The bytes of the file. A body that breaks off is the sender's fault, and not the server's. */
+async function* fileIn(request: FastifyRequest): AsyncIterable<Uint8Array> {
+  if (Number(request.headers['content-length']) > BODY_BYTES) throw tooLarge();
+  // A body need not state its length, and its bulk need not be in the file.
+  const overflow = new AbortController();
+  const found = Promise.race([request.file(), once(overflow.signal, 'abort').then(() => undefined)]);
+  let received = 0;
+  request.raw.on('data', ({ length }: Buffer) => (received += length) > BODY_BYTES && overflow.abort());
   try {
-    yield* stream;
+    const part = await found;
+    if (part?.fieldname !== 'file') throw malformed();
+    yield* addAbortSignal(overflow.signal, part.file);
   } catch {
-    throw malformed();
+    throw overflow.signal.aborted ? tooLarge() : malformed();
   }
 }
 
@@ -36,19 +46,18 @@ export async function mediaRoutes(app: FastifyInstance, storage: Storage): Promi
   await app.register(fastifyStatic, { root: media.root, serve: false, contentType: false, cacheControl: false });
 
   app.post('/media', async (request) => {
-    if (Number(request.headers['content-length']) > LIMITS.fileBytes + FRAMING_BYTES) throw tooLarge();
-    const part = await request.file().catch(() => undefined);
-    if (part?.fieldname !== 'file') throw malformed();
-    const file = await receiveFile(storage, request.session, bodyOf(part.file));
+    const file = await receiveFile(storage, request.session, fileIn(request));
     return { remoteKey: file.key };
   });
 
-  app.get<{ Params: { key: string } }>('/media/:key', { compress: false }, async (request, reply) => {
+  app.get<{ Params: { key: string } }>('/media/:key', async (request, reply) => {
     const { company, actor } = request.session;
     const key = fileKey.safeParse(request.params.key).data;
-    if (!key || !(await mayReadFile(storage.db, company, actor, key))) {
-      throw new Failure(404, 'not_found', 'There is no such file');
-    }
+    const allowed = key && (await mayReadFile(storage.db, company, actor, key));
+    const size = allowed && (await media.sizeOf(actor.companyId, key));
+    if (!size) throw new Failure(404, 'not_found', 'There is no such file');
+    // The last bytes of a file that has fewer are all of it. The library would refuse them.
+    if (Number(/^bytes=-(\d+)$/.exec(request.headers.range ?? '')?.[1]) > size) request.headers.range = 'bytes=0-';
     return reply.headers(INERT_HEADERS).sendFile(relative(media.root, media.pathOf(actor.companyId, key)));
   });
 }

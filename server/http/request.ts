@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ZodType } from 'zod';
 import type { Session } from '../accounts/sessions';
 import { Failure } from '../failure';
@@ -13,6 +13,12 @@ declare module 'fastify' {
 
 export const tokenOf = (request: FastifyRequest): string =>
   /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+
+/** Leaves the bodies of a scope's routes as streams, whatever type the client says that they have. */
+export function leaveBodiesUnread(scope: FastifyInstance): void {
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', (_request, _body, done) => done(null));
+}
 
 /** Reads a body or a query, or refuses it with the field at fault. */
 export function read<T>(schema: ZodType<T>, input: unknown): T {

@@ -5,13 +5,17 @@ import { Failure } from '../failure';
 import { checkFileSize } from '../media/receive';
 import { ResumableUploads } from '../media/resumable';
 import type { Storage } from '../storage/storage';
-import { read } from './request';
+import { leaveBodiesUnread, read } from './request';
 
 const PATH = '/media/uploads';
 const CODES: Record<number, string> = { 404: 'not_found', 409: 'wrong_offset', 410: 'not_found', 413: 'too_large' };
 
+/** The library would also judge a proxy's `X-Forwarded-Proto`, which is nothing to an upload. */
+const TUS_HEADER = /^(tus-|upload-|content-(type|length)$)/;
+
 const creation = z.object({
-  'upload-length': z.string().regex(/^\d+$/).transform(Number),
+  'upload-length': z.string().regex(/^\d+$/, 'It must be a number of bytes').transform(Number),
+  'upload-concat': z.never('Uploads cannot be joined').optional(),
   'upload-metadata': z
     .string()
     .transform((pairs) => Buffer.from(/(?:^|,)sha256 ([^,]+)/.exec(pairs)?.[1] ?? '', 'base64').toString())
@@ -22,11 +26,12 @@ const address = z.object({ key: fileKey });
 /** The tus protocol, for large files. An upload's address ends in the file's hash, which is its key once it is whole. */
 export function resumableRoutes(app: FastifyInstance, storage: Storage): void {
   const uploads = new ResumableUploads(storage);
-  app.addContentTypeParser('*', (_request, _body, done) => done(null));
+  leaveBodiesUnread(app);
   app.addHook('onRequest', async (_request, reply) => void reply.header('tus-resumable', '1.0.0'));
 
   async function forward(request: FastifyRequest, reply: FastifyReply, key: string): Promise<void> {
-    const { method, headers, raw } = request;
+    const { method, raw } = request;
+    const headers = Object.entries(request.headers).filter(([name]) => TUS_HEADER.test(name));
     const body = method === 'HEAD' ? undefined : raw.iterator({ destroyOnReturn: false });
     const init = { method, headers, body, duplex: 'half' } as RequestInit;
     const response = await uploads.handle(request.session, key, new Request(`http://localhost${PATH}/${key}`, init));

@@ -14,9 +14,11 @@ const PAGE_POLICY = [
 
 /** Serves the browser build. The app's own screens are all under `/app`. */
 export async function webRoutes(app: FastifyInstance, root: string): Promise<void> {
-  await app.register(fastifyStatic, { root, preCompressed: true, cacheControl: false });
+  await app.register(fastifyStatic, { root, preCompressed: true, cacheControl: false, dotfiles: 'ignore' });
   app.addHook('onSend', async (request, reply) => {
-    reply.header('cache-control', HASHED_NAME.test(request.url) ? 'public, max-age=31536000, immutable' : 'no-cache');
+    // A file that is missing may only be so on this server, or until its upgrade.
+    const lasting = reply.statusCode < 400 && HASHED_NAME.test(request.url);
+    reply.header('cache-control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
     reply.header('content-security-policy', PAGE_POLICY);
   });
   for (const path of ['/app', '/app/*']) app.get(path, (_request, reply) => reply.sendFile('index.html'));

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
@@ -20,6 +20,10 @@ export class MediaFolder {
 
   pathOf(companyId: string, key: string): string {
     return join(this.root, companyId, key.slice(0, 2), key);
+  }
+
+  async sizeOf(companyId: string, key: string): Promise<number | undefined> {
+    return (await stat(this.pathOf(companyId, key)).catch(() => undefined))?.size;
   }
 
   /** Streams the bytes to disk. The file gets its name only once it is whole, durable and passed by `accept`. */

@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
 import { FileStore } from '@tus/file-store';
 import { Server } from '@tus/server';
 import { Failure } from '../failure';
@@ -28,7 +27,7 @@ export class ResumableUploads {
   /** The size of a file that this person has already sent whole. The reply to the last piece may have been lost. */
   async finishedSize({ company, actor }: Writer, key: string): Promise<number | undefined> {
     if (!(await hasUploaded(this.storage.db, company, actor, key))) return undefined;
-    return (await stat(this.storage.media.pathOf(actor.companyId, key)).catch(() => undefined))?.size;
+    return this.storage.media.sizeOf(actor.companyId, key);
   }
 
   /** Answers one tus request. An upload is reported as complete only once it is checked and stored. */
