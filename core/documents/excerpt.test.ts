@@ -8,7 +8,7 @@ const shown = (text, search) =>
     .join(' ');
 
 test('marks each word of the search, however its umlauts are spelt', () => {
-  expect(shown('Lieferung an die\nSägerei Müller, Trub', 'mueller sagerei')).toBe(
+  expect(shown('Lieferung an die\nSägerei Müller, Trub', 'mueller, sagerei')).toBe(
     'Lieferung an die [Sägerei] [Müller,] Trub',
   );
   expect(shown('Michael fährt', 'el')).toBe('[Michael] fährt');

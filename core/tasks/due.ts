@@ -2,6 +2,15 @@ import { getISODay } from 'date-fns';
 import { plusDays, toLocalDate } from '../calendar/dates';
 import type { Task } from './task';
 
+export const PRIORITIES = ['high', 'normal', 'low'] as const;
+
+/** It sorts after every date and time. */
+const LAST = '~';
+
+/** The text by which open tasks sort: date, time, priority. */
+export const rankOf = ({ dueDate, dueTime, priority }: Task): string =>
+  `${dueDate ?? LAST} ${dueTime ?? LAST} ${PRIORITIES.indexOf(priority ?? 'normal')}`;
+
 export type DueGroup = 'overdue' | 'today' | 'upcoming' | 'undated';
 
 /** `today` is the company's. A task is overdue from the day after its date, with or without a time. */

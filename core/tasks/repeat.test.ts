@@ -86,6 +86,18 @@ test.each([
   expect(series(rule, start, 4, { dueTime: '14:00' })).toEqual(dates);
 });
 
+test('a weekly task keeps its weekday in every year up to 2099', () => {
+  for (let year = 2020; year < 2099; year++) {
+    const start = `${year}-02-20`;
+    expect(series('FREQ=WEEKLY;BYDAY=MO', start, 3).map((date) => new Date(date).getUTCDay())).toEqual([1, 1, 1]);
+    expect(series('FREQ=DAILY;INTERVAL=999', start, 1)).toEqual([plusDays(start, 999)].filter((date) => date < '2100'));
+  }
+});
+
+test('a task that was due in the year 27 goes on from its tick', () => {
+  expect(nextDue({ repeat: 'FREQ=WEEKLY', dueDate: '0027-01-01' }, '2027-03-01', ZURICH).date).toBe('2027-03-08');
+});
+
 test('a rule that cannot be followed is refused', () => {
   const bad = [
     '',

@@ -15,6 +15,9 @@ export interface NextDue {
 const { RRule } = (Reflect.get(rrule, 'default') ?? rrule) as typeof rrule;
 
 const SHORTEST_MONTH = 28;
+const LAST_YEAR = 2099;
+/** An older start is a slip, such as the year 27, and counting on from it would take seconds. */
+const OLDEST_START_YEARS = 50;
 
 /** The RFC skips a month that lacks the start's day. A depot's check must not be skipped, so it takes the last day. */
 function monthEnd(
@@ -28,19 +31,30 @@ function monthEnd(
   return FREQ === 'YEARLY' && !BYMONTH ? { ...lastOf, bymonth: start.getUTCMonth() + 1 } : {};
 }
 
+const yearOf = (date: string): number => Number(date.slice(0, 4));
 const plusYears = (date: string, years: number): string =>
-  `${String(Number(date.slice(0, 4)) + years).padStart(4, '0')}${date.slice(4, 10)}`;
+  `${String(yearOf(date) + years).padStart(4, '0')}${date.slice(4, 10)}`;
+
+/**
+ * The library searches up to the year 9999, which takes seconds for a rule that never comes round, such as
+ * 30 February. So the search runs in a year close to that one with the same calendar. The calendar repeats every
+ * 400 years, and from 1901 to 2099 also every 28, which leaves a daily or weekly rule 19 years or more.
+ */
+function yearsToShift({ FREQ }: RuleParts, year: number): number {
+  const short = FREQ === 'DAILY' || FREQ === 'WEEKLY';
+  return short ? 8000 - 28 * Math.ceil((year - 1980) / 28) : 9600 - 400 * Math.floor(year / 400);
+}
 
 /** It counts in dates with no zone, so neither the device's zone nor a clock change can move one. */
 function firstAfter(parts: RuleParts, start: string, after: string): string | undefined {
   const days = { ...parts, COUNT: '', UNTIL: '', BYHOUR: '', BYMINUTE: '', BYSECOND: '' };
-  // The library searches up to the year 9999, which takes seconds for a rule that never comes round, such as
-  // 30 February. The calendar repeats every 400 years, so the search runs in the last such cycle.
-  const shift = 9600 - 400 * Math.floor(Number(after.slice(0, 4)) / 400);
-  const dtstart = new Date(plusYears(start, shift));
-  const rule = new RRule({ ...RRule.parseString(ruleOf(days)), ...monthEnd(parts, dtstart), dtstart }, true);
-  const next = rule.after(new Date(plusYears(after, shift)));
-  return next ? plusYears(next.toISOString(), -shift) : undefined;
+  const rule = RRule.parseString(ruleOf(parts.FREQ === 'DAILY' ? { ...days, BYSETPOS: '' } : days));
+  const shift = yearsToShift(parts, yearOf(after));
+  const dtstart = new Date(plusYears(yearOf(after) - yearOf(start) > OLDEST_START_YEARS ? after : start, shift));
+  const next = new RRule({ ...rule, ...monthEnd(parts, dtstart), dtstart }, true).after(
+    new Date(plusYears(after, shift)),
+  );
+  return next && next.getUTCFullYear() - shift <= LAST_YEAR ? plusYears(next.toISOString(), -shift) : undefined;
 }
 
 function isPast(until: string, date: string, time: string, timeZone: string): boolean {

@@ -4,12 +4,13 @@ import { defineEntity, links, type Change, type RuleContext } from '../records/e
 import { date, id, instant, name, text, timeOfDay } from '../records/fields';
 import { crewWrites } from '../records/permissions';
 import type { RecordWith } from '../records/types';
+import { PRIORITIES, rankOf } from './due';
 import { isRule } from './rule';
+import { carryOnSeries } from './series';
 
-export const PRIORITIES = ['high', 'normal', 'low'] as const;
 export type Priority = (typeof PRIORITIES)[number];
 
-/** What a task hands on to its next occurrence, and what a template keeps of it. */
+/** What a template keeps of a task. */
 export const workFields = {
   title: name,
   notes: text.nullish(),
@@ -57,13 +58,10 @@ declare module '../records/types' {
   }
 }
 
-/** It sorts after every date and time. */
-const LAST = '~';
-
 function deriveDue({ before, after, given }: Change<Task>): void {
   const untouched = !after.dueDate || after.dueDate === before?.countedDate;
   if (given.countedDate && untouched) after.dueDate = given.countedDate;
-  after.rank = `${after.dueDate ?? LAST} ${after.dueTime ?? LAST} ${PRIORITIES.indexOf(after.priority ?? 'normal')}`;
+  after.rank = rankOf(after);
 }
 
 function derivePeople({ before, after }: Change<Task>, { actor, now }: RuleContext): void {
@@ -111,4 +109,5 @@ export const task = defineEntity('task', {
     if (!refusal || !previousId || done) return refusal;
     return (await context.get('task', previousId))?.done === false ? undefined : refusal;
   },
+  effects: carryOnSeries,
 });

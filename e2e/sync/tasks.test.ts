@@ -122,6 +122,52 @@ test('Undo takes the next occurrence back, also on a colleague’s device, and a
   await expectCalm();
 });
 
+test('a step that is removed between Undo and a new tick is not in the next occurrence', async () => {
+  const { phone, office, settle, id, expectCalm } = await crewWith({ repeat: 'FREQ=DAILY' });
+  await (await finishTasks(phone, [id])).undo();
+  await phone.remove('checklistItem', (await readChecklist(phone, id))[0].id);
+  const [next] = (await finishTasks(phone, [id])).next;
+  await settle();
+  expect(titles(await readChecklist(office, next.id))).toEqual(['First aid']);
+  await expectCalm();
+});
+
+describe('a client that only sets done', () => {
+  async function crewWithClient() {
+    const crew = await crewWith({ repeat: 'FREQ=WEEKLY', dueTime: '07:00' });
+    async function setDone(done) {
+      crew.later();
+      const item = { entity: 'task', recordId: crew.id, op: 'update', payload: { done } };
+      expect(await crew.server.as(crew.server.manager).send(item)).toMatchObject({ status: 'ok' });
+    }
+    return { ...crew, setDone };
+  }
+  const NEXT = { dueDate: '2027-04-03', rank: '2027-04-03 07:00 1', steps: 2, stepsDone: 0 };
+
+  test('carries the series on, and takes the next occurrence back by reopening', async () => {
+    const { phone, settle, id, setDone, expectCalm } = await crewWithClient();
+    for (const done of [true, true, false, true]) {
+      await setDone(done);
+      await settle();
+      expect(await open(phone)).toMatchObject([done ? { ...NEXT, seriesId: id } : { id }]);
+    }
+    expect((await finishTasks(phone, [(await open(phone))[0].id])).next).toMatchObject([{ dueDate: '2027-04-10' }]);
+    await settle();
+    await expectCalm();
+  });
+
+  test.each(['before', 'after'])('makes one occurrence with a worker who ticks offline %s it', async (when) => {
+    const { phone, settle, id, setDone, devices, expectCalm, later } = await crewWithClient();
+    if (when === 'before') await finishTasks(phone, [id]);
+    await setDone(true);
+    later();
+    if (when === 'after') await finishTasks(phone, [id]);
+    await settle();
+    for (const device of devices) expect(await open(device)).toMatchObject([NEXT]);
+    await expectCalm();
+  });
+});
+
 test('reopening leaves a next occurrence on which work has begun', async () => {
   const { phone, id } = await crewWith({ repeat: 'FREQ=DAILY' });
   const { next, undo } = await finishTasks(phone, [id]);

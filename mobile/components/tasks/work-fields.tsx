@@ -1,5 +1,6 @@
+import { PRIORITIES } from '@forestry/core/tasks/due';
 import { choiceOf } from '@forestry/core/tasks/repeat-choice';
-import { PRIORITIES, type Priority, type Task } from '@forestry/core/tasks/task';
+import type { Priority, Task } from '@forestry/core/tasks/task';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { ChoiceField, TextField } from '@/components/form/fields';

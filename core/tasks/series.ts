@@ -1,0 +1,94 @@
+import { v5 } from 'uuid';
+import { dateIn, toInstant } from '../calendar/zone';
+import type { Change, EffectContext, RuleContext } from '../records/entity';
+import { pick } from '../records/parse';
+import type { Input } from '../records/types';
+import { rankOf } from './due';
+import { nextDue } from './repeat';
+import type { Task } from './task';
+
+const SUCCESSORS = '6f0c1b0e-5d0a-4b53-9a4e-0f6d2f7a8c31';
+const HANDED_ON: readonly (keyof Task)[] = [
+  'title',
+  'notes',
+  'dueTime',
+  'priority',
+  'repeatFromCompletion',
+  'projectId',
+  'assigneeId',
+  'siteId',
+  'stackId',
+  'addressId',
+];
+
+/** Everyone works out the same id, so that two ticks make one next occurrence, with one checklist. */
+const successorOf = (id: string): string => v5(id, SUCCESSORS);
+
+export interface NextOccurrence {
+  id: string;
+  /** The same whoever ticks, and whenever. */
+  values: Input<'task'>;
+  date: string;
+  steps: (Input<'checklistItem'> & { id: string })[];
+  /** It was made once before, and taken back. */
+  again: boolean;
+  /** The steps that it had then, and that the finished task no longer has. */
+  staleStepIds: string[];
+}
+
+/** What follows a finished task, unless its series ends or the next occurrence is there already. */
+export async function planNext(task: Task, context: RuleContext): Promise<NextOccurrence | undefined> {
+  const { timeZone } = context;
+  const due = nextDue(task, dateIn(task.doneAt!, timeZone), timeZone);
+  if (!due) return undefined;
+  const id = successorOf(task.id);
+  const former = await context.get('task', id);
+  if (former && !former.deleted) return undefined;
+  const { date, repeat, repeatStart = null } = due;
+  const series = { repeat, repeatStart, seriesId: task.seriesId ?? task.id, previousId: task.id };
+  const steps = (await context.find('checklistItem', 'taskId', task.id)).map((step) => ({
+    id: successorOf(step.id),
+    taskId: id,
+    title: step.title,
+    position: step.position,
+    done: false,
+  }));
+  const formerSteps = former ? await context.find('checklistItem', 'taskId', id) : [];
+  const staleStepIds = formerSteps.map((step) => step.id).filter((stepId) => !steps.some((step) => step.id === stepId));
+  return {
+    id,
+    values: { ...pick(task, HANDED_ON), ...series, done: false },
+    date,
+    steps,
+    again: !!former,
+    staleStepIds,
+  };
+}
+
+/** The occurrence that reopening a task takes back. One on which someone has begun stays. */
+export async function findUntouchedNext(task: Task, context: RuleContext): Promise<Task | undefined> {
+  const next = task.repeat ? await context.get('task', successorOf(task.id)) : undefined;
+  if (!next || next.deleted || next.done) return undefined;
+  const begun =
+    (await context.find('checklistItem', 'taskId', next.id)).some(({ done }) => done) ||
+    (await context.has('taskComment', 'taskId', next.id)) ||
+    (await context.has('photo', 'ownerId', next.id));
+  return begun ? undefined : next;
+}
+
+/** The app carries a series on by itself, offline too. For a client that only sets `done`, the server does. */
+export async function carryOnSeries({ before, after, foreign }: Change<Task>, context: EffectContext): Promise<void> {
+  if (!foreign || !before || before.done === after.done) return;
+  const gone = { deleted: true, deletedAt: toInstant(context.now) };
+  const present = { deleted: undefined, deletedAt: undefined };
+  if (!after.done) {
+    const next = await findUntouchedNext(after, context);
+    return next && context.put('task', next.id, gone);
+  }
+  const next = await planNext(after, context);
+  if (!next) return;
+  const dates = { dueDate: next.date, countedDate: next.date, rank: rankOf({ ...after, dueDate: next.date }) };
+  await context.put('task', next.id, { ...next.values, ...dates, ...present });
+  for (const step of next.steps) await context.put('checklistItem', step.id, { ...step, ...present });
+  for (const stepId of next.staleStepIds) await context.put('checklistItem', stepId, gone);
+}
