@@ -21,7 +21,7 @@ const fields = {
     .toLowerCase()
     .max(320)
     .regex(z.regexes.unicodeEmail)
-    .regex(/^\P{Cc}+$/u)
+    .regex(/^[^\p{Cc}\p{Cs}]+$/u)
     .nullish(),
   role: z.enum(ROLES),
   weeklyTargetHours: TERM_VALUES.weeklyTargetHours.default(42),

@@ -75,7 +75,7 @@ export class Typesetter {
     return context.measureText(line).width / PIXELS_PER_POINT;
   }
 
-  /** Breaks text into lines at spaces, and inside a word only if that is wider than a line. */
+  /** Breaks text into lines at spaces and dashes, and inside a word only if that is wider than a line. */
   wrap(text: string, width: number, style: Style): string[] {
     const fits = (line: string): boolean => this.width(line.trimEnd(), style) <= width;
     const plain = text
@@ -86,7 +86,9 @@ export class Typesetter {
     return plain.split(/\r\n?|\n/).flatMap((paragraph) => {
       if (fits(paragraph)) return paragraph;
       const lines = [''];
-      for (const piece of paragraph.match(/[^ ]+ *| +/g)!.flatMap((word) => (fits(word) ? word : [...word]))) {
+      for (const piece of paragraph
+        .match(/[^ –-]*[–-]+ *|[^ ]+ *| +/g)!
+        .flatMap((word) => (fits(word) ? word : [...word]))) {
         if (fits(lines.at(-1) + piece)) lines[lines.length - 1] += piece;
         else lines.push(piece);
       }

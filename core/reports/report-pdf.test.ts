@@ -23,6 +23,14 @@ test('a long table goes on under its column names, and loses no row', async () =
   expect(pages[2]).toContain('Total 7140');
 });
 
+test('a short row is never split between pages, and a double name breaks at its dash', async () => {
+  const name = `${'x'.repeat(60)}–${'y'.repeat(70)}\nend`;
+  const table = { heading: 'All', columns: ['Name', 'Sum'], textColumns: 1, rows: Array(60).fill([name, amount(1)]) };
+  const { text: pages } = await extractText(await pdfOf(table));
+  expect(pages).toHaveLength(4);
+  for (const page of pages) expect(page).toMatch(/Name Sum\n(x+– 1\ny+\nend\n)+\d \/ 4$/);
+});
+
 test('text longer than a line or a page stays on the paper', async () => {
   const note = `${'w'.repeat(3000)} ${'Fichte '.repeat(1000)}`;
   const table = { heading: 'Entries', columns: ['Note', 'Sum'], textColumns: 1, rows: [[note, amount(1)]] };

@@ -7,6 +7,8 @@ const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
 const WIDTH = PAGE_WIDTH - 2 * MARGIN;
 const GAP = 8;
 const LEADING = 1.35;
+/** A row of up to this many lines stays on one page. */
+const UNSPLIT_LINES = 8;
 const BAR_WIDTH = 120;
 const PICTURE = { width: (WIDTH - GAP) / 2, height: 185 };
 const TITLE = { size: 18, bold: true };
@@ -65,8 +67,11 @@ class Pages {
 
     const drawRow = async (cells: readonly Cell[], style: Style, bar?: number): Promise<void> => {
       const wrapped = cells.map((cell, column) => this.type.wrap(textOf(cell), widths[column]!, style));
-      for (let index = 0; wrapped.some((lines) => index < lines.length); index++) {
-        if (this.makeRoom(style.size * LEADING + GAP / 2) && cells !== columns) await drawRow(columns, STRONG_CELL);
+      const height = Math.max(...wrapped.map((lines) => lines.length));
+      for (let index = 0; index < height; index++) {
+        const together = index === 0 ? Math.min(height, UNSPLIT_LINES) : 1;
+        if (this.makeRoom(together * style.size * LEADING + GAP / 2) && cells !== columns)
+          await drawRow(columns, STRONG_CELL);
         this.y -= style.size * LEADING;
         let x = MARGIN;
         for (const [column, width] of widths.entries()) {
@@ -82,7 +87,7 @@ class Pages {
       this.page.drawRectangle({ x: MARGIN, y: this.y, width: WIDTH, height: 0.5, color: grayscale(0.7) });
     };
 
-    await this.heading(table.heading, 6 * GAP);
+    await this.heading(table.heading, (1 + UNSPLIT_LINES) * CELL.size * LEADING + 2 * GAP);
     await drawRow(columns, STRONG_CELL);
     for (const [index, row] of rows.entries()) await drawRow(row, CELL, bars[index]);
     if (total) await drawRow(total, STRONG_CELL);

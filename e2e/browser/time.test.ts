@@ -9,7 +9,8 @@ const TUESDAY_EVENING = '2026-03-10T20:00:00+01:00';
 
 test("a worker far from the firm's time zone records time and holiday, and is told what is refused", async () => {
   const firm = await browserTimeFirm();
-  await firm.push(firm.worker, firm.entry('2026-03-10', '07:00', '11:00'));
+  const timer = firm.entry('2026-03-10', '11:30', '12:00', { end: '2026-03-10T12:00:40Z' });
+  await firm.push(firm.worker, firm.entry('2026-03-10', '07:00', '11:00'), timer);
   const phone = await firm.signedInAt(TUESDAY_EVENING, firm.worker, { timezoneId: 'Pacific/Auckland' });
   await phone.tap('Day');
   await phone.sees('10 March 2026', '08:00–12:00');
@@ -31,7 +32,7 @@ test("a worker far from the firm's time zone records time and holiday, and is to
   await phone.tap('Save');
   await expect
     .poll(() => firm.stored('timeEntry'), SOON)
-    .toContainEqual(expect.objectContaining({ start: '2026-03-10T12:00:00.000Z', rate: 60 }));
+    .toContainEqual(expect.objectContaining({ start: '2026-03-10T12:00:40.000Z', rate: 60 }));
 
   await phone.tap('Add absence');
   await phone.fill({ From: '2026-05-11', To: '2026-05-17' });

@@ -6,7 +6,6 @@ import { TextField } from '@/components/form/fields';
 import { RecordForm } from '@/components/form/record-form';
 import { RecordList } from '@/components/records/record-list';
 import { useListedNames, type NameList } from '@/components/timber/class-fields';
-import { List } from '@/components/ui/list';
 import { EmptyState } from '@/components/ui/notice';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
