@@ -4,6 +4,7 @@ import { TextField } from '@/components/form/fields';
 import { NumberField } from '@/components/form/number-fields';
 import { RecordForm } from '@/components/form/record-form';
 import { LinkedRecords } from '@/components/projects/linked-records';
+import { useMayDelete } from '@/components/projects/use-may-delete';
 import { LocationField } from '@/components/timber/location-field';
 import { Columns } from '@/components/ui/layout';
 import { useText } from '@/hooks/use-text';
@@ -16,6 +17,7 @@ type Params = { id?: string; projectId?: string; lat?: string; lon?: string };
 export function SiteFormScreen({ route }: StaticScreenProps<Params>): ReactElement {
   const t = useText();
   const { id, projectId, lat, lon } = route.params;
+  const mayDelete = useMayDelete('site', id);
   return (
     <RecordForm
       entity="site"
@@ -23,7 +25,7 @@ export function SiteFormScreen({ route }: StaticScreenProps<Params>): ReactEleme
       scope={[projectId, lat, lon].join()}
       title={t(id ? map.site : map.addSite)}
       defaults={{ projectId, lat: lat && Number(lat), lon: lon && Number(lon) }}
-      deletable
+      deletable={mayDelete}
     >
       <TextField name="name" label={t(common.name)} autoFocus={!id} />
       <LocationField automatic={false}>

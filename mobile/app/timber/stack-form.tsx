@@ -10,6 +10,7 @@ import { filled, NumberField, NumberListField } from '@/components/form/number-f
 import { RecordForm } from '@/components/form/record-form';
 import { PhotosField, savePhotos } from '@/components/photos/photos-field';
 import { LinkedRecords } from '@/components/projects/linked-records';
+import { useMayDelete } from '@/components/projects/use-may-delete';
 import { CLASS_FIELDS, ClassFields } from '@/components/timber/class-fields';
 import { LocationField } from '@/components/timber/location-field';
 import { areMeasurements, VolumeSummary } from '@/components/timber/volume-summary';
@@ -45,6 +46,7 @@ export function StackFormScreen({ route }: StaticScreenProps<{ id?: string; wood
   const statuses = status
     ? STACK_STATUSES.filter((step) => step === status || allowedSteps(status, role).includes(step))
     : [];
+  const mayDelete = useMayDelete('logStack', id);
   return (
     <RecordForm
       entity="logStack"
@@ -55,7 +57,7 @@ export function StackFormScreen({ route }: StaticScreenProps<{ id?: string; wood
       remember={CLASS_FIELDS}
       toInput={toInput}
       alsoSave={savePhotos}
-      deletable={status === 'new'}
+      deletable={mayDelete && status === 'new'}
       summary={<VolumeSummary volumeOf={volumeOf} />}
     >
       {status && (

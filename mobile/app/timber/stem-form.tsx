@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { filled, NumberField } from '@/components/form/number-fields';
 import { RecordForm } from '@/components/form/record-form';
+import { useMayDelete } from '@/components/projects/use-may-delete';
 import { CLASS_FIELDS, ClassFields } from '@/components/timber/class-fields';
 import { DiametersField } from '@/components/timber/diameters-field';
 import { areMeasurements, VolumeSummary } from '@/components/timber/volume-summary';
@@ -50,6 +51,7 @@ export function StemFormScreen({ route }: StaticScreenProps<{ id?: string; woodL
       })}
     </Text>
   );
+  const mayDelete = useMayDelete('stem', id);
   return (
     <RecordForm
       entity="stem"
@@ -60,7 +62,7 @@ export function StemFormScreen({ route }: StaticScreenProps<{ id?: string; woodL
       remember={CLASS_FIELDS}
       toInput={toInput}
       onSaved={autoNext ? startNext : undefined}
-      deletable
+      deletable={mayDelete}
       summary={
         <>
           {saved}

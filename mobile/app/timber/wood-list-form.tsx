@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { TextField } from '@/components/form/fields';
 import { RecordForm } from '@/components/form/record-form';
 import { ProjectField } from '@/components/projects/project-field';
+import { useMayDelete } from '@/components/projects/use-may-delete';
 import { readTotals } from '@/components/timber/totals';
 import { Text } from '@/components/ui/text';
 import { useLive } from '@/hooks/use-live';
@@ -18,13 +19,14 @@ export function WoodListFormScreen({
   const id = route.params?.id;
   const totals = useLive([id], (read) => readTotals(read, id ? [id] : []))?.[0];
   const inUse = !!totals && totals.stacks.count + totals.stems.count > 0;
+  const mayDelete = useMayDelete('woodList', id);
   return (
     <RecordForm
       entity="woodList"
       id={id}
       title={t(id ? timber.woodList : timber.addList)}
       remember={['projectId']}
-      deletable={!inUse}
+      deletable={mayDelete && !inUse}
       defaults={{ projectId: route.params?.projectId }}
       onDeleted={() => navigation.dispatch(StackActions.popToTop())}
       onSaved={id ? undefined : (list) => navigation.dispatch(StackActions.replace('WoodList', { id: list.id }))}
