@@ -1,4 +1,5 @@
-import { getISOWeek, startOfISOWeek } from 'date-fns';
+import { getISOWeek } from 'date-fns/getISOWeek';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { fromLocalDate, plusDays, plusMonths, toLocalDate } from '../calendar/dates';
 
 /** Both dates are included. */

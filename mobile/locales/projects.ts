@@ -45,10 +45,10 @@ export const projects = phrases({
   closingHint: [
     'A closed project keeps its records and starts no timers. One that is in use cannot be deleted.',
     'Ein abgeschlossenes Projekt behält seine Einträge und startet keine Timer. Eines mit Einträgen lässt sich nicht löschen.',
-    'Un projet clôturé garde ses données et ne lance plus de chrono. Un projet utilisé ne peut pas être supprimé.',
+    'Un projet clôturé garde ses données et ne lance plus de minuteur. Un projet utilisé ne peut pas être supprimé.',
     'Un progetto chiuso mantiene i suoi dati e non avvia timer. Un progetto in uso non si può eliminare.',
   ],
-  timer: ['Timer', 'Timer', 'Chrono', 'Timer'],
+  timer: ['Timer', 'Timer', 'Minuteur', 'Timer'],
   sites: ['Sites', 'Orte', 'Chantiers', 'Cantieri'],
   contacts: ['Contacts', 'Kontakte', 'Contacts', 'Contatti'],
   documents: ['Documents', 'Dokumente', 'Documents', 'Documenti'],

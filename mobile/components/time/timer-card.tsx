@@ -18,6 +18,7 @@ export function TimerCard({
   work: Partial<Pick<Work, 'projectId' | 'costCentreId'>> & { start?: string };
 }): ReactElement {
   const t = useText();
+  const format = useFormat();
   const project = useRecord('project', work.projectId);
   const centre = useRecord('costCentre', work.costCentreId);
   return (
@@ -25,9 +26,7 @@ export function TimerCard({
       {work.start ? (
         <Stopwatch start={work.start} />
       ) : (
-        <Text variant="label" color="secondaryText">
-          {t(time.notRunning)}
-        </Text>
+        <Figure size="figure" label={t(time.notRunning)} value={format.stopwatch(0)} />
       )}
       {project && <Text variant="name">{project.name}</Text>}
       {project && centre && <Text variant="detail">{costCentreName(t, centre)}</Text>}
