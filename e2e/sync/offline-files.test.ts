@@ -67,8 +67,9 @@ test('freeing space keeps pinned and unsent files, and what it removed comes bac
   await setPinned(phone, 'document', (await file('pinned', 20)).id, true);
   await kept(phone);
   await file('unsent', 40, work.projectId, phone);
-  await phone.files.add(bytesOf('draft'));
-  expect(await measureSpace(phone.sql)).toMatchObject({ freeableBytes: 10, pinnedBytes: 20, unsentBytes: 45 });
+  await phone.keep('draft:document:new', { fileKey: await phone.files.add(bytesOf('draft')) });
+  await phone.files.add(bytesOf('page'));
+  expect(await measureSpace(phone.sql)).toMatchObject({ freeableBytes: 14, pinnedBytes: 20, unsentBytes: 45 });
 
   await freeSpace(phone);
   expect(held(phone)).toEqual(['draft', 'pinned', 'unsent']);

@@ -82,8 +82,8 @@ export const tasks = phrases({
     '{deleted} sur {total} supprimées. Seul son auteur ou un responsable supprime une tâche.',
     '{deleted} su {total} eliminati. Solo l’autore o un responsabile elimina un compito.',
   ],
-  timerStarted: ['The timer is running', 'Der Timer läuft', 'Le chrono tourne', 'Il timer è in corso'],
-  startTimer: ['Start timer', 'Timer starten', 'Lancer le chrono', 'Avvia il timer'],
+  timerStarted: ['The timer is running', 'Der Timer läuft', 'Le minuteur tourne', 'Il timer è in corso'],
+  startTimer: ['Start timer', 'Timer starten', 'Démarrer le minuteur', 'Avvia il timer'],
 
   select: ['Select several', 'Mehrere auswählen', 'Sélection multiple', 'Selezione multipla'],
   selectNamed: ['Select {title}', '{title} auswählen', 'Sélectionner {title}', 'Seleziona {title}'],

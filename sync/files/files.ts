@@ -21,7 +21,8 @@ export interface Sizes {
   upTo: number;
 }
 
-const DRAFT_DAYS = 30;
+/** How long a draft stays that no form holds. */
+const DRAFT_DAYS = 1;
 /** The time of a file's last use is kept to within this, so that showing a list writes little. */
 export const USE_PRECISION_MS = 60 * MINUTE_MS;
 

@@ -6,6 +6,8 @@ import { IS_UNSETTLED } from './in-use';
 import { planOffline, readStorageChoice, STORAGE_CHOICE, type OfflinePlan, type StorageChoice } from './offline-plan';
 
 const AMONG = 'key IN (SELECT value FROM json_each(?))';
+/** A draft that no form holds is left over, such as a page of a scan that has become a PDF. */
+const NOTHING_TO_SEND = "state IN ('stored', 'draft')";
 
 export interface Space extends StorageChoice, Pick<OfflinePlan, 'overBudget'> {
   unsentBytes: number;
@@ -31,7 +33,7 @@ export async function measureSpace(sql: Reading): Promise<Space> {
   const [bytes] = await sql.all<Pick<Space, 'unsentBytes' | 'pinnedBytes' | 'freeableBytes'>>(
     `SELECT total(size * unsent) AS unsentBytes, total(size * (pinned AND NOT unsent)) AS pinnedBytes,
        total(size * (NOT pinned AND NOT unsent)) AS freeableBytes
-     FROM (SELECT size, state <> 'stored' OR ${IS_UNSETTLED} AS unsent, ${AMONG} AS pinned FROM files)`,
+     FROM (SELECT size, NOT ${NOTHING_TO_SEND} OR ${IS_UNSETTLED} AS unsent, ${AMONG} AS pinned FROM files)`,
     [JSON.stringify(pinned)],
   );
   const missing = (await findMissing(sql, [...pinned, ...automatic])).length;
@@ -48,13 +50,13 @@ function choose({ device }: Engine, choice: StorageChoice): Promise<void> {
 /** It also brings back what `freeSpace` removed from active projects. */
 export const setBudget = (engine: Engine, budgetBytes: number): Promise<void> => choose(engine, { budgetBytes });
 
-/** Removes every file that the server has and that is not pinned. Only new and changed documents then come by themselves. */
+/** Removes every file that is neither pinned nor unsent. Only new and changed documents then come by themselves. */
 export async function freeSpace(engine: Engine): Promise<void> {
   const { files, sql, device } = engine;
   const { pinned } = await planOffline(sql);
   const freedUpTo = (await readProgress(sql))!.upTo;
   // The files go first, since a full disk would refuse the note.
-  await files.removeWhere(`state = 'stored' AND NOT ${AMONG}`, [JSON.stringify(pinned)]);
+  await files.removeWhere(`${NOTHING_TO_SEND} AND NOT ${AMONG}`, [JSON.stringify(pinned)]);
   await files.dropDownloads(device.clock.now() + 1);
   await choose(engine, { ...(await readStorageChoice(sql)), freedUpTo });
 }
