@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { scratchDatabaseUrl, scratchDir } from '@forestry/server/testing/scratch';
 import { create, testServer } from '@forestry/server/testing/test-server';
@@ -68,4 +68,29 @@ test('the sample company is made once, with sign-ins that work', async () => {
   );
   await stop();
   expect((await served(place, { args: ['--sample'] })).output).not.toContain('@');
+});
+
+test('a command that cannot be done ends with one line that names the cause', async () => {
+  const { place, companyId, worker } = await testServer();
+  const mistyped = { dataDir: join(scratchDir(), 'mistyped') };
+  const user = ['user', 'add', '--company', companyId, '--name', 'Zoé', '--role', 'worker', '--email'];
+  const password = ['user', 'password', worker.email, '--password-stdin'];
+  const cases = [
+    ['no data folder', mistyped, ['backup', join(scratchDir(), 'backup')]],
+    ['--data is empty', { dataDir: '' }, ['company', 'add', 'Forst Trub']],
+    ['0 to 65535', place, ['serve', '--port', '1.5']],
+    ['1 to 10000 characters', place, ['company', 'add', ' ']],
+    ['no company with the id', place, ['company', 'subscription', 'nobody', 'active']],
+    ['email', place, [...user, 'zoe']],
+    ['limit 80', place, [...user, 'zoe@example.ch', '--weekly-hours', '900']],
+    ['one line', place, password, 'a long password\nand more'],
+    ['8 to 1000 characters', place, password, 'x'.repeat(20_000)],
+    ['YYYY-MM', place, ['timesheet', worker.email, '2027-13']],
+    ['no account', place, ['timesheet', 'nobody@example.ch', '2027-01']],
+  ];
+  for (const [cause, ...call] of cases) {
+    const stderr = expect.stringMatching(new RegExp(`^error: .*${cause}.*\n$`));
+    expect(await runCli(...call)).toEqual({ code: 1, stdout: '', stderr });
+  }
+  expect(existsSync(mistyped.dataDir)).toBe(false);
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@forestry/core/calendar/zone';
 import { LIMITS } from '@forestry/core/wire/limits';
-import fastq from 'fastq';
+import pLimit from 'p-limit';
 import { Failure } from '../failure';
 import type { Storage } from '../storage/storage';
 import { verifyPassword } from './passwords';
@@ -17,11 +17,11 @@ type Hash = string | null | undefined;
 
 /** Hashing shares Node's four threads with files and gzip, so a flood of sign-ins must leave some free. */
 const GUESSES_AT_ONCE = 2;
-const turns = fastq.promise((weigh: () => Promise<boolean>) => weigh(), GUESSES_AT_ONCE);
+const inTurn = pLimit(GUESSES_AT_ONCE);
 
 /** Checks a password within the limit on failures. */
 export const checkGuess = (storage: Storage, guess: Guess, hash: Hash): Promise<boolean> =>
-  turns.push(() => weighGuess(storage, guess, hash));
+  inTurn(() => weighGuess(storage, guess, hash));
 
 /** A guess counts as failed until it is found right, so that many at once, on several servers, gain nothing. */
 async function weighGuess({ db, now }: Storage, guess: Guess, hash: Hash): Promise<boolean> {

@@ -7,7 +7,9 @@ export function backupCommands(program: Command): void {
     .description('write the database and the media into one file')
     .action(async (file: string, _options: unknown, command: Command) => {
       const { backup } = await import('../storage/backup');
-      await withStorage(command, (storage) => backup(storage, typedPath(file)));
+      const missing = await withStorage(command, (storage) => backup(storage, typedPath(file)));
+      if (missing > 0)
+        throw new Error(`The backup is written, but without ${missing} of the files, which the media folder lacks`);
     });
   program
     .command('restore <file>')

@@ -72,7 +72,8 @@ function asTable({ days, total, flexitimeMinutes, holidayDaysLeft }: Timesheet):
 const spelt =
   (schema: typeof date | typeof yearMonth, form: string) =>
   (typed: string): string => {
-    if (!schema.safeParse(typed).success || !/^[12]/.test(typed)) throw new InvalidArgumentError(`It must be ${form}.`);
+    if (!schema.safeParse(typed).success || !/^(19|2)/.test(typed))
+      throw new InvalidArgumentError(`It must be ${form}.`);
     return typed;
   };
 

@@ -1,5 +1,6 @@
 import { isUtf8 } from 'node:buffer';
-import compress from '@fastify/compress';
+import { constants } from 'node:zlib';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import cors from '@fastify/cors';
 import type { MapTiles } from '@forestry/core/wire/messages';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -16,6 +17,13 @@ import { webRoutes } from './web-routes';
 
 /** A connection that says nothing for this long is dropped. A slow one that keeps sending is not. */
 const IDLE_CONNECTION_MS = 120_000;
+
+/** The fastest settings, since a page is packed afresh for each reader. */
+const COMPRESSION: FastifyCompressOptions = {
+  encodings: ['br', 'gzip'],
+  brotliOptions: { chunkSize: 256 * 1024, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+  zlibOptions: { chunkSize: 256 * 1024, level: 1 },
+};
 
 export interface AppOptions {
   webRoot?: string;
@@ -76,7 +84,7 @@ export async function buildApp(
     });
     passwordRoutes(signedIn, storage);
     await signedIn.register(async (scope) => {
-      await scope.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1, chunkSize: 256 * 1024 } });
+      await scope.register(compress, COMPRESSION);
       syncRoutes(scope, storage);
     });
     await signedIn.register((scope) => mediaRoutes(scope, storage));

@@ -26,6 +26,7 @@ const malformed = (): Failure => new Failure(400, 'bad_request', 'Send one file 
 /** The bytes of the file. A body that breaks off is the sender's fault, and not the server's. */
 async function* fileIn(request: FastifyRequest): AsyncIterable<Uint8Array> {
   if (Number(request.headers['content-length']) > BODY_BYTES) throw tooLarge();
+  if (request.raw.destroyed) throw malformed();
   // A body need not state its length, and its bulk need not be in the file.
   const overflow = new AbortController();
   const found = Promise.race([request.file(), once(overflow.signal, 'abort').then(() => undefined)]);

@@ -1,5 +1,4 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
 import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -44,7 +43,8 @@ export class MediaFolder {
       }
     }
     try {
-      await pipeline(measured, createWriteStream(partial, { flush: true }));
+      // It is opened first, or a refusal at the first byte would remove it before it is there.
+      await pipeline(measured, (await open(partial, 'wx')).createWriteStream({ flush: true }));
       const file = { key: hash.digest('hex'), size };
       accept?.(file);
       const path = this.pathOf(companyId, file.key);

@@ -9,6 +9,8 @@ export const create = (entity, payload, recordId = newId()) => ({ entity, record
 export const update = (entity, recordId, payload, more = {}) => ({ entity, recordId, op: 'update', payload, ...more });
 export const remove = (entity, recordId, payload = {}) => ({ entity, recordId, op: 'delete', payload });
 
+export const outcome = (reply) => [reply.statusCode, reply.json().code];
+
 export async function multipart(bytes, field = 'file') {
   const form = new FormData();
   form.append(field, new Blob([bytes], { type: 'text/html' }), 'page.html');
