@@ -5,5 +5,5 @@ import { refreshReminders } from '@/components/tasks/refresh-reminders';
 import { defineBackgroundSync } from '@/lib/background-sync';
 import { syncInBackground } from '@/stores/session-actions';
 
-defineBackgroundSync(() => syncInBackground().then(refreshReminders));
+defineBackgroundSync(() => syncInBackground().finally(refreshReminders));
 registerRootComponent(Root);

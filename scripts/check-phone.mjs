@@ -1,4 +1,5 @@
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { deepEqual } from 'node:assert/strict';
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT, run } from './setup.mjs';
 
@@ -15,3 +16,30 @@ process.on('exit', () => {
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 expo('export', '--platform', 'ios', '--platform', 'android', ...bytecode);
 expo('prebuild', '--no-install', '--template', join(ROOT, 'node_modules/expo/template.tgz'));
+
+const read = (...path) => readFileSync(join(...path), 'utf8');
+const found = (text, pattern) => [...new Set(Array.from(text.matchAll(pattern), ([, name]) => name))].sort();
+
+// Android merges the app's manifest with those of its libraries.
+const libraries = Object.keys(JSON.parse(manifest).dependencies)
+  .map((name) => join(ROOT, 'node_modules', name, 'android/src/main/AndroidManifest.xml'))
+  .filter(existsSync);
+const manifests = [join(cwd, 'android/app/src/main/AndroidManifest.xml'), ...libraries]
+  .map((path) => read(path))
+  .join();
+const removed = found(manifests, /<uses-permission android:name="[\w.]*\.(\w+)" tools:node="remove"/g);
+const asked = found(manifests, /<uses-permission\s+android:name="[\w.]*\.(\w+)"/g).filter(
+  (name) => !removed.includes(name),
+);
+const IN_USE = `ACCESS_COARSE_LOCATION ACCESS_FINE_LOCATION ACCESS_NETWORK_STATE BLUETOOTH BLUETOOTH_ADMIN BLUETOOTH_CONNECT
+  BLUETOOTH_SCAN CAMERA INTERNET POST_NOTIFICATIONS READ_CONTACTS RECEIVE_BOOT_COMPLETED SCHEDULE_EXACT_ALARM VIBRATE`;
+deepEqual(asked, IN_USE.split(/\s+/), 'Android must ask for the permissions in use, and no others');
+
+// The development client takes its own reason, for the local network, out of a release build.
+const project = join(cwd, 'ios/ForestryTimeTimber');
+const REASON = /(NS(?!LocalNetwork)\w+UsageDescription)/g;
+const reasons = found(read(project, 'Info.plist'), REASON);
+for (const file of readdirSync(join(cwd, 'locales/permissions'))) {
+  const translated = found(read(project, 'Supporting', file.replace('.json', '.lproj'), 'InfoPlist.strings'), REASON);
+  deepEqual(reasons, translated, `iOS must ask for the permissions that ${file} gives reasons for, and no others`);
+}

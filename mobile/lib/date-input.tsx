@@ -1,7 +1,7 @@
 import { fromLocalDate, toLocalDate } from '@forestry/core/calendar/dates';
 import { format } from 'date-fns';
 import { useState, type ReactElement } from 'react';
-import { Pressable, Text, type TextStyle } from 'react-native';
+import { Keyboard, Pressable, Text, type TextStyle } from 'react-native';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 
 export interface DateInputProps {
@@ -16,25 +16,31 @@ export interface DateInputProps {
   style: TextStyle;
 }
 
+const PRESSED = { opacity: 0.6 };
+
 /** The platform's own picker. */
 export function DateInput({ mode, value, onChange, label, shown, texts, style }: DateInputProps): ReactElement {
-  const [open, setOpen] = useState(false);
-  const picked = !value ? undefined : mode === 'date' ? toLocalDate(value) : new Date(`2000-01-01T${value}`);
+  // The picker's own default is the moment at which the app started, which may be days ago.
+  const [openAt, open] = useState<Date>();
+  function onPress(): void {
+    Keyboard.dismiss();
+    open(!value ? new Date() : mode === 'date' ? toLocalDate(value) : new Date(`2000-01-01T${value}`));
+  }
   return (
     <>
-      <Pressable role="button" aria-label={`${label} ${shown}`} onPress={() => setOpen(true)}>
-        <Text style={style}>{shown || '–'}</Text>
+      <Pressable role="button" aria-label={`${label} ${shown}`} onPress={onPress}>
+        {({ pressed }) => <Text style={[style, pressed && PRESSED]}>{shown || '–'}</Text>}
       </Pressable>
       <DateTimePicker
-        isVisible={open}
+        isVisible={!!openAt}
         mode={mode}
-        date={picked}
+        date={openAt}
         is24Hour
         confirmTextIOS={texts.confirm}
         cancelTextIOS={texts.cancel}
-        onCancel={() => setOpen(false)}
+        onCancel={() => open(undefined)}
         onConfirm={(date) => {
-          setOpen(false);
+          open(undefined);
           onChange(mode === 'date' ? fromLocalDate(date) : format(date, 'HH:mm'));
         }}
       />

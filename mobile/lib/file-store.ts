@@ -1,6 +1,7 @@
 import type { FileStore } from '@forestry/sync/files/file-store';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { sha256 } from './digest';
+import { readBytes, writeBytes } from './file-bytes';
 
 export interface AppFileStore extends FileStore {
   /** An address by which the screen can show the file. Call `release` when it is no longer shown. */
@@ -17,21 +18,13 @@ export function openFileStore(name: string): AppFileStore {
     digest: sha256,
     async write(key, bytes) {
       const partial = fileOf(`${key}.partial`);
-      partial.write(bytes);
+      writeBytes(partial, [bytes]);
       partial.moveSync(fileOf(key), { overwrite: true });
     },
     has: async (key) => fileOf(key).exists,
-    read: (key) => fileOf(key).bytes(),
+    read: async (key) => readBytes(fileOf(key)),
     sizeOf: async (key) => fileOf(key).size,
-    async readPiece(key, start, length) {
-      const handle = fileOf(key).open(FileMode.ReadOnly);
-      try {
-        handle.offset = start;
-        return handle.readBytes(Math.min(length, handle.size! - start));
-      } finally {
-        handle.close();
-      }
-    },
+    readPiece: async (key, start, length) => readBytes(fileOf(key), start, length),
     // React Native's FormData streams a file that is named by its address.
     formPart: async (key) => ({ uri: fileOf(key).uri, name: key, type: 'application/octet-stream' }) as unknown as Blob,
     async remove(key) {
@@ -43,4 +36,4 @@ export function openFileStore(name: string): AppFileStore {
 }
 
 /** The bytes at an address that a picker or the camera gave. */
-export const readUri = (uri: string): Promise<Uint8Array> => new File(uri).bytes();
+export const readUri = async (uri: string): Promise<Uint8Array> => readBytes(new File(uri));

@@ -43,7 +43,6 @@ export const MARKER_LOOKS = {
   me: { fill: PALETTES.light.secondary, sign: '●' },
 } as const;
 export const MISSING_TILE = '#C8C8C8';
-export const MAX_TILE_ZOOM = 18;
 export const TILE_REFRESH_S = 30 * 24 * 3600;
 
 const SWITZERLAND: Area = { south: 45.8, west: 5.9, north: 47.85, east: 10.5 };

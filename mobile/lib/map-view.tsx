@@ -1,3 +1,4 @@
+import { idFrom } from '@forestry/core/imports/new-records';
 import { Directory, Paths } from 'expo-file-system';
 import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
@@ -6,7 +7,6 @@ import { FONT, OUTLINE, PALETTES, RADIUS, SIZE, SPACE } from '@/constants/tokens
 import {
   MARGIN_DEGREES,
   MARKER_LOOKS,
-  MAX_TILE_ZOOM,
   MISSING_TILE,
   TILE_REFRESH_S,
   type Area,
@@ -15,6 +15,7 @@ import {
 } from './map-scene';
 
 const IS_ANDROID = Platform.OS === 'android';
+const TILE_PIXELS = 256;
 /** Android's blank map is not grey, so a grey sheet lies under the tiles. */
 const EUROPE = [
   [30, -20],
@@ -30,18 +31,30 @@ const regionOf = ({ south, west, north, east }: Area): Region => ({
   longitudeDelta: east - west,
 });
 
-function tileFolder(): string {
-  const folder = new Directory(Paths.cache, 'map-tiles');
-  folder.create({ idempotent: true });
+/** The library names a stored tile by its place alone, and iOS also stores the answer to a wrong token. */
+function tileFolder(urlTemplate: string): string {
+  const folder = new Directory(Paths.cache, 'map-tiles', idFrom(urlTemplate));
+  folder.create({ idempotent: true, intermediates: true });
   return folder.uri;
 }
 
 /** The configured tiles in place of the system's map. Tiles that have been seen are kept for use offline. */
-export function MapView({ tiles, start, markers, onLongPress, ref }: MapViewProps): ReactElement {
+export function MapView({ start, ...props }: MapViewProps): ReactElement {
+  const [region, setRegion] = useState(() => regionOf(start));
+  // Android's map loses track of its markers when one is removed, or added other than last, so it is made anew then.
+  const places = IS_ANDROID ? props.markers.flatMap(({ id, kind }) => (kind === 'me' ? [] : id)).join() : undefined;
+  return <TiledMap key={places} {...props} region={region} onMoved={setRegion} />;
+}
+
+interface TiledMapProps extends Omit<MapViewProps, 'start'> {
+  region: Region;
+  onMoved(region: Region): void;
+}
+
+function TiledMap({ tiles: { urlTemplate }, markers, region, onMoved, onLongPress, ref }: TiledMapProps): ReactElement {
   const map = useRef<NativeMap>(null);
-  const [initialRegion] = useState(() => regionOf(start));
-  const [cachePath] = useState(tileFolder);
-  const region = useRef(initialRegion);
+  const [initialRegion] = useState(region);
+  const [cachePath] = useState(() => tileFolder(urlTemplate));
   useImperativeHandle(ref, () => ({
     centreOn: ({ lat, lon }) =>
       map.current?.animateToRegion({
@@ -51,7 +64,7 @@ export function MapView({ tiles, start, markers, onLongPress, ref }: MapViewProp
         longitudeDelta: 2 * MARGIN_DEGREES,
       }),
     zoomBy(steps) {
-      const { latitudeDelta, longitudeDelta, ...centre } = region.current;
+      const { latitudeDelta, longitudeDelta, ...centre } = region;
       const scaled = (delta: number): number => Math.min(delta / 2 ** steps, 45);
       map.current?.animateToRegion({
         ...centre,
@@ -71,15 +84,16 @@ export function MapView({ tiles, start, markers, onLongPress, ref }: MapViewProp
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onRegionChangeComplete={(shown) => (region.current = shown)}
+      onRegionChangeComplete={onMoved}
       onLongPress={({ nativeEvent: { coordinate } }) =>
         onLongPress({ lat: coordinate.latitude, lon: coordinate.longitude })
       }
     >
       {IS_ANDROID && <Polygon coordinates={EUROPE} fillColor={MISSING_TILE} strokeWidth={0} zIndex={0} />}
+      {/* No `maximumNativeZ`: past it the library enlarges the wrong part of a tile whose size it does not know. */}
       <UrlTile
-        urlTemplate={tiles.urlTemplate}
-        maximumNativeZ={MAX_TILE_ZOOM}
+        urlTemplate={urlTemplate}
+        tileSize={urlTemplate.includes('@2x') ? 2 * TILE_PIXELS : TILE_PIXELS}
         tileCachePath={cachePath}
         tileCacheMaxAge={TILE_REFRESH_S}
         shouldReplaceMapContent

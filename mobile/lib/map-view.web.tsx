@@ -13,11 +13,12 @@ import {
 } from 'leaflet';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { FONT, OUTLINE, PALETTES, RADIUS, SIZE, SPACE } from '@/constants/tokens';
-import { MARKER_LOOKS, MAX_TILE_ZOOM, MISSING_TILE, type MapMarker, type MapViewProps } from './map-scene';
+import { MARKER_LOOKS, MISSING_TILE, type MapMarker, type MapViewProps } from './map-scene';
 import { loadTile, trimTiles } from './tile-cache';
 
 const HOLD_MS = 600;
 const CLOSE_ZOOM = 16;
+const MAX_TILE_ZOOM = 18;
 
 /** A tile that is neither stored nor reachable stays empty, over the map's grey. */
 class StoredTiles extends GridLayer {

@@ -1,8 +1,9 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { Asset } from 'expo-asset';
-import { File, FileMode } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { WebView } from 'react-native-webview';
+import { readBytes } from './file-bytes';
 import type { Command, Report, ViewerProps } from './pdf-viewer/messages';
 
 /** A worker needs its page to have an origin. This one can never be reached, and nothing is asked of it. */
@@ -12,16 +13,6 @@ async function readPage(): Promise<string> {
   // build-viewer.js makes this asset whenever Metro starts.
   const asset = await Asset.fromModule(require('./pdf-viewer/dist/viewer.html')).downloadAsync();
   return new File(asset.localUri!).text();
-}
-
-function readPiece(uri: string, begin: number, end: number): Uint8Array {
-  const handle = new File(uri).open(FileMode.ReadOnly);
-  try {
-    handle.offset = begin;
-    return handle.readBytes(end - begin);
-  } finally {
-    handle.close();
-  }
 }
 
 /** Shows a PDF or a picture with the bundled pdf.js, with no connection. */
@@ -39,7 +30,11 @@ export function PdfView({ ref, uri, view, label, background, onEvent }: ViewerPr
   async function answer(report: Report): Promise<void> {
     if (report.type === 'ready') send({ type: 'open', view, size: new File(uri).size, background });
     else if (report.type === 'read')
-      send({ type: 'bytes', id: report.id, bytes: toBase64(readPiece(uri, report.begin, report.end)) });
+      send({
+        type: 'bytes',
+        id: report.id,
+        bytes: toBase64(readBytes(new File(uri), report.begin, report.end - report.begin)),
+      });
     else onEvent(report);
   }
 

@@ -8,13 +8,17 @@ const JPEG_QUALITY = 0.8;
 /** A picture as an upright JPEG of about `maxPixels` at most. Loading it applies its EXIF rotation. */
 export async function compressPhoto(uri: string, maxPixels = MAX_PIXELS): Promise<Uint8Array> {
   const context = ImageManipulator.manipulate(uri);
-  let image = await context.renderAsync();
-  const scale = Math.sqrt(maxPixels / (image.width * image.height));
-  if (scale < 1) image = await context.resize({ width: Math.round(image.width * scale) }).renderAsync();
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  context.release();
-  image.release();
-  return readUri(saved.uri);
+  const held: { release(): void }[] = [context];
+  try {
+    let image = await context.renderAsync();
+    held.push(image);
+    const scale = Math.sqrt(maxPixels / (image.width * image.height));
+    if (scale < 1) held.push((image = await context.resize({ width: Math.round(image.width * scale) }).renderAsync()));
+    return await readUri((await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri);
+  } finally {
+    // The full-size picture takes 50 MB or more, and a series of photos would outrun the garbage collector.
+    for (const part of held) part.release();
+  }
 }
 
 /** The addresses of the chosen pictures. A browser does not keep to the limit. */

@@ -1,5 +1,5 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { readUri } from './file-store';
+import { pickFiles } from './pick-files';
 
 export interface PickedImport {
   name: string;
@@ -8,10 +8,7 @@ export interface PickedImport {
   read(): Promise<Uint8Array>;
 }
 
-/** Any file may be picked: phones label vCard and CSV files in too many ways to filter by type. */
 export async function pickImport(): Promise<PickedImport | undefined> {
-  const [asset] = (await getDocumentAsync()).assets ?? [];
-  if (!asset) return undefined;
-  const file = new File(asset.uri);
-  return { name: asset.name, size: asset.size ?? file.size, read: () => file.bytes() };
+  const [file] = await pickFiles(false);
+  return file && { name: file.name, size: file.size, read: () => readUri(file.uri) };
 }

@@ -29,7 +29,7 @@ test('a report goes to the system as A4 HTML with inline pictures, and comes bac
     ],
   });
   const [[options]] = printToFileAsync.mock.calls;
-  expect(options).toMatchObject({ width: 595, height: 842 });
+  expect(options).toMatchObject({ width: 595, height: 842, textZoom: 100 });
   for (const part of ['&#60;script&#62;Šimić', '&#60;b&#62;', 'width: 100%"', 'data:image/png;base64,AQID'])
     expect(options.html).toContain(part);
   expect([[...bytes], mockFiles.size]).toEqual([[37, 80], 0]);
@@ -39,4 +39,5 @@ test('closing the print dialogue is no failure, but any other is passed on', asy
   printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' }).mockRejectedValueOnce(new Error('Busy'));
   await expect(printHtml('Codes', html``)).resolves.toBeUndefined();
   await expect(printHtml('Codes', html``)).rejects.toThrow('Busy');
+  expect(printAsync.mock.lastCall[0]).toMatchObject({ width: 595, height: 842 });
 });

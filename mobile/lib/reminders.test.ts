@@ -39,7 +39,22 @@ test('permission is asked once, with something to remind of and the app in view'
   expect(pending()).toEqual([]);
 });
 
+test('one from an earlier launch is set anew, and one that is late still rings', async () => {
+  centre.status = 'granted';
+  const ago = (minutes) => new Date(Date.now() - minutes * 60_000).toISOString();
+  for (const { at, title, body, taskId } of [
+    on(9, 'Ropes'),
+    { ...on(1, 'Late'), at: ago(10) },
+    { ...on(1, 'Lost'), at: ago(90) },
+  ])
+    centre.pending.set(`tasks ${at}`, { identifier: `tasks ${at}`, content: { title, body, data: { taskId } } });
+  await set(on(9, 'Ropes'));
+  expect(pending()).toEqual(['Late', 'Ropes']);
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+});
+
 test('a tap opens its task, and the one that started the app does so once', async () => {
+  centre.status = 'granted';
   await set(on(1, 'Ropes'), on(2, 'Signs'));
   const [first, second] = [...centre.pending.values()].map((request) => ({ notification: { request } }));
   const opened = [];

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@forestry/core/calendar/zone';
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
@@ -6,7 +7,6 @@ import {
   getAllScheduledNotificationsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
-  PermissionStatus,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -33,26 +33,40 @@ export interface Reminders {
 
 const CHANNEL = 'tasks';
 const PREFIX = `${CHANNEL} `;
+/** Unless the user allows exact alarms, Android may ring this much later. */
+const LATEST_MS = HOUR_MS;
 const SHOWN = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false };
 
 const identifierOf = ({ at }: Reminder): string => PREFIX + at;
 
-/** It asks once, when there is first something to remind of and someone to answer. */
+let declined = false;
+/** Android drops an app's alarms when it is force-stopped, but still lists them. So each launch sets them anew. */
+const setSinceLaunch = new Set<string>();
+
+/** It asks when there is first something to remind of and someone to answer. */
 async function mayNotify(channelName: string): Promise<boolean> {
   // Android asks only for an app that has a channel.
   await setNotificationChannelAsync(CHANNEL, { name: channelName, importance: AndroidImportance.HIGH });
-  const { granted, status } = await getPermissionsAsync();
-  if (status !== PermissionStatus.UNDETERMINED || AppState.currentState !== 'active') return granted;
-  return (await requestPermissionsAsync()).granted;
+  // The status cannot tell whether to ask: from Android 13 it is "denied" before the first question.
+  const { granted, canAskAgain } = await getPermissionsAsync();
+  if (granted || !canAskAgain || declined || AppState.currentState !== 'active') return granted;
+  declined = !(await requestPermissionsAsync()).granted;
+  return !declined;
+}
+
+/** It has fallen due and is yet to ring, so it is no longer among the wanted ones, but must stay. */
+function isLate(identifier: string): boolean {
+  const lateMs = Date.now() - Date.parse(identifier.slice(PREFIX.length));
+  return lateMs >= 0 && lateMs < LATEST_MS;
 }
 
 async function replace(reminders: readonly Reminder[], channelName: string): Promise<void> {
   const missing = new Map(reminders.map((reminder) => [identifierOf(reminder), reminder]));
   for (const { identifier, content } of await getAllScheduledNotificationsAsync()) {
-    const wanted = missing.get(identifier);
+    const wanted = setSinceLaunch.has(identifier) ? missing.get(identifier) : undefined;
     const same = wanted?.title === content.title && wanted.body === content.body;
     if (same && wanted.taskId === content.data?.taskId) missing.delete(identifier);
-    else if (identifier.startsWith(PREFIX)) await cancelScheduledNotificationAsync(identifier);
+    else if (identifier.startsWith(PREFIX) && !isLate(identifier)) await cancelScheduledNotificationAsync(identifier);
   }
   if (missing.size === 0 || !(await mayNotify(channelName))) return;
   for (const [identifier, { at, title, body, taskId }] of missing) {
@@ -63,6 +77,7 @@ async function replace(reminders: readonly Reminder[], channelName: string): Pro
       content: { title, body, sound: true, data: taskId ? { taskId } : {} },
       trigger: { type: SchedulableTriggerInputTypes.DATE, date: Date.parse(at), channelId: CHANNEL },
     });
+    setSinceLaunch.add(identifier);
   }
 }
 

@@ -1,6 +1,6 @@
-// A stand-in for expo-notifications, built from its types: it keeps what the system would hold.
+// A stand-in for expo-notifications, built from its types and its native code: it keeps what the system would hold.
+import { Platform } from 'react-native';
 
-export { PermissionStatus } from 'expo-modules-core';
 export { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types';
 export { SchedulableTriggerInputTypes } from 'expo-notifications/build/Notifications.types';
 
@@ -12,7 +12,12 @@ export const centre = {
   listeners: new Set(),
 };
 
-export const getPermissionsAsync = async () => ({ status: centre.status, granted: centre.status === 'granted' });
+/** Android reports "denied" before it has asked, and lets the app ask again after a refusal. */
+export const getPermissionsAsync = async () => ({
+  status: Platform.OS === 'android' && centre.status === 'undetermined' ? 'denied' : centre.status,
+  granted: centre.status === 'granted',
+  canAskAgain: Platform.OS === 'android' || centre.status !== 'denied',
+});
 export const requestPermissionsAsync = jest.fn(() => ((centre.status = centre.answer), getPermissionsAsync()));
 export const setNotificationChannelAsync = async () => null;
 export const setNotificationHandler = () => undefined;
