@@ -83,5 +83,5 @@ const useStyles = themedStyles((colors) => ({
   },
   pressed: { backgroundColor: colors.sunken },
   selected: { backgroundColor: colors.primary },
-  count: { position: 'absolute', top: SPACE.xs, left: '60%' },
+  count: { position: 'absolute', top: SPACE.xs, left: '50%', marginLeft: SPACE.sm },
 }));

@@ -52,6 +52,8 @@ export const SIZE = {
   wide: 900,
   listPane: 420,
 } as const;
+/** The centred column that content keeps to on a wide screen. */
+export const CONTENT_COLUMN = { width: '100%', maxWidth: SIZE.content, alignSelf: 'center' } as const;
 export const SHADOW_OFFSET = 4;
 
 export const hardShadow = (color: string): { boxShadow: string } => ({

@@ -12,6 +12,8 @@ export interface Option<T = string> {
   detail?: string;
 }
 
+const TICK = 20;
+
 interface ChipProps {
   label: string;
   selected: boolean;
@@ -30,9 +32,14 @@ export function Chip({ label, selected, onPress, icon, role = 'checkbox' }: Chip
       aria-checked={selected}
       aria-label={label}
       onPress={onPress}
-      style={({ pressed }) => [styles.chip, pressed && styles.pressed, selected && styles.selected]}
+      style={({ pressed }) => [
+        styles.chip,
+        !icon && (selected ? styles.ticked : styles.unticked),
+        pressed && styles.pressed,
+        selected && styles.selected,
+      ]}
     >
-      {shownIcon && <Icon name={shownIcon} size={FONT.lg} color={color} />}
+      {shownIcon && <Icon name={shownIcon} size={TICK} color={color} />}
       <Text variant="strong" color={color} style={styles.label}>
         {label}
       </Text>
@@ -103,6 +110,9 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     borderRadius: RADIUS.control,
   },
+  // The tick takes its room from the padding, so that no chip moves from under the finger.
+  unticked: { paddingHorizontal: SPACE.xs + (TICK + SPACE.xs) / 2 },
+  ticked: { paddingHorizontal: SPACE.xs },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   pressed: { backgroundColor: colors.sunken },
   label: { flexShrink: 1 },

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
+import { CONTENT_COLUMN } from '@/constants/tokens';
 
 interface Props<T> extends Omit<FlashListProps<T>, 'data' | 'renderItem'> {
   /** `undefined` while they load, when nothing is shown in their place. */
@@ -24,6 +25,8 @@ export function List<T extends { id: string }>({
 }: Props<T>): ReactElement {
   return (
     <FlashList
+      tabIndex={0}
+      contentContainerStyle={CONTENT_COLUMN}
       data={rows}
       renderItem={({ item }) => renderRow(item)}
       keyExtractor={({ id }) => id}

@@ -80,7 +80,7 @@ export function Row({
           role="button"
           onPress={onPress}
           onLongPress={onLongPress}
-          style={({ pressed }) => [main, pressed && styles.selected]}
+          style={({ pressed }) => [main, pressed && styles.pressed]}
         >
           {content}
         </Pressable>
@@ -116,7 +116,8 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
-  selected: { backgroundColor: colors.sunken },
+  selected: { backgroundColor: colors.sunken, boxShadow: `inset ${OUTLINE.thick}px 0 0 ${colors.primary}` },
+  pressed: { backgroundColor: colors.sunken },
   tight: { gap: SPACE.sm, paddingRight: SPACE.sm },
   end: { alignItems: 'flex-end', gap: SPACE.xs, maxWidth: '45%' },
   under: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },

@@ -4,7 +4,7 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncBanner } from '@/components/sync/sync-banner';
-import { OUTLINE, RADIUS, SIZE, SPACE, TEXT_SCALE } from '@/constants/tokens';
+import { CONTENT_COLUMN, OUTLINE, RADIUS, SIZE, SPACE, TEXT_SCALE } from '@/constants/tokens';
 import { useText } from '@/hooks/use-text';
 import { themedStyles } from '@/hooks/use-theme';
 import { common } from '@/locales/common';
@@ -131,7 +131,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.danger,
   },
   pressed: { opacity: 0.7 },
-  content: { width: '100%', maxWidth: SIZE.content, alignSelf: 'center' },
+  content: CONTENT_COLUMN,
   padded: { padding: SPACE.md, gap: SPACE.md },
   footer: { borderTopWidth: OUTLINE.rule, borderColor: colors.rule },
   footerContent: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, paddingBottom: SPACE.sm + SPACE.xs },

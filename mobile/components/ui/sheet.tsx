@@ -23,7 +23,7 @@ interface Props {
 export function Sheet({ title, onClose, children, layout = 'padded', footer }: Props): ReactElement {
   const t = useText();
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const wide = useIsWide();
   return (
     <Modal
@@ -31,13 +31,18 @@ export function Sheet({ title, onClose, children, layout = 'padded', footer }: P
       visible
       onRequestClose={onClose}
       aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
-          style={[styles.sheet, layout === 'fill' && styles.fill, { marginTop: top + SPACE.lg, paddingBottom: bottom }]}
+          style={[
+            styles.sheet,
+            layout === 'fill' && styles.fill,
+            { marginTop: top + SPACE.lg, paddingBottom: bottom, marginLeft: left, marginRight: right },
+          ]}
         >
           <Inline style={styles.header}>
             <FittedText variant="title" role="heading" style={styles.fill}>
@@ -49,6 +54,7 @@ export function Sheet({ title, onClose, children, layout = 'padded', footer }: P
             <Column grow>{children}</Column>
           ) : (
             <ScrollView
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={layout === 'padded' && styles.padded}
             >

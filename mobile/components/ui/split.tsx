@@ -34,9 +34,9 @@ export function Split({ list, detail, navigate }: Props): ReactElement {
     <View style={styles.split}>
       <View style={wide ? styles.list : styles.fill}>{wide ? list(select, selectedId) : list(navigate)}</View>
       {wide && (
-        <View key={selectedId} style={styles.fill}>
+        <View key={selectedId} style={[styles.fill, !selectedId && styles.centred]}>
           <PaneContext value={() => select(undefined)}>
-            {selectedId ? detail(selectedId) : <EmptyState icon="west" text={t(common.chooseFromList)} />}
+            {selectedId ? detail(selectedId) : <EmptyState icon="list" text={t(common.chooseFromList)} />}
           </PaneContext>
         </View>
       )}
@@ -47,5 +47,6 @@ export function Split({ list, detail, navigate }: Props): ReactElement {
 const useStyles = themedStyles((colors) => ({
   split: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   list: { width: SIZE.listPane, borderRightWidth: OUTLINE.thick, borderColor: colors.outline },
+  centred: { justifyContent: 'center' },
   fill: { flex: 1, minWidth: 0 },
 }));

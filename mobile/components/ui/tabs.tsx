@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { OUTLINE, SIZE, SPACE } from '@/constants/tokens';
+import { CONTENT_COLUMN, OUTLINE, SIZE, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Option } from './chips';
 import { Text } from './text';
@@ -36,7 +36,13 @@ export function Tabs<T extends string>({
 }
 
 const useStyles = themedStyles((colors) => ({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', borderBottomWidth: OUTLINE.rule, borderColor: colors.rule },
+  bar: {
+    ...CONTENT_COLUMN,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderBottomWidth: OUTLINE.rule,
+    borderColor: colors.rule,
+  },
   tab: {
     minHeight: SIZE.touch,
     minWidth: SIZE.mainAction,

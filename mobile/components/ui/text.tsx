@@ -35,11 +35,13 @@ export function Text({
       allowFontScaling={false}
       // Larger text gets more lines, so that it says no less.
       numberOfLines={numberOfLines && Math.max(numberOfLines, Math.round(numberOfLines * scale))}
-      style={[styles[variant], { color: colors[tone] }, style, { fontSize }]}
+      style={[AS_ON_A_PHONE, styles[variant], { color: colors[tone] }, style, { fontSize }]}
     />
   );
 }
 
+/** Left alone, a browser shrinks text in a row where a phone would not, and never below its longest word. */
+const AS_ON_A_PHONE = { flexShrink: 0, minWidth: 0, maxWidth: '100%' } as const;
 const capitals = { textTransform: 'uppercase', letterSpacing: 1 } as const;
 
 const styles = StyleSheet.create({
