@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-const timeouts = { testTimeout: 120_000, hookTimeout: 120_000 };
+const timeouts = { testTimeout: 120_000, hookTimeout: 120_000, expect: { poll: { timeout: 30_000 } } };
 
 export default defineConfig({
   test: {
@@ -9,7 +9,7 @@ export default defineConfig({
         test: {
           name: 'node',
           include: ['{core,sync,server,e2e}/**/*.test.ts'],
-          exclude: ['e2e/{browser,postgres}/**', '**/node_modules/**'],
+          exclude: ['e2e/{browser,looks,postgres}/**', '**/node_modules/**'],
           ...timeouts,
         },
       },
@@ -22,6 +22,7 @@ export default defineConfig({
         },
       },
       { test: { name: 'browser', include: ['e2e/browser/**/*.test.ts'], ...timeouts, testTimeout: 300_000 } },
+      { test: { name: 'looks', include: ['e2e/looks/**/*.test.ts'], ...timeouts, testTimeout: 900_000 } },
     ],
   },
 });

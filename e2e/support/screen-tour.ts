@@ -1,7 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import type { AppPage } from './app-page';
-import { layoutFaults } from './layout-faults';
+import { scratchDir } from '@forestry/server/testing/scratch';
+import { onTestFinished } from 'vitest';
+import { common } from '../../mobile/locales/common';
+import { translatorFor, type Language, type Translate } from '../../mobile/locales/phrase';
+import { session } from '../../mobile/locales/session';
+import { screensWith } from '../../mobile/testing/screens';
+import { AppPage } from './app-page';
+import { launchProfile, type ProfileOptions } from './chromium';
+import { serve } from './server-process';
 
 const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 const SERIOUS = `axe.run({ resultTypes: ['violations'] }).then(({ violations }) => violations
@@ -9,18 +16,46 @@ const SERIOUS = `axe.run({ resultTypes: ['violations'] }).then(({ violations }) 
   .map(({ id, nodes }) => id + ' ' + nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)))`;
 const SETTLED = `new Promise((resolve) => {
   const done = () => (changes.disconnect(), resolve());
-  let timer = setTimeout(done, 250);
-  const changes = new MutationObserver(() => (clearTimeout(timer), (timer = setTimeout(done, 250))));
+  let timer = setTimeout(done, 300);
+  const changes = new MutationObserver(() => (clearTimeout(timer), (timer = setTimeout(done, 300))));
   changes.observe(document.body, { childList: true, subtree: true });
 })`;
 
-/** Goes from screen to screen by their addresses, as the browser's own buttons do, without loading the app again. */
-export class ScreenTour {
-  constructor(private readonly app: AppPage) {}
+export const TABS = { Timber: undefined, Projects: undefined, More: undefined, Time: undefined };
 
-  async visit(name: string, params?: Record<string, string>): Promise<void> {
+export interface Look {
+  name: string;
+  viewport: { width: number; height: number };
+  colorScheme: 'light' | 'dark';
+  language: Language;
+  textScale: number;
+}
+
+/** The text size is the browser's own setting. */
+export const profileOf = ({ viewport, colorScheme, language, textScale }: Look): ProfileOptions => ({
+  viewport,
+  colorScheme,
+  locale: `${language}-CH`,
+  args: [`--blink-settings=defaultFontSize=${16 * textScale}`],
+});
+
+/** Goes through the app in one look, keeps a picture of each stop, and notes what is wrong there. */
+export class ScreenTour {
+  readonly faults: string[] = [];
+  readonly t: Translate;
+
+  constructor(
+    readonly app: AppPage,
+    readonly look: Look,
+  ) {
+    this.t = translatorFor(look.language);
+    app.page.on('pageerror', (error) => this.faults.push(error.message));
+  }
+
+  /** By its address, as the browser's own buttons do, without loading the app again. */
+  async visit(screen: string, params?: Record<string, string>): Promise<void> {
     const { page } = this.app;
-    const path = `/app/${name.replace(/\B[A-Z]/g, '-$&').toLowerCase()}`;
+    const path = screen === 'Time' ? '/app' : `/app/${screen.replace(/\B[A-Z]/g, '-$&').toLowerCase()}`;
     await page.evaluate(
       (address) => {
         history.pushState(null, '', address);
@@ -29,17 +64,34 @@ export class ScreenTour {
       `${path}?${new URLSearchParams(params)}`,
     );
     await page.getByRole('heading').first().waitFor();
-    await this.settle();
+    if (screen === 'Time') await page.getByRole('tab', { name: this.t(common.time), selected: true }).waitFor();
+    else if (!new URL(page.url()).pathname.endsWith(path)) this.faults.push(`${screen}: it is at ${page.url()}`);
   }
 
-  async settle(): Promise<void> {
+  protected async settle(): Promise<void> {
     await this.app.page.evaluate(SETTLED);
   }
 
-  /** What is wrong with the layout, and what axe calls serious. */
-  async faults(): Promise<string[]> {
+  async inspect(stop: string): Promise<void> {
     const { page } = this.app;
+    await this.settle();
     if (!(await page.evaluate('!!window.axe'))) await page.evaluate(AXE);
-    return [...(await page.evaluate(layoutFaults)), ...(await page.evaluate<string[]>(SERIOUS))];
+    const found = await page.evaluate<string[]>(SERIOUS);
+    if (await this.app.text(this.t(session.broken)).count()) found.push('it broke down');
+    this.faults.push(...found.map((fault) => `${stop}: ${fault}`));
+    await this.app.shot(`${this.look.name}/${stop}`);
   }
+}
+
+/** The sample company's manager, offline, and every screen with the params that show its records. */
+export async function openSample(look: Look) {
+  const server = await serve({ dataDir: scratchDir() }, { args: ['--sample'] });
+  const { context, page } = await launchProfile(scratchDir(), profileOf(look));
+  onTestFinished(() => context.close().then(() => server.stop()));
+  const app = new AppPage(page, server.url);
+  const downloaded = page.waitForResponse(/\/sync\?since=0/).then((response) => response.json());
+  await app.signIn(...server.output.match(/(manager@\S+) +(\S+)/).slice(1));
+  const { records } = await downloaded;
+  await context.setOffline(true);
+  return { app, screens: { ...TABS, ...screensWith((entity, index = 0) => records[entity]?.[index].id ?? 'none') } };
 }

@@ -15,6 +15,8 @@ export function layoutFaults(): string[] {
   const shown = (element: Element) =>
     element.checkVisibility({ opacityProperty: true }) && !element.closest('[aria-hidden=true], .leaflet-container');
   const all = (selector: string) => [...front.querySelectorAll<HTMLElement>(selector)].filter(shown);
+  const scrollsSideways = (box: Element | null): boolean =>
+    !!box && (getComputedStyle(box).overflowX === 'auto' || scrollsSideways(box.parentElement));
   const rangeOf = (node: Node, start: number, end: number) => {
     const range = new Range();
     range.setStart(node, start);
@@ -57,9 +59,12 @@ export function layoutFaults(): string[] {
     copy.remove();
   }
 
-  for (const control of all('[role=button], [role=tab], [role=radio], [role=checkbox], input:not([type=file])'))
+  for (const control of all('[role=button], [role=tab], [role=radio], [role=checkbox], input:not([type=file])')) {
+    if (control.getBoundingClientRect().right > innerWidth && !scrollsSideways(control))
+      report('off the screen', control.ariaLabel ?? control.textContent);
     if (Math.min(control.offsetWidth, control.offsetHeight) < TOUCH)
       report('too small to tap', control.ariaLabel ?? control.textContent);
+  }
 
   for (const area of all('div'))
     if (area.clientHeight < ROOM && area.scrollHeight > ROOM && getComputedStyle(area).overflowY === 'auto')

@@ -1,0 +1,60 @@
+import { expect, test } from 'vitest';
+import { addresses, duplicates } from '../../mobile/locales/addresses';
+import { common } from '../../mobile/locales/common';
+import { documents } from '../../mobile/locales/documents';
+import { imports } from '../../mobile/locales/imports';
+import { projects } from '../../mobile/locales/projects';
+import { reports } from '../../mobile/locales/reports';
+import { session } from '../../mobile/locales/session';
+import { templates } from '../../mobile/locales/task-templates';
+import { tasks } from '../../mobile/locales/tasks';
+import { time } from '../../mobile/locales/time';
+import { months } from '../../mobile/locales/time-months';
+import { office } from '../../mobile/locales/time-office';
+import { openSample } from '../support/screen-tour';
+import { LOOKS, MeasuringTour } from './looks';
+
+/** The sheets and tabs of a screen, with the taps that lead to each. */
+const BEHIND = {
+  More: { signOut: [session.signOut] },
+  Time: { start: [time.start] },
+  Projects: { detail: ['Holzschlag'] },
+  Timber: { detail: ['Wertholz'] },
+  Addresses: {
+    detail: ['Sägerei Bärtschi AG ·'],
+    menu: [common.moreActions],
+    export: [common.moreActions, imports.export],
+  },
+  Address: { project: [addresses.addToProject], merge: [duplicates.mergeWith] },
+  Documents: { detail: ['Lieferschein'], scan: [documents.scan], sort: [documents.sort] },
+  Document: { details: [documents.details], versions: [documents.versions] },
+  DocumentForm: { types: [documents.newType] },
+  Tasks: { all: [tasks.all], filters: [tasks.filter], select: [common.moreActions, tasks.select], detail: ['Abfuhr'] },
+  Task: { postpone: [tasks.dueDate], assign: [tasks.assignee], template: [templates.saveAs] },
+  Reports: { volume: [reports.volume], month: [reports.monthSheet] },
+  TimeMonth: { submit: [months.submit] },
+  Review: { detail: ['Sample worker'], return: ['Sample worker', months.return] },
+  PublicHolidays: { add: [office.addHoliday] },
+  Person: { password: [office.newPassword], deactivate: [office.deactivate] },
+  Project: Object.fromEntries(
+    ['sites', 'contacts', 'documents', 'acceptances', 'tasks'].map((tab) => [tab, [projects[tab]]]),
+  ),
+  AcceptanceForm: { sign: [reports.sign] },
+  EntryForm: { centre: [time.costCentre] },
+};
+
+test.for(LOOKS)('the sample company’s screens and sheets are whole: $name', async (look) => {
+  const { app, screens } = await openSample(look);
+  const tour = new MeasuringTour(app, look);
+  for (const [screen, params] of Object.entries(screens)) {
+    await tour.visit(screen, params);
+    await tour.inspect(screen);
+    for (const [part, taps] of Object.entries(BEHIND[screen] ?? {})) {
+      for (const words of taps) await tour.tap(words);
+      await tour.inspect(`${screen}-${part}`);
+      await tour.leave();
+      await tour.visit(screen, params);
+    }
+  }
+  expect(tour.faults).toEqual([]);
+});
