@@ -3,7 +3,6 @@ import { useFonts } from 'expo-font';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/session/error-boundary';
@@ -11,6 +10,7 @@ import { Toast } from '@/components/ui/toast';
 import { THEMES } from '@/constants/themes';
 import { useLanguage } from '@/hooks/use-text';
 import { useScheme } from '@/hooks/use-theme';
+import { GestureRoot } from '@/lib/gesture-root';
 import { announceLanguage } from '@/lib/host';
 import { useSession } from '@/stores/session';
 import { startApp } from '@/stores/session-actions';
@@ -27,7 +27,7 @@ export function Root(): ReactElement {
   useEffect(() => void (started && hideAsync()), [started]);
   useEffect(() => announceLanguage(language), [language]);
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <PaperProvider theme={paper}>
           <ErrorBoundary>{started && <Navigation theme={navigation} />}</ErrorBoundary>
@@ -35,6 +35,6 @@ export function Root(): ReactElement {
           <StatusBar style="auto" />
         </PaperProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
