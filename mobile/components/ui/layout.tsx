@@ -38,7 +38,7 @@ export function Columns({ children, min = 140 }: { children: readonly ReactNode[
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   padded: { padding: SPACE.md },
-  inline: { flexDirection: 'row', alignItems: 'center' },
+  inline: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   wrap: { flexWrap: 'wrap' },
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
   cell: { flexGrow: 1, flexShrink: 1 },
