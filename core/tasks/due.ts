@@ -1,4 +1,4 @@
-import { getISODay } from 'date-fns';
+import { getISODay } from 'date-fns/getISODay';
 import { plusDays, toLocalDate } from '../calendar/dates';
 import type { Task } from './task';
 
