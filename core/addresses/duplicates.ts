@@ -109,7 +109,7 @@ export class DuplicateIndex<A extends Comparable> {
     };
     const shared = (key: string): Entry<A>[] => (this.under(key).length > SWITCHBOARD ? [] : this.under(key));
     const namesakes = traits.name
-      ? [...traits.facts, ''].flatMap((fact) => this.under(factKey(traits.name, fact)))
+      ? [...new Set([...traits.facts, ''].flatMap((fact) => this.under(factKey(traits.name, fact))))]
       : [];
     const covering = namesakes.filter(({ facts }) => traits.facts.every((fact) => facts.includes(fact)));
 

@@ -50,7 +50,7 @@ export const addresses = phrases({
     'Aggiungi un indirizzo postale',
   ],
   categories: ['Categories', 'Kategorien', 'Catégories', 'Categorie'],
-  newCategory: ['New category', 'Neue Kategorie', 'Nouvelle catégorie', 'Nuova categoria'],
+  newCategory: ['New category', 'Neue Kategorie', 'Autre catégorie', 'Nuova categoria'],
   badPhone: [
     '“{value}” is no phone number: it has no digits.',
     '«{value}» ist keine Telefonnummer: Es fehlen die Ziffern.',

@@ -11,6 +11,7 @@ import { FlagNotice } from '@/components/sync/flag-notice';
 import { IconButton } from '@/components/ui/button';
 import { AbsentScreen, Screen } from '@/components/ui/screen';
 import { Tabs } from '@/components/ui/tabs';
+import { CONTENT_COLUMN } from '@/constants/tokens';
 import { useText } from '@/hooks/use-text';
 import { documents } from '@/locales/documents';
 import { useEngine } from '@/stores/session';
@@ -41,7 +42,7 @@ export function DocumentDetail({ id, find }: { id: string; find?: string }): Rea
       {tab === 'view' ? (
         <FileView file={{ ...document, size: sizeOf(document) }} find={find} />
       ) : (
-        <ScrollView>
+        <ScrollView contentContainerStyle={CONTENT_COLUMN}>
           {tab === 'details' ? <DocumentFacts document={document} /> : <VersionHistory document={document} />}
         </ScrollView>
       )}

@@ -10,6 +10,7 @@ import { List } from '@/components/ui/list';
 import { EmptyState } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Tabs } from '@/components/ui/tabs';
+import { CONTENT_COLUMN } from '@/constants/tokens';
 import { usePaged } from '@/hooks/use-live';
 import { useNow } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
@@ -37,7 +38,7 @@ export function TrashScreen({ route }: StaticScreenProps<{ entity?: string } | u
         value={entity}
         onChange={setEntity}
       />
-      <Column padded>
+      <Column padded style={CONTENT_COLUMN}>
         <SearchInput value={search} onChange={setSearch} />
       </Column>
       <List

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useAddress } from '@/components/addresses/use-address';
 import { describeRecord } from '@/components/records/kinds';
 import { Button } from '@/components/ui/button';
+import { FittedText } from '@/components/ui/fitted-text';
 import type { IconName } from '@/components/ui/icon';
 import { Column, Columns } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
@@ -44,9 +45,9 @@ export function DocumentFacts({ document }: { document: ListedDocument }): React
   return (
     <>
       <Column padded gap="sm">
-        <Text variant="name" selectable>
+        <FittedText variant="name" selectable>
           {document.title}
-        </Text>
+        </FittedText>
         {about ? <Text variant="strong">{about}</Text> : null}
         {expiresOn ? <ExpiryBadge expiresOn={expiresOn} /> : null}
         {notes ? <Text selectable>{notes}</Text> : null}

@@ -28,7 +28,7 @@ export async function storeFile(
 }
 
 /** Copies a chosen file into the app. A turned photo is set upright, and an iPhone's HEIC becomes a JPEG. */
-export async function takeIn(engine: Engine, { uri, name, size = 0, mimeType }: PickedFile): Promise<DocumentFile> {
+export async function takeIn(engine: Engine, { uri, name, size, mimeType }: PickedFile): Promise<DocumentFile> {
   if (size > LIMITS.fileBytes) throw new RuleError([{ code: 'file_too_large', max: LIMITS.fileBytes / 2 ** 20 }]);
   const bytes = await readUri(uri);
   const converts = HEIC.test(name) || (mimeOf(bytes) === 'image/jpeg' && isTurned(bytes));

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { ChipBar } from '@/components/search/chip-bar';
 import { Chip, Choice } from '@/components/ui/chips';
-import { Column, Inline } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { SPACE } from '@/constants/tokens';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
@@ -37,7 +38,10 @@ export function TaskFilters({ view, onChange }: Props): ReactElement {
   const t = useText();
   const { tab, onlyHigh = false, onlyDue = false } = view;
   return (
-    <Inline wrap style={styles.filters}>
+    <ChipBar>
+      {LINKS.filter(([field]) => view[field]).map(([field, label]) => (
+        <Chip key={field} label={t(label)} selected onPress={() => onChange({ [field]: undefined })} />
+      ))}
       {tab !== 'mine' && (
         <PersonChip
           value={view.personId}
@@ -54,14 +58,8 @@ export function TaskFilters({ view, onChange }: Props): ReactElement {
       {tab !== 'done' && (
         <Chip label={t(tasks.onlyDue)} selected={onlyDue} onPress={() => onChange({ onlyDue: !onlyDue })} />
       )}
-      {LINKS.filter(([field]) => view[field]).map(([field, label]) => (
-        <Chip key={field} label={t(label)} selected onPress={() => onChange({ [field]: undefined })} />
-      ))}
-    </Inline>
+    </ChipBar>
   );
 }
 
-const styles = StyleSheet.create({
-  grouping: { paddingHorizontal: SPACE.md },
-  filters: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
-});
+const styles = StyleSheet.create({ grouping: { paddingHorizontal: SPACE.md } });
