@@ -1,5 +1,6 @@
 import { ensureString } from 'ensure-string';
-import { remarkAt, type Remark } from './remarks';
+import { LIMITS } from '../wire/limits';
+import { checkCount, remarkAt, type Remark } from './remarks';
 import { tidy } from './text';
 
 /** A line of a vCard or an iCalendar file, unfolded. */
@@ -28,6 +29,9 @@ const LINE = /^(?:([\w-]+)\.)?([\w-]+)(;(?:"[^"]*"|[^":])*)?:/;
 const PARAMETER = /;(?:([\w-]+)=)?((?:"[^"]*"|[^";])*)/g;
 /** Past this, a line without a colon is no property, and the patterns need not search it. */
 const MAX_HEAD_LENGTH = 2000;
+/** Escaped or encoded, a character can take nine. */
+const MAX_VALUE_LENGTH = 10 * LIMITS.textLength;
+const MAX_PROPERTIES = 5000;
 const QUOTED_PRINTABLE = /^[^:]*quoted-printable/i;
 const BASE64_LINE = /^[A-Za-z0-9+/=]+$/;
 const BOUNDARY = /^(begin|end):v/i;
@@ -42,7 +46,7 @@ function* unfold(text: string): Generator<[line: number, text: string]> {
     const binary = /^[^:]*base64/i.test(pieces[0]!);
     for (; pieces[0] && at < lines.length && !BOUNDARY.test(lines[at]!); at++) {
       const next = lines[at]!;
-      if (printable && pieces.at(-1)!.endsWith('=')) pieces.push(pieces.pop()!.slice(0, -1), next);
+      if (printable && pieces.at(-1)!.trimEnd().endsWith('=')) pieces.push(pieces.pop()!.trimEnd().slice(0, -1), next);
       else if (next[0] === ' ' || next[0] === '\t') pieces.push(next.slice(1));
       else if (!binary || !BASE64_LINE.test(next)) break;
     }
@@ -57,23 +61,41 @@ function propertyOf(line: number, text: string): Property | undefined {
   const parameters = new Map<string, string[]>();
   for (const [, key = 'TYPE', value] of list?.matchAll(PARAMETER) ?? []) {
     const upper = key.toUpperCase();
-    parameters.set(upper, [...(parameters.get(upper) ?? []), value!.replace(/"/g, '')]);
+    (parameters.get(upper) ?? parameters.set(upper, []).get(upper)!).push(value!.replace(/"/g, ''));
   }
   return { line, name: name!.toUpperCase(), group: group?.toLowerCase(), parameters, raw: text.slice(head.length) };
 }
 
+function isReadable(property: Property): boolean {
+  try {
+    decoded(property, '=20');
+    return property.raw.length <= MAX_VALUE_LENGTH;
+  } catch {
+    // Its character set is not known.
+    return false;
+  }
+}
+
+export interface Wanted {
+  kinds: readonly string[];
+  /** The names of the lines that nobody reads, such as photos. They may be of any length. */
+  unread: RegExp;
+}
+
 /**
- * The components of the given kinds, wherever they stand in a text whose lines end in line feeds. Unlike a strict
- * parser it knows each line's number, and a broken line costs only itself.
+ * The components of the given kinds, wherever they stand in a text whose lines end in line feeds. Unlike `ical.js`
+ * it reads vCard 2.1, knows each line's number, and lets a broken line cost only itself.
  */
-export function readComponents(text: string, kinds: readonly string[], remarks: Remark[]): Component[] {
+export function readComponents(text: string, { kinds, unread }: Wanted, remarks: Remark[]): Component[] {
   const components: Component[] = [];
   let open: Component[] = [];
   for (const [line, content] of unfold(text)) {
     const property = propertyOf(line, content);
     const current = open.at(-1);
+    checkCount(Math.max(components.length, remarks.length));
+    if (property && unread.test(property.name)) continue;
     const name = property?.name === 'BEGIN' || property?.name === 'END' ? property.raw.trim().toUpperCase() : '';
-    if (!property) {
+    if (!property || !isReadable(property)) {
       if (current) remarks.push(remarkAt({ line }, 'broken_line', content));
     } else if (property.name === 'BEGIN') {
       const component: Component = { line, name, properties: [], parts: [] };
@@ -84,8 +106,13 @@ export function readComponents(text: string, kinds: readonly string[], remarks: 
     } else if (property.name === 'END') {
       const depth = open.map((component) => component.name).lastIndexOf(name);
       if (depth >= 0) open.splice(depth)[0]!.closed = true;
-    } else current?.properties.push(property);
+    } else if (current && current.properties.push(property) > MAX_PROPERTIES) {
+      // No address or task has so many lines. What follows is passed over, up to the next one.
+      remarks.push(remarkAt(components.pop()!, 'too_long', property.name));
+      open = [];
+    }
   }
+  checkCount(components.length);
   for (const component of components) if (!component.closed) remarks.push(remarkAt(component, 'cut_off'));
   return components;
 }
@@ -108,7 +135,6 @@ function decoded(property: Property, piece: string): string {
 const unescaped = (piece: string): string =>
   piece.replace(/\\([nN,;:"\\])/g, (_, letter: string) => (letter === 'n' || letter === 'N' ? '\n' : letter));
 
-/** Throws a `RangeError` if its character set is not known. */
 export const textOf = (property: Property | undefined): string =>
   property ? tidy(decoded(property, unescaped(property.raw))) : '';
 

@@ -1,8 +1,9 @@
+import { utils, write } from '@e965/xlsx';
 import fc from 'fast-check';
-import { zipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { LIMITS } from '../wire/limits';
-import { ImportFailure } from './remarks';
+import { ImportFailure, MAX_PIECES } from './remarks';
 import { bytesOf, calendar, preview, todo, vcard } from './testing/preview';
 
 const refusal = (entity, content) =>
@@ -10,6 +11,25 @@ const refusal = (entity, content) =>
     () => 'accepted',
     ({ code }) => code,
   );
+
+const workbook = (bookType) =>
+  write(
+    utils.book_new(
+      utils.aoa_to_sheet([
+        ['Name', 'Ort'],
+        ['Ueli', 'Trub'],
+      ]),
+      'A',
+    ),
+    { type: 'buffer', bookType, bookSST: true },
+  );
+
+/** A workbook with some more XML before a closing tag of its sheet. */
+function withXml(bookType, before, xml) {
+  const parts = unzipSync(workbook(bookType));
+  const name = bookType === 'ods' ? 'content.xml' : 'xl/worksheets/sheet1.xml';
+  return zipSync({ ...parts, [name]: bytesOf(strFromU8(parts[name]).replace(before, xml + before)) });
+}
 
 test.each([
   ['address', '', 'empty'],
@@ -38,6 +58,63 @@ test('a file past a limit is refused', async () => {
   const directory = Buffer.from(zip).indexOf('PK\x01\x02');
   new DataView(zip.buffer).setUint32(directory + 24, LIMITS.importUnpackedBytes + 1, true);
   expect(await refusal('address', zip)).toBe('too_large_unpacked');
+});
+
+test('a small file that stands for a huge one is refused before it grows', async () => {
+  const odsRow = (times, cell) =>
+    withXml(
+      'ods',
+      '</table:table>',
+      `<table:table-row table:number-rows-repeated="${times}">${cell}</table:table-row>`,
+    );
+  const odsCell = '<table:table-cell table:number-columns-repeated="1000"';
+  expect(await refusal('address', odsRow(1e6, `${odsCell}/>`))).toBe('accepted');
+  for (const file of [
+    odsRow(1e6, `${odsCell} office:value-type="float" office:value="1"/>`),
+    odsRow(
+      1,
+      '<table:table-cell office:value-type="string"><text:p><text:s text:c="400000000"/></text:p></table:table-cell>',
+    ),
+    withXml('xlsx', '</worksheet>', '<hyperlinks><hyperlink ref="A1:XFD1048576" location="a"/></hyperlinks>'),
+    '\n'.repeat(MAX_PIECES + 1),
+  ]) {
+    expect(await refusal('address', file)).toBe('too_many_pieces');
+  }
+  const farDown = withXml('xlsx', '</sheetData>', '<row r="4000000000"><c r="A4000000000"><v>1</v></c></row>');
+  expect((await preview('address', farDown)).records).toHaveLength(2);
+  expect(await refusal('address', vcard('FN:a', 'x\n'.repeat(LIMITS.importRecords + 1)))).toBe('too_many');
+  expect(await refusal('task', `Task;Checklist\n${`a;"${'b\n'.repeat(20_000)}"\n`.repeat(3)}`)).toBe('too_many');
+});
+
+test('an endless cell, line or card costs only itself', async () => {
+  const endless = 'a,'.repeat(100_000);
+  const outcome = (line, code) => ({ records: [{ name: 'Res' }], remarks: [[line, code]] });
+  expect(await preview('address', `Name;Ort\nUeli;${endless}\nRes;`)).toMatchObject(outcome(2, 'too_long'));
+  expect(await preview('address', vcard('FN:Res', `PHOTO:${endless}`, `ADR:${endless}`))).toMatchObject(
+    outcome(4, 'broken_line'),
+  );
+  expect(await preview('address', vcard('FN:Ueli', 'TEL:1\n'.repeat(6000)) + vcard('FN:Res'))).toMatchObject(
+    outcome(1, 'too_long'),
+  );
+});
+
+test('a workbook with a changed byte, or a sheet that cannot be read, is refused and not misread', async () => {
+  const changed = workbook('xlsx');
+  changed.write('Uela', changed.indexOf('Ueli'));
+  expect(await refusal('address', changed)).toBe('unreadable');
+  const lostText = withXml('xlsx', '</sheetData>', '<row r="3"><c r="A3" t="s"><v>99</v></c></row>');
+  expect(await refusal('address', lostText)).toBe('unreadable');
+});
+
+test.each(['xlsx', 'xls', 'ods'])('a damaged %s file gives a preview or a refusal', async (bookType) => {
+  const whole = workbook(bookType);
+  await fc.assert(
+    fc.asyncProperty(fc.nat(whole.length - 1), fc.nat(255), fc.boolean(), async (at, byte, cut) => {
+      const damaged = cut ? whole.subarray(0, at) : whole.map((old, index) => (index === at ? byte : old));
+      await preview('address', damaged).catch((error) => expect(error).toBeInstanceOf(ImportFailure));
+    }),
+    { seed: 1, numRuns: 200, unbiased: true },
+  );
 });
 
 test('a damaged file gives a preview or a refusal, never a crash', async () => {

@@ -1,10 +1,10 @@
 import { ensureString } from 'ensure-string';
-import { checkCount, checkSize, ImportFailure, remarkAt, type Remark } from './remarks';
+import { checkCount, checkPieces, checkSize, ImportFailure, remarkAt, type Remark } from './remarks';
 import type { Firm, ImportEntity, Plan, Sheet, Subject } from './subject';
 import { readCsv } from './tables/csv';
-import { dataRows, layoutOf, mappedCount, type Layout, type Table } from './tables/table';
+import { dataRows, layoutOf, mappedCount, surplusIn, type Layout, type Table } from './tables/table';
 import type { DateOrder } from './tables/typed-date';
-import { withLineFeeds } from './text';
+import { countLineFeeds, withLineFeeds } from './text';
 
 /** A file that has been opened, with what the user may still change before it is imported. */
 export interface ImportFile {
@@ -38,6 +38,7 @@ export async function openImport(entity: ImportEntity, bytes: Uint8Array): Promi
     tables = (await import('./tables/workbook')).readWorkbook(bytes, startsWith(bytes, ZIP));
   } else {
     const text = withLineFeeds(ensureString(bytes));
+    checkPieces(countLineFeeds(text));
     if (subject.ownFormat.test(text)) return { subject, text, sheets: [] };
     if (NO_TABLE.test(text.slice(0, 1000))) throw new ImportFailure(subject.wrongFile);
     tables = [readCsv(text, subject)].filter(({ rows, remarks }) => rows.length + remarks.length > 0);
@@ -49,16 +50,16 @@ export async function openImport(entity: ImportEntity, bytes: Uint8Array): Promi
 /** What importing the file would do. It changes nothing. Throws an `ImportFailure`. */
 export async function planImport({ subject, text, sheets, dateOrder }: ImportFile, firm: Firm): Promise<Plan> {
   const mapped: Sheet[] = [];
-  const remarks: Remark[] = [];
-  for (const { table, layout } of sheets) {
-    if (mappedCount(layout.columns) === 0) remarks.push(remarkAt({ line: 1, sheet: table.sheet }, 'other_sheet'));
-    else mapped.push({ rows: dataRows(table, layout), columns: layout.columns });
-    remarks.push(...table.remarks);
-  }
+  const remarks = sheets.flatMap(({ table, layout }) => {
+    if (mappedCount(layout.columns) === 0) return remarkAt({ line: 1, sheet: table.sheet }, 'other_sheet');
+    mapped.push({ rows: dataRows(table, layout), columns: layout.columns });
+    return [...table.remarks, ...surplusIn(table, layout)];
+  });
   if (text === undefined && mapped.length === 0) throw new ImportFailure(subject.wrongFile);
   checkCount(mapped.reduce((count, { rows }) => count + rows.length, 0));
   const plan = await subject.plan(text === undefined ? { sheets: mapped, dateOrder } : { text }, firm);
-  const sheetIndex = ({ sheet }: Remark): number => sheets.findIndex(({ table }) => table.sheet === sheet);
+  const order = new Map(sheets.map(({ table }, index) => [table.sheet, index]));
+  const sheetIndex = ({ sheet }: Remark): number => order.get(sheet) ?? 0;
   plan.remarks = [...remarks, ...plan.remarks].sort((a, b) => sheetIndex(a) - sheetIndex(b) || a.line - b.line);
   return plan;
 }

@@ -1,7 +1,10 @@
 import { LIMITS } from '../wire/limits';
+import { tidy } from './text';
 
 const MB = 1024 * 1024;
 export const MAX_COLUMNS = 1000;
+/** Lines or filled cells: 50 for each record. Time and memory follow them more than the bytes. */
+export const MAX_PIECES = 50 * LIMITS.importRecords;
 
 /** Why a whole file is refused, in the command line's words. The app has its own wording in each language. */
 const FAILURES = {
@@ -9,6 +12,7 @@ const FAILURES = {
   too_large: `The file is larger than the limit of ${LIMITS.importBytes / MB} MB`,
   too_large_unpacked: `Unpacked, the file is larger than the limit of ${LIMITS.importUnpackedBytes / MB} MB`,
   too_many: `The file holds more than the limit of ${LIMITS.importRecords.toLocaleString('en-US')} records`,
+  too_many_pieces: `The file has more than the limit of ${MAX_PIECES.toLocaleString('en-US')} lines or cells`,
   too_wide: `The sheet has more than the limit of ${MAX_COLUMNS.toLocaleString('en-US')} columns`,
   unreadable: 'The file is damaged or protected by a password. Save it again as CSV or Excel',
   not_addresses:
@@ -30,7 +34,8 @@ const OMISSIONS = {
   no_name: 'It has no name, company, e-mail or phone number',
   no_title: 'It has no title',
   bad_date: 'The date "{value}" cannot be read. Write it as 31.12.2027',
-  unclear_date: 'In the date "{value}", day and month could be either way round. Write it as 31.12.2027',
+  unclear_date:
+    'In the date "{value}", day and month could be either way round. Write it as 31.12.2027, or give --date-order',
   bad_time: 'The time "{value}" cannot be read. Write it as 14:30',
   unknown_zone: 'The time zone "{value}" is not known',
   too_long: `A field ({value}) is longer than the limit of ${LIMITS.textLength.toLocaleString('en-US')} characters or ${LIMITS.listLength} entries`,
@@ -45,6 +50,7 @@ const OMISSIONS = {
 /** What was imported, but deserves a look. */
 const HINTS = {
   cut_off: 'The entry has no end, so the file may be cut off',
+  surplus_cells: 'The row has more cells than there are headings, so its values may be in the wrong columns',
   rounded_number: 'A spreadsheet has rounded the number {value}. It is kept in the notes',
   unknown_person: 'No single person is called "{value}". The name is kept in the notes',
   unknown_project: 'No single project is called "{value}". The name is kept in the notes',
@@ -69,16 +75,21 @@ const QUOTED_LENGTH = 60;
 
 export function remarkAt({ line, sheet }: Place, code: RemarkCode, quoted?: string): Remark {
   const value = quoted && quoted.length > QUOTED_LENGTH ? `${quoted.slice(0, QUOTED_LENGTH)}…` : quoted;
-  return { line, sheet, code, value: value?.replace(/\s+/g, ' ') };
+  return { line, sheet, code, value: value && tidy(value).replace(/\s+/g, ' ') };
 }
 
 export const isOmission = ({ code }: Remark): boolean => code in OMISSIONS;
 
-export const describeRemark = ({ code, value = '' }: Remark): string =>
-  ({ ...OMISSIONS, ...HINTS })[code].replace('{value}', () => value);
+const WORDING = { ...OMISSIONS, ...HINTS };
+
+export const describeRemark = ({ code, value = '' }: Remark): string => WORDING[code].replace('{value}', () => value);
 
 export function checkCount(records: number): void {
   if (records > LIMITS.importRecords) throw new ImportFailure('too_many');
+}
+
+export function checkPieces(pieces: number): void {
+  if (pieces > MAX_PIECES) throw new ImportFailure('too_many_pieces');
 }
 
 export function checkSize(bytes: number): void {

@@ -5,12 +5,23 @@ const INVISIBLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\u200b\u200e\u20
 /** Every kind of line end becomes one line feed. Old iPhones end a line with two returns and a feed. */
 export const withLineFeeds = (text: string): string => text.replace(/\r\r\n|\r\n?/g, '\n');
 
+export function countLineFeeds(text: string, from = 0, to = text.length): number {
+  let count = 0;
+  for (let at = text.indexOf('\n', from); at >= 0 && at < to; at = text.indexOf('\n', at + 1)) count++;
+  return count;
+}
+
 /** A value as it is stored: composed, trimmed, and without the marks that phones put around numbers. */
 export const tidy = (text: string): string =>
   text && withLineFeeds(text).replace(INVISIBLE, '').normalize('NFC').trim();
 
 /** For a field of one line. */
 export const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
+
+const HEADING_LENGTH = 200;
+
+/** A heading or a label is cut short, since it is repeated with each value under it. */
+export const headingOf = (text: string): string => oneLine(text.slice(0, HEADING_LENGTH));
 
 /** The words of a heading or a name, so that case, accents, punctuation and ä against ae make no difference. */
 export const wordsOf = (text: string): string[] =>

@@ -21,6 +21,12 @@ export const importFailures = phrases<FailureCode>({
     'Le fichier contient plus de {records} éléments. Divisez-le.',
     'Il file contiene più di {records} elementi. Lo divida.',
   ],
+  too_many_pieces: [
+    'The file has more than {pieces} lines or cells. Split it.',
+    'Die Datei hat mehr als {pieces} Zeilen oder Zellen. Teilen Sie sie auf.',
+    'Le fichier a plus de {pieces} lignes ou cellules. Divisez-le.',
+    'Il file ha più di {pieces} righe o celle. Lo divida.',
+  ],
   too_wide: [
     'The sheet has more than {columns} columns.',
     'Die Tabelle hat mehr als {columns} Spalten.',
@@ -126,6 +132,12 @@ export const importRemarks = phrases<RemarkCode>({
     'Der Eintrag hat kein Ende, die Datei ist vielleicht unvollständig.',
     'L’élément n’a pas de fin, le fichier est peut-être tronqué.',
     'L’elemento non ha una fine, il file potrebbe essere incompleto.',
+  ],
+  surplus_cells: [
+    'The row has more cells than there are headings, so its values may be in the wrong columns.',
+    'Die Zeile hat mehr Zellen als Überschriften, ihre Werte stehen vielleicht in den falschen Spalten.',
+    'La ligne a plus de cellules que d’en-têtes, ses valeurs sont peut-être dans les mauvaises colonnes.',
+    'La riga ha più celle che intestazioni, i suoi valori potrebbero essere nelle colonne sbagliate.',
   ],
   rounded_number: [
     'A spreadsheet has rounded the number {value}. It is kept in the notes.',

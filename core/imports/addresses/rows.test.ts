@@ -79,6 +79,11 @@ test('a column with no field, or no heading, goes into the notes', async () => {
   ]);
 });
 
+test('a row that a typed separator has moved on is pointed out', async () => {
+  const { remarks } = await preview('address', 'Firma,Ort\nHolz AG,Trub\nZaugg, Res,Bern\nForst SA,Sion');
+  expect(remarks).toEqual([[3, 'surplus_cells']]);
+});
+
 test('a bad row is named with its line, and costs no other', async () => {
   const long = 'x'.repeat(10_001);
   const text = `Name;Ort;Notiz\nA;Trub;"two\nlines"\n"B;Bern\n;Thun\nC;Biel;${long}\n"D";Chur\nTotal;4`;

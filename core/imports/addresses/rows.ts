@@ -3,7 +3,7 @@ import { remarkAt, type Remark } from '../remarks';
 import type { Sheet } from '../subject';
 import { isFiller } from '../tables/filler';
 import { EXTRA, type Row } from '../tables/table';
-import { noteLine, oneLine } from '../text';
+import { headingOf, noteLine } from '../text';
 import { joined, type Card } from './card';
 import { digitsOf, isRounded, withLeadingZero } from './figures';
 import { labelFrom } from './labels';
@@ -12,7 +12,7 @@ import { labelFrom } from './labels';
 export const GOOGLE_SEPARATOR = ':::';
 const POSTCODE_AND_TOWN = /^((?:[A-Z]{1,2}-)?\d{4,5}) (\D.*)$/;
 /** Google repeats each postal address in one piece. */
-const FORMATTED = /^address \d+ - formatted$/i;
+const FORMATTED = /^address \d+\W+formatted$/i;
 const TOTAL = /^(total|totale|summe|anzahl)\b/i;
 
 const valuesIn = (cell: string): string[] =>
@@ -48,9 +48,11 @@ function cardOf({ cells, ...place }: Row, { columns }: Sheet, remarks: Remark[])
   const places = new Map<string, Postal>();
   const labels = new Map<string | undefined, string>();
   const [own, extra, formatted]: [string[], string[], string[]] = [[], [], []];
-  let categories: string[] = [];
+  const categories: string[][] = [];
   let kind: Card['kind'];
-  cells.forEach((cell, index) => columns[index]?.field === 'label' && labels.set(columns[index].group, cell));
+  cells.forEach(
+    (cell, index) => columns[index]?.field === 'label' && labels.set(columns[index].group, headingOf(cell)),
+  );
 
   cells.forEach((cell, index) => {
     const { field, heading, group, label: headingLabel } = columns[index]!;
@@ -67,10 +69,10 @@ function cardOf({ cells, ...place }: Row, { columns }: Sheet, remarks: Remark[])
         const key = `${group?.startsWith('postal') ? group : 'postal '} ${nth}`;
         const postal = places.get(key) ?? places.set(key, { label }).get(key)!;
         const part = field as keyof Postal;
-        postal[part] = joined([postal[part], ...value.split('\n')], ', ');
+        postal[part] = [postal[part], joined(value.split('\n'), ', ')].filter(Boolean).join(', ');
       });
     } else if (field === 'categories') {
-      categories = categories.concat(cell.includes(GOOGLE_SEPARATOR) ? valuesIn(cell) : cell.split(/[;,\n]/));
+      categories.push(cell.includes(GOOGLE_SEPARATOR) ? valuesIn(cell) : cell.split(/[;,\n]/));
     } else if (field === 'kind') kind = /^(org|firm|compan)/i.test(cell) ? 'organisation' : undefined;
     else if (field === 'notes') own.push(cell);
     else if (field === EXTRA && FORMATTED.test(heading)) formatted.push(noteLine(heading, cell));
@@ -93,7 +95,7 @@ function cardOf({ cells, ...place }: Row, { columns }: Sheet, remarks: Remark[])
     phones: lists.phone,
     emails: lists.email,
     places: [...places.values()].map(placeOf),
-    categories: categories.map(oneLine),
+    categories: categories.flat(),
     notes: [...own, ...extra, ...(places.size < formatted.length ? formatted : [])],
   };
 }

@@ -7,6 +7,7 @@ test('quoted-printable is read with a bare parameter, in a named character set, 
   expect(await first('fn;quoted-printable:B=C3=A4rtschi', 'version:2.1')).toEqual({ name: 'Bärtschi' });
   expect(await first('FN;CHARSET=ISO-8859-1;ENCODING=QUOTED-PRINTABLE:Zo=E9')).toEqual({ name: 'Zoé' });
   expect(await first('FN;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:M=C3=', '=BCller')).toEqual({ name: 'Müller' });
+  expect(await first('FN;ENCODING=QUOTED-PRINTABLE:M=C3=  ', '=BCller')).toEqual({ name: 'Müller' });
 });
 
 test('a card with only a company, an e-mail or the parts of a name is named after it', async () => {

@@ -1,12 +1,12 @@
 import { parameterOf, partsIn, readComponents, textOf, type Component, type Property } from '../content-lines';
-import { checkCount, remarkAt, type Remark } from '../remarks';
-import { noteLine } from '../text';
+import type { Remark } from '../remarks';
+import { headingOf, noteLine } from '../text';
 import { joined, type Card } from './card';
 import { knownLabel, labelFrom } from './labels';
 
 /** What only the exporting program needs, pictures and keys, and what repeats another line. */
 const TECHNICAL =
-  /^(VERSION|PRODID|UID|REV|PHOTO|LOGO|SOUND|KEY|FBURL|CLASS|PROFILE|SOURCE|NAME|MAILER|SORT-STRING|CLIENTPIDMAP|X-AB(LABEL|ADR|UID)|X-MS-(OL-.*|CARDPICTURE)|X-MOZILLA-HTML|X-IMAGE.*|X-EVOLUTION-FILE-AS|X-ADDRESSING-GRAMMAR)$/;
+  /^(VERSION|PRODID|UID|REV|PHOTO|LOGO|SOUND|KEY|FBURL|CLASS|PROFILE|SOURCE|NAME|MAILER|SORT-STRING|CLIENTPIDMAP|X-AB(ADR|UID)|X-MS-(OL-.*|CARDPICTURE)|X-MOZILLA-HTML|X-IMAGE.*|X-EVOLUTION-FILE-AS|X-ADDRESSING-GRAMMAR)$/;
 
 const NOTE_LABELS: Record<string, string> = {
   BDAY: 'Birthday',
@@ -62,44 +62,42 @@ function take(reading: Reading, property: Property, ownLabel: string | undefined
     const whole = street || town || extended ? undefined : parameterOf(property, 'LABEL')?.replace(/\\n|\^n/g, ', ');
     card.places.push({ label, street: joined([extended, street, box, whole], ', '), postcode, town, country });
     note('Region', region);
-  } else if (name === 'CATEGORIES') card.categories = card.categories.concat(partsIn(property, ','));
+  } else if (name === 'CATEGORIES') for (const part of partsIn(property, ',')) card.categories.push(part);
   else if (name === 'NOTE') reading.own.push(text);
   else if (name === 'KIND' || name === 'X-ABSHOWAS') {
     if (/^(org|company)/i.test(text)) card.kind = 'organisation';
   } else if (name === 'X-ANDROID-CUSTOM') {
     const [type = '', value] = partsIn(property, ';');
-    note(noteLabel(type.replace(/.*\//, '').replace(/_/g, '-').toUpperCase()), value);
+    note(
+      noteLabel(
+        type
+          .slice(type.lastIndexOf('/') + 1)
+          .replace(/_/g, '-')
+          .toUpperCase(),
+      ),
+      value,
+    );
   } else note(ownLabel ?? noteLabel(name), text);
 }
 
-function cardOf({ line, properties, parts }: Component, remarks: Remark[]): Card {
+const isLabel = ({ name }: Property): boolean => name === 'X-ABLABEL';
+
+function cardOf({ line, properties, parts }: Component): Card {
   const lists = { phones: [], emails: [], places: [], categories: [], notes: [] };
   const card: Card = { line, name: '', organisation: '', role: '', ...lists };
   const reading: Reading = { card, givenAndFamily: '', own: [] };
-  const labels = new Map(properties.filter((it) => it.name === 'X-ABLABEL').map((it) => [it.group, it]));
+  const labels = new Map(properties.filter(isLabel).map((it) => [it.group, labelFrom(headingOf(textOf(it)))]));
   const hasParts = properties.some(({ name, raw }) => name === 'ADR' && /[^;\s]/.test(raw));
-  const guarded = (property: Property, read: () => unknown): void => {
-    try {
-      read();
-    } catch (error) {
-      if (!(error instanceof RangeError)) throw error;
-      remarks.push(remarkAt(property, 'broken_line', `${property.name}:${property.raw}`));
-    }
-  };
   for (const property of properties) {
-    if (TECHNICAL.test(property.name) || (property.name === 'LABEL' && hasParts)) continue;
-    const label = property.group ? labels.get(property.group) : undefined;
-    guarded(property, () => take(reading, property, labelFrom(textOf(label)) || undefined));
+    if (isLabel(property) || (property.name === 'LABEL' && hasParts)) continue;
+    take(reading, property, (property.group && labels.get(property.group)) || undefined);
   }
-  for (const property of parts.flatMap((agent) => agent.properties)) {
-    if (!TECHNICAL.test(property.name)) guarded(property, () => card.notes.push(noteLine('Agent', textOf(property))));
-  }
+  for (const property of parts.flatMap((agent) => agent.properties))
+    card.notes.push(noteLine('Agent', textOf(property)));
   return { ...card, name: card.name || reading.givenAndFamily, notes: [...reading.own, ...card.notes] };
 }
 
 /** vCard 2.1, 3.0 and 4.0. A line that has no field goes into the notes. */
 export function readVCards(text: string, remarks: Remark[]): Card[] {
-  const components = readComponents(text, ['VCARD'], remarks);
-  checkCount(components.length);
-  return components.map((component) => cardOf(component, remarks));
+  return readComponents(text, { kinds: ['VCARD'], unread: TECHNICAL }, remarks).map(cardOf);
 }

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import { unguard } from '../csv-export';
-import { checkCount, ImportFailure, remarkAt } from '../remarks';
+import { checkCount, checkPieces, ImportFailure, remarkAt } from '../remarks';
 import type { Subject } from '../subject';
-import { tidy } from '../text';
+import { countLineFeeds, tidy } from '../text';
 import { addRow, findHeader, HEADER_ROWS, mappedCount, type Table } from './table';
 
 const SEPARATORS = [';', ',', '\t', '|'];
@@ -12,18 +12,13 @@ const MAX_BROKEN_ROWS = 100;
 /** `="079…"` is how some programs keep Excel from dropping a zero. */
 const TEXT_FORMULA = /^="([^"]*)"$/;
 
-const cellOf = (raw: string): string => raw && tidy(unguard(raw.replace(TEXT_FORMULA, '$1')));
-
-function countLines(text: string, from: number, to: number): number {
-  let count = 0;
-  for (let at = text.indexOf('\n', from); at >= 0 && at < to; at = text.indexOf('\n', at + 1)) count++;
-  return count;
-}
+const cellOf = (raw: string): string => tidy(unguard(raw.replace(TEXT_FORMULA, '$1')));
 
 /** A stray quotation mark costs its own line, and not every line up to the next one. */
 function parse(text: string, delimiter: string, enough: (table: Table) => boolean): Table {
   const table: Table = { rows: [], remarks: [] };
   let line = 1;
+  let filled = 0;
   for (let rest = text; rest && !enough(table);) {
     const piece = rest;
     let start = 0;
@@ -33,13 +28,15 @@ function parse(text: string, delimiter: string, enough: (table: Table) => boolea
       newline: '\n',
       step({ data, errors, meta }, parser) {
         if (errors.length > 0) {
-          const end = `${piece}\n`.indexOf('\n', start);
+          const end = piece.includes('\n', start) ? piece.indexOf('\n', start) : piece.length;
           table.remarks.push(remarkAt({ line: line++ }, 'broken_row', piece.slice(start, end)));
           rest = piece.slice(end + 1);
           return parser.abort();
         }
-        addRow(table.rows, line, data.map(cellOf));
-        line += countLines(piece, start, meta.cursor);
+        for (const cell of data) if (cell) filled++;
+        checkPieces(filled);
+        addRow(table, line, data, cellOf);
+        line += countLineFeeds(piece, start, meta.cursor);
         start = meta.cursor;
         if (enough(table)) parser.abort();
       },

@@ -1,6 +1,7 @@
-import { ImportFailure, MAX_COLUMNS, type Place, type Remark } from '../remarks';
+import { LIMITS } from '../../wire/limits';
+import { ImportFailure, MAX_COLUMNS, remarkAt, type Place, type Remark } from '../remarks';
 import type { Subject } from '../subject';
-import { keyOf, oneLine } from '../text';
+import { headingOf, keyOf } from '../text';
 
 /** A row that is not blank. */
 export interface Row extends Place {
@@ -15,12 +16,17 @@ export interface Table {
 
 const RULE = /^[-=_*`~]{3,}$/;
 
-/** Adds a row without the empty cells at its end. One that is blank, or only ruled as with `-----`, is passed over. */
-export function addRow(rows: Row[], line: number, raw: readonly (string | undefined)[]): void {
+/**
+ * Adds a row without the empty cells at its end. One that is blank, or only ruled as with `-----`, is passed over.
+ * A cell that no field could hold is refused before `clean` spends time on it.
+ */
+export function addRow(table: Table, line: number, raw: readonly string[], clean: (cell: string) => string): void {
+  const long = raw.findIndex((cell) => cell.length > LIMITS.listCharacters);
+  if (long >= 0) return void table.remarks.push(remarkAt({ line }, 'too_long', `column ${long + 1}`));
   let width = raw.length;
-  while (width > 0 && !raw[width - 1]) width--;
-  const cells = Array.from({ length: Math.min(width, MAX_COLUMNS + 1) }, (_, index) => raw[index] ?? '');
-  if (width > MAX_COLUMNS || cells.some((cell) => cell && !RULE.test(cell))) rows.push({ line, cells });
+  while (width > 0 && !(raw[width - 1] && clean(raw[width - 1]!))) width--;
+  const cells = raw.slice(0, Math.min(width, MAX_COLUMNS + 1)).map((cell) => cell && clean(cell));
+  if (width > MAX_COLUMNS || cells.some((cell) => cell && !RULE.test(cell))) table.rows.push({ line, cells });
 }
 
 /** Goes into the notes, after its heading. */
@@ -54,7 +60,7 @@ export const mappedCount = (columns: readonly Column[]): number =>
 export function findHeader(rows: readonly Row[], subject: Subject): Layout | undefined {
   let best: Layout | undefined;
   for (const [header, { cells }] of rows.slice(0, HEADER_ROWS).entries()) {
-    const columns = subject.recognise(cells.map(oneLine));
+    const columns = subject.recognise(cells.map(headingOf));
     // A lone heading counts only over a single column: over several it is the sheet's title.
     const isTitle = cells.filter(Boolean).length === 1 && rows.slice(header + 1, header + 4).some(hasSeveralCells);
     if (isTitle || !subject.isHeader(columns)) continue;
@@ -71,7 +77,7 @@ export function layoutOf({ rows }: Table, subject: Subject): Layout {
   const width = rows.reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
   if (width > MAX_COLUMNS) throw new ImportFailure('too_wide');
   const unnamed = (index: number): Column =>
-    found ? { heading: '', field: EXTRA } : { heading: oneLine(rows[0]!.cells[index] ?? ''), field: EXTRA };
+    found ? { heading: '', field: EXTRA } : { heading: headingOf(rows[0]!.cells[index] ?? ''), field: EXTRA };
   return {
     header: found?.header ?? 0,
     unsure: !found,
@@ -96,10 +102,18 @@ export function withField(layout: Layout, index: number, field: string): Layout 
 
 /** For a list without headings, whose first row is data. */
 export function withHeadings(layout: Layout, { rows }: Table, present: boolean): Layout {
-  const headingAt = (index: number): string => (present ? oneLine(rows[0]!.cells[index] ?? '') : '');
+  const headingAt = (index: number): string => (present ? headingOf(rows[0]!.cells[index] ?? '') : '');
   return {
     ...layout,
     header: present ? 0 : -1,
     columns: layout.columns.map((column, index) => ({ ...column, heading: headingAt(index) })),
   };
+}
+
+/** A separator that was typed without quotation marks moves the rest of its row on. Most rows then have no surplus. */
+export function surplusIn({ rows }: Table, { header, columns }: Layout): Remark[] {
+  const width = rows[header]?.cells.length ?? Infinity;
+  const data = rows.slice(header + 1);
+  const longer = data.filter(({ cells }) => cells.length > width && columns[width]!.field === EXTRA);
+  return longer.length * 2 > data.length ? [] : longer.map((row) => remarkAt(row, 'surplus_cells'));
 }

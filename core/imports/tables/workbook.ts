@@ -1,27 +1,15 @@
 import { read, SSF, type CellObject, type WorkBook } from '@e965/xlsx';
-import { unzipSync, zipSync } from 'fflate';
 import { LIMITS } from '../../wire/limits';
 import { unguard } from '../csv-export';
-import { ImportFailure } from '../remarks';
+import { ImportFailure, MAX_COLUMNS } from '../remarks';
 import { tidy } from '../text';
-import { addRow, type Row, type Table } from './table';
-
-/** Packs the parts again without compression, so that none can unpack to more than the size that it declares. */
-function unpacked(zip: Uint8Array): Uint8Array {
-  let total = 0;
-  const filter = ({ originalSize, size }: { originalSize: number; size: number }): boolean => {
-    total += Math.max(originalSize, size);
-    if (total > LIMITS.importUnpackedBytes) throw new ImportFailure('too_large_unpacked');
-    return false;
-  };
-  unzipSync(zip, { filter });
-  return zipSync(unzipSync(zip), { level: 0 });
-}
+import { addRow, type Table } from './table';
+import { checkedZip } from './workbook-zip';
 
 function open(bytes: Uint8Array, zipped: boolean): WorkBook {
   try {
     const options = { dense: true, cellNF: true, cellFormula: false, cellHTML: false };
-    return read(zipped ? unpacked(bytes) : bytes, { type: 'array', ...options });
+    return read(zipped ? checkedZip(bytes) : bytes, { type: 'array', ...options });
   } catch (error) {
     throw error instanceof ImportFailure ? error : new ImportFailure('unreadable');
   }
@@ -30,27 +18,42 @@ function open(bytes: Uint8Array, zipped: boolean): WorkBook {
 /** A date comes as ISO text, whatever its display, and a long number with all its digits. */
 function textOf(cell: CellObject | undefined, date1904: boolean): string {
   if (cell?.v === undefined) return '';
-  if (typeof cell.v !== 'number' || cell.t === 'e') return tidy(unguard(cell.w ?? String(cell.v)));
+  if (typeof cell.v !== 'number' || cell.t === 'e') return cell.w ?? String(cell.v);
   if (cell.z && SSF.is_date(cell.z) && SSF.parse_date_code(cell.v)) {
     const format = cell.v < 1 ? 'hh:mm' : Number.isInteger(cell.v) ? 'yyyy-mm-dd' : 'yyyy-mm-dd hh:mm';
     return SSF.format(format, cell.v, { date1904 });
   }
-  return !cell.w || /E\+|#/.test(cell.w) ? String(cell.v) : tidy(cell.w);
+  return !cell.w || /E\+|#/.test(cell.w) ? String(cell.v) : cell.w;
 }
+
+const cleaned = (cell: string): string => tidy(unguard(cell));
 
 /** Every sheet that is not blank, of an xlsx, xls or ods file. */
 export function readWorkbook(bytes: Uint8Array, zipped: boolean): Table[] {
   const book = open(bytes, zipped);
   const date1904 = !!book.Workbook?.WBProps?.date1904;
-  const tables = book.SheetNames.map((sheet): Table => {
-    const rows: Row[] = [];
-    // The arrays have holes, which `forEach` passes over.
-    (book.Sheets[sheet]?.['!data'] as CellObject[][] | undefined)?.forEach((row, index) => {
-      addRow(rows, index + 1, row?.map((cell) => textOf(cell, date1904)) ?? []);
-    });
-    return { sheet, rows, remarks: [] };
-  }).filter(({ rows }) => rows.length > 0);
-  return tables.length === 1
-    ? [{ ...tables[0]!, sheet: undefined }]
-    : tables.map((table) => ({ ...table, rows: table.rows.map((row) => ({ ...row, sheet: table.sheet })) }));
+  // A text is stored once, however many cells show it.
+  let characters = 0;
+  const tables = book.SheetNames.map((sheet) => {
+    // The library leaves out a sheet that it cannot read, and says nothing.
+    if (!book.Sheets[sheet]) throw new ImportFailure('unreadable');
+    const table: Table = { sheet, rows: [], remarks: [] };
+    // The arrays have holes of any size, which their entries pass over.
+    for (const [index, row] of Object.entries<CellObject[] | undefined>(book.Sheets[sheet]['!data'] ?? [])) {
+      const raw: string[] = [];
+      for (const [column, cell] of Object.entries(row ?? [])) {
+        const text = textOf(cell, date1904);
+        if ((characters += text.length) > LIMITS.importUnpackedBytes) throw new ImportFailure('too_large_unpacked');
+        if (!text.trim()) continue;
+        if (Number(column) >= MAX_COLUMNS) throw new ImportFailure('too_wide');
+        while (raw.length < Number(column)) raw.push('');
+        raw.push(text);
+      }
+      addRow(table, Number(index) + 1, raw, cleaned);
+    }
+    return table;
+  }).filter(({ rows, remarks }) => rows.length + remarks.length > 0);
+  if (tables.length === 1) return [{ ...tables[0]!, sheet: undefined }];
+  for (const { sheet, rows, remarks } of tables) for (const place of [...rows, ...remarks]) place.sheet = sheet;
+  return tables;
 }

@@ -1,4 +1,5 @@
 import { daysBetween, plusDays } from '../../calendar/dates';
+import { DAY_MS } from '../../calendar/zone';
 import { nextDue } from '../../tasks/repeat';
 import { isRule, partsOf, ruleOf, WEEKDAYS } from '../../tasks/rule';
 import type { CalendarMoment } from './calendar-time';
@@ -18,14 +19,35 @@ export function ruleFor(written: string, due: CalendarMoment | undefined): strin
   return ruleOf(parts);
 }
 
+/** Where another zone changes its clocks on another day, an occurrence near midnight keeps its place in the series. */
+function dateInSeries(occurrence: CalendarMoment, start: CalendarMoment): string {
+  if (!occurrence.time || !start.time) return occurrence.date;
+  const [from, to] = [start, occurrence].map(({ date, time }) => Date.parse(`${date}T${time}Z`));
+  return plusDays(start.date, Math.round((to! - from!) / DAY_MS));
+}
+
 /** Moves a series on past the occurrences that are finished or called off. With none left, it is done. */
-export function skipClosed(draft: Draft, closed: ReadonlySet<string>, start: string | undefined, zone: string): void {
+export function skipClosed(
+  draft: Draft,
+  occurrences: readonly CalendarMoment[],
+  start: CalendarMoment | undefined,
+  zone: string,
+): void {
   if (!start) return;
+  const closed = new Set(occurrences.map((occurrence) => dateInSeries(occurrence, start)));
   // The file names an occurrence by its start, which may be days before it is due.
-  const lead = draft.dueDate ? daysBetween(start, draft.dueDate) : 0;
+  const lead = draft.dueDate ? daysBetween(start.date, draft.dueDate) : 0;
+  // Days and weeks count the same from any occurrence. From the first, each step would take longer than the last.
+  const even = /FREQ=(DAILY|WEEKLY)/.test(draft.repeat!) && !draft.repeat!.includes('BYSETPOS');
+  let from = draft.repeatStart;
   while (draft.dueDate && !draft.done && closed.has(plusDays(draft.dueDate, -lead))) {
-    const next = nextDue(draft, draft.dueDate, zone);
-    if (next) Object.assign(draft, { dueDate: next.date, repeat: next.repeat, repeatStart: next.repeatStart });
-    else draft.done = true;
+    const next = nextDue({ ...draft, repeatStart: from }, draft.dueDate, zone);
+    if (!next) return void (draft.done = true);
+    Object.assign(draft, {
+      dueDate: next.date,
+      repeat: next.repeat,
+      repeatStart: draft.repeatStart ?? next.repeatStart,
+    });
+    from = even ? next.date : next.repeatStart;
   }
 }

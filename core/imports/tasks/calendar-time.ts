@@ -5,6 +5,10 @@ import { calendarDate, type Moment } from '../tables/typed-date';
 
 const VALUE = /^(\d{4})-?(\d\d)-?(\d\d)(?:T([01]\d|2[0-3]):?([0-5]\d)(?::?\d\d)?(Z)?)?$/i;
 
+/** Looking up a zone is slow, and no real file has more. */
+const MAX_ZONES = 100;
+const MAX_ZONE_RULES = 30;
+
 export interface CalendarMoment extends Moment {
   /** The date as the file has it, before it was moved into the company's zone. */
   writtenDate: string;
@@ -33,10 +37,13 @@ function descriptionsIn(text: string): Map<string | undefined, string> {
   return new Map(bodies.map((body) => [/^TZID:(.*)/m.exec(body.replace(/\n[ \t]|\\/g, ''))?.[1], body]));
 }
 
+/** A zone's rule comes round once a year. Any other could keep the library busy for hours. */
+const isOnceAYear = (rule: string): boolean => /FREQ=YEARLY/i.test(rule) && !/BY(?!MONTHDAY)\w+=[^;]*,/i.test(rule);
+
 /** Outlook's "W. Europe Standard Time" is known in no other way than by its description. */
 function describedZone(body: string | undefined): Zone | undefined {
-  // A zone changes once a year. Any other rule could keep the library busy for hours.
-  if (!body || /^RRULE:(?!.*FREQ=YEARLY)|BY(HOUR|MINUTE|SECOND)=\d+,/im.test(body)) return undefined;
+  const rules = body?.replace(/\n[ \t]/g, '').match(/^RRULE\b.*/gim) ?? [];
+  if (!body || rules.length > MAX_ZONE_RULES || !rules.every(isOnceAYear)) return undefined;
   try {
     const zone = new ICAL.Timezone(ICAL.Component.fromString(`BEGIN:VTIMEZONE${body}END:VTIMEZONE`));
     const toInstant: Zone = (date, time) =>
@@ -61,7 +68,7 @@ export function momentReader(text: string, timeZone: string): MomentReader {
     const time = hours && `${hours}:${minutes}`;
     const id = utc ? 'UTC' : parameterOf(property, 'TZID');
     if (!time || !id) return { date, time, writtenDate: date };
-    if (!zones.has(id)) zones.set(id, namedZone(id) ?? describedZone(descriptions.get(id)));
+    if (!zones.has(id) && zones.size < MAX_ZONES) zones.set(id, namedZone(id) ?? describedZone(descriptions.get(id)));
     const instant = zones.get(id)?.(date, time);
     if (instant === undefined) return 'unknown_zone';
     return { date: dateIn(instant, timeZone), time: timeIn(instant, timeZone), writtenDate: date };

@@ -68,6 +68,24 @@ test('a series is due at its first open occurrence', async () => {
   expect(records).toMatchObject([{ done: false, dueDate: '2027-04-17', repeat: 'FREQ=WEEKLY;COUNT=3' }]);
 });
 
+test('a daily task in another zone, finished for years, is due on the day after the last', async () => {
+  const at = (day) =>
+    `;TZID=America/Chicago:${new Date(Date.UTC(2020, 11, 20 + day)).toISOString().replace(/-|T.*/g, '')}T170000`;
+  const finished = (days) =>
+    Array.from({ length: days }, (_, day) => todo('UID:a', `RECURRENCE-ID${at(day)}`, 'STATUS:COMPLETED'));
+  const series = todo('UID:a', 'SUMMARY:Kontrolle', `DTSTART${at(0)}`, `DUE${at(0)}`, 'RRULE:FREQ=DAILY');
+  const due = (dueDate) => [{ done: false, dueDate, dueTime: '00:00', repeatStart: '2020-12-21' }];
+  expect((await read(series, ...finished(1))).records).toMatchObject(due('2020-12-22'));
+  expect((await read(series, ...finished(1461))).records).toMatchObject(due('2024-12-21'));
+});
+
+test('a line in an unknown character set costs only itself', async () => {
+  expect(await read(todo('SUMMARY:Zaun', 'DESCRIPTION;CHARSET=NONSENSE;QUOTED-PRINTABLE:a'))).toMatchObject({
+    records: [{ title: 'Zaun' }],
+    remarks: [[5, 'broken_line']],
+  });
+});
+
 test('weekdays move with the zone, and an hourly repeat is kept in the notes', async () => {
   const { records, remarks } = await read(
     todo('SUMMARY:a', 'DUE:20270614T223000Z', 'RRULE:FREQ=WEEKLY;BYDAY=MO,SU'),

@@ -9,7 +9,7 @@ import {
   type Component,
   type Property,
 } from '../content-lines';
-import { checkCount, ImportFailure, remarkAt, type Remark } from '../remarks';
+import { ImportFailure, remarkAt, type Remark } from '../remarks';
 import { noteLine, oneLine } from '../text';
 import { ruleFor, skipClosed } from './calendar-repeat';
 import { momentReader, type CalendarMoment, type MomentReader } from './calendar-time';
@@ -22,6 +22,9 @@ interface Context {
   read: MomentReader;
   remarks: Remark[];
 }
+
+/** Events and journal entries are read only to be named as skipped. */
+const WANTED = { kinds: ['VTODO', 'VEVENT', 'VJOURNAL'], unread: /^(ATTACH|X-(?!FORESTRY-).*)$/ };
 
 const NOTED = { LOCATION: 'Location', URL: 'Website', COMMENT: 'Comment', CONTACT: 'Contact', RESOURCES: 'Resources' };
 
@@ -96,9 +99,9 @@ function draftOf(todo: Component, overrides: readonly Component[], context: Cont
   }
   const closed = [
     ...overrides.filter(isDone).flatMap((override) => allIn(override, 'RECURRENCE-ID')),
-    ...allIn(todo, 'EXDATE').flatMap((it) => it.raw.split(',').map((raw) => ({ ...it, raw }))),
-  ].flatMap((property) => momentOf(property, context)?.date ?? []);
-  if (draft.repeat) skipClosed(draft, new Set(closed), (start ?? due)?.date, timeZone);
+    ...allIn(todo, 'EXDATE').flatMap((it) => (it.raw.match(/[^,]{8,}/g) ?? []).map((raw) => ({ ...it, raw }))),
+  ].flatMap((property) => momentOf(property, context) ?? []);
+  if (draft.repeat) skipClosed(draft, closed, start ?? due, timeZone);
   for (const override of overrides) {
     const own = ['SUMMARY', 'DESCRIPTION'].map((name) => textIn(override, name));
     const changed = own.filter((text) => text && text !== draft.title && text !== description);
@@ -112,10 +115,9 @@ const parentUid = (todo: Component): string =>
 
 /** The to-dos of one or more calendars. */
 export function readCalendar(text: string, timeZone: string, remarks: Remark[]): Draft[] {
-  const components = readComponents(text, ['VTODO', 'VEVENT', 'VJOURNAL'], remarks);
+  const components = readComponents(text, WANTED, remarks);
   const todos = components.filter(({ name }) => name === 'VTODO');
   if (todos.length === 0) throw new ImportFailure('not_tasks');
-  checkCount(todos.length);
   for (const other of components) {
     if (other.name !== 'VTODO') remarks.push(remarkAt(other, 'not_a_task', propertyIn(other, 'SUMMARY')?.raw));
   }
@@ -129,7 +131,8 @@ export function readCalendar(text: string, timeZone: string, remarks: Remark[]):
   const context = { timeZone, remarks, read: momentReader(text, timeZone) };
   const drafts = new Map<Draft, string>();
   for (const todo of mains) {
-    const draft = draftOf(todo, overrides.get(textIn(todo, 'UID')) ?? [], context);
+    const own = propertyIn(todo, 'RRULE') && overrides.get(textIn(todo, 'UID'))?.splice(0);
+    const draft = draftOf(todo, own ?? [], context);
     if (draft) drafts.set(draft, parentUid(todo));
   }
   return nest(drafts);

@@ -1,6 +1,6 @@
 import { instantAt } from '../../calendar/zone';
 import { isRule } from '../../tasks/rule';
-import { remarkAt, type Remark, type RemarkCode } from '../remarks';
+import { checkCount, remarkAt, type Remark, type RemarkCode } from '../remarks';
 import type { Sheet } from '../subject';
 import { isFiller } from '../tables/filler';
 import { EXTRA, type Row } from '../tables/table';
@@ -54,7 +54,7 @@ function take(draft: Draft, cell: string, index: number, context: Context): Rema
   const note = (): undefined => void draft.extras.push(noteLine(heading, cell));
   if (field === 'title') draft.title = oneLine(`${draft.title} ${cell}`);
   else if (field === 'notes') draft.notes.push(cell);
-  else if (field === 'checklist') draft.steps = draft.steps.concat(cell.split('\n').map(stepOf));
+  else if (field === 'checklist') for (const line of cell.match(/.+/g) ?? []) draft.steps.push(stepOf(line));
   else if (field === EXTRA) return isFiller(heading, cell) ? undefined : note();
   else if (NO_VALUE.test(cell) || isFiller('', cell)) return undefined;
   else if (field === 'assignee' || field === 'project') draft[field] = oneLine(cell);
@@ -97,5 +97,10 @@ function draftOf({ cells, ...place }: Row, context: Context): Draft[] {
 export function readTaskRows(sheet: Sheet, timeZone: string, order: DateOrder | undefined, remarks: Remark[]): Draft[] {
   const dated = sheet.columns.flatMap(({ field }, index) => (/^(dueDate|done)/.test(field) ? index : []));
   const dateOrder = order ?? provenOrder(sheet.rows.flatMap(({ cells }) => dated.map((index) => cells[index] ?? '')));
-  return sheet.rows.flatMap((row) => draftOf(row, { ...sheet, timeZone, dateOrder, remarks }));
+  let steps = 0;
+  return sheet.rows.flatMap((row) => {
+    const drafts = draftOf(row, { ...sheet, timeZone, dateOrder, remarks });
+    checkCount((steps += drafts[0]?.steps.length ?? 0));
+    return drafts;
+  });
 }

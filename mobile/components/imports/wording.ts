@@ -1,4 +1,4 @@
-import { ImportFailure, MAX_COLUMNS, type Place, type Remark } from '@forestry/core/imports/remarks';
+import { ImportFailure, MAX_COLUMNS, MAX_PIECES, type Place, type Remark } from '@forestry/core/imports/remarks';
 import { LIMITS } from '@forestry/core/wire/limits';
 import type { Format } from '@/lib/format';
 import { importFailures, importRemarks } from '@/locales/import-remarks';
@@ -14,6 +14,7 @@ export function explainFailure(t: Translate, format: Format, error: unknown): st
     mb: LIMITS.importBytes / MB,
     unpackedMb: LIMITS.importUnpackedBytes / MB,
     columns: format.number(MAX_COLUMNS),
+    pieces: format.number(MAX_PIECES),
     records: format.number(LIMITS.importRecords),
   });
 }
