@@ -47,6 +47,7 @@ test('addresses are imported offline, with a changed column, exported, and undon
   await phone.tap('Back to the list');
   await phone.sees('Ueli Müller');
 
+  await phone.tap('More actions');
   const csv = await exported(phone, 'CSV for Excel');
   expect(csv.toString()).toContain('Ueli Müller;;;0795550102;;;;Trub;;;Parzelle: 1234;Person');
   await phone.offline(false);

@@ -4,7 +4,6 @@ export const addresses = phrases({
   address: ['Address', 'Adresse', 'Adresse', 'Indirizzo'],
   addresses: ['Addresses', 'Adressen', 'Adresses', 'Indirizzi'],
   add: ['New address', 'Neue Adresse', 'Nouvelle adresse', 'Nuovo indirizzo'],
-  tools: ['More actions', 'Weitere Aktionen', 'Autres actions', 'Altre azioni'],
   empty: [
     'No addresses yet. Add one, or import your list from Outlook, Excel or the phone.',
     'Noch keine Adressen. Erfassen Sie eine oder importieren Sie Ihre Liste aus Outlook, Excel oder dem Telefon.',

@@ -7,9 +7,10 @@ import { FilterChips } from '@/components/addresses/filter-chips';
 import { ExportButton } from '@/components/imports/export-button';
 import { ImportButton } from '@/components/imports/import-button';
 import { TrashButton } from '@/components/trash/trash-button';
-import { Button, IconButton } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { SearchInput } from '@/components/ui/input';
-import { Column, Columns } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
+import { Menu } from '@/components/ui/menu';
 import { EmptyState } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Split } from '@/components/ui/split';
@@ -36,24 +37,16 @@ function AddressBook({ onOpen, selectedId }: { onOpen(id: string): void; selecte
   const t = useText();
   const navigation = useNavigation();
   const [filter, setFilter] = useState<BookFilter>({});
-  const [showsTools, setShowsTools] = useState(false);
   return (
     <Screen
       title={t(addresses.addresses)}
       layout="fill"
-      actions={
-        <IconButton
-          icon={showsTools ? 'expand-less' : 'more-vert'}
-          label={t(addresses.tools)}
-          onPress={() => setShowsTools(!showsTools)}
-        />
-      }
+      actions={<Menu label={t(common.moreActions)}>{() => <Tools filter={filter} />}</Menu>}
       footer={
         <Button kind="primary" icon="add" label={t(addresses.add)} onPress={() => navigation.navigate('AddressForm')} />
       }
     >
-      <Column gap="sm" style={styles.top}>
-        {showsTools && <Tools filter={filter} />}
+      <Column style={styles.top}>
         <SearchInput value={filter.search ?? ''} onChange={(search) => setFilter({ ...filter, search })} />
       </Column>
       <FilterChips filter={filter} onChange={setFilter} />
@@ -67,12 +60,12 @@ function Tools({ filter }: { filter: BookFilter }): ReactElement {
   const engine = useEngine();
   const navigation = useNavigation();
   return (
-    <Columns>
-      <ImportButton labelled entity="address" />
-      <ExportButton labelled entity="address" load={() => listAddresses(engine, filter)} />
+    <>
       <Button icon="merge" label={t(duplicates.title)} onPress={() => navigation.navigate('Duplicates')} />
+      <ImportButton entity="address" />
+      <ExportButton entity="address" load={() => listAddresses(engine, filter)} />
       <TrashButton entity="address" />
-    </Columns>
+    </>
   );
 }
 

@@ -91,12 +91,8 @@ function TasksPane({ params, ...pane }: { params: Params; openId?: string; onOpe
             label={t(templates.templates)}
             onPress={() => navigation.navigate('TaskTemplates')}
           />
-          <ImportButton labelled entity="task" />
-          <ExportButton
-            labelled
-            entity="task"
-            load={() => readTasks(engine, view.search || isFiltered(view) ? filter : {})}
-          />
+          <ImportButton entity="task" />
+          <ExportButton entity="task" load={() => readTasks(engine, view.search || isFiltered(view) ? filter : {})} />
           <TrashButton entity="task" />
         </>
       )}

@@ -2,7 +2,7 @@ import { dateIn } from '@forestry/core/calendar/zone';
 import type { ImportEntity } from '@forestry/core/imports/subject';
 import type { RecordOf } from '@forestry/core/records/types';
 import { useState, type ReactElement } from 'react';
-import { Button, IconButton } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useText } from '@/hooks/use-text';
@@ -15,11 +15,9 @@ interface Props<E extends ImportEntity> {
   entity: E;
   /** The whole list, as it is filtered now. */
   load(): Promise<RecordOf<E>[]>;
-  /** A button with its word, in place of the icon for a header. */
-  labelled?: boolean;
 }
 
-export function ExportButton<E extends ImportEntity>({ entity, load, labelled }: Props<E>): ReactElement {
+export function ExportButton<E extends ImportEntity>({ entity, load }: Props<E>): ReactElement {
   const t = useText();
   const engine = useEngine();
   const timeZone = useTimeZone();
@@ -32,11 +30,10 @@ export function ExportButton<E extends ImportEntity>({ entity, load, labelled }:
     await shareFile(`${t(imports[entity])} ${today}.${extension}`, mimeType, [text]);
     setRecords(undefined);
   };
-  const Opener = labelled ? Button : IconButton;
   const none = records?.length === 0;
   return (
     <>
-      <Opener icon="file-download" label={t(imports.export)} onPress={async () => setRecords(await load())} />
+      <Button icon="file-download" label={t(imports.export)} onPress={async () => setRecords(await load())} />
       {records && (
         <Sheet title={t(imports.export)} onClose={() => setRecords(undefined)}>
           <Text>{t(imports.exportsList, { n: records.length })}</Text>

@@ -13,7 +13,6 @@ import { ProgressBar } from '@/components/ui/progress';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { SIZE } from '@/constants/tokens';
 import { useFormat, useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { imports } from '@/locales/imports';
@@ -140,7 +139,7 @@ export function PreviewScreen({ preview, importing }: { preview: Preview; import
   );
   return (
     <Screen title={t(imports.preview)} layout="fill" footer={footer}>
-      <Column grow style={[styles.page, work && styles.busy]}>
+      <Column grow style={work && styles.busy}>
         <List
           rows={parts[part]}
           header={header}
@@ -154,6 +153,5 @@ export function PreviewScreen({ preview, importing }: { preview: Preview; import
 }
 
 const styles = StyleSheet.create({
-  page: { width: '100%', maxWidth: SIZE.content, alignSelf: 'center' },
   busy: { pointerEvents: 'none' },
 });
