@@ -44,6 +44,13 @@ function acceptOnlyJson(app: FastifyInstance): void {
   );
 }
 
+/** A reply that was under way when the server began to stop would otherwise keep its connection, and the process. */
+function hangUpWhenStopping(app: FastifyInstance): void {
+  let stopping = false;
+  app.addHook('preClose', async () => void (stopping = true));
+  app.addHook('onResponse', async () => void (stopping && app.server.closeIdleConnections()));
+}
+
 export async function buildApp(
   storage: Storage,
   { webRoot, map, trustProxy }: AppOptions = {},
@@ -57,6 +64,7 @@ export async function buildApp(
     routerOptions: { maxParamLength: 1000 },
   });
   acceptOnlyJson(app);
+  hangUpWhenStopping(app);
   app.decorateRequest('session');
   app.decorateRequest('arrivedAt', 0);
   app.setErrorHandler(sendError);

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { seedCompany } from '../testing/company';
 import { create, outcome, remove, testServer, update } from '../testing/test-server';
 
@@ -90,4 +90,16 @@ test('a page is packed with Brotli, or else with gzip', async () => {
   const packing = async (accepted) =>
     (await as(worker).call('GET', '/sync', { headers: { 'accept-encoding': accepted } })).headers['content-encoding'];
   expect([await packing('gzip, deflate, br'), await packing('gzip')]).toEqual(['br', 'gzip']);
+});
+
+test('a server that stops answers a waiting reader, and keeps no connection', async () => {
+  const { app, as, storage, worker } = await testServer();
+  app.server.keepAliveTimeout = 3_600_000;
+  const url = await app.listen({ port: 0, host: '127.0.0.1' });
+  const { next } = await as(worker).pull();
+  const watch = vi.spyOn(storage.wakeUps, 'watch');
+  const reply = fetch(`${url}/sync?since=${next}&wait=30`, { headers: { authorization: `Bearer ${worker.token}` } });
+  await vi.waitUntil(() => watch.mock.calls.length > 0, { timeout: 60_000 });
+  await app.close();
+  expect(await (await reply).json()).toMatchObject({ records: {}, more: false });
 });
