@@ -117,7 +117,7 @@ const parentUid = (todo: Component): string =>
 export function readCalendar(text: string, timeZone: string, remarks: Remark[]): Draft[] {
   const components = readComponents(text, WANTED, remarks);
   const todos = components.filter(({ name }) => name === 'VTODO');
-  if (todos.length === 0) throw new ImportFailure('not_tasks');
+  if (todos.length === 0 && !remarks.some(({ code }) => code === 'too_long')) throw new ImportFailure('not_tasks');
   for (const other of components) {
     if (other.name !== 'VTODO') remarks.push(remarkAt(other, 'not_a_task', propertyIn(other, 'SUMMARY')?.raw));
   }
