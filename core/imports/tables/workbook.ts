@@ -34,12 +34,12 @@ export function readWorkbook(bytes: Uint8Array, zipped: boolean): Table[] {
   const date1904 = !!book.Workbook?.WBProps?.date1904;
   // A text is stored once, however many cells show it.
   let characters = 0;
-  const tables = book.SheetNames.map((sheet) => {
-    // The library leaves out a sheet that it cannot read, and says nothing.
-    if (!book.Sheets[sheet]) throw new ImportFailure('unreadable');
+  const tables = book.SheetNames.map((sheet, position) => {
+    // The library leaves out a sheet that it cannot read, and says nothing. Old macros are listed as hidden sheets.
+    if (!book.Sheets[sheet] && !book.Workbook?.Sheets?.[position]?.Hidden) throw new ImportFailure('unreadable');
     const table: Table = { sheet, rows: [], remarks: [] };
     // The arrays have holes of any size, which their entries pass over.
-    for (const [index, row] of Object.entries<CellObject[] | undefined>(book.Sheets[sheet]['!data'] ?? [])) {
+    for (const [index, row] of Object.entries<CellObject[] | undefined>(book.Sheets[sheet]?.['!data'] ?? [])) {
       const raw: string[] = [];
       for (const [column, cell] of Object.entries(row ?? [])) {
         const text = textOf(cell, date1904);
