@@ -1,5 +1,5 @@
 import { fromLocalDate, toLocalDate } from '@forestry/core/calendar/dates';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Pressable, Text, type TextStyle } from 'react-native';
 import DateTimePicker from 'react-native-modal-datetime-picker';
@@ -13,6 +13,7 @@ export interface DateInputProps {
   /** The value as the user's locale writes it. */
   shown: string;
   texts: { confirm: string; cancel: string };
+  /** Its font size already follows the system's. */
   style: TextStyle;
 }
 
@@ -29,7 +30,11 @@ export function DateInput({ mode, value, onChange, label, shown, texts, style }:
   return (
     <>
       <Pressable role="button" aria-label={`${label} ${shown}`} onPress={onPress}>
-        {({ pressed }) => <Text style={[style, pressed && PRESSED]}>{shown || '–'}</Text>}
+        {({ pressed }) => (
+          <Text allowFontScaling={false} style={[style, pressed && PRESSED]}>
+            {shown || '–'}
+          </Text>
+        )}
       </Pressable>
       <DateTimePicker
         isVisible={!!openAt}

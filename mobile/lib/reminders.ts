@@ -14,6 +14,7 @@ import {
   setNotificationHandler,
   type NotificationResponse,
 } from 'expo-notifications';
+import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 
 export interface Reminder {
@@ -81,15 +82,11 @@ async function replace(reminders: readonly Reminder[], channelName: string): Pro
   }
 }
 
-let queue: Promise<unknown> = Promise.resolve();
+const inTurn = pLimit(1);
 
 /** Local notifications: no server and no push service takes part. A browser has none. */
 export const reminders: Reminders | undefined = {
-  set(wanted, channelName) {
-    const done = queue.then(() => replace(wanted, channelName));
-    queue = done.catch(() => undefined);
-    return done;
-  },
+  set: (wanted, channelName) => inTurn(() => replace(wanted, channelName)),
 
   onOpen(open) {
     setNotificationHandler({ handleNotification: async () => SHOWN });

@@ -1,4 +1,4 @@
-// What stands in for a phone's native code under jest, beyond jest-expo's own mocks. SQLite and the files are real.
+// What stands in for a phone's native code under jest, beyond jest-expo's own mocks. SQLite is real.
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,6 +1,6 @@
 /** Every screen behind the sign-in but the tabs, with its params. `idOf` gives the id of a record of that type. */
 export function screensWith(idOf: (entity: string, index?: number) => string) {
-  const of = (entity) => ({ id: idOf(entity) });
+  const of = (entity: string) => ({ id: idOf(entity) });
   const projectId = idOf('project');
   const plain = `Sync Settings Emergency Addresses Duplicates Trash Documents RescuePoints EmergencyNumbers Reports Tasks
     TaskTemplates Caliper TimeDay TimeWeek TimeMonth AbsenceForm QrScan Review People CostCentres QrCodes QrCodeForm PublicHolidays`;
