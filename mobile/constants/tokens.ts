@@ -37,7 +37,7 @@ const dark: Colors = {
 };
 
 export const PALETTES = { light, dark };
-export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
 export const FONT = { xs: 12, sm: 14, md: 16, lg: 18, xl: 24, xxl: 32, display: 48 } as const;
 /** From `large` on, what stands side by side is stacked. Past `most`, a phone has no room for a German word. */
 export const TEXT_SCALE = { large: 1.3, most: 2 } as const;

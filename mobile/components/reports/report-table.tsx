@@ -5,7 +5,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { Column, Inline } from '@/components/ui/layout';
 import { SectionHeading } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { FONT, OUTLINE, SIZE, SPACE } from '@/constants/tokens';
+import { FONT, OUTLINE, SPACE } from '@/constants/tokens';
 import { useIsLargeText, useTextScale } from '@/hooks/use-text-scale';
 import { themedStyles, useColors } from '@/hooks/use-theme';
 
@@ -53,7 +53,7 @@ export function TableRow({ kind, heading, texts, amounts, lengths, bar }: TableL
   const textsWidth = { minWidth: useIsLargeText() ? '100%' : 80 * fontScale } as const;
   const color = kind === 'head' ? 'secondaryText' : 'text';
   return (
-    <View style={styles.table}>
+    <View>
       {kind === 'head' && <SectionHeading title={heading} />}
       <Column gap="xs" style={styles.line}>
         <Inline wrap gap="xs" style={styles.cells}>
@@ -81,7 +81,6 @@ export function TableRow({ kind, heading, texts, amounts, lengths, bar }: TableL
 }
 
 const useStyles = themedStyles((colors) => ({
-  table: { width: '100%', maxWidth: SIZE.content, alignSelf: 'center' },
   line: {
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,

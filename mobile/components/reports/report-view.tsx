@@ -1,13 +1,11 @@
 import type { Report, Table } from '@forestry/core/reports/report';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Column, Columns } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
 import { EmptyState } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { SIZE } from '@/constants/tokens';
 import { useText } from '@/hooks/use-text';
 import { printReport } from '@/lib/print-report';
 import { shareFile } from '@/lib/share';
@@ -62,7 +60,7 @@ export function ReportView({ tabs, children, report }: Props): ReactElement {
         renderRow={(line) => <TableRow {...line} />}
         empty={<EmptyState icon="bar-chart" text={t(reports.nothing)} />}
         header={
-          <Column padded gap="md" style={styles.header}>
+          <Column padded gap="md">
             {children}
             {lines.length > 0 && <Text variant="strong">{lines.join('\n')}</Text>}
           </Column>
@@ -71,5 +69,3 @@ export function ReportView({ tabs, children, report }: Props): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { width: '100%', maxWidth: SIZE.content, alignSelf: 'center' } });

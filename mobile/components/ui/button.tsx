@@ -22,6 +22,7 @@ const TEXT_COLORS = {
   danger: 'onDanger',
   quiet: 'primary',
   warn: 'danger',
+  inverse: 'background',
 } as const;
 
 function PressOnce({
@@ -41,7 +42,7 @@ function PressOnce({
   return <Pressable role="button" aria-label={label} disabled={disabled} onPress={press} {...props} />;
 }
 
-/** `primary` is a screen's main action, and `danger` the same in red. `warn` is a quiet one in red. */
+/** `primary` is a screen's main action, and `danger` the same in red. `warn` is a quiet one in red, and `inverse` a quiet one on a toast. */
 export function Button({
   icon,
   kind = 'outline',
@@ -58,8 +59,8 @@ export function Button({
       style={({ pressed }) => [
         styles.button,
         styles[kind],
-        pressed && (filled ? styles.sunk : styles.pressed),
-        props.disabled && styles.disabled,
+        pressed && (filled ? styles.sunk : kind === 'inverse' ? styles.faded : styles.pressed),
+        props.disabled && styles.faded,
       ]}
     >
       {icon && roomy && <Icon name={icon} color={color} size={FONT.xl} />}
@@ -79,7 +80,7 @@ export function IconButton({
   return (
     <PressOnce
       {...props}
-      style={({ pressed }) => [styles.iconButton, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [styles.iconButton, pressed && styles.pressed, props.disabled && styles.faded]}
     >
       <Icon name={icon} color={color} />
     </PressOnce>
@@ -111,11 +112,12 @@ const useStyles = themedStyles((colors) => {
     outline: { borderWidth: OUTLINE.thin, borderColor: colors.outline, backgroundColor: colors.background },
     quiet: {},
     warn: {},
+    inverse: {},
     label: { flexShrink: 1, textAlign: 'center' },
     mainLabel: { fontSize: FONT.md },
     sunk: { boxShadow: 'none', transform: [{ translateX: SHADOW_OFFSET }, { translateY: SHADOW_OFFSET }] },
     pressed: { backgroundColor: colors.sunken },
-    disabled: { opacity: 0.45 },
+    faded: { opacity: 0.45 },
     iconButton: {
       width: SIZE.touch,
       height: SIZE.touch,

@@ -3,10 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
 import { SIZE, SPACE } from '@/constants/tokens';
-import { attempt } from '@/hooks/use-action';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { useOverlays } from '@/stores/notices';
+import { Button } from './button';
+import { Inline } from './layout';
 import { Text } from './text';
 
 const SHOWN_MS = 7000;
@@ -30,17 +31,19 @@ export function Toast({ inSheet = false }: { inSheet?: boolean }): ReactElement 
 
   if (!notice || covered) return null;
   const { text, undo } = notice;
-  const action = undo && { label: t(common.undo), onPress: () => void attempt(undo), labelStyle: styles.action };
   return (
     <Snackbar
       visible
       duration={Infinity}
       onDismiss={dismiss}
-      action={action}
       wrapperStyle={styles.place}
+      contentStyle={styles.frame}
       style={styles.toast}
     >
-      <Text color="background">{text}</Text>
+      <Inline wrap style={styles.content}>
+        <Text color="background">{text}</Text>
+        {undo && <Button kind="inverse" label={t(common.undo)} onPress={() => (dismiss(), undo())} />}
+      </Inline>
     </Snackbar>
   );
 }
@@ -49,5 +52,6 @@ const styles = StyleSheet.create({
   // Clear of the tab bar and the main action.
   place: { bottom: 3 * SIZE.mainAction, alignItems: 'center' },
   toast: { width: '92%', maxWidth: 560 },
-  action: { fontWeight: '900', textTransform: 'uppercase', marginVertical: SPACE.md },
+  frame: { marginVertical: SPACE.xs },
+  content: { minHeight: SIZE.touch, justifyContent: 'space-between' },
 });
