@@ -38,10 +38,10 @@ export class MeasuringTour extends ScreenTour {
     const { page } = this.app;
     while (await page.getByRole('dialog').count()) await page.keyboard.press('Escape');
     await this.visit('Time');
-    await this.settle();
   }
 
   override async inspect(stop: string): Promise<void> {
+    await this.settle();
     await super.inspect(stop);
     this.faults.push(...(await this.app.page.evaluate(layoutFaults)).map((fault) => `${stop}: ${fault}`));
   }

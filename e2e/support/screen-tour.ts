@@ -64,6 +64,7 @@ export class ScreenTour {
       `${path}?${new URLSearchParams(params)}`,
     );
     await page.getByRole('heading').first().waitFor();
+    await this.settle();
     if (screen === 'Time') await page.getByRole('tab', { name: this.t(common.time), selected: true }).waitFor();
     else if (!new URL(page.url()).pathname.endsWith(path)) this.faults.push(`${screen}: it is at ${page.url()}`);
   }
@@ -74,7 +75,6 @@ export class ScreenTour {
 
   async inspect(stop: string): Promise<void> {
     const { page } = this.app;
-    await this.settle();
     if (!(await page.evaluate('!!window.axe'))) await page.evaluate(AXE);
     const found = await page.evaluate<string[]>(SERIOUS);
     if (await this.app.text(this.t(session.broken)).count()) found.push('it broke down');
