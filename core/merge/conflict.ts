@@ -5,7 +5,16 @@ import { id, instant, text } from '../records/fields';
 import { FORBIDDEN } from '../records/problem';
 import type { EntityName, RecordWith } from '../records/types';
 
-const side = z.object({ values: z.record(z.string(), z.unknown()), userId: id, at: instant });
+/** No record's values are nested deeper. Without a bound, comparing two could overflow the stack. */
+const MAX_DEPTH = 8;
+
+const isShallow = (value: unknown, depth: number): boolean =>
+  typeof value !== 'object' ||
+  value === null ||
+  (depth > 0 && Object.values(value).every((it) => isShallow(it, depth - 1)));
+
+const values = z.record(z.string(), z.unknown()).refine((given) => isShallow(given, MAX_DEPTH));
+const side = z.object({ values, userId: id, at: instant });
 export type ConflictSide = z.infer<typeof side>;
 
 const fields = {

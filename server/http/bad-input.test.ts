@@ -39,6 +39,35 @@ test('a request past a limit is refused, and the limit is named', async () => {
   }
 });
 
+test('tiny edits of a huge record are refused before their reply is built, and change nothing', async () => {
+  const { as, worker } = await testServer();
+  const { call, send, get } = as(worker);
+  const long = 'x'.repeat(10_000);
+  await send(
+    create('address', { name: 'Ueli', role: long, street: long, notes: long, categories: Array(4).fill(long) }, 'a'),
+  );
+  const items = Array.from({ length: 1000 }, (_, n) => update('address', 'a', { name: `Ueli ${n}` }));
+  expect(outcome(await call('POST', '/outbox', { payload: { items } }))).toEqual([413, 'too_large']);
+  expect((await get('address', 'a')).name).toBe('Ueli');
+});
+
+test('a value that is nested without end rejects its item alone', async () => {
+  const { as, worker } = await testServer();
+  const { call, send, all } = as(worker);
+  await send(create('task', { title: 'Zaun' }, 'a'), { deviceId: 'phone' });
+  await send(update('task', 'a', { title: 'Hag', updatedAt: '2020-01-01T00:00:00Z' }, { baseVersion: 1 }), {
+    deviceId: 'tablet',
+  });
+  const [{ id, kept }] = await all('conflict');
+  const items = [
+    update('conflict', id, { kept: { ...kept, values: { title: 'DEEP' } } }),
+    update('task', 'a', { done: true }),
+  ];
+  const payload = JSON.stringify({ items }).replace('"DEEP"', '['.repeat(100_000) + ']'.repeat(100_000));
+  const reply = await call('POST', '/outbox', { payload, headers: { 'content-type': 'application/json' } });
+  expect(reply.json().results).toMatchObject([{ code: 'invalid', field: 'kept' }, { status: 'ok' }]);
+});
+
 test('long texts make more pages, and not larger ones', async () => {
   const { as, worker } = await testServer();
   const { push, pull } = as(worker);

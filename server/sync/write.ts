@@ -53,6 +53,22 @@ export async function writeWithin<T>(db: Db, storage: Storage, { company, actor 
   return result;
 }
 
+const REPLY_MB = 50;
+
+/** A tiny edit of a huge record is answered with all of it, and may be kept as a conflict of that size. */
+function checkReplySize(results: readonly Verdict[]): void {
+  let characters = 0;
+  for (const { record } of results) {
+    if (record && (characters += JSON.stringify(record).length) > REPLY_MB * 2 ** 20) {
+      throw new Failure(
+        413,
+        'too_large',
+        `The reply would be over the limit of ${REPLY_MB} MB. Send fewer items at once.`,
+      );
+    }
+  }
+}
+
 export function push(
   storage: Storage,
   writer: Writer,
@@ -62,6 +78,7 @@ export function push(
   return writeCompany(storage, writer, async (ledger, transaction, company) => {
     if (envelope.epoch) checkEpoch(company, envelope.epoch);
     const { results, receipts } = await applyBatch(envelope, ledger, arrivedAt);
+    checkReplySize(results);
     await saveReceipts(transaction, writer.company, writer.actor.id, receipts);
     return results;
   });
