@@ -32,12 +32,21 @@ declare module '../records/types' {
 /** A hash, since a document's id may already be as long as an id can be. */
 export const documentTextId = (documentId: string): string => idFromName(documentId, ID_NAMESPACE);
 
+/** A search needs each word once. Numbers all stay, since those that stand together may be one phone number. */
+function withoutRepeats(text: string): string {
+  const known = new Set<string>();
+  return text
+    .split(' ')
+    .filter((word) => /\d/.test(word) || (!known.has(word) && known.add(word)))
+    .join(' ');
+}
+
 export const documentText = defineEntity('documentText', {
   fields,
   computed: true,
   refs: { documentId: partOf('document') },
   files: ['thumbnailKey'],
   lookups: ['documentId', 'fileKey'],
-  search: ({ text }) => [text],
+  search: ({ text }) => [withoutRepeats(text)],
   permit: nobody,
 });

@@ -120,7 +120,8 @@ test('the words of a search may be in the title, the notes and the current file'
   const note = await file(office, 'Lieferschein', { notes: 'Abfuhr am Montag' });
   await file(office, 'Lieferschein Buche');
   await settle();
-  const found = { documentId: note.id, fileKey: note.fileKey, state: 'read', text: '28 m³ Fichte für Müller', size: 1 };
+  const text = '28 m³ Fichte [B] und 01 m³ Fichte für Müller, Tel. 034 555 01 01';
+  const found = { documentId: note.id, fileKey: note.fileKey, state: 'read', text, size: 1 };
   await writeCompany(server.storage, { company: server.company, actor: server.manager }, (ledger) =>
     ledger.put('documentText', documentTextId(note.id), found),
   );
@@ -128,7 +129,9 @@ test('the words of a search may be in the title, the notes and the current file'
   expect(await list(phone, { search: 'liefer MUELLER montag' })).toMatchObject([
     { id: note.id, findings: { state: 'read' } },
   ]);
-  expect(await titles(phone, { search: 'fichte buche' })).toEqual([]);
+  for (const search of ['[b]', '+41 34 555 01 01']) expect(await titles(phone, { search })).toEqual(['Lieferschein']);
+  for (const search of ['fichte buche', 'f*e', 'f?chte', '[f]ichte', 'x'.repeat(60_000)])
+    expect(await titles(phone, { search })).toEqual([]);
   await replace(phone, note, 'Neu.pdf');
   expect(await titles(phone, { search: 'fichte' })).toEqual([]);
 });

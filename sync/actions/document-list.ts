@@ -11,6 +11,7 @@ import type { Local, Reader } from '../local/reader';
 import { withAliases } from './address-successors';
 
 const MAX_TERMS = 20;
+const MAX_TERM_LENGTH = 200;
 const ORDERS = {
   added: `${columnOf('createdAt')} DESC`,
   date: `${columnOf('date')} DESC`,
@@ -42,6 +43,9 @@ export type ListedDocument = Local<'document'> & {
   local?: Pick<LocalFile, 'state' | 'size'>;
 };
 
+/** As a pattern for `GLOB`, which skips through a long text much faster than `instr` does. */
+const containing = (term: string): string => `*${term.slice(0, MAX_TERM_LENGTH).replace(/[*?[]/g, '[$&]')}*`;
+
 async function findIds(
   read: Reader,
   { where, search = '', order = 'added', today, limit }: DocumentQuery,
@@ -49,11 +53,11 @@ async function findIds(
   const parameters: SqlValue[] = [];
   const conditions = [filterSql('document', { where: await withAliases(read, where) }, parameters)];
   for (const spellings of searchTerms(search).slice(0, MAX_TERMS)) {
-    const occursIn = (column: string): string => spellings.map(() => `instr(${column}, ?)`).join(' OR ');
+    const occursIn = (column: string): string => spellings.map(() => `${column} GLOB ?`).join(' OR ');
     conditions.push(
       `(${occursIn('search')} OR EXISTS (${TEXT_OF_DOCUMENT} AND (${occursIn('t.search')}) AND ${TEXT_IS_CURRENT}))`,
     );
-    parameters.push(...spellings, ...spellings);
+    parameters.push(...[...spellings, ...spellings].map(containing));
   }
   if (order === 'expiry') parameters.push(plusDays(today, -EXPIRY_NOTICE_DAYS));
   const [found] = await read.sql.all<{ ids: string }>(
