@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useAllProjectOptions } from '@/components/projects/project-field';
 import { RecordList } from '@/components/records/record-list';
 import { ListFilterBar } from '@/components/timber/list-filter';
 import { readWoodLists, type ListFilter } from '@/components/timber/totals';
 import { Badge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/notice';
-import { useLookup, usePaged } from '@/hooks/use-live';
+import { usePaged } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { timber } from '@/locales/timber';
@@ -15,7 +16,7 @@ export function WoodListsScreen(): ReactElement {
   const t = useText();
   const format = useFormat();
   const navigation = useNavigation();
-  const projects = useLookup('project');
+  const projects = useAllProjectOptions();
   const [filter, setFilter] = useState<ListFilter>({});
   const { projectId, status } = filter;
   const { rows, loadMore } = usePaged([filter], (read, limit) => readWoodLists(read, filter, limit));
@@ -28,7 +29,7 @@ export function WoodListsScreen(): ReactElement {
       row={(list) => ({
         title: list.name,
         detail: [
-          projects.get(list.projectId)?.name,
+          projects.find(({ value }) => value === list.projectId)?.label,
           list.stacks.count > 0 && t(timber.stacks, { n: list.stacks.count }),
           list.stems.count > 0 && t(timber.stems, { n: list.stems.count }),
         ],
@@ -45,7 +46,7 @@ export function WoodListsScreen(): ReactElement {
       detail={(id) => <WoodListDetail id={id} />}
       navigate={(id) => navigation.navigate('WoodList', { id })}
     >
-      <ListFilterBar filter={filter} onChange={setFilter} />
+      <ListFilterBar filter={filter} projects={projects} onChange={setFilter} />
     </RecordList>
   );
 }

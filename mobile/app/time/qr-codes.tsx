@@ -14,7 +14,7 @@ import { AbsentScreen, Screen } from '@/components/ui/screen';
 import { useLeave } from '@/components/ui/split';
 import { Text } from '@/components/ui/text';
 import { useRemove } from '@/hooks/use-action';
-import { useLookup, useRecords } from '@/hooks/use-live';
+import { useLive, useLookup } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { office } from '@/locales/time-office';
@@ -26,10 +26,16 @@ type Code = Local<'qrCode'> & QrLabel & { usable: boolean };
 /** The newest first. */
 function useCodes(where?: Filter<'qrCode'>['where']): Code[] | undefined {
   const t = useText();
-  const projects = useLookup('project');
   const centres = useLookup('costCentre');
-  return useRecords('qrCode', { where, orderBy: ['-id'] })?.map((code) => {
-    const [project, centre] = [projects.get(code.projectId), centres.get(code.costCentreId)];
+  const codes = useLive([where], async (read) => {
+    const list = await read.list('qrCode', { where, orderBy: ['-id'] });
+    const named = { id: { in: list.map(({ projectId }) => projectId) } };
+    const projects = await read.pluck('project', ['id', 'name', 'status'], { where: named });
+    const byId = new Map(projects.map((project) => [project.id, project]));
+    return list.map((code) => [code, byId.get(code.projectId)] as const);
+  });
+  return codes?.map(([code, project]) => {
+    const centre = centres.get(code.costCentreId);
     const usable = project?.status !== 'closed' && centre?.active !== false;
     return { ...code, project: project?.name ?? '', costCentre: costCentreName(t, centre), usable };
   });

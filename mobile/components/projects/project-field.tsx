@@ -1,19 +1,28 @@
+import type { Filter } from '@forestry/sync/local/query';
+import type { Reader } from '@forestry/sync/local/reader';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { SelectField } from '@/components/form/fields';
 import type { Option } from '@/components/ui/chips';
-import { useRecords } from '@/hooks/use-live';
+import { useLive } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { projects as text } from '@/locales/projects';
 
-/** The active projects, and the `current` one even if it is closed. */
-export function useProjectOptions(current?: string | null): Option[] {
-  const projects = useRecords('project', { orderBy: ['sortName'] }) ?? [];
-  return projects
-    .filter(({ id, status }) => status === 'active' || id === current)
-    .map(({ id, name }) => ({ value: id, label: name }));
+async function readOptions(read: Reader, where: Filter<'project'>['where']): Promise<Option[]> {
+  const projects = await read.pluck('project', ['id', 'name'], { where, orderBy: ['status', 'sortName'] });
+  return projects.map(({ id, name }) => ({ value: id, label: name }));
 }
+
+/** The active projects, and the `current` one even if it is closed. */
+export const useProjectOptions = (current?: string | null): Option[] =>
+  useLive([current], async (read) => [
+    ...(await readOptions(read, { status: 'active' })),
+    ...(current ? await readOptions(read, { id: current, status: 'closed' }) : []),
+  ]) ?? [];
+
+/** The closed projects too, after the active ones. They add up over the years, so only their names are read. */
+export const useAllProjectOptions = (): Option[] => useLive([], (read) => readOptions(read, {})) ?? [];
 
 export function ProjectField({ optional }: { optional?: boolean }): ReactElement {
   const t = useText();

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DateField, SelectField } from '@/components/form/fields';
 import { Form, useFormHandle } from '@/components/form/form';
+import { useAllProjectOptions } from '@/components/projects/project-field';
 import { Choice } from '@/components/ui/chips';
 import { Columns } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
@@ -45,7 +46,7 @@ export function PeriodReport({ kind, tabs }: { kind: keyof typeof REPORTS; tabs:
   const handle = useFormHandle<Filter>({ from: presets.thisMonth[0], to: presets.thisMonth[1] }, async () => undefined);
   const filter = useWatch({ control: handle.methods.control });
   const usable = isUsable(filter);
-  const projects = useLive([], (read) => read.pluck('project', ['id', 'name'], { orderBy: ['sortName'] })) ?? [];
+  const projects = useAllProjectOptions();
   const key = JSON.stringify([kind, filter, me.role, format.locale]);
   const loaded = useLive(
     [key],
@@ -72,12 +73,7 @@ export function PeriodReport({ kind, tabs }: { kind: keyof typeof REPORTS; tabs:
           <DateField name="to" label={t(reports.to)} />
         </Columns>
         {!usable && <Notice tone="warning" text={t(reports.badPeriod)} />}
-        <SelectField
-          name="projectId"
-          label={t(common.project)}
-          options={projects.map(({ id, name }) => ({ value: id, label: name }))}
-          none={t(reports.allProjects)}
-        />
+        <SelectField name="projectId" label={t(common.project)} options={projects} none={t(reports.allProjects)} />
       </ReportView>
     </Form>
   );

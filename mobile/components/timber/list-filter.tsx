@@ -1,8 +1,8 @@
 import { STACK_STATUSES, type StackStatus } from '@forestry/core/timber/status';
 import type { ReactElement } from 'react';
+import type { Option } from '@/components/ui/chips';
 import { Column, Columns } from '@/components/ui/layout';
 import { Select } from '@/components/ui/select';
-import { useRecords } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { timber } from '@/locales/timber';
@@ -10,20 +10,21 @@ import type { ListFilter } from './totals';
 
 export function ListFilterBar({
   filter,
+  projects,
   onChange,
 }: {
   filter: ListFilter;
+  projects: readonly Option[];
   onChange(filter: ListFilter): void;
 }): ReactElement {
   const t = useText();
-  const projects = useRecords('project', { orderBy: ['status', 'sortName'] }) ?? [];
   return (
     <Column padded>
       <Columns>
         <Select
           label={t(common.project)}
           none={t(timber.allProjects)}
-          options={projects.map(({ id, name }) => ({ value: id, label: name }))}
+          options={projects}
           value={filter.projectId}
           onChange={(projectId) => onChange({ ...filter, projectId: projectId ?? undefined })}
         />
