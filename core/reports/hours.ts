@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../calendar/zone';
 import { sumHundredths } from '../numbers/decimal';
-import { costOf, workedMs } from '../time/span';
+import { costAt } from '../time/span';
 import type { TimeEntry } from '../time/time-entry';
 import { groupBy } from './groups';
 import { summableMinutes } from './minutes';
@@ -11,21 +11,24 @@ export interface Hours {
 }
 
 export type HoursRow = Hours & Pick<TimeEntry, 'projectId' | 'costCentreId'>;
-type Entry = Pick<TimeEntry, 'projectId' | 'costCentreId' | 'start' | 'end' | 'rate'>;
+
+/** Finished entries that share a project, a cost centre and a rate. Each one's cost is rounded by itself. */
+export type Work = Pick<TimeEntry, 'projectId' | 'costCentreId' | 'rate'> & { lengthsMs: readonly number[] };
 
 /** One row for each project and cost centre. A project's rows add up to its own time and cost. */
-export function hoursRows(entries: readonly Entry[]): HoursRow[] {
-  const finished = entries.filter(({ end }) => end);
-  return [...groupBy(finished, ({ projectId }) => projectId)].flatMap(([projectId, ofProject]) => {
+export function hoursRows(work: readonly Work[]): HoursRow[] {
+  return [...groupBy(work, ({ projectId }) => projectId)].flatMap(([projectId, ofProject]) => {
     const centres = [...groupBy(ofProject, ({ costCentreId }) => costCentreId)].sort(([a], [b]) => (a < b ? -1 : 1));
     const minutes = summableMinutes(
-      centres.map(([, group]) => group.reduce((sum, entry) => sum + workedMs(entry), 0) / MINUTE_MS),
+      centres.map(
+        ([, group]) => group.flatMap(({ lengthsMs }) => lengthsMs).reduce((sum, ms) => sum + ms, 0) / MINUTE_MS,
+      ),
     );
     return centres.map(([costCentreId, group], index) => ({
       projectId,
       costCentreId,
       minutes: minutes[index]!,
-      cost: sumHundredths(group.map(costOf)),
+      cost: sumHundredths(group.flatMap(({ lengthsMs, rate }) => lengthsMs.map((ms) => costAt(ms, rate)))),
     }));
   });
 }

@@ -18,8 +18,9 @@ export const workedMs = ({ start, end }: Omit<Span, 'id'>): number => (end ? Dat
 export const isLong = (entry: Omit<Span, 'id'>): boolean => workedMs(entry) > LONG_ENTRY_MS;
 
 /** Exact time × rate, rounded half up to the centime. */
-export const costOf = (entry: Omit<Span, 'id'> & { rate: number }): number =>
-  roundedProduct([workedMs(entry), entry.rate], HOUR_MS);
+export const costAt = (ms: number, rate: number): number => roundedProduct([ms, rate], HOUR_MS);
+
+export const costOf = (entry: Omit<Span, 'id'> & { rate: number }): number => costAt(workedMs(entry), entry.rate);
 
 export function checkLength(span: Span): Problem | undefined {
   if (!span.end) return undefined;

@@ -4,6 +4,7 @@ import { isManager } from '@forestry/core/records/permissions';
 import type { Actor } from '@forestry/core/records/types';
 import { hoursRows, type HoursRow } from '@forestry/core/reports/hours';
 import { monthIdOf } from '@forestry/core/time/month';
+import { workedMs } from '@forestry/core/time/span';
 import type { SqlValue } from '../local/database';
 import { columnOf, filterSql } from '../local/query';
 import type { Reader } from '../local/reader';
@@ -36,7 +37,10 @@ function instantsOf({ from, to, timeZone }: Scope): { gte?: string; lt?: string 
 /** The index gives a year's entries by person. Taking them in the table's own order reads each page only once. */
 const IN_MONTHS = `rowid IN (SELECT rowid FROM records WHERE entity = 'timeEntry' AND ${columnOf('monthId')} IS NOT NULL
   AND ${columnOf('monthId')} IN (SELECT value FROM json_each(?)))`;
-const ENTRY = "json_extract(body, '$.projectId', '$.costCentreId', '$.start', '$.end', '$.rate')";
+const secondsAt = (field: string): string => `unixepoch(${columnOf(field)}, 'subsec')`;
+/** Only its length leaves the database for each entry, since all the entries of a large firm would not fit into memory. */
+const WORK = `json_extract(body, '$.projectId', '$.costCentreId', '$.rate') AS work,
+  CAST(round((${secondsAt('end')} - ${secondsAt('start')}) * 1000) AS INTEGER) AS ms`;
 
 /**
  * An entry counts, whole, on the day on which it starts. A worker gets only their own.
@@ -48,9 +52,10 @@ export async function readHours(read: Reader, user: Actor, scope: Scope): Promis
     userId: isManager(user) ? undefined : user.id,
     projectId: projectId ?? undefined,
     start: instantsOf(scope),
+    end: { not: null },
   };
   const parameters: SqlValue[] = [];
-  let select = `SELECT group_concat(${ENTRY}) AS text ${filterSql('timeEntry', { where }, parameters)}`;
+  let select = `SELECT ${WORK} ${filterSql('timeEntry', { where }, parameters)}`;
   if (from && to && daysBetween(from, to) < INDEXED_DAYS) {
     const people = isManager(user) ? await read.pluck('user', ['id']) : [user];
     parameters.push(
@@ -64,20 +69,25 @@ export async function readHours(read: Reader, user: Actor, scope: Scope): Promis
     parameters.push(JSON.stringify([...refused.keys()]));
     select += ' AND id NOT IN (SELECT value FROM json_each(?))';
   }
-  const [all] = await read.sql.all<{ text: string | null }>(select, parameters);
-  const rows: [string, string, string, string | null, number][] = JSON.parse(`[${all!.text ?? ''}]`);
-  const entries = rows.map(([projectId, costCentreId, start, end, rate]) => ({
+  // `OFFSET` keeps the two queries apart. As one, they would sort whole records.
+  const [all] = await read.sql.all<{ text: string }>(
+    `SELECT json_group_array(json_array(json(work), json(lengths))) AS text
+     FROM (SELECT work, json_group_array(ms) AS lengths FROM (${select} LIMIT -1 OFFSET 0) GROUP BY work)`,
+    parameters,
+  );
+  const rows: [[string, string, number], number[]][] = JSON.parse(all!.text);
+  const work = rows.map(([[projectId, costCentreId, rate], lengthsMs]) => ({
     projectId,
     costCentreId,
-    start,
-    end,
     rate,
+    lengthsMs,
   }));
   const { gte = '', lt } = where.start;
   const accepted = acceptedOf(refused).filter(
-    (entry) => (!projectId || entry.projectId === projectId) && gte <= entry.start && (!lt || entry.start < lt),
+    (entry) =>
+      entry.end && (!projectId || entry.projectId === projectId) && gte <= entry.start && (!lt || entry.start < lt),
   );
-  return hoursRows([...entries, ...accepted]);
+  return hoursRows([...work, ...accepted.map((entry) => ({ ...entry, lengthsMs: [workedMs(entry)] }))]);
 }
 
 /**
