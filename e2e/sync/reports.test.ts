@@ -28,6 +28,20 @@ test('a synced manager’s report equals the project’s total, and a worker’s
   expect(await hours(office, { projectId: 'another' })).toEqual({ minutes: 0, cost: 0 });
 });
 
+test('each entry’s cost is rounded by itself, from its exact milliseconds', async () => {
+  const { phone, work } = await firm();
+  // At this rate 18 ms cost half a centime, and 17 ms just less.
+  for (const [hour, ms] of [
+    ['07', 18],
+    ['08', 18],
+    ['09', 17],
+  ]) {
+    const [start, end] = [100, 100 + ms].map((at) => `2026-03-10T${hour}:00:00.${at}Z`);
+    await phone.create('timeEntry', { ...work, start, end, rate: 1000 });
+  }
+  expect((await hours(phone)).cost).toBe(0.02);
+});
+
 test('an entry counts, whole, on the day in the company’s zone on which it starts', async () => {
   const { phone, work } = await firm();
   await phone.create('timeEntry', { ...work, start: '2026-03-31T21:00:00Z', end: '2026-03-31T22:00:00Z' });

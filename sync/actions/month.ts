@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@forestry/core/calendar/zone';
 import { RuleError } from '@forestry/core/records/problem';
+import { groupBy } from '@forestry/core/reports/groups';
 import { monthIdOf, type Month } from '@forestry/core/time/month';
 import { monthPeriod, type Period } from '@forestry/core/time/periods';
 import { isLong, workedMs } from '@forestry/core/time/span';
@@ -52,9 +53,10 @@ export async function readReview(read: Reader, yearMonth: string): Promise<Revie
     readRefused(read),
   ]);
   const entries = withoutRefused(shown, refused.timeEntry, ({ monthId }) => monthIds.includes(monthId));
+  const entriesOf = groupBy(entries, ({ userId }) => userId);
   const [first, last] = monthPeriod(yearMonth);
   return people.flatMap(({ id, name, active, startDate, leavingDate }) => {
-    const own = entries.filter(({ userId }) => userId === id);
+    const own = entriesOf.get(id) ?? [];
     const month = months.find(({ userId }) => userId === id);
     const employed = (startDate ?? last) <= last && (leavingDate ? first <= leavingDate : active);
     if (!employed && !month && own.length === 0) return [];
