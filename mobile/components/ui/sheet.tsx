@@ -8,6 +8,7 @@ import { common } from '@/locales/common';
 import { IconButton } from './button';
 import { FittedText } from './fitted-text';
 import { Column, Inline } from './layout';
+import { useSheetIsCovered } from './open-sheets';
 import { Toast } from './toast';
 
 interface Props {
@@ -25,12 +26,14 @@ export function Sheet({ title, onClose, children, layout = 'padded', footer }: P
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const wide = useIsWide();
+  const covered = useSheetIsCovered();
   return (
     <Modal
       transparent
       visible
       onRequestClose={onClose}
       aria-label={title}
+      aria-hidden={covered}
       supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
@@ -67,7 +70,7 @@ export function Sheet({ title, onClose, children, layout = 'padded', footer }: P
             </Column>
           )}
         </View>
-        <Toast inSheet />
+        {!covered && <Toast inSheet />}
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,29 +1,23 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { create } from 'zustand';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { useOverlays } from '@/stores/notices';
 import { Button } from './button';
 import { Inline } from './layout';
+import { useIsAnySheetOpen } from './open-sheets';
 import { Text } from './text';
 
 const SHOWN_MS = 7000;
-const useOpenSheets = create(() => 0);
 const dismiss = (): void => useOverlays.setState({ notice: undefined });
 
 /** Shows what `notify` said. A sheet covers the app's own, so it brings one with it. */
 export function Toast({ inSheet = false }: { inSheet?: boolean }): ReactElement | null {
   const t = useText();
   const notice = useOverlays((overlays) => overlays.notice);
-  const covered = useOpenSheets((count) => count > 0) && !inSheet;
-  useEffect(() => {
-    if (!inSheet) return;
-    useOpenSheets.setState((count) => count + 1, true);
-    return () => useOpenSheets.setState((count) => count - 1, true);
-  }, [inSheet]);
+  const covered = useIsAnySheetOpen() && !inSheet;
   useEffect(() => {
     const timer = notice && setTimeout(dismiss, SHOWN_MS);
     return () => clearTimeout(timer);
