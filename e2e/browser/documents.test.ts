@@ -79,7 +79,8 @@ test('the office files a permit, and the crew finds it by a word in it with no s
   const phone = await firm.signedIn(firm.worker);
   expect(await phone.text('Expiring documents').count()).toBe(0);
   await openDocuments(phone);
-  await phone.sees('On this device');
+  // As text it would also match "Not on this device".
+  await phone.sees(/^On this device/);
   await phone.offline();
   await phone.fill({ Search: 'habitatbaeume' });
   await phone.sees('Die Habitatbäume bleiben stehen');
