@@ -5,6 +5,7 @@ import { AddButtons } from '@/components/documents/add-buttons';
 import { DocumentFilters, type Filters } from '@/components/documents/document-filters';
 import { DocumentRow } from '@/components/documents/document-row';
 import { useAdding, type DocumentLink } from '@/components/documents/use-adding';
+import { useAllProjectOptions } from '@/components/projects/project-field';
 import { TrashButton } from '@/components/trash/trash-button';
 import { SearchInput } from '@/components/ui/input';
 import { Column } from '@/components/ui/layout';
@@ -14,7 +15,7 @@ import { EmptyState } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Split } from '@/components/ui/split';
 import { SPACE } from '@/constants/tokens';
-import { useLookup, usePaged } from '@/hooks/use-live';
+import { usePaged } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
@@ -27,7 +28,7 @@ export function DocumentsScreen({
   const t = useText();
   const navigation = useNavigation();
   const today = useToday();
-  const projects = useLookup('project');
+  const projects = useAllProjectOptions();
   const { view, ...given } = route.params ?? {};
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<Filters>({ ...given, expiring: view === 'expiring' });
@@ -58,7 +59,7 @@ export function DocumentsScreen({
           <Column padded style={{ paddingTop: SPACE.sm, paddingBottom: 0 }}>
             <SearchInput value={search} onChange={setSearch} />
           </Column>
-          <DocumentFilters filters={filters} onChange={setFilters} />
+          <DocumentFilters filters={filters} projects={projects} onChange={setFilters} />
           <List
             rows={rows}
             loadMore={loadMore}
@@ -66,7 +67,7 @@ export function DocumentsScreen({
             renderRow={(document) => (
               <DocumentRow
                 document={document}
-                projectName={projects.get(document.projectId ?? '')?.name}
+                projectName={projects.find(({ value }) => value === document.projectId)?.label}
                 search={search}
                 selected={document.id === selectedId}
                 onPress={() => open(document.id)}

@@ -2,8 +2,7 @@ import type { DocumentOrder } from '@forestry/sync/actions/document-list';
 import type { ReactElement } from 'react';
 import { ChipBar } from '@/components/search/chip-bar';
 import { OptionChip } from '@/components/search/option-chip';
-import { Chip } from '@/components/ui/chips';
-import { useRecords } from '@/hooks/use-live';
+import { Chip, type Option } from '@/components/ui/chips';
 import { useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { documents } from '@/locales/documents';
@@ -24,13 +23,14 @@ export interface Filters extends DocumentLink {
 
 export function DocumentFilters({
   filters,
+  projects,
   onChange,
 }: {
   filters: Filters;
+  projects: readonly Option[];
   onChange(filters: Filters): void;
 }): ReactElement {
   const t = useText();
-  const projects = useRecords('project', { orderBy: ['status', 'sortName'] }) ?? [];
   const types = useTypeOptions(filters.type);
   const orders = [
     { value: 'date', label: t(common.date) },
@@ -45,7 +45,7 @@ export function DocumentFilters({
       <OptionChip
         label={t(common.project)}
         none={t(common.all)}
-        options={projects.map(({ id, name }) => ({ value: id, label: name }))}
+        options={projects}
         value={filters.projectId}
         onChange={(projectId) => set({ projectId: projectId ?? undefined })}
       />
