@@ -5,7 +5,7 @@ import { id, listOf, name, text } from '../records/fields';
 import { crewWrites } from '../records/permissions';
 import type { RecordWith } from '../records/types';
 
-export const ADDRESS_KINDS = ['person', 'organisation'] as const;
+const ADDRESS_KINDS = ['person', 'organisation'] as const;
 
 const labelled = z.object({ label: text.nullish(), value: name });
 const postalAddress = z.object({

@@ -2,9 +2,9 @@ import { instantAt } from '../calendar/zone';
 import type { Task } from './task';
 
 /** iOS keeps no more pending notifications than this. */
-export const MAX_REMINDERS = 64;
+const MAX_REMINDERS = 64;
 /** When a task with no time of its own is announced. */
-export const MORNING = '07:00';
+const MORNING = '07:00';
 
 export type DueTask = Pick<Task, 'id' | 'title' | 'dueDate' | 'dueTime'>;
 

@@ -18,7 +18,6 @@ import { useRemove } from '@/hooks/use-action';
 import { useRecord } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
 import { templates } from '@/locales/task-templates';
 import { notify } from '@/stores/notices';
 import { useEngine, useMe } from '@/stores/session';
