@@ -79,6 +79,22 @@ test('freeing space keeps pinned and unsent files, and what it removed comes bac
   expect(await kept(phone)).toContain('plain');
 });
 
+test('the space never counts as complete because Download again was tapped while it was measured', async () => {
+  const { phone, file, kept } = await filing();
+  await file('plan');
+  await kept(phone);
+  await freeSpace(phone);
+  const interrupted = {
+    async all(...query) {
+      const rows = await phone.sql.all(...query);
+      await setBudget(phone, 1000);
+      return rows;
+    },
+  };
+  expect(await measureSpace(interrupted)).toMatchObject({ missing: 0, freedUpTo: expect.any(Number) });
+  expect(await measureSpace(phone.sql)).toMatchObject({ missing: 1 });
+});
+
 test('downloads wait for Wi-Fi and for signal, and pass over a file that the server has lost', async () => {
   const { server, device, file, held, kept, settle } = await filing();
   let onWifi = false;

@@ -14,6 +14,8 @@ export interface StorageChoice {
 
 /** The files that should be on this device, each list in the order in which to fetch it. */
 export interface OfflinePlan {
+  /** The one that the plan was made for. The user may have changed it since. */
+  choice: StorageChoice;
   pinned: string[];
   thumbnails: string[];
   /** Of active projects: the newest that fit into what the pinned files leave of the budget. */
@@ -42,10 +44,11 @@ export const readStorageChoice = async (sql: Reading): Promise<StorageChoice> =>
   (await readKept(sql, STORAGE_CHOICE)) ?? { budgetBytes: DEFAULT_BUDGET_BYTES };
 
 export async function planOffline(sql: Reading): Promise<OfflinePlan> {
-  const { budgetBytes, freedUpTo = 0 } = await readStorageChoice(sql);
+  const choice = await readStorageChoice(sql);
+  const { budgetBytes, freedUpTo = 0 } = choice;
   const [row] = await sql.all<{ list: string }>(CANDIDATES);
   const candidates: Candidate[] = JSON.parse(row!.list);
-  const plan: OfflinePlan = { pinned: [], thumbnails: [], automatic: [], overBudget: 0 };
+  const plan: OfflinePlan = { choice, pinned: [], thumbnails: [], automatic: [], overBudget: 0 };
   const seen = new Set<string>();
   let room = budgetBytes;
   for (const [key, size, thumbnailKey, pinned, version] of candidates.sort((a, b) => b[3] - a[3])) {

@@ -29,7 +29,7 @@ export async function findMissing(sql: Reading, keys: readonly string[]): Promis
 }
 
 export async function measureSpace(sql: Reading): Promise<Space> {
-  const { pinned, automatic, overBudget } = await planOffline(sql);
+  const { choice, pinned, automatic, overBudget } = await planOffline(sql);
   const [bytes] = await sql.all<Pick<Space, 'unsentBytes' | 'pinnedBytes' | 'freeableBytes'>>(
     `SELECT total(size * unsent) AS unsentBytes, total(size * (pinned AND NOT unsent)) AS pinnedBytes,
        total(size * (NOT pinned AND NOT unsent)) AS freeableBytes
@@ -37,7 +37,7 @@ export async function measureSpace(sql: Reading): Promise<Space> {
     [JSON.stringify(pinned)],
   );
   const missing = (await findMissing(sql, [...pinned, ...automatic])).length;
-  return { ...(await readStorageChoice(sql)), ...bytes!, overBudget, missing };
+  return { ...choice, ...bytes!, overBudget, missing };
 }
 
 function choose({ device }: Engine, choice: StorageChoice): Promise<void> {
