@@ -80,7 +80,10 @@ export interface Declaration<R> {
   files?: readonly Field<R>[];
   /** Up to two text fields that `find` looks up by index. Changing them needs a server migration. */
   lookups?: readonly Field<R>[];
-  /** Further indexes on the device. One that starts with a lookup field serves that lookup too. */
+  /**
+   * Further indexes on the device. One that starts with a lookup field serves that lookup too.
+   * One that starts with `version` holds only the records that have not come back from the server.
+   */
   indexes?: readonly (readonly Field<R>[])[];
   /** Comes first in a download, because Today or Emergency needs it. */
   essential?: boolean;

@@ -116,6 +116,7 @@ export const timeEntry = defineEntity('timeEntry', {
   fixed: ['userId'],
   refs: { userId: uses('user'), projectId: uses('project'), costCentreId: uses('costCentre') },
   lookups: ['monthId', 'runningFor'],
+  indexes: [['version']],
   essential: true,
   readers: (entry) => only(entry.userId, MANAGERS),
 

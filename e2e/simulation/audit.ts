@@ -7,6 +7,7 @@ import { stackVolume } from '@forestry/core/timber/log-stack';
 import { stemVolume } from '@forestry/core/timber/volume';
 import { checkLength, costOf, findOverlap } from '@forestry/core/time/span';
 import { listOutbox } from '@forestry/sync/local/outbox';
+import { heldRows } from '../support/held-rows';
 
 const wordsIn = (value) => new Set(JSON.stringify(value).match(/word\d+x/g));
 const keyOf = (entity, id) => `${entity}:${id}`;
@@ -17,17 +18,17 @@ async function serverRows({ storage }) {
 }
 
 async function heldBy({ engine }) {
-  const rows = await engine.sql.all('SELECT entity, json(body) AS body FROM records');
+  const rows = await heldRows(engine.sql);
   return rows.map(({ entity, body }) => ({ entity, record: JSON.parse(body) }));
 }
 
 /** The words that a device shows, in live records and in unsent changes. */
 async function shownBy({ engine }) {
-  const [shown] = await engine.sql.all(
-    `SELECT (SELECT group_concat(json(body)) FROM records WHERE deleted = 0 AND entity <> 'conflict') AS records,
-       (SELECT group_concat(item) FROM outbox WHERE problem IS NOT NULL AND item ->> 'offer' IS NULL) AS refused`,
+  const live = (await heldRows(engine.sql)).filter(({ entity, deleted }) => !deleted && entity !== 'conflict');
+  const refused = await engine.sql.all(
+    "SELECT item FROM outbox WHERE problem IS NOT NULL AND item ->> 'offer' IS NULL",
   );
-  return wordsIn(shown);
+  return wordsIn([live.map(({ body }) => body), refused]);
 }
 
 /** Follows every saved word, to show that none is lost without someone's knowledge. */

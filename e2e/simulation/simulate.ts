@@ -1,5 +1,6 @@
 import { RuleError } from '@forestry/core/records/problem';
 import { ApiError } from '@forestry/sync/api/api';
+import { heldRows } from '../support/held-rows';
 import { openAudit } from './audit';
 import { furnish, move, Pass, SUBJECTS } from './moves';
 import { Crash, openWorld } from './world';
@@ -29,7 +30,8 @@ async function quieten(world) {
     const state = [];
     for (const { engine } of world.devices) {
       await engine.sync.syncOnce();
-      state.push(await engine.sql.all('SELECT count(*), total(retry), (SELECT max(version) FROM records) FROM outbox'));
+      state.push(await engine.sql.all('SELECT count(*), total(retry) FROM outbox'));
+      state.push(Math.max(...(await heldRows(engine.sql)).map(({ version }) => version)));
     }
     if (last === (last = JSON.stringify(state))) return;
   }

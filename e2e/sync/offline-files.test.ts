@@ -7,6 +7,7 @@ import { keepOffline, startKeepingOffline } from '@forestry/sync/files/keep-offl
 import { setPinned } from '@forestry/sync/files/pins';
 import { freeSpace, measureSpace, setBudget } from '@forestry/sync/files/space';
 import { expect, test, vi } from 'vitest';
+import { heldRows } from '../support/held-rows';
 import { bytesOf, firm } from '../support/firm';
 import { noSignal } from '../support/link';
 
@@ -132,7 +133,7 @@ test('a word inside a file is found offline, until the document is for managers 
   const fresh = await device(server.colleague);
   await settle();
   for (const { sql, fileStore } of [phone, fresh]) {
-    expect(JSON.stringify(await sql.all('SELECT search, json(body) FROM records'))).not.toMatch(/lohnliste/i);
+    expect(JSON.stringify(await heldRows(sql))).not.toMatch(/lohnliste/i);
     expect(fileStore.files.size).toBe(0);
   }
   const client = server.as(server.worker);

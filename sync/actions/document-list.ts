@@ -19,10 +19,10 @@ const ORDERS = {
   // What expired long ago comes last, so that it never hides what is due.
   expiry: `${columnOf('expiresOn')} < ?, ${columnOf('expiresOn')}`,
 };
-const TEXT_OF_DOCUMENT = `SELECT 1 FROM records t
-  WHERE t.entity = 'documentText' AND (t.body ->> '$.documentId') = +records.id`;
+const TEXT_OF_DOCUMENT = `SELECT 1 FROM records_documentText t
+  WHERE (t.body ->> '$.documentId') = +records_document.id`;
 // The plus keeps SQLite from looking the text up by its file, which many documents can share.
-const TEXT_IS_CURRENT = `+(t.body ->> '$.fileKey') = (records.body ->> '$.fileKey')`;
+const TEXT_IS_CURRENT = `+(t.body ->> '$.fileKey') = (records_document.body ->> '$.fileKey')`;
 const FINDINGS = ['documentId', 'fileKey', 'state', 'thumbnailKey', 'pages', 'size'] as const;
 
 /** What `listDocuments` reads with SQL of its own, for a live query to watch. */

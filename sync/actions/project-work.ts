@@ -9,7 +9,7 @@ export type ProjectWork = Pick<ProjectTotal, 'workedMs' | 'cost'>;
 
 /** Each entry that has unsent changes, as the server has it and as this device shows it. */
 const CHANGED_ENTRIES = `SELECT b.body AS sent, json(r.body) AS shown
-  FROM bases b CROSS JOIN records r ON r.entity = b.entity AND r.id = b.id
+  FROM bases b CROSS JOIN records_timeEntry r ON r.id = b.id
   WHERE b.entity = 'timeEntry' AND r.version > 0`;
 
 /** A project's time and cost: the server's total, with the difference that this device's unsent entries make. Refused ones make none. */

@@ -35,7 +35,7 @@ function instantsOf({ from, to, timeZone }: Scope): { gte?: string; lt?: string 
 }
 
 /** The index gives a year's entries by person. Taking them in the table's own order reads each page only once. */
-const IN_MONTHS = `rowid IN (SELECT rowid FROM records WHERE entity = 'timeEntry' AND ${columnOf('monthId')} IS NOT NULL
+const IN_MONTHS = `rowid IN (SELECT rowid FROM records_timeEntry WHERE ${columnOf('monthId')} IS NOT NULL
   AND ${columnOf('monthId')} IN (SELECT value FROM json_each(?)))`;
 const secondsAt = (field: string): string => `unixepoch(${columnOf(field)}, 'subsec')`;
 /** Only its length leaves the database for each entry, since all the entries of a large firm would not fit into memory. */
@@ -62,7 +62,7 @@ export async function readHours(read: Reader, user: Actor, scope: Scope): Promis
       JSON.stringify(monthsOf(from, to).flatMap((month) => people.map(({ id }) => monthIdOf(id, month)))),
     );
     // `NOT INDEXED` leaves SQLite only the rowid, so it cannot choose to walk through every year's entries.
-    select = `${select.replace('FROM records', 'FROM records NOT INDEXED')} AND ${IN_MONTHS}`;
+    select = `${select.replace(' WHERE ', ' NOT INDEXED WHERE ')} AND ${IN_MONTHS}`;
   }
   const refused = (await readRefused(read)).timeEntry;
   if (refused.size > 0) {

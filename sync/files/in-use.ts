@@ -1,10 +1,10 @@
 import { ENTITIES } from '@forestry/core/records/registry';
-import { columnOf } from '../local/query';
+import { columnOf, tableOf } from '../local/query';
 
 /** SQL for whether a record on this device names the file whose key is in `column`. */
 export function isNamedSql(column: string): string {
   const tests = ENTITIES.flatMap(({ name, files = [] }) =>
-    files.map((field) => `EXISTS (SELECT 1 FROM records WHERE entity = '${name}' AND ${columnOf(field)} = +${column})`),
+    files.map((field) => `EXISTS (SELECT 1 FROM ${tableOf(name)} WHERE ${columnOf(field)} = +${column})`),
   );
   return `(${tests.join(' OR ')})`;
 }
@@ -13,4 +13,4 @@ export function isNamedSql(column: string): string {
 export const IS_UNSETTLED = `(
   files.key IN (SELECT j.value FROM outbox o, json_each(o.files) j WHERE o.files IS NOT NULL)
   OR EXISTS (SELECT 1 FROM kept WHERE instr(kept.value, files.key))
-  OR EXISTS (SELECT 1 FROM records WHERE entity = 'conflict' AND deleted = 0 AND instr(json(body), files.key)))`;
+  OR EXISTS (SELECT 1 FROM records_conflict WHERE deleted = 0 AND instr(json(body), files.key)))`;

@@ -33,12 +33,12 @@ const CANDIDATES = `
   FROM (SELECT id, version, ${columnOf('fileKey')} AS key, ${columnOf('size')} AS size, ${columnOf('createdAt')} AS created,
           ${columnOf('projectId')} AS project,
           ${pinnedSql('document', 'id')} OR ${pinnedSql('project', columnOf('projectId'))} AS pinned
-        FROM records WHERE entity = 'document' AND deleted = 0) d
+        FROM records_document WHERE deleted = 0) d
   LEFT JOIN files f ON f.key = d.key
-  LEFT JOIN records t INDEXED BY by_documentText_documentId
-    ON t.entity = 'documentText' AND (t.body ->> '$.documentId') = +d.id AND +(t.body ->> '$.fileKey') = d.key
+  LEFT JOIN records_documentText t INDEXED BY by_documentText_documentId
+    ON (t.body ->> '$.documentId') = +d.id AND +(t.body ->> '$.fileKey') = d.key
   WHERE d.pinned OR d.project IN (
-    SELECT id FROM records WHERE entity = 'project' AND deleted = 0 AND ${columnOf('status')} = 'active')`;
+    SELECT id FROM records_project WHERE deleted = 0 AND ${columnOf('status')} = 'active')`;
 
 export const readStorageChoice = async (sql: Reading): Promise<StorageChoice> =>
   (await readKept(sql, STORAGE_CHOICE)) ?? { budgetBytes: DEFAULT_BUDGET_BYTES };

@@ -17,8 +17,8 @@ export async function deviceContext(
   const [row] = await reader.sql.all<{ role: Actor['role'] | null; timeZone: string | null }>(
     `SELECT coalesce(
         (SELECT body ->> '$.role' FROM bases WHERE entity = 'user' AND id = ?),
-        (SELECT body ->> '$.role' FROM records WHERE entity = 'user' AND id = ?)) AS role,
-      (SELECT body ->> '$.timeZone' FROM records WHERE entity = 'company') AS timeZone`,
+        (SELECT body ->> '$.role' FROM records_user WHERE id = ?)) AS role,
+      (SELECT body ->> '$.timeZone' FROM records_company) AS timeZone`,
     [user.id, user.id],
   );
   return {

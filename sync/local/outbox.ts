@@ -83,7 +83,7 @@ export interface OutboxCounts {
 export async function countOutbox(sql: Reading): Promise<OutboxCounts> {
   const [counts] = await sql.all<OutboxCounts>(
     `SELECT (SELECT count(*) FROM outbox) AS unsent, (SELECT count(*) FROM outbox WHERE problem IS NOT NULL) AS refused,
-       (SELECT count(*) FROM records WHERE entity = 'conflict' AND deleted = 0) AS conflicts`,
+       (SELECT count(*) FROM records_conflict WHERE deleted = 0) AS conflicts`,
   );
   return counts!;
 }

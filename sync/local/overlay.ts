@@ -8,8 +8,9 @@ import type { Device } from '../device';
 import type { Transaction } from './database';
 import { deviceContext } from './device-context';
 import { itemsOf, type Queued } from './outbox';
+import { tableOf } from './query';
 import { Reader } from './reader';
-import { joinKeys, removeRows, storeBases, storeViews, type Entry, type Key } from './rows';
+import { joinKeys, removeBases, storeBases, storeViews, type Entry, type Key } from './rows';
 
 /** A record that this device has just made. Its stamp of 0 says that no value of the server's has been seen. */
 export function freshRecord(id: string, at: string, { actor }: RuleContext): StoredRecord {
@@ -94,7 +95,7 @@ export async function rebuild(
     views.push({ entity, record: await overlay(record, unsent.get(key) ?? [], context) });
   }
   await storeViews(transaction, views);
-  await removeRows(transaction, 'bases', keys);
+  await removeBases(transaction, keys);
   await storeBases(
     transaction,
     [...bases].flatMap(([key, entry]) => (unsent.has(key) ? entry : [])),
@@ -103,14 +104,14 @@ export async function rebuild(
 
 /** After a page: where the server's record has replaced a view, it becomes the base, and the changes go back on top. */
 export async function rebaseReceived(device: Device, transaction: Transaction): Promise<void> {
-  const replaced = await transaction.all<{ entity: string; id: string }>(
-    `INSERT OR REPLACE INTO bases SELECT r.entity, r.id, json(r.body)
-     FROM (SELECT DISTINCT entity, record_id FROM outbox) o CROSS JOIN records r ON r.entity = o.entity AND r.id = o.record_id
-     WHERE r.local = 0 RETURNING entity, id`,
-  );
-  await rebuild(
-    device,
-    transaction,
-    replaced.map(({ entity, id }) => [entity, id]),
-  );
+  const keys: Key[] = [];
+  for (const { entity } of await transaction.all<{ entity: string }>('SELECT DISTINCT entity FROM outbox')) {
+    const replaced = await transaction.all<{ id: string }>(
+      `INSERT OR REPLACE INTO bases SELECT ?, id, json(body) FROM ${tableOf(entity)}
+       WHERE id IN (SELECT record_id FROM outbox WHERE entity = ?) AND local = 0 RETURNING id`,
+      [entity, entity],
+    );
+    for (const { id } of replaced) keys.push([entity, id]);
+  }
+  await rebuild(device, transaction, keys);
 }

@@ -35,6 +35,9 @@ function checkedName(name: string): string {
   return name;
 }
 
+/** Each record type has a table of its own, so that a write or a query weighs only that type's indexes. */
+export const tableOf = (entity: string): string => `records_${checkedName(entity)}`;
+
 /** The SQL for a field. An index serves a query only if both spell it this way. */
 export const columnOf = (field: string): string => COLUMNS[field] ?? `(body ->> '$.${checkedName(field)}')`;
 
@@ -57,9 +60,7 @@ function conditionSql(field: string, condition: Exclude<Condition, undefined>, p
 
 /** The `FROM` and `WHERE` of a filter. Its values are added to `parameters`. */
 export function filterSql<E extends EntityName>(entity: E, filter: Filter<E>, parameters: SqlValue[]): string {
-  // The entity is spelt out, since SQLite picks a partial index only for a literal.
-  const terms = [`entity = '${checkedName(entity)}'`];
-  terms.push(filter.deleted ? `deleted = 1 AND ${columnOf('hidden')} IS NULL` : 'deleted = 0');
+  const terms = [filter.deleted ? `deleted = 1 AND ${columnOf('hidden')} IS NULL` : 'deleted = 0'];
   for (const [field, condition] of Object.entries<Condition>(filter.where ?? {})) {
     if (condition !== undefined) terms.push(...conditionSql(field, condition, parameters));
   }
@@ -67,7 +68,7 @@ export function filterSql<E extends EntityName>(entity: E, filter: Filter<E>, pa
     terms.push(`(${spellings.map(() => 'instr(search, ?)').join(' OR ')})`);
     parameters.push(...spellings);
   }
-  return `FROM records WHERE ${terms.join(' AND ')}`;
+  return `FROM ${tableOf(entity)} WHERE ${terms.join(' AND ')}`;
 }
 
 export function querySql<E extends EntityName>(entity: E, query: Query<E>, parameters: SqlValue[]): string {

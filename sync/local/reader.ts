@@ -1,6 +1,6 @@
 import type { EntityName, RecordOf } from '@forestry/core/records/types';
 import type { Reading, SqlValue } from './database';
-import { columnOf, filterSql, querySql, type FieldOf, type Filter, type Query } from './query';
+import { columnOf, filterSql, querySql, tableOf, type FieldOf, type Filter, type Query } from './query';
 
 export type SyncState = 'pending' | 'synced' | 'conflict';
 
@@ -10,7 +10,7 @@ export type Local<E extends EntityName> = RecordOf<E> & { syncState: SyncState }
 const OWN_ITEMS = 'SELECT 1 FROM outbox o WHERE o.entity = r.entity AND o.record_id = r.id';
 const SYNC_STATE = `CASE
   WHEN EXISTS (${OWN_ITEMS} AND o.problem IS NOT NULL) OR EXISTS (
-    SELECT 1 FROM records c WHERE c.entity = 'conflict' AND c.deleted = 0 AND (c.body ->> '$.recordId') = +r.id
+    SELECT 1 FROM records_conflict c WHERE c.deleted = 0 AND (c.body ->> '$.recordId') = +r.id
   ) THEN 'conflict'
   WHEN EXISTS (${OWN_ITEMS}) THEN 'pending' ELSE 'synced' END`;
 
@@ -25,14 +25,14 @@ export class Reader {
   /** Finds a deleted record too, but not one that this user may no longer see. */
   async get<E extends EntityName>(entity: E, id: string): Promise<Local<E> | undefined> {
     this.onRead?.(entity);
-    const [record] = await this.select<E>('FROM records WHERE entity = +? AND id = ?', [entity, id]);
+    const [record] = await this.select(entity, `FROM ${tableOf(entity)} WHERE id = ?`, [id]);
     return record?.hidden ? undefined : record;
   }
 
   list<E extends EntityName>(entity: E, query: Query<E> = {}): Promise<Local<E>[]> {
     this.onRead?.(entity);
     const parameters: SqlValue[] = [];
-    return this.select(querySql(entity, query, parameters), parameters);
+    return this.select(entity, querySql(entity, query, parameters), parameters);
   }
 
   /** Only some fields of each record, which is much quicker for many. */
@@ -73,9 +73,9 @@ export class Reader {
     return new Map(rows.map(({ key, ...totals }) => [key, totals]));
   }
 
-  private select<E extends EntityName>(from: string, parameters: SqlValue[]): Promise<Local<E>[]> {
+  private select<E extends EntityName>(entity: E, from: string, parameters: SqlValue[]): Promise<Local<E>[]> {
     const row = `json_set(r.body, '$.syncState', ${SYNC_STATE})`;
-    return this.parseRows(`SELECT ${row} AS row FROM (SELECT entity, id, body ${from}) r`, parameters);
+    return this.parseRows(`SELECT ${row} AS row FROM (SELECT '${entity}' AS entity, id, body ${from}) r`, parameters);
   }
 
   /** All rows come as one text, since each row that crosses to the browser's SQLite worker is costly. */

@@ -7,7 +7,7 @@ import { deviceContext } from './device-context';
 import { dequeue, enqueue, itemsOf, type Item, type Queued } from './outbox';
 import { freshRecord, rebuild } from './overlay';
 import { Reader } from './reader';
-import { removeRows, storeBases, type Key } from './rows';
+import { heldVersions, removeRecords, storeBases, type Key } from './rows';
 
 const isOwnRefusal = ({ item, problem }: Queued): boolean => !!problem && !item.offer;
 
@@ -84,19 +84,15 @@ async function drop(device: Device, transaction: Transaction, key: Key, items: r
     transaction,
     items.map(({ seq }) => seq),
   );
-  const [row] = await transaction.all<{ version: number }>(
-    'SELECT version FROM records WHERE entity = ? AND id = ?',
-    key,
-  );
+  const [version] = (await heldVersions(transaction, [key])).values();
   const made =
     items.some(({ item }) => item.op === 'create') ||
     (findEntity(entity)?.implicit && (await itemsOf(transaction, [key])).length === 0);
-  if (row?.version !== 0 || !made) {
+  if (version !== 0 || !made) {
     await rebuild(device, transaction, [key]);
     return false;
   }
-  await removeRows(transaction, 'records', [key]);
-  await removeRows(transaction, 'bases', [key]);
+  await removeRecords(transaction, [key]);
   for (const { entity: type, field } of referrersOf(entity as EntityName, 'partOf')) {
     for (const part of await reader.list(type.name, { where: { [field]: id, version: 0 } })) {
       const partKey: Key = [type.name, part.id];

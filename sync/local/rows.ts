@@ -1,18 +1,28 @@
 import { findEntity } from '@forestry/core/records/registry';
-import type { EntityName, StoredRecord } from '@forestry/core/records/types';
+import { recordKey, type EntityName, type StoredRecord } from '@forestry/core/records/types';
 import { foldName, searchText } from '@forestry/core/search/fold';
-import type { Transaction } from './database';
+import type { Reading, Transaction } from './database';
+import { tableOf } from './query';
+import { createTableSql } from './schema';
 
 export interface Entry {
   entity: string;
   record: StoredRecord;
 }
 
+export type Key = readonly [entity: string, id: string];
+
 const UPSERT = `ON CONFLICT DO UPDATE SET version = excluded.version, deleted = excluded.deleted,
   local = excluded.local, sort = excluded.sort, search = excluded.search, body = excluded.body`;
-const NO_OLDER = 'WHERE excluded.version >= records.version';
+const NO_OLDER = 'WHERE excluded.version >= held.version';
 
-function keysOf({ entity, record }: Entry): [sort: string | null, search: string | null] {
+function byEntity<T>(pairs: readonly (readonly [entity: string, value: T])[]): Map<string, T[]> {
+  const lists = new Map<string, T[]>();
+  for (const [entity, value] of pairs) (lists.get(entity) ?? lists.set(entity, []).get(entity)!).push(value);
+  return lists;
+}
+
+function keysOf(entity: string, record: StoredRecord): [sort: string | null, search: string | null] {
   const type = record.deleted && record.hidden ? undefined : findEntity(entity);
   return [
     type?.sortName ? foldName(type.sortName(record)) : null,
@@ -20,34 +30,40 @@ function keysOf({ entity, record }: Entry): [sort: string | null, search: string
   ];
 }
 
-async function upsert(transaction: Transaction, entries: readonly Entry[], local: 0 | 1, guard: string): Promise<void> {
-  if (entries.length === 0) return;
+async function upsert(
+  transaction: Transaction,
+  entity: string,
+  records: readonly StoredRecord[],
+  local: 0 | 1,
+): Promise<void> {
   await transaction.run(
-    `INSERT INTO records SELECT value ->> 0, value ->> '$[3].id', value ->> '$[3].version',
-       value ->> '$[3].deleted' IS 1, ${local}, value ->> 1, value ->> 2, jsonb_extract(value, '$[3]')
-     FROM json_each(?) WHERE true ${UPSERT} ${guard}`,
-    [JSON.stringify(entries.map((entry) => [entry.entity, ...keysOf(entry), entry.record]))],
+    `INSERT INTO ${tableOf(entity)} AS held SELECT value ->> '$[2].id', value ->> '$[2].version',
+       value ->> '$[2].deleted' IS 1, ${local}, value ->> 0, value ->> 1, jsonb_extract(value, '$[2]')
+     FROM json_each(?) WHERE true ${UPSERT} ${local ? '' : NO_OLDER}`,
+    [JSON.stringify(records.map((record) => [...keysOf(entity, record), record]))],
   );
-  transaction.touch(...new Set(entries.map(({ entity }) => entity as EntityName)));
+  transaction.touch(entity as EntityName);
 }
 
 /** Stores what the screen shows of these records. */
-export const storeViews = (transaction: Transaction, entries: readonly Entry[]): Promise<void> =>
-  upsert(transaction, entries, 1, '');
+export async function storeViews(transaction: Transaction, entries: readonly Entry[]): Promise<void> {
+  for (const [entity, records] of byEntity(entries.map(({ entity, record }) => [entity, record]))) {
+    await upsert(transaction, entity, records, 1);
+  }
+}
 
 /** Stores a page's list of one entity. A lower version never replaces a higher. */
 export async function storeReceived(transaction: Transaction, entity: string, json: string): Promise<void> {
   const type = findEntity(entity);
-  if (type?.search || type?.sortName) {
-    const entries = (JSON.parse(json) as StoredRecord[]).map((record) => ({ entity, record }));
-    return upsert(transaction, entries, 0, NO_OLDER);
-  }
+  if (!type) await transaction.run(createTableSql(entity));
+  if (type?.search || type?.sortName) return upsert(transaction, entity, JSON.parse(json), 0);
   // The bulk of a download goes to SQLite unparsed. `OFFSET` makes it work out each `body` once,
   // and `OR FAIL` spares it a journal for the statement, since a failure rolls back the whole page anyway.
   await transaction.run(
-    `INSERT OR FAIL INTO records SELECT ?, body ->> '$.id', body ->> '$.version', body ->> '$.deleted' IS 1, 0, NULL, NULL, body
+    `INSERT OR FAIL INTO ${tableOf(entity)} AS held
+     SELECT body ->> '$.id', body ->> '$.version', body ->> '$.deleted' IS 1, 0, NULL, NULL, body
      FROM (SELECT jsonb(value) AS body FROM json_each(?) LIMIT -1 OFFSET 0) WHERE true ${UPSERT} ${NO_OLDER}`,
-    [entity, json],
+    [json],
   );
   transaction.touch(entity as EntityName);
 }
@@ -60,20 +76,34 @@ export async function storeBases(transaction: Transaction, entries: readonly Ent
   );
 }
 
-/** Joins a table to a parameter that lists `[entity, id]` pairs. */
-export const joinKeys = (table: string, idColumn = 'id'): string =>
+/** Joins a table that holds all record types to a parameter that lists `[entity, id]` pairs. */
+export const joinKeys = (table: 'bases' | 'outbox', idColumn = 'id'): string =>
   `json_each(?) k CROSS JOIN ${table} t ON t.entity = k.value ->> 0 AND t.${idColumn} = k.value ->> 1`;
 
-export type Key = readonly [entity: string, id: string];
+const AMONG_IDS = 'WHERE id IN (SELECT value FROM json_each(?))';
 
-export async function removeRows(
-  transaction: Transaction,
-  table: 'records' | 'bases',
-  keys: readonly Key[],
-): Promise<void> {
+/** The versions in which the device holds these records, by `recordKey`. */
+export async function heldVersions(sql: Reading, keys: readonly Key[]): Promise<Map<string, number>> {
+  const versions = new Map<string, number>();
+  for (const [entity, ids] of byEntity(keys)) {
+    const select = `SELECT id, version FROM ${tableOf(entity)} ${AMONG_IDS}`;
+    const rows = await sql.all<{ id: string; version: number }>(select, [JSON.stringify(ids)]);
+    for (const { id, version } of rows) versions.set(recordKey(entity, id), version);
+  }
+  return versions;
+}
+
+export async function removeBases(transaction: Transaction, keys: readonly Key[]): Promise<void> {
   if (keys.length === 0) return;
-  await transaction.run(`DELETE FROM ${table} WHERE rowid IN (SELECT t.rowid FROM ${joinKeys(table)})`, [
+  await transaction.run(`DELETE FROM bases WHERE rowid IN (SELECT t.rowid FROM ${joinKeys('bases')})`, [
     JSON.stringify(keys),
   ]);
   transaction.touch(...new Set(keys.map(([entity]) => entity as EntityName)));
+}
+
+export async function removeRecords(transaction: Transaction, keys: readonly Key[]): Promise<void> {
+  for (const [entity, ids] of byEntity(keys)) {
+    await transaction.run(`DELETE FROM ${tableOf(entity)} ${AMONG_IDS}`, [JSON.stringify(ids)]);
+  }
+  await removeBases(transaction, keys);
 }

@@ -1,16 +1,11 @@
 import type { Entity } from '@forestry/core/records/entity';
 import { ENTITIES } from '@forestry/core/records/registry';
-import type { LocalDatabase, Transaction } from './database';
-import { columnOf } from './query';
+import type { LocalDatabase, Reading, Transaction } from './database';
+import { columnOf, tableOf } from './query';
 
 /** Forward only. One that has been released is never changed. */
 export const MIGRATIONS: readonly (readonly string[])[] = [
   [
-    // `body` is what the screen shows. `local` is 1 if unsent changes have been laid over the server's record.
-    `CREATE TABLE records (
-      entity TEXT NOT NULL, id TEXT NOT NULL, version INTEGER NOT NULL, deleted INTEGER NOT NULL,
-      local INTEGER NOT NULL, sort TEXT, search TEXT, body BLOB NOT NULL, PRIMARY KEY (entity, id))`,
-    'CREATE INDEX records_unversioned ON records (entity, version) WHERE version = 0',
     // A record as it is without its unsent changes.
     `CREATE TABLE bases (entity TEXT NOT NULL, id TEXT NOT NULL, body TEXT NOT NULL, PRIMARY KEY (entity, id))`,
     `CREATE TABLE outbox (
@@ -27,28 +22,42 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   ],
 ];
 
-/** The indexes that a record type's declaration asks for, by name. */
-function indexesOf({ name, lookups = [], files = [], indexes = [], sortName }: Entity): [string, string][] {
+/** `body` is what the screen shows. `local` is 1 if unsent changes have been laid over the server's record. */
+export const createTableSql = (entity: string): string => `CREATE TABLE IF NOT EXISTS ${tableOf(entity)} (
+  id TEXT NOT NULL PRIMARY KEY, version INTEGER NOT NULL, deleted INTEGER NOT NULL,
+  local INTEGER NOT NULL, sort TEXT, search TEXT, body BLOB NOT NULL)`;
+
+/** The record types that have a table here. A newer server may have sent some that this app does not know. */
+export async function storedEntities(sql: Reading): Promise<string[]> {
+  const tables = await sql.all<{ entity: string }>(
+    "SELECT substr(name, length('records_') + 1) AS entity FROM sqlite_master WHERE type = 'table' AND name GLOB 'records_*'",
+  );
+  return tables.map(({ entity }) => entity);
+}
+
+/** The indexes that a record type's declaration asks for. */
+function indexesOf({ name, lookups = [], files = [], indexes = [], sortName }: Entity): string[] {
   const single = [...lookups, ...files].filter((field) => !indexes.some(([first]) => first === field));
-  const index = (fields: readonly string[], where = ''): [string, string] => [
-    `by_${name}_${fields.join('_')}`,
-    `ON records (entity, ${fields.map(columnOf).join(', ')}) WHERE entity = '${name}'${where}`,
-  ];
+  const index = (fields: readonly string[], where: string): string =>
+    `CREATE INDEX by_${name}_${fields.join('_')} ON ${tableOf(name)} (${fields.map(columnOf).join(', ')}) WHERE ${where}`;
   return [
-    ...single.map((field) => index([field], ` AND ${columnOf(field)} IS NOT NULL`)),
-    ...indexes.map((fields) => index(fields, ' AND deleted = 0')),
+    ...single.map((field) => index([field], `${columnOf(field)} IS NOT NULL`)),
+    ...indexes.map((fields) => index(fields, fields[0] === 'version' ? 'version = 0' : 'deleted = 0')),
     // With the search text in it, a search by name order reads no record that it does not show.
-    ...(sortName ? [index(['sortName', 'id', 'searchText'], ' AND deleted = 0')] : []),
+    ...(sortName ? [index(['sortName', 'id', 'searchText'], 'deleted = 0')] : []),
   ];
 }
 
-async function alignIndexes(transaction: Transaction): Promise<void> {
-  const wanted = new Set(ENTITIES.flatMap(indexesOf).map(([name, on]) => `CREATE INDEX ${name} ${on}`));
+/** Gives each declared record type its table and its indexes. */
+async function alignTables(transaction: Transaction): Promise<void> {
+  const stored = await storedEntities(transaction);
+  const statements = ENTITIES.filter(({ name }) => !stored.includes(name)).map(({ name }) => createTableSql(name));
+  const wanted = new Set(ENTITIES.flatMap(indexesOf));
   const present = await transaction.all<{ name: string; sql: string }>(
     "SELECT name, sql FROM sqlite_master WHERE type = 'index' AND name GLOB 'by_*'",
   );
-  for (const { name, sql } of present) if (!wanted.delete(sql)) await transaction.run(`DROP INDEX ${name}`);
-  for (const sql of wanted) await transaction.run(sql);
+  for (const { name, sql } of present) if (!wanted.delete(sql)) statements.push(`DROP INDEX ${name}`);
+  for (const sql of [...statements, ...wanted]) await transaction.run(sql);
 }
 
 /** Brings the database up to date in one transaction, so that a failure leaves it as it was. */
@@ -60,6 +69,6 @@ export function migrate(database: LocalDatabase, migrations = MIGRATIONS): Promi
     if (done > migrations.length) throw new Error('The data on this device is from a newer release of the app');
     for (const statement of migrations.slice(done).flat()) await transaction.run(statement);
     if (done < migrations.length) await transaction.run(`PRAGMA user_version = ${migrations.length}`);
-    await alignIndexes(transaction);
+    await alignTables(transaction);
   });
 }

@@ -3,6 +3,7 @@ import type { Values } from '@forestry/core/records/parse';
 import { recordKey, type RecordRef, type StoredRecord } from '@forestry/core/records/types';
 import type { Transaction } from './database';
 import { enqueue, type Item } from './outbox';
+import { tableOf } from './query';
 import { storeBases, storeViews, type Entry } from './rows';
 
 interface Slot {
@@ -44,8 +45,8 @@ export class WriteBuffer {
       `SELECT json(r.body) AS body, EXISTS (SELECT 1 FROM bases b WHERE b.entity = r.entity AND b.id = r.id) AS hasBase,
          EXISTS (${ITEMS}) AS unsent, EXISTS (${ITEMS} AND o.op = 'create') AS unborn,
          EXISTS (${ITEMS} AND o.problem IS NOT NULL AND o.item ->> 'offer' IS NULL) AS refused
-       FROM json_each(?) k CROSS JOIN records r ON r.entity = +? AND r.id = k.value`,
-      [JSON.stringify(missing), entity],
+       FROM (SELECT '${entity}' AS entity, id, body FROM ${tableOf(entity)} WHERE id IN (SELECT value FROM json_each(?))) r`,
+      [JSON.stringify(missing)],
     );
     for (const id of missing) this.slots.set(recordKey(entity, id), {});
     for (const { body, hasBase, unsent, unborn, refused } of rows) {

@@ -1,11 +1,12 @@
 import { tombstoneOf } from '@forestry/core/merge/views';
-import type { EntityName } from '@forestry/core/records/types';
+import { recordKey, type EntityName } from '@forestry/core/records/types';
 import type { Verdict } from '@forestry/core/wire/messages';
 import type { Device } from '../device';
 import type { Transaction } from '../local/database';
 import { readProgress } from '../local/kept';
 import { rebuild } from '../local/overlay';
-import { joinKeys, removeRows, type Entry, type Key } from '../local/rows';
+import { tableOf } from '../local/query';
+import { heldVersions, removeBases, storeViews, type Entry, type Key } from '../local/rows';
 
 export interface Sendable {
   seq: number;
@@ -39,7 +40,7 @@ export async function applyVerdicts(
       else if (verdict.code !== 'held') await flag(transaction, item, verdict);
       if (verdict.record) received.push({ entity: item.entity, record: verdict.record });
       if (verdict.record || verdict.status === 'rejected')
-        keys.set(`${item.entity} ${item.recordId}`, [item.entity, item.recordId]);
+        keys.set(recordKey(item.entity, item.recordId), [item.entity, item.recordId]);
       else if (verdict.version === undefined) unreadable.push([item.entity, item.recordId]);
     }
 
@@ -50,7 +51,7 @@ export async function applyVerdicts(
        WHERE EXISTS (SELECT 1 FROM bases) AND ${leaving}`,
       pairs,
     );
-    for (const { entity, id } of based) keys.set(`${entity} ${id}`, [entity, id]);
+    for (const { entity, id } of based) keys.set(recordKey(entity, id), [entity, id]);
     await transaction.run(`DELETE FROM outbox AS o WHERE ${leaving}`, pairs);
     await rebuild(device, transaction, [...keys.values()], await notOlder(transaction, received));
     await hide(transaction, unreadable);
@@ -60,30 +61,23 @@ export async function applyVerdicts(
 
 /** A lower version never replaces a higher. */
 async function notOlder(transaction: Transaction, received: readonly Entry[]): Promise<Entry[]> {
-  if (received.length === 0) return [];
-  const rows = await transaction.all<{ key: number; version: number }>(
-    `SELECT k.key, t.version FROM ${joinKeys('records')}`,
-    [JSON.stringify(received.map(({ entity, record }) => [entity, record.id]))],
+  const held = await heldVersions(
+    transaction,
+    received.map(({ entity, record }) => [entity, record.id]),
   );
-  const held = new Map(rows.map(({ key, version }) => [key, version]));
-  return received.filter(({ record }, index) => record.version > (held.get(index) ?? -1));
+  return received.filter(({ entity, record }) => record.version > (held.get(recordKey(entity, record.id)) ?? -1));
 }
 
 /** The server has these records, and this user may not read them. */
 async function hide(transaction: Transaction, keys: readonly Key[]): Promise<void> {
-  for (const key of keys) {
+  for (const [entity, id] of keys) {
     const [row] = await transaction.all<{ body: string }>(
-      'SELECT json(body) AS body FROM records WHERE entity = ? AND id = ?',
-      key,
+      `SELECT json(body) AS body FROM ${tableOf(entity)} WHERE id = ?`,
+      [id],
     );
-    if (!row) continue;
-    const tombstone = JSON.stringify(tombstoneOf(JSON.parse(row.body)));
-    await transaction.run(
-      'UPDATE records SET deleted = 1, sort = NULL, search = NULL, body = jsonb(?) WHERE entity = ? AND id = ?',
-      [tombstone, ...key],
-    );
+    if (row) await storeViews(transaction, [{ entity, record: tombstoneOf(JSON.parse(row.body)) }]);
   }
-  await removeRows(transaction, 'bases', keys);
+  await removeBases(transaction, keys);
 }
 
 async function flag(
