@@ -13,6 +13,8 @@ export async function openSqlite(file: string): Promise<Database> {
   handle.pragma('wal_autocheckpoint = 4000');
   handle.pragma('journal_mode = WAL');
   handle.pragma('synchronous = FULL');
+  // An insert of many rows keeps a journal of its own, which would otherwise go to a file.
+  handle.pragma('temp_store = MEMORY');
   const statements = new Map<string, Sqlite.Statement>();
   const prepare = (text: string): Sqlite.Statement => {
     if (statements.size >= CACHED_STATEMENTS) statements.clear();
