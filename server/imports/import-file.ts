@@ -6,10 +6,11 @@ import type { AddressValues } from '@forestry/core/addresses/address';
 import { openImport, planImport, type ImportFile } from '@forestry/core/imports/file';
 import type { Firm, ImportEntity, Plan } from '@forestry/core/imports/subject';
 import type { EntityName, RecordOf } from '@forestry/core/records/types';
+import { createItem } from '@forestry/core/wire/create-item';
 import { LIMITS } from '@forestry/core/wire/limits';
 import { findCompany } from '../accounts/accounts';
 import type { Storage } from '../storage/storage';
-import { applyAll, createItem, writeCompany } from '../sync/write';
+import { applyAll, writeCompany } from '../sync/write';
 
 export { planImport };
 

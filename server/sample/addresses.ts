@@ -1,5 +1,5 @@
+import { createItem } from '@forestry/core/wire/create-item';
 import type { OutboxItem } from '@forestry/core/wire/messages';
-import { createItem } from '../sync/write';
 import type { Sample } from './sample';
 
 const TRUB = { postcode: '3556', town: 'Trub' };

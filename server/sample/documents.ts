@@ -1,7 +1,7 @@
 import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
 import { plusDays } from '@forestry/core/calendar/dates';
+import { createItem } from '@forestry/core/wire/create-item';
 import type { OutboxItem } from '@forestry/core/wire/messages';
-import { createItem } from '../sync/write';
 import type { Sample } from './sample';
 
 const PAPERS = [

@@ -1,11 +1,12 @@
 import { Readable } from 'node:stream';
 import { dateIn, DEFAULT_TIME_ZONE } from '@forestry/core/calendar/zone';
 import { plusDays } from '@forestry/core/calendar/dates';
+import { createItem } from '@forestry/core/wire/create-item';
 import { addCompany, addUser, findCompany } from '../accounts/accounts';
 import { generatePassword } from '../accounts/passwords';
 import { noteUpload } from '../media/access';
 import type { Storage } from '../storage/storage';
-import { applyAll, createItem, writeCompany } from '../sync/write';
+import { applyAll, writeCompany } from '../sync/write';
 import { sampleAddresses } from './addresses';
 import { sampleDocuments, sampleFiles } from './documents';
 import { samplePlaces } from './places';

@@ -1,7 +1,7 @@
 import { plusDays } from '@forestry/core/calendar/dates';
 import type { Input } from '@forestry/core/records/types';
+import { createItem } from '@forestry/core/wire/create-item';
 import type { OutboxItem } from '@forestry/core/wire/messages';
-import { createItem } from '../sync/write';
 import type { Sample } from './sample';
 
 const FELLING = ['Signale aufstellen', 'Rettungspunkt besprechen', 'Rückzugswege prüfen', 'Funk testen'];

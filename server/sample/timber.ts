@@ -1,6 +1,6 @@
 import { STACK_STATUSES } from '@forestry/core/timber/status';
+import { createItem } from '@forestry/core/wire/create-item';
 import type { OutboxItem } from '@forestry/core/wire/messages';
-import { createItem } from '../sync/write';
 import type { Sample } from './sample';
 
 const STACKS = [

@@ -2,9 +2,9 @@ import { plusDays, plusMonths, toLocalDate } from '@forestry/core/calendar/dates
 import { DEFAULT_TIME_ZONE, instantAt } from '@forestry/core/calendar/zone';
 import type { Actor } from '@forestry/core/records/types';
 import { monthIdOf } from '@forestry/core/time/month';
+import { createItem } from '@forestry/core/wire/create-item';
 import type { OutboxItem } from '@forestry/core/wire/messages';
 import { starterHolidays } from '../holidays';
-import { createItem } from '../sync/write';
 import type { Sample } from './sample';
 
 export const SAMPLE_DAYS = 35;

@@ -92,7 +92,3 @@ export async function applyAll(items: readonly OutboxItem[], ledger: Ledger): Pr
     if (refused) throw new Failure(400, refused.code!, refused.message!);
   }
 }
-
-export function createItem(entity: string, payload: OutboxItem['payload'], recordId: string = newId()): OutboxItem {
-  return { entity, recordId, op: 'create', payload };
-}

@@ -7,7 +7,8 @@ import type { Receipt, Row, Store } from '@forestry/core/merge/store';
 import { mayRead } from '@forestry/core/records/audience';
 import { entityOf } from '@forestry/core/records/registry';
 import { recordKey, type Actor, type Input } from '@forestry/core/records/types';
-import type { OutboxEnvelope, OutboxItem, Verdict } from '@forestry/core/wire/messages';
+import { createItem } from '@forestry/core/wire/create-item';
+import type { OutboxEnvelope, Verdict } from '@forestry/core/wire/messages';
 import pLimit from 'p-limit';
 import { v7 as newId } from 'uuid';
 import { systemClock, type Clock } from '../clock';
@@ -32,12 +33,12 @@ export class MemoryServer {
     const server = new MemoryServer(clock);
     const { self, companyId } = server;
     await server.write(self, (ledger) => ledger.put('company', companyId, { name, timeZone: DEFAULT_TIME_ZONE }));
-    await server.push(self, { items: starterRecords().map(([entity, values]) => creation(entity, values)) });
+    await server.push(self, { items: starterRecords().map(([entity, values]) => createItem(entity, values)) });
     return server;
   }
 
   async addUser(user: Input<'user'>, password: string): Promise<string> {
-    const item = creation('user', user);
+    const item = createItem('user', user);
     const [verdict] = await this.push(this.self, { items: [item] });
     if (verdict!.status !== 'ok') throw new Error(verdict!.message);
     this.passwords.set(item.recordId, password);
@@ -92,8 +93,4 @@ export class MemoryServer {
       isEmailTaken: async () => false,
     };
   }
-}
-
-function creation(entity: string, payload: OutboxItem['payload']): OutboxItem {
-  return { entity, recordId: newId(), op: 'create', payload };
 }
