@@ -38,7 +38,8 @@ async function createTables(db: Kysely<unknown>): Promise<void> {
   for (const builder of tables) await builder.execute();
   for (const index of [
     'unique index companies_id on companies (id)',
-    'index records_version on records (company, version)',
+    // A pull passes over what its reader does not get without reading those records.
+    'index records_version on records (company, version, entity, audience, (outside is not null))',
     'index records_key1 on records (company, entity, key1) where key1 is not null',
     'index records_key2 on records (company, entity, key2) where key2 is not null',
     'unique index accounts_email on accounts (email)',
