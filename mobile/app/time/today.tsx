@@ -61,7 +61,7 @@ export function TodayScreen(): ReactElement {
         </Columns>
         {standing && <FiguresCard figures={standing.today} />}
         {standing && <BalancesCard userId={userId} standing={standing} />}
-        <Columns min={80}>
+        <Columns min="content">
           <Button label={t(time.day)} onPress={() => navigation.navigate('TimeDay')} />
           <Button label={t(time.week)} onPress={() => navigation.navigate('TimeWeek')} />
           <Button label={t(time.month)} onPress={() => navigation.navigate('TimeMonth')} />

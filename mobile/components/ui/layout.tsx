@@ -18,15 +18,24 @@ export function Inline({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: b
   return <Column {...props} gap={gap} style={[styles.inline, wrap && styles.wrap, style]} />;
 }
 
-/** Equal columns that fall under each other when there is no room, which large text brings about sooner. */
-export function Columns({ children, min = 140 }: { children: readonly ReactNode[]; min?: number }): ReactElement {
+/**
+ * Columns that fall under each other when there is no room, which large text brings about sooner.
+ * They are equal, unless `min` is each one's own content.
+ */
+export function Columns({
+  children,
+  min = 140,
+}: {
+  children: readonly ReactNode[];
+  min?: number | 'content';
+}): ReactElement {
   const scale = useTextScale();
   return (
     <View style={styles.columns}>
       {children.map(
         (child, index) =>
           child && (
-            <View key={index} style={[styles.cell, { flexBasis: min * scale }]}>
+            <View key={index} style={[styles.cell, { flexBasis: min === 'content' ? 'auto' : min * scale }]}>
               {child}
             </View>
           ),

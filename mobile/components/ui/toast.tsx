@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
   // Clear of the tab bar and the main action.
   place: { bottom: 3 * SIZE.mainAction, alignItems: 'center' },
   toast: { width: '92%', maxWidth: 560 },
-  frame: { marginVertical: SPACE.xs },
+  frame: { marginVertical: SPACE.sm },
   content: { minHeight: SIZE.touch, justifyContent: 'space-between' },
 });
