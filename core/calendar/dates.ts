@@ -3,10 +3,6 @@ import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-import { date } from '../records/fields';
-
-/** A date that someone can have meant. A browser takes a year typed as 27 for the year 0027. */
-export const workDate = date.regex(/^(19|2\d)/);
 
 /** Calendar dates are `YYYY-MM-DD` text. Noon keeps them clear of any clock change on the device. */
 export const toLocalDate = (date: string): Date => parseISO(`${date}T12:00`);

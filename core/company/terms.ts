@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { workDate } from '../calendar/dates';
-import { listOf } from '../records/fields';
+import { date, listOf } from '../records/fields';
 
 /** The terms of employment that change over time, each with the field that holds its history. */
 export const HISTORY_OF = { weeklyTargetHours: 'weeklyTargets', holidayDaysPerYear: 'holidayAllowances' } as const;
@@ -23,7 +22,7 @@ const isInOrder = (history: readonly Dated[]): boolean =>
   history.slice(1).every(({ from }, index) => !!from && from > (history[index]!.from ?? ''));
 
 export const historyField = (term: Term): z.ZodOptional<z.ZodNullable<z.ZodType<Dated[]>>> =>
-  listOf(z.object({ from: workDate.nullish(), value: TERM_VALUES[term] }))
+  listOf(z.object({ from: date.nullish(), value: TERM_VALUES[term] }))
     .refine(isInOrder)
     .nullish();
 

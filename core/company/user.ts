@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { workDate } from '../calendar/dates';
 import { dateIn } from '../calendar/zone';
 import { MANAGERS, only } from '../records/audience';
 import { defineEntity, type Change } from '../records/entity';
-import { name } from '../records/fields';
+import { date, name } from '../records/fields';
 import { sameValue } from '../records/parse';
 import { managersOnly } from '../records/permissions';
 import { FORBIDDEN } from '../records/problem';
@@ -30,8 +29,8 @@ const fields = {
   holidayDaysPerYear: TERM_VALUES.holidayDaysPerYear.default(25),
   /** The same for the holiday days. A year has those of its last day. */
   holidayAllowances: historyField('holidayDaysPerYear'),
-  startDate: workDate.nullish(),
-  leavingDate: workDate.nullish(),
+  startDate: date.nullish(),
+  leavingDate: date.nullish(),
   active: z.boolean().default(true),
 };
 

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { workDate } from '../calendar/dates';
 import { defineEntity, uses } from '../records/entity';
-import { francs, id, name } from '../records/fields';
+import { date, francs, id, name } from '../records/fields';
 import { managersOnly } from '../records/permissions';
 import type { RecordWith } from '../records/types';
 
@@ -11,8 +10,8 @@ export const PROJECT_STATUSES = ['active', 'closed'] as const;
 const fields = {
   name,
   customerAddressId: id.nullish(),
-  startDate: workDate.nullish(),
-  endDate: workDate.nullish(),
+  startDate: date.nullish(),
+  endDate: date.nullish(),
   outputTarget: z.number().min(0).max(1e9).nullish(),
   outputUnit: z.enum(OUTPUT_UNITS).nullish(),
   /** The recorded output of a project that counts pieces. */

@@ -3,6 +3,7 @@ import { LIMITS } from '../wire/limits';
 
 /** No control characters, no lone surrogates and no `|`: ids are stored in text columns and in lists. */
 const ID_PATTERN = /^[^\u0000-\u001f|\ud800-\udfff]+$/u;
+/** A browser takes a year typed as 27 for the year 0027. */
 const PLAUSIBLE_YEAR = /^(19|2\d)/;
 const CANONICAL_INSTANT_LENGTH = '2027-01-01T00:00:00.000Z'.length;
 
@@ -13,8 +14,12 @@ export const id = z.string().max(LIMITS.idLength).regex(ID_PATTERN);
 export const text = z.string().max(LIMITS.textLength);
 export const name = text.trim().min(1);
 export const date = z.iso.date().regex(PLAUSIBLE_YEAR);
+export const isDate = (value: unknown): boolean => date.safeParse(value).success;
 export const timeOfDay = z.iso.time({ precision: -1 });
-export const yearMonth = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
+export const yearMonth = z
+  .string()
+  .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
+  .regex(PLAUSIBLE_YEAR);
 export const francs = z.number().min(0).max(1e9);
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { workDate } from '../calendar/dates';
-import { fileKey, name } from '../records/fields';
+import { date, fileKey, name } from '../records/fields';
 import { parseRecord, type Values } from '../records/parse';
 import { RuleError } from '../records/problem';
 
@@ -8,7 +7,7 @@ export const MAX_ACCEPTANCE_PHOTOS = 20;
 
 /** What an acceptance report must say. It is no record: only its PDF is kept. */
 const schema = z.object({
-  date: workDate,
+  date: date,
   customer: name,
   contractor: name,
   findings: name,

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { daysBetween, monthsOf, workDate } from '../calendar/dates';
+import { daysBetween, monthsOf } from '../calendar/dates';
 import { MANAGERS, only } from '../records/audience';
 import { defineEntity, uses, type Change } from '../records/entity';
-import { id, text } from '../records/fields';
+import { date, id, text } from '../records/fields';
 import { sameValue } from '../records/parse';
 import type { RecordWith } from '../records/types';
 import { monthIdOf, permitInMonths } from './month';
@@ -14,8 +14,8 @@ const MAX_ABSENCE_DAYS = 731;
 const fields = {
   userId: id.nullish(),
   type: z.enum(ABSENCE_TYPES),
-  from: workDate,
-  to: workDate,
+  from: date,
+  to: date,
   halfDay: z.boolean().default(false),
   /** Time off in lieu: it meets no target, so it uses up flexitime. */
   inLieu: z.boolean().nullish(),

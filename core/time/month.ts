@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { workDate } from '../calendar/dates';
 import { toInstant } from '../calendar/zone';
 import { MANAGERS, only } from '../records/audience';
 import { defineEntity, uses, type Change, type RuleContext } from '../records/entity';
-import { instant, text } from '../records/fields';
+import { instant, isDate, text } from '../records/fields';
 import { isManager, isOwnerOrManager } from '../records/permissions';
 import { FORBIDDEN, type Problem } from '../records/problem';
 import type { RecordRef, RecordWith } from '../records/types';
@@ -83,7 +82,7 @@ export const month = defineEntity('month', {
     }
   },
   permit({ op, before, after }, { actor }) {
-    if (after.id !== monthIdOf(after.userId, after.yearMonth) || !workDate.safeParse(`${after.yearMonth}-01`).success) {
+    if (after.id !== monthIdOf(after.userId, after.yearMonth) || !isDate(`${after.yearMonth}-01`)) {
       return { code: 'invalid', field: 'id' };
     }
     if (op === 'delete' || !isOwnerOrManager(after.userId, actor)) return FORBIDDEN;

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { workDate } from '../calendar/dates';
 import { defineEntity } from '../records/entity';
-import { listOf, name } from '../records/fields';
+import { date, listOf, name } from '../records/fields';
 import { managersOnly } from '../records/permissions';
 import type { RecordWith } from '../records/types';
 import { checkHolidayAgainstApproved } from './approved-months';
@@ -14,7 +13,7 @@ const fields = {
   /** The name by language, on the canton's own holidays. */
   translations: z.object({ en: name, de: name, fr: name, it: name }).partial().nullish(),
   /** One record holds a holiday's dates in all years, which keeps the list small. */
-  dates: listOf(workDate).min(1),
+  dates: listOf(date).min(1),
   halfDay: z.boolean().default(false),
 };
 

@@ -54,5 +54,4 @@ export const projects = phrases({
   documents: ['Documents', 'Dokumente', 'Documents', 'Documenti'],
   acceptances: ['Acceptance', 'Abnahmen', 'Réceptions', 'Collaudi'],
   tasks: ['Tasks', 'Aufgaben', 'Tâches', 'Compiti'],
-  rescuePoints: ['Rescue points', 'Rettungspunkte', 'Points de sauvetage', 'Punti di soccorso'],
 });

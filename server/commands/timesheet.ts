@@ -72,8 +72,7 @@ function asTable({ days, total, flexitimeMinutes, holidayDaysLeft }: Timesheet):
 const spelt =
   (schema: typeof date | typeof yearMonth, form: string) =>
   (typed: string): string => {
-    if (!schema.safeParse(typed).success || !/^(19|2)/.test(typed))
-      throw new InvalidArgumentError(`It must be ${form}.`);
+    if (!schema.safeParse(typed).success) throw new InvalidArgumentError(`It must be ${form}.`);
     return typed;
   };
 

@@ -1,4 +1,3 @@
-import { workDate } from '@forestry/core/calendar/dates';
 import { RuleError } from '@forestry/core/records/problem';
 import { wholeMinutes } from '@forestry/core/time/minutes';
 import { openingBalanceId, type OpeningBalance } from '@forestry/core/time/opening-balance';
@@ -7,6 +6,7 @@ import { HOLIDAY_YEARS, type PublicHoliday } from '@forestry/core/time/public-ho
 import type { Balances } from '@forestry/core/time/time-account';
 import type { Engine } from '../engine';
 import type { Writer } from '../local/writer';
+import { isDate } from '@forestry/core/records/fields';
 
 /** Makes last year's closing balances the opening ones of `year`. */
 export function carryOver(engine: Engine, userId: string, year: number, closing: Balances): Promise<OpeningBalance> {
@@ -32,7 +32,7 @@ export interface HolidayInput extends Pick<PublicHoliday, 'name' | 'translations
 function sameDayOnward(date: string): string[] {
   const years = Math.max(1, HOLIDAY_YEARS.last + 1 - yearOf(date));
   const dates = Array.from({ length: years }, (_, index) => `${yearOf(date) + index}${date.slice(4)}`);
-  return dates.filter((day) => workDate.safeParse(day).success);
+  return dates.filter((day) => isDate(day));
 }
 
 /** The dates of a holiday that a change takes out of its record, and those that it leaves. */
@@ -59,7 +59,7 @@ export function saveHoliday(
   earlier?: Occurrence,
 ): Promise<void> {
   return engine.write(async (writer) => {
-    if (!date || date < `${HOLIDAY_YEARS.first}` || !workDate.safeParse(date).success) {
+    if (!date || date < `${HOLIDAY_YEARS.first}` || !isDate(date)) {
       throw new RuleError([{ code: date ? 'invalid' : 'required', field: 'date' }]);
     }
     const taken = earlier ? (await splitDates(writer, earlier, onward)).taken : [];

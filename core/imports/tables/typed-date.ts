@@ -1,4 +1,5 @@
 import { dateIn, timeIn } from '../../calendar/zone';
+import { isDate } from '../../records/fields';
 import { foldName } from '../../search/fold';
 import { vocabulary } from '../text';
 
@@ -41,8 +42,7 @@ const plain = (typed: string): string => foldName(typed).replace(/\s+/g, ' ').tr
 /** `YYYY-MM-DD`, if there is such a day. */
 export function calendarDate(year: string, month: string | undefined, day: string): string | undefined {
   const date = `${year.length === 2 ? '20' : ''}${year}-${pad(month ?? '')}-${pad(day)}`;
-  const ms = Date.parse(`${date}T00:00Z`);
-  return /^(19|2\d)/.test(date) && !Number.isNaN(ms) && new Date(ms).toISOString().startsWith(date) ? date : undefined;
+  return isDate(date) ? date : undefined;
 }
 
 /** `14:30`, `14.30 Uhr`, `14h30` or `2:30 PM`, as `HH:mm`. */

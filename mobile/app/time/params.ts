@@ -1,9 +1,8 @@
-import { workDate } from '@forestry/core/calendar/dates';
+import { isDate } from '@forestry/core/records/fields';
 import { Complaint, problems } from '@/locales/problems';
 
 /** In the browser a screen's parameters are part of its address, which anyone can mistype. */
-export const dateParam = (given: string | undefined): string | undefined =>
-  workDate.safeParse(given).success ? given : undefined;
+export const dateParam = (given: string | undefined): string | undefined => (isDate(given) ? given : undefined);
 
 /** A year from a form's field, which is refused there if it is none. */
 export function typedYear(typed: unknown, field: string): number {

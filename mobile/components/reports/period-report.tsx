@@ -1,4 +1,5 @@
-import { plusMonths, workDate } from '@forestry/core/calendar/dates';
+import { plusMonths } from '@forestry/core/calendar/dates';
+import { isDate } from '@forestry/core/records/fields';
 import { monthPeriod, yearOf, yearPeriod } from '@forestry/core/time/periods';
 import type { Scope } from '@forestry/sync/actions/reports';
 import type { ReactElement, ReactNode } from 'react';
@@ -35,7 +36,7 @@ function presetsOn(today: string): Record<(typeof PRESETS)[number], readonly [st
 
 /** While someone types 2027, a browser reports the years 2, 20 and 202. */
 const isUsable = ({ from, to }: Filter): boolean =>
-  [from, to].every((day) => !day || workDate.safeParse(day).success) && !(from && to && to < from);
+  [from, to].every((day) => !day || isDate(day)) && !(from && to && to < from);
 
 /** Hours or volume, for a period and optionally one project. The choice stays when the kind changes. */
 export function PeriodReport({ kind, tabs }: { kind: keyof typeof REPORTS; tabs: ReactNode }): ReactElement {
