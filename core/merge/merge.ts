@@ -56,7 +56,9 @@ function mergeGroup(row: Row, edit: Edit, sender: Sender, group: string, merged:
     Object.assign(merged.values, values);
     merged.won.push(result);
   }
-  if (!differs || (result.known && (result.wins || edit.offer))) return;
+  // A device that makes a record has not seen another device's version of it.
+  const known = creates && sender.device !== undefined ? result.follows : result.known;
+  if (!differs || (known && (result.wins || edit.offer))) return;
   if (!result.wins) merged.lost.push(result);
   const theirs = sideOf(pick(row.record, fields), result.writer.user, result.storedAt);
   merged.clashes.push(clashOf('edit', result.wins, sideOf(values, sender.user, result.at), theirs));

@@ -280,3 +280,22 @@ test('only its author rewords a comment', async () => {
     problem: { code: 'forbidden' },
   });
 });
+
+test.for(['office', 'phone'])('two ticks that hand on different titles keep both, with the %s first', async (first) => {
+  const crew = await crewWith({ repeat: 'FREQ=DAILY' });
+  const { office, phone, id } = crew;
+  await office.update('task', id, { title: 'Depot and store check' });
+  await finishTasks(office, [id]);
+  crew.later();
+  await finishTasks(phone, [id]);
+  await crew.settle(crew[first]);
+  await crew.settle();
+  const [next] = await open(office);
+  expect(await office.list('conflict')).toMatchObject([
+    {
+      recordId: next.id,
+      kept: { values: { title: 'Depot check' } },
+      lost: { values: { title: 'Depot and store check' } },
+    },
+  ]);
+});
