@@ -18,10 +18,13 @@ import { webRoutes } from './web-routes';
 /** A connection that says nothing for this long is dropped. A slow one that keeps sending is not. */
 const IDLE_CONNECTION_MS = 120_000;
 
-/** The fastest settings, since a page is packed afresh for each reader. */
+/** The fastest settings, since a page is packed afresh for each reader. A small window spares the reader's memory. */
 const COMPRESSION: FastifyCompressOptions = {
   encodings: ['br', 'gzip'],
-  brotliOptions: { chunkSize: 256 * 1024, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+  brotliOptions: {
+    chunkSize: 256 * 1024,
+    params: { [constants.BROTLI_PARAM_QUALITY]: 1, [constants.BROTLI_PARAM_LGWIN]: 18 },
+  },
   zlibOptions: { chunkSize: 256 * 1024, level: 1 },
 };
 
