@@ -1,7 +1,6 @@
-import { LIMITS } from '../wire/limits';
+import { LIMITS, MB } from '../wire/limits';
 import { tidy } from './text';
 
-const MB = 1024 * 1024;
 export const MAX_COLUMNS = 1000;
 /** Lines or filled cells: 50 for each record. Time and memory follow them more than the bytes. */
 export const MAX_PIECES = 50 * LIMITS.importRecords;

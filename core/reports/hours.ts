@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '../calendar/zone';
+import { groupBy } from '../lists/group-by';
 import { sumHundredths } from '../numbers/decimal';
 import { costAt } from '../time/span';
 import type { TimeEntry } from '../time/time-entry';
-import { groupBy } from './groups';
 import { summableMinutes } from './minutes';
 
 export interface Hours {

@@ -12,6 +12,9 @@ export function foldName(text: string): string {
     .replace(/[ßæœø]/g, (letter) => LIGATURES[letter]!);
 }
 
+/** Sorts names from A to Z, with Ä among the A. */
+export const compareNames = (a: string, b: string): number => (foldName(a) < foldName(b) ? -1 : 1);
+
 /** Also reads ae, oe and ue as umlauts, so that Müller, Mueller and muller are one. */
 export const fold = (text: string): string => foldName(text).replace(/([aou])e+/g, '$1');
 

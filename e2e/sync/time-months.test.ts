@@ -29,29 +29,23 @@ inEachDeviceZone(() => {
     expect([Math.round((await day('2040-06-05')).workedMinutes), await unsent(phone)]).toEqual([540, 0]);
   });
 
-  test('of two timers started offline, the earlier ends where the later starts', async () => {
-    const { phone, device, server, work, later, settle } = await timeFirm();
-    const second = await device(server.worker);
-    await settle();
-    const first = await startTimer(phone, work);
-    later(HOUR_MS);
-    const next = await startTimer(second, work);
-    await settle(second, phone);
-    expect((await phone.get('timeEntry', first.id)).end).toBe(next.start);
-  });
-
-  test('it ends there too when the later timer was stopped and sent first', async () => {
-    const { phone, device, server, work, later, settle } = await timeFirm();
-    const second = await device(server.worker);
-    await settle();
-    const first = await startTimer(phone, work);
-    later(HOUR_MS);
-    const next = await startTimer(second, work);
-    later(HOUR_MS);
-    await stopTimer(second);
-    await settle(second, phone);
-    expect((await phone.get('timeEntry', first.id)).end).toBe(next.start);
-  });
+  test.for(['still runs', 'was stopped'])(
+    'of two timers started offline, the earlier ends where the later starts, which %s',
+    async (state) => {
+      const { phone, device, server, work, later, settle } = await timeFirm();
+      const second = await device(server.worker);
+      await settle();
+      const first = await startTimer(phone, work);
+      later(HOUR_MS);
+      const next = await startTimer(second, work);
+      if (state === 'was stopped') {
+        later(HOUR_MS);
+        await stopTimer(second);
+      }
+      await settle(second, phone);
+      expect((await phone.get('timeEntry', first.id)).end).toBe(next.start);
+    },
+  );
 
   test('of two entries that overlap the second is kept and flagged, counts nothing and blocks its month', async () => {
     const { phone, office, log, day, me, settle } = await timeFirm();

@@ -2,10 +2,10 @@ import { createHash } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { chunksOf } from '@forestry/core/lists/chunks';
 import { ENTITIES } from '@forestry/core/records/registry';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { chunksOf } from '../storage/chunks';
 import { scratchDir } from '../testing/scratch';
 import { create, multipart, outcome, testServer, update } from '../testing/test-server';
 

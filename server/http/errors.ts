@@ -1,5 +1,6 @@
 import { maxHeaderSize, STATUS_CODES } from 'node:http';
 import type { Duplex } from 'node:stream';
+import { MB } from '@forestry/core/wire/limits';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Failure } from '../failure';
 
@@ -12,7 +13,7 @@ function refusalOf(
 ): Failure | undefined {
   if (status >= 500) return undefined;
   const clearer: Record<string, string> = {
-    FST_ERR_CTP_BODY_TOO_LARGE: `The body may have at most ${request.routeOptions.bodyLimit / 2 ** 20} MB, unpacked`,
+    FST_ERR_CTP_BODY_TOO_LARGE: `The body may have at most ${request.routeOptions.bodyLimit / MB} MB, unpacked`,
     FST_ERR_CTP_INVALID_MEDIA_TYPE: 'Content-Type must be application/json, or multipart/form-data for a file',
   };
   return new Failure(status, CODES[status] ?? 'bad_request', clearer[code] ?? message);

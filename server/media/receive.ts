@@ -1,5 +1,5 @@
 import { access } from 'node:fs/promises';
-import { LIMITS } from '@forestry/core/wire/limits';
+import { LIMITS, MB } from '@forestry/core/wire/limits';
 import { Failure } from '../failure';
 import type { Storage } from '../storage/storage';
 import type { Db } from '../storage/tables';
@@ -11,7 +11,7 @@ import type { StoredFile } from './media-folder';
 const CHECKSUM_MISMATCH = 460;
 
 export const tooLarge = (): Failure =>
-  new Failure(413, 'file_too_large', `A file may have at most ${LIMITS.fileBytes / 2 ** 20} MB`);
+  new Failure(413, 'file_too_large', `A file may have at most ${LIMITS.fileBytes / MB} MB`);
 
 export function checkFileSize(size: number): void {
   if (size > LIMITS.fileBytes) throw tooLarge();

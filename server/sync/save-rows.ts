@@ -1,8 +1,8 @@
+import { chunksOf } from '@forestry/core/lists/chunks';
 import type { Receipt, Row } from '@forestry/core/merge/store';
 import { outsideView } from '@forestry/core/merge/views';
 import { entityOf } from '@forestry/core/records/registry';
 import { CompiledQuery } from 'kysely';
-import { chunksOf } from '../storage/chunks';
 import type { Db, Tables } from '../storage/tables';
 
 const ROWS_PER_INSERT = 100;

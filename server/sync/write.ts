@@ -1,12 +1,12 @@
+import { chunksOf } from '@forestry/core/lists/chunks';
 import { applyBatch } from '@forestry/core/merge/apply-batch';
 import { Ledger } from '@forestry/core/merge/ledger';
 import type { Actor } from '@forestry/core/records/types';
-import { LIMITS } from '@forestry/core/wire/limits';
+import { LIMITS, MB } from '@forestry/core/wire/limits';
 import type { OutboxEnvelope, OutboxItem, Verdict } from '@forestry/core/wire/messages';
 import { v7 as newId } from 'uuid';
 import { mirrorAccounts } from '../accounts/mirror';
 import { Failure } from '../failure';
-import { chunksOf } from '../storage/chunks';
 import type { Storage } from '../storage/storage';
 import type { Db, Tables } from '../storage/tables';
 import { checkEpoch } from './epoch';
@@ -59,7 +59,7 @@ const REPLY_MB = 50;
 function checkReplySize(results: readonly Verdict[]): void {
   let characters = 0;
   for (const { record } of results) {
-    if (record && (characters += JSON.stringify(record).length) > REPLY_MB * 2 ** 20) {
+    if (record && (characters += JSON.stringify(record).length) > REPLY_MB * MB) {
       throw new Failure(
         413,
         'too_large',

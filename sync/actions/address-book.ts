@@ -1,7 +1,7 @@
 import { DuplicateIndex, type Comparable, type Match } from '@forestry/core/addresses/duplicates';
 import { emailsOf, phonesOf } from '@forestry/core/addresses/channels';
 import { phoneKey } from '@forestry/core/addresses/phone';
-import { foldName } from '@forestry/core/search/fold';
+import { compareNames } from '@forestry/core/search/fold';
 import type { Engine } from '../engine';
 import { columnOf, filterSql, type Query } from '../local/query';
 import type { Local, Reader } from '../local/reader';
@@ -59,7 +59,7 @@ export async function readCategories(read: Reader): Promise<string[]> {
     `SELECT DISTINCT value AS name
      FROM (SELECT DISTINCT ${column} AS list ${filterSql('address', {}, [])} AND ${column} > ''), json_each(list)`,
   );
-  return rows.map(({ name }) => name).sort((a, b) => (foldName(a) < foldName(b) ? -1 : 1));
+  return rows.map(({ name }) => name).sort(compareNames);
 }
 
 /** The addresses that one being typed may repeat. A few searches find them, so the whole book is never loaded. */

@@ -1,4 +1,4 @@
-import { foldName } from '@forestry/core/search/fold';
+import { compareNames } from '@forestry/core/search/fold';
 import type { Engine } from '../engine';
 import type { Local, Reader } from '../local/reader';
 import { readAliases, resolveAddresses } from './address-successors';
@@ -39,7 +39,6 @@ async function gather(read: Reader, ties: readonly Tie[]): Promise<Involvement[]
   });
 }
 
-const byName = (a: { name: string }, b: { name: string }): number => (foldName(a.name) < foldName(b.name) ? -1 : 1);
 const tieOf = (link: Local<'projectContact'>): Tie => ({ projectId: link.projectId, addressId: link.addressId, link });
 
 /** A project's customer, then its other contacts from A to Z. */
@@ -52,7 +51,9 @@ export async function readProjectContacts(read: Reader, projectId: string): Prom
     ...addressIds.map((addressId) => ({ projectId, addressId })),
     ...links.map(tieOf),
   ]);
-  return contacts.sort((a, b) => Number(b.customer) - Number(a.customer) || byName(a.address, b.address));
+  return contacts.sort(
+    (a, b) => Number(b.customer) - Number(a.customer) || compareNames(a.address.name, b.address.name),
+  );
 }
 
 /** An address's projects, the active ones first. */
@@ -63,7 +64,7 @@ export async function readAddressProjects(read: Reader, addressId: string): Prom
   const projectIds = [...(ownId ? [ownId] : []), ...ordered.map(({ id }) => id)];
   const found = await gather(read, [...projectIds.map((projectId) => ({ projectId, addressId })), ...links.map(tieOf)]);
   const closed = ({ project }: Involvement): number => Number(project.status === 'closed');
-  return found.sort((a, b) => closed(a) - closed(b) || byName(a.project, b.project));
+  return found.sort((a, b) => closed(a) - closed(b) || compareNames(a.project.name, b.project.name));
 }
 
 async function linksOf(read: Reader, { projectId, addressId }: Pair): Promise<Local<'projectContact'>[]> {

@@ -6,11 +6,10 @@ import { fileOf, type DocumentFile } from '@forestry/core/documents/file-fields'
 import { searchTerms } from '@forestry/core/search/fold';
 import type { LocalFile } from '../files/files';
 import type { SqlValue } from '../local/database';
-import { columnOf, filterSql, type Filter } from '../local/query';
+import { columnOf, filterSql, MAX_TERMS, type Filter } from '../local/query';
 import type { Local, Reader } from '../local/reader';
 import { withAliases } from './address-successors';
 
-const MAX_TERMS = 20;
 const MAX_TERM_LENGTH = 200;
 const ORDERS = {
   added: `${columnOf('createdAt')} DESC`,

@@ -2,6 +2,7 @@ import type { AddressValues } from '@forestry/core/addresses/address';
 import { toInstant } from '@forestry/core/calendar/zone';
 import { additionsTo } from '@forestry/core/imports/addresses/completion';
 import type { Entry, Firm, ImportEntity } from '@forestry/core/imports/subject';
+import { chunksOf } from '@forestry/core/lists/chunks';
 import type { RuleContext } from '@forestry/core/records/entity';
 import { pick, sameValue, type Values } from '@forestry/core/records/parse';
 import { RuleError } from '@forestry/core/records/problem';
@@ -36,9 +37,11 @@ async function inBatches<T>(
   progress: Progress,
   work: (batch: T[]) => Promise<void>,
 ): Promise<void> {
-  for (let done = 0; done < items.length; done += BATCH) {
-    await work(items.slice(done, done + BATCH));
-    await progress(Math.min(1, (done + BATCH) / items.length));
+  let done = 0;
+  for (const batch of chunksOf(items, BATCH)) {
+    await work(batch);
+    done += batch.length;
+    await progress(done / items.length);
   }
 }
 

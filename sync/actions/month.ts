@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@forestry/core/calendar/zone';
+import { groupBy } from '@forestry/core/lists/group-by';
 import { RuleError } from '@forestry/core/records/problem';
-import { groupBy } from '@forestry/core/reports/groups';
 import { monthIdOf, type Month } from '@forestry/core/time/month';
 import { monthPeriod, type Period } from '@forestry/core/time/periods';
 import { isLong, workedMs } from '@forestry/core/time/span';

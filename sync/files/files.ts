@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@forestry/core/calendar/zone';
 import { RuleError } from '@forestry/core/records/problem';
-import { LIMITS } from '@forestry/core/wire/limits';
+import { LIMITS, MB } from '@forestry/core/wire/limits';
 import type { Device } from '../device';
 import { DiskFullError, explainStorageError, type SqlValue } from '../local/database';
 import { downloadInPieces, dropPieces, findAbandoned } from './download';
@@ -37,8 +37,7 @@ export class Files {
   /** Takes a file into the app's own folder, and returns its key. It is uploaded once a saved record names that. */
   async add(bytes: Uint8Array): Promise<string> {
     if (bytes.length === 0) throw new RuleError([{ code: 'file_empty' }]);
-    if (bytes.length > LIMITS.fileBytes)
-      throw new RuleError([{ code: 'file_too_large', max: LIMITS.fileBytes / 2 ** 20 }]);
+    if (bytes.length > LIMITS.fileBytes) throw new RuleError([{ code: 'file_too_large', max: LIMITS.fileBytes / MB }]);
     const key = await this.device.fileStore.digest(bytes);
     await this.store(key, bytes, 'draft', this.device.clock.now()).catch(explainFailure);
     return key;

@@ -1,3 +1,4 @@
+import { groupBy } from '@forestry/core/lists/group-by';
 import { CREATION, DELETION, groupsOf, stampIn, stampsOf } from '@forestry/core/merge/stamps';
 import type { Change, Entity, RuleContext } from '@forestry/core/records/entity';
 import { pick, type Values } from '@forestry/core/records/parse';
@@ -83,11 +84,7 @@ export async function rebuild(
     const key = recordKey(entry.entity, entry.record.id);
     if (entry.record.version > (bases.get(key)?.record.version ?? -1)) bases.set(key, entry);
   }
-  const unsent = new Map<string, Queued[]>();
-  for (const queued of await itemsOf(transaction, keys)) {
-    const key = recordKey(queued.item.entity, queued.item.recordId);
-    (unsent.get(key) ?? unsent.set(key, []).get(key)!).push(queued);
-  }
+  const unsent = groupBy(await itemsOf(transaction, keys), ({ item }) => recordKey(item.entity, item.recordId));
 
   const context = await deviceContext(device, new Reader(transaction));
   const views: Entry[] = [];

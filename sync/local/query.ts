@@ -27,6 +27,9 @@ export interface Query<E extends EntityName> extends Filter<E> {
   offset?: number;
 }
 
+/** Further words of a search are ignored. */
+export const MAX_TERMS = 20;
+
 const COLUMNS: Record<string, string> = { id: 'id', version: 'version', sortName: 'sort', searchText: 'search' };
 const OPERATORS = { not: 'IS NOT', gte: '>=', gt: '>', lte: '<=', lt: '<' } as const;
 
@@ -64,7 +67,7 @@ export function filterSql<E extends EntityName>(entity: E, filter: Filter<E>, pa
   for (const [field, condition] of Object.entries<Condition>(filter.where ?? {})) {
     if (condition !== undefined) terms.push(...conditionSql(field, condition, parameters));
   }
-  for (const spellings of searchTerms(filter.search ?? '').slice(0, 20)) {
+  for (const spellings of searchTerms(filter.search ?? '').slice(0, MAX_TERMS)) {
     terms.push(`(${spellings.map(() => 'instr(search, ?)').join(' OR ')})`);
     parameters.push(...spellings);
   }

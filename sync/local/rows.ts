@@ -1,3 +1,4 @@
+import { groupBy } from '@forestry/core/lists/group-by';
 import { findEntity } from '@forestry/core/records/registry';
 import { recordKey, type EntityName, type StoredRecord } from '@forestry/core/records/types';
 import { foldName, searchText } from '@forestry/core/search/fold';
@@ -16,11 +17,8 @@ const UPSERT = `ON CONFLICT DO UPDATE SET version = excluded.version, deleted = 
   local = excluded.local, sort = excluded.sort, search = excluded.search, body = excluded.body`;
 const NO_OLDER = 'WHERE excluded.version >= held.version';
 
-function byEntity<T>(pairs: readonly (readonly [entity: string, value: T])[]): Map<string, T[]> {
-  const lists = new Map<string, T[]>();
-  for (const [entity, value] of pairs) (lists.get(entity) ?? lists.set(entity, []).get(entity)!).push(value);
-  return lists;
-}
+const idsByEntity = (keys: readonly Key[]): [entity: string, ids: string[]][] =>
+  [...groupBy(keys, ([entity]) => entity)].map(([entity, own]) => [entity, own.map(([, id]) => id)]);
 
 function keysOf(entity: string, record: StoredRecord): [sort: string | null, search: string | null] {
   const type = record.deleted && record.hidden ? undefined : findEntity(entity);
@@ -47,7 +45,8 @@ async function upsert(
 
 /** Stores what the screen shows of these records. */
 export async function storeViews(transaction: Transaction, entries: readonly Entry[]): Promise<void> {
-  for (const [entity, records] of byEntity(entries.map(({ entity, record }) => [entity, record]))) {
+  for (const [entity, own] of groupBy(entries, (entry) => entry.entity)) {
+    const records = own.map(({ record }) => record);
     await upsert(transaction, entity, records, 1);
   }
 }
@@ -85,7 +84,7 @@ const AMONG_IDS = 'WHERE id IN (SELECT value FROM json_each(?))';
 /** The versions in which the device holds these records, by `recordKey`. */
 export async function heldVersions(sql: Reading, keys: readonly Key[]): Promise<Map<string, number>> {
   const versions = new Map<string, number>();
-  for (const [entity, ids] of byEntity(keys)) {
+  for (const [entity, ids] of idsByEntity(keys)) {
     const select = `SELECT id, version FROM ${tableOf(entity)} ${AMONG_IDS}`;
     const rows = await sql.all<{ id: string; version: number }>(select, [JSON.stringify(ids)]);
     for (const { id, version } of rows) versions.set(recordKey(entity, id), version);
@@ -102,7 +101,7 @@ export async function removeBases(transaction: Transaction, keys: readonly Key[]
 }
 
 export async function removeRecords(transaction: Transaction, keys: readonly Key[]): Promise<void> {
-  for (const [entity, ids] of byEntity(keys)) {
+  for (const [entity, ids] of idsByEntity(keys)) {
     await transaction.run(`DELETE FROM ${tableOf(entity)} ${AMONG_IDS}`, [JSON.stringify(ids)]);
   }
   await removeBases(transaction, keys);

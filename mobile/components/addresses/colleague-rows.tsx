@@ -1,6 +1,6 @@
 import type { Address } from '@forestry/core/addresses/address';
 import type { Local, Reader } from '@forestry/sync/local/reader';
-import { foldName } from '@forestry/core/search/fold';
+import { compareNames, foldName } from '@forestry/core/search/fold';
 import { useNavigation, StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SectionHeading } from '@/components/ui/row';
@@ -17,7 +17,7 @@ async function readRelated(read: Reader, { id, kind, name, organisation }: Addre
       ? read.list('address', { where: { sortName: foldName(organisation), kind: 'organisation' } })
       : [];
   const people = await read.list('address', { where: { organisation: name, id: { not: id } }, limit: SHOWN });
-  return people.sort((a, b) => (foldName(a.name) < foldName(b.name) ? -1 : 1));
+  return people.sort((a, b) => compareNames(a.name, b.name));
 }
 
 /** An organisation's people, or a person's organisation. */

@@ -2,7 +2,7 @@ import type { DocumentFile } from '@forestry/core/documents/file-fields';
 import { mimeOf } from '@forestry/core/documents/file-type';
 import { isTurned } from '@forestry/core/documents/orientation';
 import { RuleError } from '@forestry/core/records/problem';
-import { LIMITS } from '@forestry/core/wire/limits';
+import { LIMITS, MB } from '@forestry/core/wire/limits';
 import type { Engine } from '@forestry/sync/engine';
 import { readUri } from '@/lib/file-store';
 import { compressPhoto } from '@/lib/photos';
@@ -29,7 +29,7 @@ export async function storeFile(
 
 /** Copies a chosen file into the app. A turned photo is set upright, and an iPhone's HEIC becomes a JPEG. */
 export async function takeIn(engine: Engine, { uri, name, size, mimeType }: PickedFile): Promise<DocumentFile> {
-  if (size > LIMITS.fileBytes) throw new RuleError([{ code: 'file_too_large', max: LIMITS.fileBytes / 2 ** 20 }]);
+  if (size > LIMITS.fileBytes) throw new RuleError([{ code: 'file_too_large', max: LIMITS.fileBytes / MB }]);
   const bytes = await readUri(uri);
   const converts = HEIC.test(name) || (mimeOf(bytes) === 'image/jpeg' && isTurned(bytes));
   // A picture that this device cannot decode is still filed, as it is.

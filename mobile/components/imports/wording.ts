@@ -1,12 +1,10 @@
 import { ImportFailure, MAX_COLUMNS, MAX_PIECES, type Place, type Remark } from '@forestry/core/imports/remarks';
-import { LIMITS } from '@forestry/core/wire/limits';
+import { LIMITS, MB } from '@forestry/core/wire/limits';
 import type { Format } from '@/lib/format';
 import { importFailures, importRemarks } from '@/locales/import-remarks';
 import { imports } from '@/locales/imports';
 import type { Translate } from '@/locales/phrase';
 import { explainError } from '@/locales/problems';
-
-const MB = 1024 * 1024;
 
 export function explainFailure(t: Translate, format: Format, error: unknown): string {
   if (!(error instanceof ImportFailure)) return explainError(t, error);

@@ -1,4 +1,4 @@
-import { groupBy } from '@forestry/core/reports/groups';
+import { groupBy } from '@forestry/core/lists/group-by';
 import type { Amount, Table } from '@forestry/core/reports/report';
 import type { Wording } from '@/components/records/kind';
 import { common } from '@/locales/common';

@@ -1,5 +1,6 @@
 import { MAX_READING_CM, MIN_READING_CM, type Reading } from '@forestry/core/timber/caliper';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import pLimit from 'p-limit';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useField, useSubmit } from '@/components/form/form';
@@ -38,8 +39,8 @@ export function DiametersField({ autoNext }: { autoNext: boolean }): ReactElemen
   useEffect(() => {
     if (!focused) return;
     // A reading that comes while the last is being saved waits its turn.
-    let turn = Promise.resolve();
-    return onReading((reading) => void (turn = turn.then(() => take(reading))));
+    const inTurn = pLimit(1);
+    return onReading((reading) => void inTurn(() => take(reading)));
   }, [focused]);
   useEffect(() => (isPaired ? seekCaliper() : undefined), [isPaired]);
 
