@@ -5,6 +5,7 @@ import { companyCommands } from './commands/company';
 import { importCommand } from './commands/import';
 import { serveCommand } from './commands/serve';
 import { timesheetCommand } from './commands/timesheet';
+import { upkeepCommands } from './commands/upkeep';
 import { userCommands } from './commands/user';
 
 const program = new Command('forestry-time-timber')
@@ -18,6 +19,7 @@ companyCommands(program);
 userCommands(program);
 importCommand(program);
 timesheetCommand(program);
+upkeepCommands(program);
 backupCommands(program);
 
 try {

@@ -3,6 +3,7 @@ import type { Api } from './api/api';
 import type { Clock } from './clock';
 import type { FileStore } from './files/file-store';
 import type { LocalDatabase } from './local/database';
+import type { Paces } from './network/pace';
 import type { StatusBoard } from './status';
 
 /** What the engine's parts work with. */
@@ -14,6 +15,7 @@ export interface Device {
   fileStore: FileStore;
   clock: Clock;
   status: StatusBoard;
+  paces: Paces;
   newId(): string;
   /** Whether files may travel now. A setting can keep them for Wi-Fi. */
   mayMoveFiles(): boolean;

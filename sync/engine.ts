@@ -6,10 +6,11 @@ import type { Device } from './device';
 import type { FileStore } from './files/file-store';
 import { Files } from './files/files';
 import { LocalDatabase, type SqlDriver, type Topic } from './local/database';
-import { readKept, readProgress, writeKept, writeProgress } from './local/kept';
+import { NOTHING_RECEIVED, readKept, readProgress, writeKept, writeProgress } from './local/kept';
 import { Reader } from './local/reader';
 import { migrate } from './local/schema';
 import { Writer, type UpdateOptions } from './local/writer';
+import { newPaces } from './network/pace';
 import { Syncer } from './network/syncer';
 import { StatusBoard } from './status';
 
@@ -46,17 +47,12 @@ export class Engine extends Reader {
       ...parts,
       database,
       status,
+      paces: newPaces(parts.clock ?? systemClock),
     };
     await migrate(database);
     let progress = await readProgress(database);
     if (!progress) {
-      const fresh = {
-        deviceId: device.newId(),
-        epoch,
-        cursor: '0',
-        upTo: 0,
-        download: { done: 0, essentialsPending: true },
-      };
+      const fresh = { deviceId: device.newId(), epoch, ...NOTHING_RECEIVED };
       await database.write((transaction) => writeProgress(transaction, fresh));
       progress = fresh;
     }

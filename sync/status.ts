@@ -2,12 +2,14 @@ import type { Progress } from './local/kept';
 
 export interface SyncStatus extends Pick<Progress, 'lastSyncAt' | 'download'> {
   /** As the last request found it. */
-  connection: 'unknown' | 'online' | 'offline' | 'unauthorized' | 'inactive';
+  connection: 'unknown' | 'online' | 'offline' | 'unauthorized' | 'inactive' | 'deactivated';
   /** How far this device's clock is ahead of the server's. */
   clockErrorMs: number;
-  /** For each file on its way, by key, the bytes that have gone or come. */
+  /** For each file that is being downloaded, by key, the bytes that have come. */
   transfers: Readonly<Record<string, number>>;
-  /** What went wrong on this device in the last try, if anything. */
+  /** The keys of the files that the server was asked for, and lacks. */
+  lacking?: readonly string[];
+  /** What went wrong in the last try, on this device or on a server that was reached. */
   fault?: unknown;
 }
 

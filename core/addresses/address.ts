@@ -76,7 +76,7 @@ export const address = defineEntity('address', {
     address.notes,
   ],
   sortName: (address) => address.name,
-  derive({ before, after }) {
+  complete({ before, after }) {
     if (before?.deleted && !after.deleted && after.mergedIntoId) after.mergedIntoId = null;
   },
   permit: crewWrites,

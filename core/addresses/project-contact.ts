@@ -11,11 +11,12 @@ declare module '../records/types' {
   }
 }
 
-/** An address's part in a project. It outlasts the address's time in the trash, so a restore brings it back. */
+/**
+ * An address's part in a project. It outlasts the address's time in the trash, so a restore brings it back.
+ * Taking a contact off a project deletes no address, so it is open to everyone, as editing one is.
+ */
 export const projectContact = defineEntity('projectContact', {
   fields,
   refs: { projectId: links('project'), addressId: links('address') },
   lookups: ['projectId', 'addressId'],
-  // Taking a contact off a project deletes no address, so it is open to everyone, as editing one is.
-  permit: () => undefined,
 });

@@ -8,6 +8,8 @@ import { parseISO } from 'date-fns/parseISO';
 export const toLocalDate = (date: string): Date => parseISO(`${date}T12:00`);
 export const fromLocalDate = (date: Date): string => formatISO(date, { representation: 'date' });
 
+export const yearOf = (date: string): number => Number(date.slice(0, 4));
+
 export const plusDays = (date: string, days: number): string => fromLocalDate(addDays(toLocalDate(date), days));
 
 export const plusMonths = (yearMonth: string, months: number): string =>

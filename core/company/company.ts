@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { defineEntity } from '../records/entity';
 import { name } from '../records/fields';
-import { nobody } from '../records/permissions';
 import type { RecordWith } from '../records/types';
 
 // prettier-ignore
@@ -20,4 +19,4 @@ declare module '../records/types' {
   }
 }
 
-export const company = defineEntity('company', { fields, essential: true, computed: true, permit: nobody });
+export const company = defineEntity('company', { fields, essential: true, computed: true });

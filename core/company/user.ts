@@ -44,11 +44,11 @@ declare module '../records/types' {
 const manages = (user: User | undefined): boolean => user?.role === 'manager' && user.active;
 
 /** Keeps a term and its history in step, whichever of the two was written. */
-function deriveTerm({ before, after, offer }: Change<User>, term: Term, from: string): void {
+function deriveTerm({ before, after }: Change<User>, term: Term, from: string): void {
   const history = HISTORY_OF[term];
   const last = after[history]?.at(-1);
   if (last && !sameValue(after[history], before?.[history])) after[term] = last.value;
-  else if (before && !offer) {
+  else if (before) {
     after[history] = before[term] === after[term] ? before[history] : historyWith(before, term, after[term], from);
   }
 }
@@ -61,32 +61,32 @@ export const user = defineEntity('user', {
     ['holidayDaysPerYear', 'holidayAllowances'],
   ],
   essential: true,
+  keepsHistory: true,
   sortName: (user) => user.name,
   readers: (user) => only(user.id, MANAGERS),
   publicFields: ['name', 'role', 'active'],
   /** A new target that comes without a date holds from today, and new holiday days from this year. */
-  derive(change, { now, timeZone }) {
+  complete(change, { now, timeZone }) {
     const today = dateIn(now, timeZone);
     deriveTerm(change, 'weeklyTargetHours', today);
     deriveTerm(change, 'holidayDaysPerYear', `${today.slice(0, 4)}-01-01`);
   },
   permit: (change, context) => (change.op === 'delete' ? FORBIDDEN : managersOnly(change, context)),
-  async check(change, context) {
-    const { before, after } = change;
+  checkStep: checkTermsAgainstApproved,
+  check({ before, after }, context) {
     if (after.id === MANAGERS) return { code: 'invalid', field: 'id' };
     if (after.startDate && after.leavingDate && after.leavingDate < after.startDate) {
       return { code: 'end_before_start', field: 'leavingDate' };
     }
     if (after.email && after.email !== before?.email) {
-      const namesakes = await context.find('user', 'email', after.email);
-      const taken =
-        namesakes.some(({ id }) => id !== after.id) || (await context.isEmailTaken?.(after.email, after.id));
+      const namesakes = context.find('user', 'email', after.email);
+      const taken = namesakes.some(({ id }) => id !== after.id) || context.isEmailTaken?.(after.email, after.id);
       if (taken) return { code: 'email_taken', field: 'email' };
     }
     if (manages(before) && !manages(after)) {
-      const managers = await context.find('user', 'role', 'manager');
+      const managers = context.find('user', 'role', 'manager');
       if (!managers.some((other) => other.id !== after.id && other.active)) return { code: 'last_manager' };
     }
-    return checkTermsAgainstApproved(change, context);
+    return undefined;
   },
 });

@@ -2,7 +2,6 @@ import { v5 as idFromName } from 'uuid';
 import { z } from 'zod';
 import { defineEntity, partOf } from '../records/entity';
 import { fileKey, id } from '../records/fields';
-import { nobody } from '../records/permissions';
 import type { RecordWith } from '../records/types';
 
 export const MAX_DOCUMENT_TEXT = 60_000;
@@ -48,5 +47,4 @@ export const documentText = defineEntity('documentText', {
   files: ['thumbnailKey'],
   lookups: ['documentId', 'fileKey'],
   search: ({ text }) => [withoutRepeats(text)],
-  permit: nobody,
 });

@@ -55,20 +55,20 @@ export const document = defineEntity('document', {
     change.after.managersOnly && !isManager(context.actor) ? FORBIDDEN : crewWrites(change, context),
 
   /** A client that sends only a new `fileKey` must not keep the old file's name and size. */
-  derive({ before, after, given }, { side }) {
+  complete({ before, after, given }, { side }) {
     if (side === 'device' || !before || before.fileKey === after.fileKey) return;
     if (given.fileName === undefined) after.fileName = undefined;
     if (given.size === undefined) after.size = undefined;
   },
 
   /** The app sends the versions itself. For a client that only replaces the key, the server keeps the history. */
-  async effects({ before, after, offer }, context) {
-    if (offer || !before || before.fileKey === after.fileKey) return;
-    const versions = await context.find('documentVersion', 'documentId', after.id);
+  effects({ before, after, foreign }, context) {
+    if (!foreign || !before || before.fileKey === after.fileKey) return;
+    const versions = context.find('documentVersion', 'documentId', after.id);
     for (const state of [before, after]) {
       if (versions.some(({ fileKey }) => fileKey === state.fileKey)) continue;
       const values = { documentId: after.id, ...fileOf(state), original: state === before };
-      await context.put('documentVersion', keptVersionId(after.id, state.fileKey), values);
+      context.put('documentVersion', keptVersionId(after.id, state.fileKey), values);
     }
   },
 });

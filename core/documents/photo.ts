@@ -24,20 +24,23 @@ export const photo = defineEntity('photo', {
   permit: crewWrites,
 
   /** The device stops at the limit. The server keeps what two devices add between them, and flags it. */
-  async check({ op, after }, context) {
-    if (op !== 'create' || context.side === 'server' || !(await context.get('logStack', after.ownerId))) return;
-    const photos = await context.find('photo', 'ownerId', after.ownerId);
+  check({ op, after }, context) {
+    if (op !== 'create' || context.side === 'server' || !context.get('logStack', after.ownerId)) return;
+    const photos = context.find('photo', 'ownerId', after.ownerId);
     return photos.length < MAX_STACK_PHOTOS ? undefined : { code: 'photo_limit' };
   },
 
-  async effects({ after }, context) {
-    const stack = await context.get('logStack', after.ownerId);
+  effects({ after }, context) {
+    const stack = context.get('logStack', after.ownerId);
     if (!stack) return;
-    const photoIds = (await context.find('photo', 'ownerId', stack.id)).map(({ id }) => id).sort();
+    const photoIds = context
+      .find('photo', 'ownerId', stack.id)
+      .map(({ id }) => id)
+      .sort();
     if (sameValue(photoIds, stack.photoIds)) return;
-    await context.put('logStack', stack.id, { photoIds });
+    context.put('logStack', stack.id, { photoIds });
     if (photoIds.length > Math.max(MAX_STACK_PHOTOS, stack.photoIds.length)) {
-      await context.flag({ entity: 'logStack', id: stack.id }, { code: 'photo_limit', otherId: after.id });
+      context.flag({ entity: 'logStack', id: stack.id }, { code: 'photo_limit', otherId: after.id });
     }
   },
 });

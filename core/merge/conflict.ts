@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { toInstant } from '../calendar/zone';
 import { MANAGERS, only } from '../records/audience';
 import { defineEntity } from '../records/entity';
 import { id, instant, text } from '../records/fields';
@@ -41,11 +42,24 @@ declare module '../records/types' {
 
 export const conflict = defineEntity('conflict', {
   fields,
+  notice: true,
   lookups: ['recordId'],
   readers: ({ kept, lost }) => only(kept.userId, lost.userId, MANAGERS),
   parent: ({ entity, recordId }) => ({ entity: entity as EntityName, id: recordId }),
-  permit({ op, after, offer }, { actor }) {
+  permit({ after }, { actor }) {
     const involved = actor.role === 'manager' || actor.id === after.kept.userId || actor.id === after.lost.userId;
-    return involved && (op === 'delete' || offer) ? undefined : FORBIDDEN;
+    return involved ? undefined : FORBIDDEN;
   },
 });
+
+export type Clash = Pick<Conflict, 'kind' | 'kept' | 'lost' | 'code'>;
+
+export const sideOf = (values: ConflictSide['values'], userId: string, at: number): ConflictSide => ({
+  values,
+  userId,
+  at: toInstant(at),
+});
+
+export function clashOf(kind: Clash['kind'], mineWins: boolean, mine: ConflictSide, theirs: ConflictSide): Clash {
+  return mineWins ? { kind, kept: mine, lost: theirs } : { kind, kept: theirs, lost: mine };
+}

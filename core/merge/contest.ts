@@ -1,51 +1,93 @@
 import type { Edit } from './read-item';
-import { CREATION, stampIn, stampsOf } from './stamps';
-import type { Row, Writer } from './store';
+import { originOf, stampIn, stampsOf } from './stamps';
+import type { Author, Moment, Origin, Row } from './store';
 
-export interface Sender {
-  user: string;
-  device: string | undefined;
-  /** The last version that the company kept when it was last restored from a backup. */
-  restoredVersion: number | undefined;
-}
+/** Why an edit wins or loses one group of fields. These are the rows of the table in docs/architecture.md. */
+export type Reason =
+  /** The stored value is from the same person on the same device. */
+  | 'own value'
+  /** The author had the stored value on screen. */
+  | 'seen value'
+  /** The stored value is one that the author saw, after a change that was taken back. */
+  | 'value is back'
+  /** The server's order decides for this type, and the author had not seen the stored value. */
+  | 'server order'
+  | 'later'
+  | 'earlier';
 
 /** An edit weighed against what is stored, for one group of fields. */
 export interface Contest {
   group: string;
+  reason: Reason;
   wins: boolean;
-  /** The edit's stamp for this group. */
-  at: number;
-  /** The two authors knew of each other, so a lost value is no conflict. */
-  known: boolean;
   /** The edit follows the stored value, whatever the clocks say. */
   follows: boolean;
+  /** The author knew of the stored value, so replacing it is no conflict. */
+  known: boolean;
+  /** The edit's stamp for this group. */
+  at: number;
   storedAt: number;
-  writer: Writer;
+  origin: Origin;
 }
 
-export const isSinceRestore = (writer: Writer, { restoredVersion }: Sender): boolean =>
-  restoredVersion !== undefined && writer.version > restoredVersion && writer.was === undefined;
+export const isSameAuthor = (a: Author, b: Author): boolean => a.user === b.user && a.device === b.device;
 
-export function contest(row: Row, edit: Edit, sender: Sender, group: string): Contest {
-  const { writers } = row.history;
-  const writer = writers[group] ?? writers[CREATION]!;
+/** A client that names no version is taken to have had the newest. */
+const hadVersion = (edit: Edit, version: number): boolean => (edit.baseVersion ?? Infinity) >= version;
+
+/** Whether the author's copy held that write. Only the app says which stamps it showed. */
+export function hadReceived(edit: Edit, group: string, { at, version }: Moment): boolean {
+  return hadVersion(edit, version) && (!edit.seen || stampIn(edit.seen, group) >= at);
+}
+
+function sawStoredValue(edit: Edit, group: string, storedAt: number, origin: Origin): boolean {
+  if (!edit.seen) return false;
+  const seenAt = stampIn(edit.seen, group);
+  if (seenAt !== storedAt) return seenAt > storedAt;
+  // Two people's values can bear one stamp, so the version must fit too. A value that came back after a restore has
+  // a newer version than anyone saw.
+  return hadVersion(edit, origin.version) || origin.was !== undefined;
+}
+
+/** A stack that two people moved to Measured goes on to Ready with no conflict. Any other shared value is also theirs. */
+function isOwnValue(edit: Edit, group: string, origin: Origin): boolean {
+  if (edit.author.device === undefined) return false;
+  const seconders = origin.seconders ?? [];
+  const isAuthor = (other: Author): boolean => isSameAuthor(other, edit.author);
+  if (edit.entity.stepwise?.includes(group)) return isAuthor(origin) || seconders.some(isAuthor);
+  return isAuthor(origin) && seconders.every((seconder) => hadReceived(edit, group, seconder));
+}
+
+/** On equal stamps the device id decides. Without one, the later to arrive wins. */
+function isLater(edit: Edit, at: number, storedAt: number, origin: Origin): boolean {
+  if (at !== storedAt) return at > storedAt;
+  return (edit.author.device ?? '') >= (origin.device ?? '');
+}
+
+function reasonToFollow(edit: Edit, group: string, storedAt: number, origin: Origin): Reason | undefined {
+  if (isOwnValue(edit, group, origin)) return 'own value';
+  if (sawStoredValue(edit, group, storedAt, origin)) return 'seen value';
+  const saysWhatItSaw = edit.baseVersion !== undefined;
+  if (saysWhatItSaw && origin.sameAs && hadReceived(edit, group, origin.sameAs)) return 'value is back';
+  return undefined;
+}
+
+export function contest(row: Row, edit: Edit, group: string): Contest {
+  const origin = originOf(row, group);
   const storedAt = stampIn(stampsOf(row.record), group);
+  const sentAt = edit.groupStamps?.[group] ?? edit.at;
+  const pastStored = Math.max(sentAt, storedAt + 1);
+  const weighed = { group, storedAt, origin };
 
-  if (edit.offer) {
-    const at = stampIn(edit.offer.stamps, group);
-    const rival = isSinceRestore(writer, sender);
-    const wins = at > storedAt || (at === storedAt && !rival && edit.offer.version > (writer.was ?? writer.version));
-    return { group, wins, at, known: !rival || at <= (writer.over ?? 0), follows: false, storedAt, writer };
+  const following = reasonToFollow(edit, group, storedAt, origin);
+  if (following) return { ...weighed, reason: following, wins: true, follows: true, known: true, at: pastStored };
+
+  // Another client says only which version it had. That decides whether to flag, and not who wins.
+  const known = !edit.seen && hadVersion(edit, origin.version);
+  const later = isLater(edit, sentAt, storedAt, origin);
+  if (edit.entity.serverOrder) {
+    const at = known && !later ? pastStored : sentAt;
+    return { ...weighed, reason: 'server order', wins: known, follows: false, known, at };
   }
-
-  const own = sender.device !== undefined && writer.device === sender.device && writer.user === sender.user;
-  const hadVersion = (edit.baseVersion ?? Infinity) >= writer.version;
-  const seenAt = edit.seen ? stampIn(edit.seen, group) : -1;
-  const follows = own || seenAt > storedAt || (seenAt === storedAt && (hadVersion || writer.was !== undefined));
-  const known = follows || (!edit.seen && hadVersion);
-  // On equal stamps the device id decides. Without one, the later to arrive wins.
-  const later = edit.at > storedAt || (edit.at === storedAt && (sender.device ?? '') >= (writer.device ?? ''));
-  const wins = edit.entity.serverOrder ? known : follows || later;
-  const at = wins && (follows || !later) ? Math.max(edit.at, storedAt + 1) : edit.at;
-  return { group, wins, at, known, follows, storedAt, writer };
+  return { ...weighed, reason: later ? 'later' : 'earlier', wins: later, follows: false, known, at: sentAt };
 }

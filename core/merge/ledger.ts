@@ -1,70 +1,89 @@
-import { toInstant } from '../calendar/zone';
-import { EVERYONE, narrow, type Audience } from '../records/audience';
-import type { EffectContext, Entity, MaybePromise } from '../records/entity';
-import { resolve } from '../records/judge';
+import { DAY_MS, toInstant } from '../calendar/zone';
+import { groupBy } from '../lists/group-by';
+import { EVERYONE, MANAGERS, narrow, only, type Audience } from '../records/audience';
+import type { EffectContext, Entity } from '../records/entity';
+import { NotLoaded, withLoading } from '../records/loading';
 import type { Problem } from '../records/problem';
-import { entityOf, findEntity, referrersOf } from '../records/registry';
+import { ENTITIES, entityOf, findEntity, referrersOf } from '../records/registry';
+import { TotalChanges } from '../records/totals';
 import type { Actor, EntityName, Input, RecordOf, RecordRef, StoredRecord } from '../records/types';
-import { conflict } from './conflict';
-import { sideOf, type Clash } from './merge';
+import { LIMITS } from '../wire/limits';
+import { conflict, sideOf, type Clash } from './conflict';
 import { CREATION } from './stamps';
-import type { History, Row, Store } from './store';
+import type { Lineage, Row, Store } from './store';
 import { WorkingSet } from './working-set';
+
+export const TRASH_MS = LIMITS.trashDays * DAY_MS;
 
 export interface LedgerOptions {
   store: Store;
   actor: Actor;
   now: number;
   timeZone: string;
-  /** The company's highest version so far. */
-  lastVersion: number;
-  restoredVersion: number | undefined;
+  /** Higher than all that the company has had. */
+  firstVersion: number;
   newId(): string;
 }
 
-/** One company's records during one writing transaction. It issues versions and keeps audiences right. */
+/** One company's records during one writing transaction. It issues versions, and keeps audiences and totals right. */
 export class Ledger implements EffectContext {
   readonly side = 'server';
+  readonly entities = ENTITIES;
   readonly actor: Actor;
   readonly now: number;
   readonly timeZone: string;
   readonly store: Store;
-  readonly restoredVersion: number | undefined;
   readonly rows: WorkingSet;
-  lastVersion: number;
-  private readonly newId: () => string;
+  private readonly answers = new Map<string, boolean>();
+  private totalledWrites = 0;
 
-  constructor({ store, actor, now, timeZone, lastVersion, restoredVersion, newId }: LedgerOptions) {
-    this.store = store;
-    this.actor = actor;
-    this.now = now;
-    this.timeZone = timeZone;
-    this.lastVersion = lastVersion;
-    this.restoredVersion = restoredVersion;
-    this.newId = newId;
-    this.rows = new WorkingSet(store);
+  constructor(private readonly options: LedgerOptions) {
+    this.store = options.store;
+    this.actor = options.actor;
+    this.now = options.now;
+    this.timeZone = options.timeZone;
+    this.rows = new WorkingSet(options.store);
   }
 
-  /** A timestamp in microseconds that is higher than all before it, even if the clock went back. */
   get nextVersion(): number {
-    return Math.max(this.now * 1000, this.lastVersion + 1);
+    return this.options.firstVersion + this.rows.writes.length;
   }
 
-  get<E extends EntityName>(entity: E, id: string): MaybePromise<RecordOf<E> | undefined> {
-    const row = this.rows.row(entityOf(entity), id);
-    return (row instanceof Promise ? row.then((loaded) => loaded?.record) : row?.record) as MaybePromise<RecordOf<E>>;
+  /** Work that throws leaves nothing behind. */
+  attempt<T>(work: () => T): T {
+    const count = this.rows.writes.length;
+    try {
+      return work();
+    } catch (thrown) {
+      this.rows.rollBackTo(count);
+      throw thrown;
+    }
   }
 
-  find<E extends EntityName>(entity: E, field: string, value: string): MaybePromise<readonly RecordOf<E>[]> {
-    return this.rows.find(entityOf(entity), field, value) as unknown as MaybePromise<readonly RecordOf<E>[]>;
+  /** Runs work that reads or writes records, and loads those that it asks for. */
+  run<T>(work: () => T): Promise<T> {
+    return withLoading(() => this.attempt(work));
   }
 
-  has(entity: EntityName, field: string, value: string): Promise<boolean> {
+  get<E extends EntityName>(entity: E, id: string): RecordOf<E> | undefined {
+    const record = this.rows.row(entityOf(entity), id)?.record;
+    return record?.erased ? undefined : (record as RecordOf<E> | undefined);
+  }
+
+  find<E extends EntityName>(entity: E, field: string, value: string): readonly RecordOf<E>[] {
+    return this.rows.find(entityOf(entity), field, value) as readonly RecordOf<E>[];
+  }
+
+  has(entity: EntityName, field: string, value: string): boolean {
     return this.rows.has(entityOf(entity), field, value);
   }
 
-  isEmailTaken(email: string, userId: string): Promise<boolean> {
-    return this.store.isEmailTaken(email, userId);
+  isEmailTaken(email: string, userId: string): boolean {
+    return this.ask(`e-mail ${email} ${userId}`, () => this.store.isEmailTaken(email, userId));
+  }
+
+  mayUseFile(key: string): boolean {
+    return this.ask(`file ${key}`, () => this.store.mayUseFile(key));
   }
 
   /** The fields that every new record gets. */
@@ -74,61 +93,108 @@ export class Ledger implements EffectContext {
     return { id, version: 0, updatedAt: instant, companyId, createdBy, createdAt: instant };
   }
 
-  async put<E extends EntityName>(name: E, id: string, values: Input<E>): Promise<void> {
+  put<E extends EntityName>(name: E, id: string, values: Input<E>): void {
     const entity = entityOf(name);
-    const row = await this.rows.row(entity, id);
-    const history = row?.history ?? { writers: { [CREATION]: { user: this.actor.id, version: this.nextVersion } } };
-    await this.write(entity, { ...(row?.record ?? this.blank(id, this.now)), ...values }, history, row);
+    const row = this.rows.row(entity, id);
+    if (row && !row.record.erased) this.write(entity, { ...row.record, ...values }, row.lineage);
+    else {
+      const origin = { user: this.actor.id, version: this.nextVersion };
+      this.write(entity, { ...this.blank(id, this.now), ...values }, { writers: { [CREATION]: origin } });
+    }
   }
 
-  async flag(ref: RecordRef, { code }: Problem): Promise<void> {
+  flag(ref: RecordRef, { code }: Problem): void {
     const side = sideOf({}, this.actor.id, this.now);
-    await this.keep(ref, { kind: 'limit', kept: side, lost: side, code });
+    this.keep(ref, { kind: 'limit', kept: side, lost: side, code });
   }
 
   /** Keeps a losing value as a conflict record. */
-  keep({ entity, id }: RecordRef, clash: Clash): Promise<void> {
-    return this.put('conflict', this.newId(), { entity, recordId: id, ...clash });
+  keep({ entity, id }: RecordRef, clash: Clash): void {
+    const conflictId = this.options.newId();
+    const origin = { user: this.actor.id, version: this.nextVersion };
+    const record = { ...this.blank(conflictId, this.now), entity, recordId: id, ...clash };
+    this.place(conflict, record, { writers: { [CREATION]: origin } }, undefined, this.now);
   }
 
-  /** Stores a record under the next version. */
-  async write(entity: Entity, record: StoredRecord, history: History, before: Row | undefined): Promise<Row> {
-    record.version = this.lastVersion = this.nextVersion;
-    const audience = entity.inherits ? await this.inheritedAudience(entity, record) : ownAudience(entity, record);
+  /** Stores a record under the next version. If it is deleted, its time in the trash counts from `deleteArrivedAt`. */
+  write(entity: Entity, record: StoredRecord, lineage: Lineage, deleteArrivedAt = this.now): void {
+    this.place(entity, record, lineage, this.rows.row(entity, record.id), deleteArrivedAt);
+  }
+
+  /** The records that are part of this one, and its conflicts. */
+  partsOf(parent: Entity, id: string): Row[] {
+    const parts = referrersOf(parent.name, 'partOf').flatMap(({ entity, field }) =>
+      this.rows.rowsBy(entity, field, id),
+    );
+    const conflicts = this.rows.rowsBy(conflict, 'recordId', id).filter(({ record }) => record.entity === parent.name);
+    return [...parts, ...conflicts];
+  }
+
+  /** Brings the totals up to date with all that has been written, and returns those that it concerned. */
+  async addUpTotals(): Promise<RecordRef[]> {
+    const changes = new TotalChanges();
+    for (const { entity, before, after } of this.rows.writes.slice(this.totalledWrites)) {
+      if (entity.addsTo) changes.note(entity, before?.record, after.record);
+    }
+    for (const [name, totals] of groupBy(changes.touched, ({ entity }) => entity)) {
+      await this.rows.preload(
+        entityOf(name),
+        totals.map(({ id }) => id),
+      );
+      for (const { id, of } of totals) {
+        const moved = changes.appliedTo(id, this.get(name, id));
+        if (Object.keys(moved).length > 0) this.put(name, id, { ...of, ...moved });
+      }
+    }
+    this.totalledWrites = this.rows.writes.length;
+    return changes.touched;
+  }
+
+  private place(entity: Entity, record: StoredRecord, lineage: Lineage, before: Row | undefined, since: number): void {
+    record.version = this.nextVersion;
+    if (record.seal) record.seal = undefined;
+    const audience = this.audienceOf(entity, record, before);
     const moved = before !== undefined && before.audience !== audience;
-    const row: Row = { entity: entity.name, record, audience, narrowed: moved || !!before?.narrowed, history };
-    this.rows.put(entity, row);
-    if (moved) await this.rewriteParts(entity, record.id);
-    return row;
+    const inTrash = record.deleted && !record.erased;
+    this.rows.put(entity, {
+      entity: entity.name,
+      record,
+      audience,
+      narrowed: moved || !!before?.narrowed,
+      lineage: entity.keepsHistory && before ? { ...lineage, logged: true } : lineage,
+      eraseAt: inTrash ? Math.min(before?.eraseAt ?? Infinity, since + TRASH_MS) : undefined,
+    });
+    // A record's parts follow its audience. Each gets a new version, so that devices gain or drop it.
+    for (const part of moved ? this.partsOf(entity, record.id) : []) {
+      if (!part.record.erased) this.write(entityOf(part.entity), { ...part.record }, part.lineage);
+    }
   }
 
-  private async inheritedAudience(entity: Entity, record: StoredRecord): Promise<Audience> {
-    let audience = ownAudience(entity, record);
-    for (const parent of await this.parentsOf(entity, record)) {
+  private audienceOf(entity: Entity, record: StoredRecord, before: Row | undefined): Audience {
+    // An erased record no longer has the fields from which its readers follow.
+    if (record.erased && before) return before.audience;
+    if (record.erased && entity.notice) return only(MANAGERS);
+    let audience = entity.readers?.(record) ?? EVERYONE;
+    for (const parent of entity.inherits ? parentsOf(entity, record) : []) {
       const type = findEntity(parent.entity);
-      audience = narrow(audience, (type && (await this.rows.row(type, parent.id))?.audience) ?? EVERYONE);
+      audience = narrow(audience, (type && this.rows.row(type, parent.id)?.audience) ?? EVERYONE);
     }
     return audience;
   }
 
-  private async parentsOf(entity: Entity, record: StoredRecord): Promise<RecordRef[]> {
-    const parents = entity.parent ? [entity.parent(record)] : [];
-    for (const [field, reference] of entity.references) {
-      const id = record[field];
-      const target = reference.kind === 'partOf' && typeof id === 'string' && (await resolve(reference, id, this));
-      if (target) parents.push({ entity: target.entity, id: target.record.id });
-    }
-    return parents;
-  }
-
-  /** A record's parts and conflicts follow its audience. Each gets a new version, so that devices gain or drop it. */
-  private async rewriteParts(parent: Entity, id: string): Promise<void> {
-    for (const { entity, field } of [...referrersOf(parent.name, 'partOf'), { entity: conflict, field: 'recordId' }]) {
-      for (const row of await this.rows.rowsBy(entity, field, id)) {
-        await this.write(entity, { ...row.record }, row.history, row);
-      }
-    }
+  private ask(question: string, load: () => Promise<boolean>): boolean {
+    const answer = this.answers.get(question);
+    if (answer === undefined) throw new NotLoaded(async () => this.answers.set(question, await load()));
+    return answer;
   }
 }
 
-const ownAudience = (entity: Entity, record: StoredRecord): Audience => entity.readers?.(record) ?? EVERYONE;
+/** Each record that this one could be part of. Where a reference can name several types, the strictest holds. */
+export function parentsOf(entity: Entity, record: StoredRecord): RecordRef[] {
+  const parents = entity.parent ? [entity.parent(record)] : [];
+  for (const [field, { kind, to }] of entity.references) {
+    const id = record[field];
+    if (kind === 'partOf' && typeof id === 'string') parents.push(...to.map((name) => ({ entity: name, id })));
+  }
+  return parents;
+}

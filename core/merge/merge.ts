@@ -1,108 +1,163 @@
-import { toInstant } from '../calendar/zone';
 import { pick, sameValue, type Values } from '../records/parse';
-import type { Conflict, ConflictSide } from './conflict';
-import { contest, isSinceRestore, type Contest, type Sender } from './contest';
+import type { Stamps } from '../records/types';
+import { clashOf, sideOf, type Clash } from './conflict';
+import { contest, isSameAuthor, type Contest } from './contest';
+import { findWithdrawal, originAfter, originWithSeconder, saySame } from './origins';
 import type { Edit } from './read-item';
-import { CREATION, DELETION, fieldsOf, groupsOf } from './stamps';
-import type { Row } from './store';
+import { DELETION, fieldsOf, groupsOf } from './stamps';
+import type { Origin, Row } from './store';
 
-export type Clash = Pick<Conflict, 'kind' | 'kept' | 'lost' | 'code'>;
-
+/** What an edit makes of a stored record, by stamps alone. The rules come after. */
 export interface Merged {
-  /** The edit's values that win. */
+  /** The values that win. `deleted` is among them if the edit sets it. */
   values: Values;
-  /** What the record's `deleted` becomes, if the edit sets it. */
-  deleted?: boolean;
-  won: Contest[];
-  /** Groups in which a value of this edit lost. */
-  lost: Contest[];
+  /** The new stamps of the groups that it wins. */
+  stamps: Stamps;
+  origins: Record<string, Origin>;
+  /** The fields in which it replaces a value that its author had not seen. */
+  unseen: string[];
+  /** A value of this edit lost. */
+  loses: boolean;
+  /** The edit took back its author's own part in a value, which stands because a colleague wrote it too. */
+  stands: boolean;
   clashes: Clash[];
 }
 
-export const sideOf = (values: Values, userId: string, at: number): ConflictSide => ({
-  values,
-  userId,
-  at: toInstant(at),
-});
-
-function clashOf(kind: Clash['kind'], wins: boolean, mine: ConflictSide, theirs: ConflictSide): Clash {
-  return wins ? { kind, kept: mine, lost: theirs } : { kind, kept: theirs, lost: mine };
+/** Settles an edit against the stored record, group by group. `version` is the one that the result will get. */
+export function merge(row: Row, edit: Edit, version: number): Merged {
+  const merging = new Merging(row, edit, version);
+  for (const group of groupsOf(edit.entity, Object.keys(edit.values))) merging.editGroup(group);
+  if (edit.op === 'delete') {
+    if (row.record.deleted) merging.deleteAgain();
+    else merging.delete();
+  } else if (row.record.deleted) merging.editDeleted();
+  return merging.merged;
 }
 
-/** Settles an edit against the stored record, group by group. It decides by stamps alone; the rules come after. */
-export function merge(row: Row, edit: Edit, sender: Sender): Merged {
-  const merged: Merged = { values: {}, won: [], lost: [], clashes: [] };
-  for (const group of groupsOf(edit.entity, Object.keys(edit.values))) mergeGroup(row, edit, sender, group, merged);
-  if (edit.op === 'delete' || edit.offer?.deleted) mergeDelete(row, edit, sender, merged);
-  else if (row.record.deleted) mergeIntoDeleted(row, edit, sender, merged);
-  return merged;
-}
+class Merging {
+  readonly merged: Merged = {
+    values: {},
+    stamps: {},
+    origins: {},
+    unseen: [],
+    loses: false,
+    stands: false,
+    clashes: [],
+  };
 
-function mergeGroup(row: Row, edit: Edit, sender: Sender, group: string, merged: Merged): void {
-  const creates = edit.op === 'create' && !edit.offer;
-  // Two devices can make the same record, such as a task's next occurrence. The second yields to edits made since.
-  if (creates && row.history.writers[group]) return;
-  const fields = fieldsOf(edit.entity, group);
-  const given = fields.filter((field) => edit.values[field] !== undefined);
-  const values = pick(edit.values, given);
-  const changed = given.filter((field) => !sameValue(values[field], row.record[field]));
-  const result = contest(row, edit, sender, group);
-  // The app keeps an incidental value that loses by other means, such as a file's version. Other clients do not.
-  const unkept = !result.wins && edit.op === 'update' && !edit.seen;
-  const differs = changed.some((field) => unkept || !edit.entity.incidental?.includes(field));
-  if (changed.length === 0 && (creates || (edit.offer && result.at === result.storedAt))) return;
+  constructor(
+    private readonly row: Row,
+    private readonly edit: Edit,
+    private readonly version: number,
+  ) {}
 
-  if (result.wins) {
-    Object.assign(merged.values, values);
-    merged.won.push(result);
+  editGroup(group: string): void {
+    const { row, edit, merged } = this;
+    const fields = fieldsOf(edit.entity, group);
+    const given = pick(
+      edit.values,
+      fields.filter((field) => edit.values[field] !== undefined),
+    );
+    const changed = Object.keys(given).filter((field) => !sameValue(given[field], row.record[field]));
+    // Two devices can make the same record, such as a task's next occurrence. The second yields to edits made since.
+    const editedSinceMade = row.lineage.writers[group] !== undefined;
+    if (edit.op === 'create' && (editedSinceMade || changed.length === 0)) return;
+
+    const result = contest(row, edit, group);
+    // A device that makes a record has not seen another device's version of it.
+    const known = edit.op === 'create' && edit.author.device !== undefined ? result.follows : result.known;
+    const stored = pick(row.record, fields);
+    const whole = { ...stored, ...given };
+    if (this.withdraw(result, whole)) return;
+    if (!known && saySame(edit, group, whole, stored)) return this.second(result, given, whole);
+    if (result.wins) this.win(result, given, whole);
+
+    const knowinglyReplaced = result.wins && known;
+    if (knowinglyReplaced || !changed.some((field) => this.isWorthKeeping(field, result))) return;
+    if (!result.wins) merged.loses = true;
+    const theirs = sideOf(stored, result.origin.user, result.storedAt);
+    merged.clashes.push(clashOf('edit', result.wins, sideOf(given, edit.author.user, result.at), theirs));
   }
-  // A device that makes a record has not seen another device's version of it.
-  const known = creates && sender.device !== undefined ? result.follows : result.known;
-  if (!differs || (known && (result.wins || edit.offer))) return;
-  if (!result.wins) merged.lost.push(result);
-  const theirs = sideOf(pick(row.record, fields), result.writer.user, result.storedAt);
-  merged.clashes.push(clashOf('edit', result.wins, sideOf(values, sender.user, result.at), theirs));
-}
 
-function mergeDelete(row: Row, edit: Edit, sender: Sender, merged: Merged): void {
-  const own = contest(row, edit, sender, DELETION);
-  if (row.record.deleted || (edit.offer && !own.wins)) {
-    if (own.at > own.storedAt) merged.won.push(own);
-    return;
+  /** A delete stands against every group at once. */
+  delete(): void {
+    const { row, edit, merged } = this;
+    const deletion = contest(row, edit, DELETION);
+    const all = Object.keys(row.lineage.writers).map((group) => contest(row, edit, group));
+    const rivals = all.filter(({ wins, known }) => !wins || !known);
+    const wins = rivals.every((rival) => rival.wins);
+    const at = wins ? Math.max(...all.map((result) => result.at)) : deletion.at;
+    if (wins) this.win({ ...deletion, at }, { deleted: true });
+    else merged.loses = true;
+    if (wins && edit.undoWith) merged.origins[DELETION]!.unmade = true;
+    if (rivals.length === 0) return;
+
+    const latest = rivals.reduce((a, b) => (b.storedAt > a.storedAt ? b : a));
+    const fields = rivals.flatMap(({ group }) => (group === DELETION ? [] : fieldsOf(edit.entity, group)));
+    const theirs = sideOf({ ...pick(row.record, fields), deleted: false }, latest.origin.user, latest.storedAt);
+    merged.clashes.push(clashOf('delete', wins, sideOf({ deleted: true }, edit.author.user, at), theirs));
   }
-  // A delete stands against every group at once.
-  const all = Object.keys(row.history.writers).map((group) => contest(row, edit, sender, group));
-  const rivals = edit.offer
-    ? all.filter(({ writer }) => isSinceRestore(writer, sender)).map((c) => ({ ...c, wins: own.at > c.storedAt }))
-    : all.filter(({ wins, known }) => !wins || !known);
-  const wins = rivals.every((rival) => rival.wins);
-  const at = edit.offer || !wins ? own.at : Math.max(...all.map((c) => c.at));
-  if (wins) {
-    merged.deleted = true;
-    merged.won.push({ ...own, at });
-  } else merged.lost.push(own);
-  if (rivals.length === 0) return;
 
-  const latest = rivals.reduce((a, b) => (b.storedAt > a.storedAt ? b : a));
-  const fields = rivals.flatMap(({ group }) => (group === DELETION ? [] : fieldsOf(edit.entity, group)));
-  const theirs = sideOf({ ...pick(row.record, fields), deleted: false }, latest.writer.user, latest.storedAt);
-  merged.clashes.push(clashOf('delete', wins, sideOf({ deleted: true }, sender.user, at), theirs));
-}
+  deleteAgain(): void {
+    const result = contest(this.row, this.edit, DELETION);
+    if (!result.known) this.second(result, { deleted: true });
+  }
 
-function mergeIntoDeleted(row: Row, edit: Edit, sender: Sender, merged: Merged): void {
-  const result = contest(row, edit, sender, DELETION);
-  // An offer that never saw the delete carries the creation's stamp here, and so loses in silence.
-  if (edit.offer && (!result.wins || result.at === edit.offer.stamps[CREATION])) return;
-  if (result.wins) {
-    merged.deleted = false;
-    merged.won.push(result);
-  } else if (edit.op === 'create' && merged.won.length === 0) return;
-  else merged.lost.push(result);
+  editDeleted(): void {
+    const { row, edit, merged } = this;
+    const result = contest(row, edit, DELETION);
+    const back = { deleted: false };
+    const onlyUndeletes = edit.undeletes && Object.keys(edit.values).length === 0;
+    if (onlyUndeletes && this.withdraw(result, back)) return;
+    // One person's Undo took back the record that their tick made. A colleague's tick makes it all the same.
+    if (edit.op === 'create' && result.origin.unmade) {
+      return this.win({ ...result, known: true, at: Math.max(result.at, result.storedAt + 1) }, back);
+    }
+    const bringsNothingNew = edit.op === 'create' && Object.keys(merged.stamps).length === 0;
+    if (!result.wins && bringsNothingNew) return;
+    if (result.wins) this.win(result, back);
+    else merged.loses = true;
 
-  const meant = edit.undeletes || edit.op === 'create';
-  if (result.wins && (meant ? result.known : result.follows)) return;
-  const mine = sideOf({ ...edit.values, deleted: false }, sender.user, result.at);
-  merged.clashes.push(
-    clashOf('delete', result.wins, mine, sideOf({ deleted: true }, result.writer.user, result.storedAt)),
-  );
+    const meansToBringBack = edit.undeletes || edit.op === 'create';
+    const knowinglyBroughtBack = result.wins && (meansToBringBack ? result.known : result.follows);
+    if (knowinglyBroughtBack) return;
+    const mine = sideOf({ ...edit.values, ...back }, edit.author.user, result.at);
+    const theirs = sideOf({ deleted: true }, result.origin.user, result.storedAt);
+    merged.clashes.push(clashOf('delete', result.wins, mine, theirs));
+  }
+
+  /** The app keeps an incidental value that loses by other means, such as a file's version. Other clients do not. */
+  private isWorthKeeping(field: string, { wins }: Contest): boolean {
+    const { entity, op, foreign } = this.edit;
+    return !entity.incidental?.includes(field) || (!wins && op === 'update' && foreign);
+  }
+
+  private win(result: Contest, given: Values, whole = given): void {
+    const { row, edit, merged } = this;
+    Object.assign(merged.values, given);
+    merged.stamps[result.group] = result.at;
+    merged.origins[result.group] = originAfter(row, edit, result, whole, this.version);
+    if (!result.known) merged.unseen.push(...fieldsOf(edit.entity, result.group));
+  }
+
+  /** Two people wrote the same without knowing of each other. Both are remembered, since one may take theirs back. */
+  private second(result: Contest, given: Values, whole = given): void {
+    const { row, edit, merged } = this;
+    if (result.wins) this.win(result, given, whole);
+    else if (isSameAuthor(result.origin, edit.author)) return;
+    merged.origins[result.group] = originWithSeconder(row, edit, result, whole, this.version);
+  }
+
+  private withdraw(result: Contest, whole: Values): boolean {
+    const { row, edit, merged } = this;
+    const withdrawal = findWithdrawal(row, edit, result, whole, this.version);
+    if (!withdrawal) return false;
+    merged.stands = true;
+    merged.origins[result.group] = withdrawal.origin;
+    if (withdrawal.heir) {
+      Object.assign(merged.values, withdrawal.heir.values);
+      merged.stamps[result.group] = withdrawal.heir.at;
+    }
+    return true;
+  }
 }

@@ -6,10 +6,12 @@ import { findEntity } from '../records/registry';
 import type { Stamps } from '../records/types';
 import type { Op } from '../wire/messages';
 import { CREATION, DELETION } from './stamps';
+import type { Author } from './store';
 
 /** An outbox item that is well formed, with its stamp on the server's clock. */
 export interface Edit {
   itemId: string | undefined;
+  author: Author;
   entity: Entity;
   recordId: string;
   op: Op;
@@ -17,40 +19,50 @@ export interface Edit {
   /** An update that brings a deleted record back. */
   undeletes: boolean;
   at: number;
-  sentStamp: number | undefined;
-  baseVersion: number | undefined;
-  seen: Stamps | undefined;
-  seenUpTo: number | undefined;
-  needs: readonly unknown[] | undefined;
-  offer: Offer | undefined;
+  /** The stamps of those groups that were written at another time than `at`. */
+  groupStamps?: Stamps;
+  sentStamp?: number;
+  baseVersion?: number;
+  seen?: Stamps;
+  seenUpTo?: number;
+  undoWith?: string;
+  /** It comes from a client other than the app. */
+  foreign: boolean;
 }
 
-/** What an offered record was before the restore. */
-export interface Offer {
-  stamps: Stamps;
-  version: number;
-  deleted: boolean;
-  createdBy: string;
-  createdAt: string;
-}
-
-export interface Clocks {
+/** Who sent a request, and how their clock stands to the server's. */
+export interface Sender {
+  author: Author;
   now: number;
   /** How far the sender's clock is behind the server's. */
   shiftMs: number;
 }
 
-const isObject = (value: unknown): value is Values =>
+/** What every item has, whatever its payload. */
+export interface ItemHead {
+  entity: Entity;
+  recordId: string;
+  op: Op;
+  payload: Values;
+  /** The item as it came. */
+  sent: Values;
+}
+
+export const isObject = (value: unknown): value is Values =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 const invalid = (field: string): Problem => ({ code: 'invalid', field });
 const isCount = (value: unknown): value is number => Number.isSafeInteger(value) && (value as number) >= 0;
-const countOf = (value: unknown): number | undefined => (isCount(value) ? value : undefined);
+export const countOf = (value: unknown): number | undefined => (isCount(value) ? value : undefined);
 
-export const itemIdOf = (item: unknown): string | undefined => (isObject(item) && isId(item.id) ? item.id : undefined);
-export const entityNameOf = (item: unknown): string => (isObject(item) && isId(item.entity) ? item.entity : '');
-export const recordIdOf = (item: unknown): string => (isObject(item) && isId(item.recordId) ? item.recordId : '');
+export const isProblem = (read: object): read is Problem => 'code' in read;
 
-function readStamps(entity: Entity, value: unknown, latest: number): Stamps | undefined {
+/** A field of an item that should hold an id, if it does. */
+export function idIn(item: unknown, field: string): string | undefined {
+  const value = isObject(item) ? item[field] : undefined;
+  return isId(value) ? value : undefined;
+}
+
+export function readStamps(entity: Entity, value: unknown, latest = Infinity): Stamps | undefined {
   if (!isObject(value)) return undefined;
   const stamps: Stamps = {};
   for (const [group, at] of Object.entries(value)) {
@@ -60,23 +72,7 @@ function readStamps(entity: Entity, value: unknown, latest: number): Stamps | un
   return stamps;
 }
 
-/** A stamp that is lifted above a value its author saw may run a little ahead of the clock. */
-const LIFT_ALLOWANCE_MS = 1000;
-
-function readOffer(entity: Entity, payload: Values, sentStamp: number, now: number): Offer | undefined {
-  const createdAt = instant.safeParse(payload.createdAt).data;
-  if (!isId(payload.createdBy) || !createdAt) return undefined;
-  const latest = now + LIFT_ALLOWANCE_MS;
-  return {
-    stamps: { [CREATION]: Math.min(sentStamp, latest), ...readStamps(entity, payload.stamps, latest) },
-    version: countOf(payload.version) ?? 0,
-    deleted: payload.deleted === true,
-    createdBy: payload.createdBy,
-    createdAt,
-  };
-}
-
-export function readItem(item: unknown, { now, shiftMs }: Clocks): Edit | Problem {
+export function readHead(item: unknown): ItemHead | Problem {
   if (!isObject(item)) return invalid('item');
   const { op, recordId } = item;
   const entity = typeof item.entity === 'string' ? findEntity(item.entity) : undefined;
@@ -86,19 +82,25 @@ export function readItem(item: unknown, { now, shiftMs }: Clocks): Edit | Proble
   if (!isId(recordId)) return invalid('recordId');
   if (op !== 'create' && op !== 'update' && op !== 'delete') return invalid('op');
   if (!isObject(payload)) return invalid('payload');
+  return { entity, recordId, op, payload, sent: item };
+}
 
-  const sentStamp =
-    payload.updatedAt === undefined ? undefined : Date.parse(instant.safeParse(payload.updatedAt).data!);
+/** `NaN` if the payload's `updatedAt` is no instant. */
+export function readStamp({ updatedAt }: Values): number | undefined {
+  return updatedAt === undefined ? undefined : Date.parse(instant.safeParse(updatedAt).data ?? '');
+}
+
+export function readEdit({ entity, recordId, op, payload, sent }: ItemHead, sender: Sender): Edit | Problem {
+  const { author, now, shiftMs } = sender;
+  const sentStamp = readStamp(payload);
   if (Number.isNaN(sentStamp)) return invalid('updatedAt');
-  const offer = item.offer === true && op === 'create' ? readOffer(entity, payload, sentStamp ?? 0, now) : undefined;
-  if (item.offer === true && !offer) return invalid('offer');
-
-  // An offer of a record's public part is not a whole record.
-  const parse = op === 'create' && !offer ? parseRecord : parsePatch;
+  const parse = op === 'create' ? parseRecord : parsePatch;
   const parsed = op === 'delete' ? { values: {} } : parse(entity, payload);
   if (parsed.problems) return parsed.problems[0];
+  const seen = readStamps(entity, sent.seen);
   return {
-    itemId: item.id ?? undefined,
+    itemId: (sent.id as string | null) ?? undefined,
+    author,
     entity,
     recordId,
     op,
@@ -106,10 +108,10 @@ export function readItem(item: unknown, { now, shiftMs }: Clocks): Edit | Proble
     undeletes: op === 'update' && payload.deleted === false,
     at: sentStamp === undefined ? now : Math.max(0, Math.min(sentStamp + shiftMs, now)),
     sentStamp,
-    baseVersion: countOf(item.baseVersion),
-    seen: readStamps(entity, item.seen, Infinity),
-    seenUpTo: countOf(item.seenUpTo),
-    needs: Array.isArray(item.needs) ? item.needs : undefined,
-    offer,
+    baseVersion: countOf(sent.baseVersion),
+    seen,
+    seenUpTo: countOf(sent.seenUpTo),
+    undoWith: idIn(sent, 'undoWith'),
+    foreign: !seen,
   };
 }

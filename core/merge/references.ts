@@ -1,83 +1,109 @@
 import { toInstant } from '../calendar/zone';
+import { getOrInsert } from '../lists/get-or-insert';
 import { mayRead } from '../records/audience';
-import type { Change, Entity } from '../records/entity';
-import { newValueOf, resolve, type Target } from '../records/judge';
-import type { Problem } from '../records/problem';
-import { entityOf, referrersOf } from '../records/registry';
+import type { Change, Entity, Reference } from '../records/entity';
+import { newValueOf } from '../records/judge';
+import { RuleError, type Problem } from '../records/problem';
+import { ENTITIES, entityOf, referrersOf } from '../records/registry';
 import type { StoredRecord } from '../records/types';
+import { sideOf } from './conflict';
 import type { Ledger } from './ledger';
-import { sideOf } from './merge';
+import { stampsBefore } from './origins';
 import type { Edit } from './read-item';
-import { DELETION, stampIn, stampsOf } from './stamps';
+import { DELETION, originOf, stampIn, stampsOf } from './stamps';
+import type { Row } from './store';
 
-/** Checks the records and files that a change newly names. Returns the deleted records that it needs back. */
-export async function checkReferences(
-  entity: Entity,
-  change: Change<StoredRecord>,
-  ledger: Ledger,
-): Promise<Problem | Target[]> {
-  const needed: Target[] = [];
-  for (const [field, { to, kind }] of entity.references) {
+export function targetOf({ to }: Reference, id: string, ledger: Ledger): Row | undefined {
+  for (const name of to) {
+    const row = ledger.rows.row(entityOf(name), id);
+    if (row) return row;
+  }
+  return undefined;
+}
+
+const idSharers = new Map<Entity, Entity[]>();
+
+/** The other types that a reference to this one can name too, as a photo's owner is a stack, a task or a document. */
+export function idSharersOf(entity: Entity): Entity[] {
+  return getOrInsert(idSharers, entity, () => {
+    const targets = ENTITIES.flatMap(({ references }) => references.map(([, { to }]) => to));
+    const names = new Set(targets.filter((to) => to.includes(entity.name)).flat());
+    return [...names].filter((name) => name !== entity.name).map(entityOf);
+  });
+}
+
+/** A task with a document's id would take over that document's photos. */
+export const isIdTaken = (entity: Entity, id: string, ledger: Ledger): boolean =>
+  idSharersOf(entity).some((other) => ledger.rows.row(other, id));
+
+/** Checks the records and files that a change newly names. */
+export function checkReferences(entity: Entity, change: Change<StoredRecord>, ledger: Ledger): Problem | undefined {
+  for (const [field, reference] of entity.references) {
     const id = newValueOf(field, change);
     if (id === undefined) continue;
-    let row;
-    for (const name of to) row ??= await ledger.rows.row(entityOf(name), id);
+    const row = targetOf(reference, id, ledger);
     const reachable = row && (mayRead(row.audience, ledger.actor) || entityOf(row.entity).publicFields);
     if (!row || !reachable) return { code: 'missing_reference', field };
-    if (row.record.deleted && kind !== 'links' && !change.after.deleted) {
-      // After a restore, the parts of a deleted record come back as they were: under it.
-      if (!change.offer || kind === 'uses') needed.push(row);
-    }
+    if (row.record.erased && reference.kind !== 'links') return { code: 'erased', field };
   }
   for (const field of entity.files ?? []) {
     const key = change.after[field];
     const fresh = typeof key === 'string' && key !== change.before?.[field];
-    if (fresh && !(await ledger.store.mayUseFile(key))) return { code: 'file_missing', field };
+    if (fresh && !ledger.mayUseFile(key)) return { code: 'file_missing', field };
   }
-  return needed;
+  return undefined;
 }
 
-/** A delete never strands someone's offline work: the record comes back, flagged, with what it needs in turn. */
-export async function revive(target: Target, at: number, ledger: Ledger): Promise<void> {
-  const entity = entityOf(target.entity);
-  const row = (await ledger.rows.row(entity, target.record.id))!;
-  if (!row.record.deleted) return;
-  const stamps = stampsOf(row.record);
+/** A delete never strands someone's offline work: what the change newly needs comes back, flagged. */
+export function reviveTargets(entity: Entity, change: Change<StoredRecord>, at: number, ledger: Ledger): void {
+  for (const [field, reference] of change.after.deleted ? [] : entity.references) {
+    const id = reference.kind === 'links' ? undefined : newValueOf(field, change);
+    const target = id === undefined ? undefined : targetOf(reference, id, ledger);
+    if (target?.record.erased) throw new RuleError([{ code: 'erased', field }]);
+    if (target?.record.deleted) revive(target, at, ledger);
+  }
+}
+
+/** Brings a deleted record back, flagged, with what it needs in turn. */
+export function revive(row: Row, at: number, ledger: Ledger): void {
+  const { record: before, lineage } = row;
+  const entity = entityOf(row.entity);
+  const stamps = stampsOf(before);
+  const deleter = originOf(row, DELETION);
   const deletedAt = stampIn(stamps, DELETION);
-  const stamp = Math.max(at, deletedAt + 1, Date.parse(row.record.updatedAt));
-  const { writers } = row.history;
-  const record = {
-    ...row.record,
+  const stamp = Math.max(at, deletedAt + 1, Date.parse(before.updatedAt));
+  const user = ledger.actor.id;
+  const after = {
+    ...before,
     deleted: undefined,
     deletedAt: undefined,
     updatedAt: toInstant(stamp),
+    updatedBy: user,
     stamps: { ...stamps, [DELETION]: stamp },
   };
-  const writer = { user: ledger.actor.id, version: ledger.nextVersion };
-  await ledger.write(entity, record, { ...row.history, writers: { ...writers, [DELETION]: writer } }, row);
-  await ledger.keep(
-    { entity: entity.name, id: record.id },
+  const origin = { user, version: ledger.nextVersion, earlier: stampsBefore({ origin: deleter, storedAt: deletedAt }) };
+  ledger.write(entity, after, { ...lineage, writers: { ...lineage.writers, [DELETION]: origin } });
+  ledger.keep(
+    { entity: entity.name, id: before.id },
     {
       kind: 'revived',
-      kept: sideOf({ deleted: false }, ledger.actor.id, at),
-      lost: sideOf({ deleted: true }, writers[DELETION]?.user ?? record.createdBy, deletedAt),
+      kept: sideOf({ deleted: false }, user, at),
+      lost: sideOf({ deleted: true }, deleter.user, deletedAt),
     },
   );
-  for (const [field, reference] of entity.references) {
-    const id = row.record[field];
-    const parent = reference.kind !== 'links' && typeof id === 'string' && (await resolve(reference, id, ledger));
-    if (parent) await revive(parent, at, ledger);
-  }
+  reviveTargets(entity, { op: 'update', before, after, given: {}, unseen: [] }, at, ledger);
 }
 
-/** A part, such as a photo, that someone else added to a record without its deleter seeing it. */
-export async function findUnseenPart(edit: Edit, ledger: Ledger): Promise<StoredRecord | undefined> {
-  const { seenUpTo } = edit;
+/** The live parts that people have added to a record, such as photos. */
+export function addedPartsOf(parent: Entity, id: string, ledger: Ledger): Row[] {
+  return referrersOf(parent.name, 'partOf')
+    .flatMap(({ entity, field }) => (entity.computed ? [] : ledger.rows.rowsBy(entity, field, id)))
+    .filter(({ record }) => !record.deleted);
+}
+
+/** A part that someone else added to a record without its deleter seeing it. */
+export function findUnseenPart({ entity, recordId, seenUpTo }: Edit, ledger: Ledger): StoredRecord | undefined {
   if (seenUpTo === undefined) return undefined;
-  for (const { entity, field } of referrersOf(edit.entity.name, 'partOf')) {
-    const parts = entity.computed ? [] : await ledger.rows.find(entity, field, edit.recordId);
-    const part = parts.find(({ version, createdBy }) => version > seenUpTo && createdBy !== ledger.actor.id);
-    if (part) return part;
-  }
-  return undefined;
+  const parts = addedPartsOf(entity, recordId, ledger).map(({ record }) => record);
+  return parts.find(({ version, createdBy }) => version > seenUpTo && createdBy !== ledger.actor.id);
 }

@@ -1,5 +1,7 @@
+import { toInstant } from '../calendar/zone';
 import type { Entity } from '../records/entity';
 import type { RecordBase, Stamps } from '../records/types';
+import type { Origin, Row } from './store';
 
 /** The group that stands for every group not written since the record was made. */
 export const CREATION = '*';
@@ -11,11 +13,19 @@ export const stampsOf = (record: Pick<RecordBase, 'stamps' | 'updatedAt'>): Stam
 
 export const stampIn = (stamps: Stamps, group: string): number => stamps[group] ?? stamps[CREATION] ?? 0;
 
+export const latestOf = (stamps: Stamps): string => toInstant(Math.max(...Object.values(stamps)));
+
+export const originOf = ({ lineage: { writers } }: Row, group: string): Origin => writers[group] ?? writers[CREATION]!;
+
 /** The fields of a group. Those of the creation are all fields. */
 export function fieldsOf(entity: Entity, group: string): string[] {
   if (group === DELETION) return [DELETION];
   return [...entity.groupOf].filter(([, of]) => of === group || group === CREATION).map(([field]) => field);
 }
+
+/** Those of a group's fields in which a difference is worth a conflict. */
+export const weightyFieldsOf = (entity: Entity, group: string): string[] =>
+  fieldsOf(entity, group).filter((field) => !entity.incidental?.includes(field));
 
 export function groupsOf(entity: Entity, fields: readonly string[]): string[] {
   return [...new Set(fields.map((field) => entity.groupOf.get(field)))].filter((group) => group !== undefined);

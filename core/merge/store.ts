@@ -1,26 +1,50 @@
 import type { Audience } from '../records/audience';
 import type { Entity } from '../records/entity';
+import type { Values } from '../records/parse';
 import type { EntityName, StoredRecord } from '../records/types';
 import type { Verdict } from '../wire/messages';
 
-/** Who wrote a group of fields, and in which version. */
-export interface Writer {
+export interface Author {
   user: string;
   device?: string;
+}
+
+/** One write of a group of fields: its stamp, and the version in which the server stored it. */
+export interface Moment {
+  at: number;
   version: number;
-  /** The version that the value had before a restore, if it came back as an offer. */
+}
+
+/** Someone who wrote the value in force too, without having seen it. `values` are the group's fields as they gave them. */
+export interface Seconder extends Author, Moment {
+  values: Values;
+}
+
+/** Where the value of a group of fields came from. */
+export interface Origin extends Author {
+  version: number;
+  /** It came back after a restore, and had this version before. */
   was?: number;
-  /** For an edit after a restore: the stamp of the newest value from before it that has been weighed against it. */
-  over?: number;
+  /** The stamps of the last few values before this one. */
+  earlier?: number[];
+  /** The value before this one, if it was short. Writing that again takes this one back. */
+  replaced?: Moment & { values: Values };
+  /** This is an earlier value again, so whoever saw that one has seen this one. */
+  sameAs?: Moment;
+  seconders?: Seconder[];
+  /** Of a delete: it was part of an Undo, which took back the making of the record. */
+  unmade?: boolean;
 }
 
 /** What the server knows about a record and keeps to itself. */
-export interface History {
+export interface Lineage {
   /** By group. `*` is the creation, and stands for every group that has not been written since. */
-  writers: Record<string, Writer>;
+  writers: Record<string, Origin>;
   /** The id and the uncorrected stamp of the item that made the record, by which a repeat is known. */
   itemId?: string;
   sentStamp?: number;
+  /** The change log holds the record's beginning. Until its first change, a record is its own history. */
+  logged?: boolean;
 }
 
 export interface Row {
@@ -29,7 +53,9 @@ export interface Row {
   audience: Audience;
   /** The record once had readers who are not in its audience now. They are sent a tombstone. */
   narrowed: boolean;
-  history: History;
+  lineage: Lineage;
+  /** When the content of a deleted record is to be erased. */
+  eraseAt?: number;
 }
 
 export type Receipt = Pick<Verdict, 'id' | 'status' | 'code' | 'message' | 'field'>;
@@ -45,4 +71,6 @@ export interface Store {
   /** Whether the file is there, and the actor uploaded it or may read it. */
   mayUseFile(key: string): Promise<boolean>;
   isEmailTaken(email: string, userId: string): Promise<boolean>;
+  /** Whether the record bears this server's seal, on a version that the server no longer has in its history. */
+  hasLost(entity: Entity, record: StoredRecord): Promise<boolean>;
 }

@@ -1,44 +1,78 @@
-import type { Entity, MaybePromise } from '../records/entity';
+import { getOrInsert } from '../lists/get-or-insert';
+import type { Entity } from '../records/entity';
+import { NotLoaded } from '../records/loading';
 import type { StoredRecord } from '../records/types';
 import type { Row, Store } from './store';
+
+/** The records whose field has one value. */
+interface Matches {
+  /** With the deleted ones. */
+  ids: Set<string>;
+  /** The live ones, listed when a rule first asks. */
+  records?: StoredRecord[];
+}
 
 interface Shelf {
   /** `null` is a record known not to exist. */
   rows: Map<string, Row | null>;
-  changed: Set<string>;
-  /** By field and value: the live records found so far. */
-  found: Map<string, Map<string, readonly StoredRecord[]>>;
+  /** By field and value. */
+  matches: Map<string, Map<unknown, Matches>>;
+  /** By field and value: whether a stored record has it. Any write of this type makes that uncertain. */
+  samples: Map<string, boolean>;
+  /** The ids that have been written, each with how often. */
+  written: Map<string, number>;
 }
 
-/** The records that one batch reads and writes. Each is loaded once, and stored once at the end. */
+export interface Write {
+  entity: Entity;
+  before: Row | undefined;
+  after: Row;
+}
+
+/** The records that one transaction reads and writes. Each is loaded once, and stored once at the end. */
 export class WorkingSet {
+  /** In order. */
+  readonly writes: Write[] = [];
   private readonly shelves = new Map<Entity, Shelf>();
 
   constructor(private readonly store: Store) {}
 
-  row(entity: Entity, id: string): MaybePromise<Row | undefined> {
-    const { rows } = this.shelf(entity);
-    const row = rows.get(id);
-    return row === undefined ? this.preload(entity, [id]).then(() => rows.get(id) ?? undefined) : (row ?? undefined);
+  row(entity: Entity, id: string): Row | undefined {
+    const row = this.shelf(entity).rows.get(id);
+    if (row === undefined) throw new NotLoaded(() => this.preload(entity, [id]));
+    return row ?? undefined;
   }
 
-  find(entity: Entity, field: string, value: string): MaybePromise<readonly StoredRecord[]> {
-    const found = this.foundBy(entity, field);
-    return found.get(value) ?? this.preloadBy(entity, field, [value]).then(() => found.get(value)!);
+  /** The list is only good until the next write of that type. */
+  find(entity: Entity, field: string, value: string): readonly StoredRecord[] {
+    const matches = this.matchesOf(entity, field, value);
+    matches.records ??= this.rowsBy(entity, field, value).flatMap(({ record }) => (record.deleted ? [] : record));
+    return matches.records;
   }
 
   /** Like `find`, but with the deleted ones, and as rows. */
-  async rowsBy(entity: Entity, field: string, value: string): Promise<Row[]> {
-    return this.overlay(entity, await this.store.loadBy(entity, field, [value])).filter(
-      ({ record }) => record[field] === value,
-    );
+  rowsBy(entity: Entity, field: string, value: string): Row[] {
+    return [...this.matchesOf(entity, field, value).ids].map((id) => this.row(entity, id)!);
   }
 
-  async has(entity: Entity, field: string, value: string): Promise<boolean> {
-    const { rows, changed } = this.shelf(entity);
-    const stored = await this.store.sampleBy(entity, field, value, changed.size + 1);
-    if (stored.some((id) => !changed.has(id))) return true;
-    return [...changed].map((id) => rows.get(id)!.record).some((record) => !record.deleted && record[field] === value);
+  has(entity: Entity, field: string, value: string): boolean {
+    const { rows, written, samples } = this.shelf(entity);
+    for (const id of written.keys()) {
+      const { record } = rows.get(id)!;
+      if (!record.deleted && record[field] === value) return true;
+    }
+    // The answer depends on which stored records have been overwritten by now.
+    const question = `${field} ${value} ${written.size}`;
+    const found = samples.get(question);
+    if (found !== undefined) return found;
+    const overwritten = new Set(written.keys());
+    throw new NotLoaded(async () => {
+      const stored = await this.store.sampleBy(entity, field, value, overwritten.size + 1);
+      samples.set(
+        question,
+        stored.some((id) => !overwritten.has(id)),
+      );
+    });
   }
 
   async preload(entity: Entity, ids: Iterable<string>): Promise<void> {
@@ -51,55 +85,68 @@ export class WorkingSet {
   }
 
   async preloadBy(entity: Entity, field: string, values: Iterable<string>): Promise<void> {
-    const found = this.foundBy(entity, field);
-    const lists = new Map<unknown, StoredRecord[]>();
-    for (const value of values) if (!found.has(value)) lists.set(value, []);
-    if (lists.size === 0) return;
-    const loaded = await this.store.loadBy(entity, field, [...lists.keys()] as string[]);
-    for (const { record } of this.overlay(entity, loaded)) if (!record.deleted) lists.get(record[field])?.push(record);
-    for (const [value, list] of lists) found.set(value as string, list);
+    const { rows, written, matches } = this.shelf(entity);
+    const known = getOrInsert(matches, field, () => new Map());
+    const missing = [...values].filter((value) => !known.has(value));
+    if (missing.length === 0) return;
+    const loaded = await this.store.loadBy(entity, field, missing);
+    const fresh = new Map<unknown, Matches>(missing.map((value) => [value, { ids: new Set() }]));
+    for (const row of loaded) if (!written.has(row.record.id)) rows.set(row.record.id, row);
+    for (const id of [...loaded.map(({ record }) => record.id), ...written.keys()]) {
+      fresh.get(rows.get(id)!.record[field])?.ids.add(id);
+    }
+    for (const [value, found] of fresh) known.set(value, found);
   }
 
-  put(entity: Entity, row: Row): void {
-    const { rows, changed, found } = this.shelf(entity);
-    const { record } = row;
-    const before = rows.get(record.id)?.record;
-    rows.set(record.id, row);
-    changed.add(record.id);
-    // Lists are replaced and never changed, since a rule may be walking one.
-    for (const [field, lists] of found) {
-      const left = before && lists.get(before[field] as string);
-      if (left)
-        lists.set(
-          before[field] as string,
-          left.filter(({ id }) => id !== record.id),
-        );
-      const joined = !record.deleted && lists.get(record[field] as string);
-      if (joined) lists.set(record[field] as string, [...joined, record]);
+  put(entity: Entity, after: Row): void {
+    const shelf = this.shelf(entity);
+    const { id } = after.record;
+    const before = shelf.rows.get(id) ?? undefined;
+    this.writes.push({ entity, before, after });
+    shelf.written.set(id, (shelf.written.get(id) ?? 0) + 1);
+    replace(shelf, id, before, after);
+  }
+
+  /** Takes back all but the first `count` writes. */
+  rollBackTo(count: number): void {
+    for (const { entity, before, after } of this.writes.splice(count).reverse()) {
+      const shelf = this.shelf(entity);
+      const { id } = after.record;
+      const times = shelf.written.get(id)! - 1;
+      if (times > 0) shelf.written.set(id, times);
+      else shelf.written.delete(id);
+      replace(shelf, id, after, before);
     }
   }
 
   changedRows(): Row[] {
-    return [...this.shelves.values()].flatMap(({ rows, changed }) => [...changed].map((id) => rows.get(id)!));
+    return this.writes.flatMap(({ entity, after }) => (this.row(entity, after.record.id) === after ? after : []));
   }
 
-  /** Loaded rows, with this batch's own changes in their place. */
-  private overlay(entity: Entity, loaded: readonly Row[]): Row[] {
-    const { rows, changed } = this.shelf(entity);
-    const untouched = loaded.filter(({ record }) => !changed.has(record.id));
-    for (const row of untouched) rows.set(row.record.id, row);
-    return [...untouched, ...[...changed].map((id) => rows.get(id)!)];
-  }
-
-  private foundBy(entity: Entity, field: string): Map<string, readonly StoredRecord[]> {
-    const { found } = this.shelf(entity);
-    if (!found.has(field)) found.set(field, new Map());
-    return found.get(field)!;
+  private matchesOf(entity: Entity, field: string, value: string): Matches {
+    const matches = this.shelf(entity).matches.get(field)?.get(value);
+    if (!matches) throw new NotLoaded(() => this.preloadBy(entity, field, [value]));
+    return matches;
   }
 
   private shelf(entity: Entity): Shelf {
-    let shelf = this.shelves.get(entity);
-    if (!shelf) this.shelves.set(entity, (shelf = { rows: new Map(), changed: new Set(), found: new Map() }));
-    return shelf;
+    return getOrInsert(this.shelves, entity, newShelf);
+  }
+}
+
+const newShelf = (): Shelf => ({ rows: new Map(), matches: new Map(), samples: new Map(), written: new Map() });
+
+function replace(shelf: Shelf, id: string, old: Row | undefined, row: Row | undefined): void {
+  shelf.rows.set(id, row ?? null);
+  for (const [field, byValue] of shelf.matches) {
+    const left = old && byValue.get(old.record[field]);
+    if (left) {
+      left.ids.delete(id);
+      left.records = undefined;
+    }
+    const joined = row && byValue.get(row.record[field]);
+    if (!joined) continue;
+    joined.ids.add(id);
+    if (!row.record.deleted) joined.records?.push(row.record);
   }
 }

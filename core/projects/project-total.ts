@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { defineEntity } from '../records/entity';
 import { id } from '../records/fields';
-import { nobody } from '../records/permissions';
 import type { RecordWith } from '../records/types';
 
 const fields = { projectId: id, workedMs: z.number(), cost: z.number() };
@@ -16,4 +15,4 @@ declare module '../records/types' {
 
 export const projectTotalId = (projectId: string): string => `total:${projectId}`;
 
-export const projectTotal = defineEntity('projectTotal', { fields, computed: true, permit: nobody });
+export const projectTotal = defineEntity('projectTotal', { fields, computed: true });

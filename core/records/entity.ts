@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import type { Op } from '../wire/messages';
-import type { Audience } from './audience';
+import { MANAGERS, only, type Audience } from './audience';
 import type { Problem } from './problem';
 import type { Actor, EntityName, Input, RecordOf, RecordRef, StoredRecord } from './types';
 
-export type MaybePromise<T> = T | Promise<T>;
 type Field<R> = keyof R & string;
 
 /** What a rule may look at. It is the device's database there, and the company's records on the server. */
@@ -13,34 +12,34 @@ export interface RuleContext {
   actor: Actor;
   now: number;
   timeZone: string;
-  /** Finds deleted records too. */
-  get<E extends EntityName>(entity: E, id: string): MaybePromise<RecordOf<E> | undefined>;
+  /** Every record type, for a rule that spans several. */
+  entities: readonly Entity[];
+  /** Finds deleted records too, until they are erased. */
+  get<E extends EntityName>(entity: E, id: string): RecordOf<E> | undefined;
   /** The records, not deleted, whose field has that value. Fast for a field in `lookups`. */
-  find<E extends EntityName>(entity: E, field: Field<RecordOf<E>>, value: string): MaybePromise<readonly RecordOf<E>[]>;
+  find<E extends EntityName>(entity: E, field: Field<RecordOf<E>>, value: string): readonly RecordOf<E>[];
   /** Whether `find` would find any, without loading them all. */
-  has<E extends EntityName>(entity: E, field: Field<RecordOf<E>>, value: string): MaybePromise<boolean>;
+  has<E extends EntityName>(entity: E, field: Field<RecordOf<E>>, value: string): boolean;
   /** Only the server knows the accounts of other companies. */
-  isEmailTaken?(email: string, userId: string): Promise<boolean>;
+  isEmailTaken?(email: string, userId: string): boolean;
 }
 
 export interface EffectContext extends RuleContext {
   /** Writes in the server's own name: no permission is checked, and a person's edit always replaces it. */
-  put<E extends EntityName>(entity: E, id: string, values: Input<E>): Promise<void>;
+  put<E extends EntityName>(entity: E, id: string, values: Input<E>): void;
   /** Flags a record that was kept although it breaks a rule. */
-  flag(ref: RecordRef, problem: Problem): Promise<void>;
+  flag(ref: RecordRef, problem: Problem): void;
 }
 
 export interface Change<R> {
   op: Op;
   before: R | undefined;
-  /** The record as it will be. `derive` fills it in. */
+  /** The record as it will be. `complete` and `derive` fill it in. */
   after: R;
   /** The fields as the author gave them. */
   given: Partial<R>;
   /** Fields that someone else changed without the author seeing it. */
   unseen: readonly string[];
-  /** The record comes back after a restore, so the steps that led to it are not replayed. */
-  offer: boolean;
   /** On the server: the edit is from a client other than the app, which sends none of the records that go with it. */
   foreign?: boolean;
 }
@@ -49,7 +48,7 @@ export interface Reference {
   to: readonly EntityName[];
   /**
    * `uses`: the target cannot be deleted, and comes back if it was.
-   * `partOf`: the record has the target's readers, and brings it back if it was deleted.
+   * `partOf`: the record has the target's readers, brings it back if it was deleted, and is erased with it.
    * `links`: the target may be deleted.
    */
   kind: 'uses' | 'partOf' | 'links';
@@ -57,6 +56,30 @@ export interface Reference {
 export const uses = (...to: EntityName[]): Reference => ({ to, kind: 'uses' });
 export const partOf = (...to: EntityName[]): Reference => ({ to, kind: 'partOf' });
 export const links = (...to: EntityName[]): Reference => ({ to, kind: 'links' });
+
+/**
+ * A type whose records belong to the month of the person in `userId`. Only that person and managers read and write
+ * them, a submitted month locks them, a submission waits for them, managers hear when one is refused, and they keep
+ * their history.
+ */
+export interface InMonths<R> {
+  /** The `YYYY-MM` of each month in which a change shows. */
+  touchedBy(change: Change<R>): readonly string[];
+  /** The records of one person's month. */
+  findIn(month: { id: string; userId: string; yearMonth: string }, context: RuleContext): readonly R[];
+  /** Such a record keeps its month from being submitted. */
+  isUnfinished?(record: R): boolean;
+}
+
+/** What one record adds to a total, which is a computed record. */
+export interface Share {
+  entity: EntityName;
+  id: string;
+  /** The total's fields that say what it is the total of. */
+  of: Record<string, string>;
+  /** By the total's field. Each has two decimals at most. */
+  amounts: Record<string, number>;
+}
 
 export interface Declaration<R> {
   /** The fields that people write. */
@@ -73,6 +96,8 @@ export interface Declaration<R> {
   serverOrder?: boolean;
   /** Only the server writes these records, from others. */
   computed?: boolean;
+  /** The server makes these records to tell people something, and they delete one to settle it. */
+  notice?: boolean;
   /** An update of a record that does not exist yet starts from these values. */
   implicit?(id: string): Partial<R>;
   refs?: { [F in Field<R>]?: Reference };
@@ -80,13 +105,15 @@ export interface Declaration<R> {
   files?: readonly Field<R>[];
   /** Up to two text fields that `find` looks up by index. Changing them needs a server migration. */
   lookups?: readonly Field<R>[];
-  /**
-   * Further indexes on the device. One that starts with a lookup field serves that lookup too.
-   * One that starts with `version` holds only the records that have not come back from the server.
-   */
+  /** Further indexes on the device. One that starts with a lookup field serves that lookup too. */
   indexes?: readonly (readonly Field<R>[])[];
   /** Comes first in a download, because Today or Emergency needs it. */
   essential?: boolean;
+  /** The server logs who changed what, and when. */
+  keepsHistory?: boolean;
+  inMonths?: InMonths<R>;
+  /** The server keeps the sum, and a device lays its unsent changes on top. A deleted record adds nothing. */
+  addsTo?(record: R): Share | undefined;
   /** The texts that search looks through. */
   search?(record: R): readonly (string | null | undefined)[];
   /** The name by which lists sort it, A to Z. */
@@ -102,16 +129,25 @@ export interface Declaration<R> {
     payload: Partial<R>,
     context: RuleContext,
   ): readonly (readonly [EntityName, field: string, value: string])[];
-  /** Fills in what follows from the written fields. */
-  derive?(change: Change<R>, context: RuleContext): MaybePromise<void>;
+
+  // These three are about one person's step from `before` to `after`.
+  /** Fills in what follows from who made the change and when, such as the rate of that day. */
+  complete?(change: Change<R>, context: RuleContext): void;
   /** Whether this person may make this change. */
-  permit(change: Change<R>, context: RuleContext): MaybePromise<Problem | undefined>;
+  permit?(change: Change<R>, context: RuleContext): Problem | undefined;
+  /** Whether this is an allowed step, such as from one status to the next. It runs for deletes too. */
+  checkStep?(change: Change<R>, context: RuleContext): Problem | undefined;
+
+  // These three hold for a record however it came about, so they also run when it returns after a restore.
+  /** Fills in what follows from the fields. */
+  derive?(change: Change<R>, context: RuleContext): void;
   /** Whether the record is sound as a whole. It runs for deletes too. */
-  check?(change: Change<R>, context: RuleContext): MaybePromise<Problem | undefined>;
-  /** Unsent records, besides those it refers to, that this change must wait for. */
-  waitsFor?(record: R, context: RuleContext): MaybePromise<readonly RecordRef[]>;
+  check?(change: Change<R>, context: RuleContext): Problem | undefined;
   /** What the server changes in other records once this change is in. */
-  effects?(change: Change<R>, context: EffectContext): MaybePromise<void>;
+  effects?(change: Change<R>, context: EffectContext): void;
+
+  /** Unsent records, besides those it refers to, that this change must wait for. */
+  waitsFor?(record: R, context: RuleContext): readonly RecordRef[];
 }
 
 export interface Entity extends Declaration<StoredRecord> {
@@ -126,9 +162,20 @@ export interface Entity extends Declaration<StoredRecord> {
   inherits: boolean;
 }
 
+function withMonthRules(declaration: Declaration<StoredRecord>): Declaration<StoredRecord> {
+  return {
+    ...declaration,
+    fixed: ['userId', ...(declaration.fixed ?? [])],
+    refs: { userId: uses('user'), ...declaration.refs },
+    readers: (record) => only(record.userId as string, MANAGERS),
+    keepsHistory: true,
+  };
+}
+
 /** Declares a record type for the forms, the device, the server and the in-memory `Api` alike. */
 export function defineEntity<E extends EntityName>(name: E, typed: Declaration<RecordOf<E>>): Entity {
-  const declaration = typed as unknown as Declaration<StoredRecord>;
+  const given = typed as unknown as Declaration<StoredRecord>;
+  const declaration = given.inMonths ? withMonthRules(given) : given;
   const groupOf = new Map(Object.keys(declaration.fields).map((field) => [field, field]));
   for (const group of declaration.together ?? []) for (const field of group) groupOf.set(field, group[0]!);
   const references = Object.entries(declaration.refs ?? {}) as [string, Reference][];

@@ -1,6 +1,8 @@
+import { findLock, findLockedMonths } from '../time/month-lock';
 import type { Change, Entity, Reference, RuleContext } from './entity';
 import { sameValue } from './parse';
-import type { Problem } from './problem';
+import { isOwnerOrManager } from './permissions';
+import { FORBIDDEN, type Problem } from './problem';
 import { referrersOf } from './registry';
 import type { EntityName, StoredRecord } from './types';
 
@@ -9,32 +11,36 @@ export interface Target {
   record: StoredRecord;
 }
 
+/** Fills in all that follows from a person's change. */
+export function fillIn(entity: Entity, change: Change<StoredRecord>, context: RuleContext): void {
+  if (entity.inMonths) {
+    const { after } = change;
+    after.userId ??= context.actor.id;
+    if (after.userId !== context.actor.id) after.recordedBy = context.actor.id;
+  }
+  entity.complete?.(change, context);
+  entity.derive?.(change, context);
+}
+
 /** Why this person may not make this change, whatever others did meanwhile. */
-export async function findRefusal(
-  entity: Entity,
-  change: Change<StoredRecord>,
-  context: RuleContext,
-): Promise<Problem | undefined> {
-  const { before, after } = change;
+export function findRefusal(entity: Entity, change: Change<StoredRecord>, context: RuleContext): Problem | undefined {
+  const { op, before, after } = change;
+  if (entity.computed || (entity.notice && op !== 'delete')) return FORBIDDEN;
+  if (entity.inMonths && !isOwnerOrManager(after.userId as string, context.actor)) return FORBIDDEN;
+  const refusal = entity.permit?.(change, context) ?? findLock(findLockedMonths(entity, change, context));
+  if (refusal) return refusal;
   const moved = before && entity.fixed?.find((field) => !sameValue(before[field], after[field]));
-  return (await entity.permit(change, context)) ?? (moved ? { code: 'immutable', field: moved } : undefined);
+  return moved ? { code: 'immutable', field: moved } : undefined;
 }
 
 /** Why the record would not be sound after this change. */
-export async function findFlaw(
-  entity: Entity,
-  change: Change<StoredRecord>,
-  context: RuleContext,
-): Promise<Problem | undefined> {
-  if (change.op === 'delete' && (await isInUse(entity.name, change.after.id, context))) return { code: 'in_use' };
-  return entity.check?.(change, context);
+export function findFlaw(entity: Entity, change: Change<StoredRecord>, context: RuleContext): Problem | undefined {
+  if (change.op === 'delete' && isInUse(entity.name, change.after.id, context)) return { code: 'in_use' };
+  return entity.check?.(change, context) ?? entity.checkStep?.(change, context);
 }
 
-async function isInUse(name: EntityName, id: string, context: RuleContext): Promise<boolean> {
-  for (const { entity, field } of referrersOf(name, 'uses')) {
-    if (await context.has(entity.name, field as 'id', id)) return true;
-  }
-  return false;
+export function isInUse(name: EntityName, id: string, context: RuleContext): boolean {
+  return referrersOf(name, 'uses').some(({ entity, field }) => context.has(entity.name, field as 'id', id));
 }
 
 /** The id that a change newly puts into a reference or file field. All count as new when a record comes back. */
@@ -44,9 +50,9 @@ export function newValueOf(field: string, { before, after }: Change<StoredRecord
   return !before || before[field] !== value || (before.deleted && !after.deleted) ? value : undefined;
 }
 
-export async function resolve(reference: Reference, id: string, context: RuleContext): Promise<Target | undefined> {
+export function resolve(reference: Reference, id: string, context: RuleContext): Target | undefined {
   for (const entity of reference.to) {
-    const record = await context.get(entity, id);
+    const record = context.get(entity, id);
     if (record) return { entity, record: record as StoredRecord };
   }
   return undefined;

@@ -6,8 +6,6 @@ export const isManager = (actor: Actor): boolean => actor.role === 'manager';
 
 export const isOwnerOrManager = (ownerId: string, actor: Actor): boolean => ownerId === actor.id || isManager(actor);
 
-export const nobody = (): Problem => FORBIDDEN;
-
 export function managersOnly(_change: unknown, { actor }: RuleContext): Problem | undefined {
   return isManager(actor) ? undefined : FORBIDDEN;
 }

@@ -9,6 +9,8 @@ export const PROBLEMS = {
   forbidden: 'This account may not make this change',
   immutable: 'This field cannot be changed',
   missing_reference: 'It refers to a record that the server does not have',
+  erased: 'The record, or one that it belongs to, was deleted and has been erased',
+  rule_failed: 'The server failed while checking this item',
   file_missing: 'It refers to a file that has not been uploaded',
   file_refused: 'The server refused the file',
   file_empty: 'The file is empty',

@@ -4,6 +4,7 @@ import { company } from '../company/company';
 import { user } from '../company/user';
 import { documentEntities } from '../documents/entities';
 import { photo } from '../documents/photo';
+import { getOrInsert } from '../lists/get-or-insert';
 import { conflict } from '../merge/conflict';
 import { projectEntities } from '../projects/entities';
 import { taskEntities } from '../tasks/entities';
@@ -32,11 +33,20 @@ const byName = new Map<string, Entity>(ENTITIES.map((entity) => [entity.name, en
 export const findEntity = (name: string): Entity | undefined => byName.get(name);
 export const entityOf = (name: EntityName): Entity => byName.get(name)!;
 
+const referrers = new Map<string, Referrer[]>();
+
+interface Referrer {
+  entity: Entity;
+  field: string;
+}
+
 /** The fields, of any type, that refer to `target` in that way. */
-export function referrersOf(target: EntityName, kind: Reference['kind']): { entity: Entity; field: string }[] {
-  return ENTITIES.flatMap((entity) =>
-    entity.references
-      .filter(([, reference]) => reference.kind === kind && reference.to.includes(target))
-      .map(([field]) => ({ entity, field })),
+export function referrersOf(target: EntityName, kind: Reference['kind']): readonly Referrer[] {
+  return getOrInsert(referrers, `${kind} ${target}`, () =>
+    ENTITIES.flatMap((entity) =>
+      entity.references
+        .filter(([, reference]) => reference.kind === kind && reference.to.includes(target))
+        .map(([field]) => ({ entity, field })),
+    ),
   );
 }

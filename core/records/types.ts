@@ -20,10 +20,18 @@ export type RecordBase = {
   createdAt: string;
   /** Absent until the record is first edited. */
   stamps?: Stamps;
+  /** Who last edited it. Absent until then. */
+  updatedBy?: string;
   deleted?: boolean;
   deletedAt?: string;
-  /** With `deleted`: the record exists, but this user may no longer see it. */
+  /** With `deleted`: it comes without its content, which this user may no longer see, or which is erased. */
   hidden?: boolean;
+  /** With `hidden`: the content is gone for good, and only ids and stamps are left. */
+  erased?: boolean;
+  /** It holds only the fields that people outside its readers get. */
+  partial?: boolean;
+  /** The server's proof that it issued this very record, by which any device may hand it back after a restore. */
+  seal?: string;
 };
 
 /** A record of any type. */

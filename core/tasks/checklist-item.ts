@@ -12,13 +12,11 @@ declare module '../records/types' {
   }
 }
 
-/** Each step is a record of its own, so that two people's ticks never meet. */
+/** Each step is a record of its own, so that two people's ticks never meet. Anyone may take one off the list. */
 export const checklistItem = defineEntity('checklistItem', {
   fields,
   fixed: ['taskId'],
   incidental: ['position'],
   refs: { taskId: partOf('task') },
   lookups: ['taskId'],
-  // Taking a step off the list is editing the task, which anyone may do.
-  permit: () => undefined,
 });

@@ -1,4 +1,5 @@
 import * as rrule from 'rrule';
+import { yearOf } from '../calendar/dates';
 import { instantAt } from '../calendar/zone';
 import { partsOf, ruleOf, type RuleParts } from './rule';
 import type { Task } from './task';
@@ -15,6 +16,7 @@ export interface NextDue {
 const { RRule } = (Reflect.get(rrule, 'default') ?? rrule) as typeof rrule;
 
 const SHORTEST_MONTH = 28;
+const MOST_DAYS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 const LAST_YEAR = 2099;
 /** An older start is a slip, such as the year 27, and counting on from it would take seconds. */
 const OLDEST_START_YEARS = 50;
@@ -31,18 +33,24 @@ function monthEnd(
   return FREQ === 'YEARLY' && !BYMONTH ? { ...lastOf, bymonth: start.getUTCMonth() + 1 } : {};
 }
 
-const yearOf = (date: string): number => Number(date.slice(0, 4));
 const plusYears = (date: string, years: number): string =>
   `${String(yearOf(date) + years).padStart(4, '0')}${date.slice(4, 10)}`;
 
 /**
  * The library searches up to the year 9999, which takes seconds for a rule that never comes round, such as
- * 30 February. So the search runs in a year close to that one with the same calendar. The calendar repeats every
+ * a first Monday on the 20th. So the search runs in a year close to that one with the same calendar. The calendar repeats every
  * 400 years, and from 1901 to 2099 also every 28, which leaves a daily or weekly rule 19 years or more.
  */
 function yearsToShift({ FREQ }: RuleParts, year: number): number {
   const short = FREQ === 'DAILY' || FREQ === 'WEEKLY';
   return short ? 8000 - 28 * Math.ceil((year - 1980) / 28) : 9600 - 400 * Math.floor(year / 400);
+}
+
+/** Such as 30 February. The library would search for it day by day. */
+function namesNoDay({ BYMONTH, BYMONTHDAY }: RuleParts): boolean {
+  if (!BYMONTH || !BYMONTHDAY) return false;
+  const longest = Math.max(...BYMONTH.split(',').map((month) => MOST_DAYS[Number(month) - 1] ?? 0));
+  return BYMONTHDAY.split(',').every((day) => Math.abs(Number(day)) > longest);
 }
 
 /** It counts in dates with no zone, so neither the device's zone nor a clock change can move one. */
@@ -67,7 +75,7 @@ function isPast(until: string, date: string, time: string, timeZone: string): bo
 export function nextDue(task: Repeating, doneOn: string, timeZone: string): NextDue | undefined {
   if (!task.repeat) return undefined;
   const parts = partsOf(task.repeat);
-  if (parts.COUNT === '1') return undefined;
+  if (parts.COUNT === '1' || namesNoDay(parts)) return undefined;
   const start = (!task.repeatFromCompletion && (task.repeatStart ?? task.dueDate)) || undefined;
   const passed = start ? [start, task.dueDate ?? '', task.countedDate ?? '', doneOn].sort().at(-1)! : doneOn;
   const date = firstAfter(parts, start ?? doneOn, passed);

@@ -37,23 +37,23 @@ export interface NextOccurrence {
 }
 
 /** What follows a finished task, unless its series ends or the next occurrence is there already. */
-export async function planNext(task: Task, context: RuleContext): Promise<NextOccurrence | undefined> {
+export function planNext(task: Task, context: RuleContext): NextOccurrence | undefined {
   const { timeZone } = context;
   const due = nextDue(task, dateIn(task.doneAt!, timeZone), timeZone);
   if (!due) return undefined;
   const id = successorOf(task.id);
-  const former = await context.get('task', id);
+  const former = context.get('task', id);
   if (former && !former.deleted) return undefined;
   const { date, repeat, repeatStart = null } = due;
   const series = { repeat, repeatStart, seriesId: task.seriesId ?? task.id, previousId: task.id };
-  const steps = (await context.find('checklistItem', 'taskId', task.id)).map((step) => ({
+  const steps = context.find('checklistItem', 'taskId', task.id).map((step) => ({
     id: successorOf(step.id),
     taskId: id,
     title: step.title,
     position: step.position,
     done: false,
   }));
-  const formerSteps = former ? await context.find('checklistItem', 'taskId', id) : [];
+  const formerSteps = former ? context.find('checklistItem', 'taskId', id) : [];
   const staleStepIds = formerSteps.map((step) => step.id).filter((stepId) => !steps.some((step) => step.id === stepId));
   return {
     id,
@@ -66,29 +66,29 @@ export async function planNext(task: Task, context: RuleContext): Promise<NextOc
 }
 
 /** The occurrence that reopening a task takes back. One on which someone has begun stays. */
-export async function findUntouchedNext(task: Task, context: RuleContext): Promise<Task | undefined> {
-  const next = task.repeat ? await context.get('task', successorOf(task.id)) : undefined;
+export function findUntouchedNext(task: Task, context: RuleContext): Task | undefined {
+  const next = task.repeat ? context.get('task', successorOf(task.id)) : undefined;
   if (!next || next.deleted || next.done) return undefined;
   const begun =
-    (await context.find('checklistItem', 'taskId', next.id)).some(({ done }) => done) ||
-    (await context.has('taskComment', 'taskId', next.id)) ||
-    (await context.has('photo', 'ownerId', next.id));
+    context.find('checklistItem', 'taskId', next.id).some(({ done }) => done) ||
+    context.has('taskComment', 'taskId', next.id) ||
+    context.has('photo', 'ownerId', next.id);
   return begun ? undefined : next;
 }
 
 /** The app carries a series on by itself, offline too. For a client that only sets `done`, the server does. */
-export async function carryOnSeries({ before, after, foreign }: Change<Task>, context: EffectContext): Promise<void> {
+export function carryOnSeries({ before, after, foreign }: Change<Task>, context: EffectContext): void {
   if (!foreign || !before || before.done === after.done) return;
   const gone = { deleted: true, deletedAt: toInstant(context.now) };
   const present = { deleted: undefined, deletedAt: undefined };
   if (!after.done) {
-    const next = await findUntouchedNext(after, context);
+    const next = findUntouchedNext(after, context);
     return next && context.put('task', next.id, gone);
   }
-  const next = await planNext(after, context);
+  const next = planNext(after, context);
   if (!next) return;
   const dates = { dueDate: next.date, countedDate: next.date, rank: rankOf({ ...after, dueDate: next.date }) };
-  await context.put('task', next.id, { ...next.values, ...dates, ...present });
-  for (const step of next.steps) await context.put('checklistItem', step.id, { ...step, ...present });
-  for (const stepId of next.staleStepIds) await context.put('checklistItem', stepId, gone);
+  context.put('task', next.id, { ...next.values, ...dates, ...present });
+  for (const step of next.steps) context.put('checklistItem', step.id, { ...step, ...present });
+  for (const stepId of next.staleStepIds) context.put('checklistItem', stepId, gone);
 }

@@ -21,8 +21,8 @@ export const taskComment = defineEntity('taskComment', {
 
   /** Nobody puts words into a colleague's mouth. */
   permit(change, context) {
-    const { before, after, offer } = change;
-    const reworded = before && !offer && before.text !== after.text;
+    const { before, after } = change;
+    const reworded = before && before.text !== after.text;
     return reworded && after.createdBy !== context.actor.id ? FORBIDDEN : crewWrites(change, context);
   },
 });

@@ -58,13 +58,12 @@ declare module '../records/types' {
   }
 }
 
-function deriveDue({ before, after, given }: Change<Task>): void {
+function fillInDue({ before, after, given }: Change<Task>): void {
   const untouched = !after.dueDate || after.dueDate === before?.countedDate;
   if (given.countedDate && untouched) after.dueDate = given.countedDate;
-  after.rank = rankOf(after);
 }
 
-function derivePeople({ before, after }: Change<Task>, { actor, now }: RuleContext): void {
+function fillInPeople({ before, after }: Change<Task>, { actor, now }: RuleContext): void {
   if (after.done) {
     after.doneAt ??= after.updatedAt;
     // Whoever imports a finished task did not finish it.
@@ -97,17 +96,20 @@ export const task = defineEntity('task', {
     ['done', 'doneAt'],
   ],
   search: (task) => [task.title, task.notes],
-  derive(change, context) {
-    deriveDue(change);
-    derivePeople(change, context);
+  complete(change, context) {
+    fillInDue(change);
+    fillInPeople(change, context);
+  },
+  derive({ after }) {
+    after.rank = rankOf(after);
   },
 
   /** Whoever reopens a task may take back the occurrence that its tick made. */
-  async permit(change, context) {
+  permit(change, context) {
     const refusal = crewWrites(change, context);
     const { previousId, done } = change.after;
     if (!refusal || !previousId || done) return refusal;
-    return (await context.get('task', previousId))?.done === false ? undefined : refusal;
+    return context.get('task', previousId)?.done === false ? undefined : refusal;
   },
   effects: carryOnSeries,
 });

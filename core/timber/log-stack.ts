@@ -53,10 +53,9 @@ function checkMeasurements({ method, lengthM, widthM, heightsM, volumeM3 }: LogS
   return volumeM3 > MAX_ESTIMATE_M3 ? { code: 'out_of_range', field: 'volumeM3', max: MAX_ESTIMATE_M3 } : undefined;
 }
 
-function isValidStep({ before, after, unseen, offer }: Change<LogStack>, actor: Actor): boolean {
+function isValidStep({ before, after, unseen }: Change<LogStack>, actor: Actor): boolean {
   const from = before?.status ?? 'new';
   if (after.status === from) return true;
-  if (offer) return actor.role === 'manager' || STACK_STATUSES.indexOf(after.status) > STACK_STATUSES.indexOf(from);
   if (!before) return false;
   // A step forward from a stale device can look like a manager's step back.
   if (unseen.includes('status')) return after.status === nextStatus(from);
@@ -73,14 +72,16 @@ export const logStack = defineEntity('logStack', {
   refs: { woodListId: uses('woodList') },
   lookups: ['woodListId'],
   indexes: [['createdAt'], ['woodListId', 'id', 'volumeM3'], ['status', 'woodListId', 'volumeM3']],
-  derive({ after }) {
-    after.photoIds ??= [];
+  keepsHistory: true,
+  derive({ before, after }) {
+    after.photoIds = before?.photoIds ?? [];
     after.conversionFactor ??= DEFAULT_CONVERSION_FACTOR;
     after.volumeM3 = stackVolume(after)!;
   },
   permit: crewWrites,
-  check(change, { actor }) {
+  check: ({ op, after }) => (op === 'delete' ? undefined : checkMeasurements(after)),
+  checkStep(change, { actor }) {
     if (change.op === 'delete') return change.after.status === 'new' ? undefined : { code: 'stack_not_new' };
-    return isValidStep(change, actor) ? checkMeasurements(change.after) : { code: 'status_step', field: 'status' };
+    return isValidStep(change, actor) ? undefined : { code: 'status_step', field: 'status' };
   },
 });

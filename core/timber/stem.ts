@@ -25,6 +25,7 @@ export const stem = defineEntity('stem', {
   refs: { woodListId: uses('woodList') },
   lookups: ['woodListId'],
   indexes: [['woodListId', 'id', 'volumeM3'], ['createdAt']],
+  keepsHistory: true,
   derive({ after }) {
     after.volumeM3 = stemVolume(after.lengthM, after.diametersCm);
   },

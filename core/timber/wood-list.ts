@@ -27,6 +27,7 @@ export const woodList = defineEntity('woodList', {
   fields,
   refs: { projectId: uses('project') },
   lookups: ['projectId'],
+  keepsHistory: true,
   search: (list) => [list.name],
   sortName: (list) => list.name,
   permit: crewWrites,

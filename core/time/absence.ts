@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { daysBetween, monthsOf } from '../calendar/dates';
-import { MANAGERS, only } from '../records/audience';
-import { defineEntity, uses, type Change } from '../records/entity';
+import { defineEntity, type Change } from '../records/entity';
 import { date, id, text } from '../records/fields';
 import { sameValue } from '../records/parse';
 import type { RecordWith } from '../records/types';
-import { monthIdOf, permitInMonths } from './month';
 import { monthPeriod } from './periods';
 
 export const ABSENCE_TYPES = ['holiday', 'sick', 'training', 'other'] as const;
@@ -56,27 +54,26 @@ export const absence = defineEntity('absence', {
     ['from', 'to', 'halfDay'],
     ['type', 'inLieu'],
   ],
-  fixed: ['userId'],
-  refs: { userId: uses('user') },
   lookups: ['userId'],
   essential: true,
-  readers: (absence) => only(absence.userId, MANAGERS),
-  derive({ after, offer }, { actor }) {
-    after.userId ??= actor.id;
-    if (actor.id !== after.userId && !offer) after.recordedBy = actor.id;
+  inMonths: {
+    touchedBy: changedMonths,
+    findIn: ({ userId, yearMonth }, context) =>
+      context
+        .find('absence', 'userId', userId)
+        .filter(({ from, to }) => from.slice(0, 7) <= yearMonth && yearMonth <= to.slice(0, 7)),
+  },
+  derive({ after }) {
     if (after.inLieu && after.type !== 'other') after.inLieu = false;
   },
-  permit(change, context) {
-    const { after } = change;
-    if (daysBetween(after.from, after.to) >= MAX_ABSENCE_DAYS) {
-      return { code: 'out_of_range', field: 'to', max: MAX_ABSENCE_DAYS };
-    }
-    const monthIds = changedMonths(change).map((month) => monthIdOf(after.userId, month));
-    return permitInMonths('absence', change, monthIds, context);
-  },
-  async check({ after }, context) {
+  /** It comes before the month lock, which looks at each month of the range. */
+  permit: ({ after }) =>
+    daysBetween(after.from, after.to) >= MAX_ABSENCE_DAYS
+      ? { code: 'out_of_range', field: 'to', max: MAX_ABSENCE_DAYS }
+      : undefined,
+  check({ after }, context) {
     if (after.to < after.from) return { code: 'end_before_start', field: 'to' };
-    const other = !after.deleted && findExcess(after, await context.find('absence', 'userId', after.userId));
+    const other = !after.deleted && findExcess(after, context.find('absence', 'userId', after.userId));
     return other ? { code: 'absence_overlap', field: 'from', otherId: other.id } : undefined;
   },
 });

@@ -22,12 +22,12 @@ function targetsOf({ yearMonth }: Month, { user, holidays }: Basis, firstDay: st
   return new TimeAccount(records, NEVER).days(monthPeriod(yearMonth)).map(({ targetMinutes }) => targetMinutes);
 }
 
-const readHolidays = (context: RuleContext): ReturnType<typeof context.find<'publicHoliday'>> =>
+const readHolidays = (context: RuleContext): readonly PublicHoliday[] =>
   context.find('publicHoliday', 'companyId', context.actor.companyId);
 
-async function firstRecordedDay(user: User, context: RuleContext): Promise<string> {
-  const entries = await context.find('timeEntry', 'userId', user.id);
-  const absences = await context.find('absence', 'userId', user.id);
+function firstRecordedDay(user: User, context: RuleContext): string {
+  const entries = context.find('timeEntry', 'userId', user.id);
+  const absences = context.find('absence', 'userId', user.id);
   const { timeZone } = context;
   const records = { user: { ...user, startDate: null }, timeZone, entries, absences, holidays: [], openings: [] };
   return new TimeAccount(records, NEVER).firstDay;
@@ -37,16 +37,13 @@ const newestFirst = (months: readonly Month[]): Month[] =>
   [...months].sort((a, b) => b.yearMonth.localeCompare(a.yearMonth));
 
 /** Refuses a weekly target, a start date or a leaving date that would change an approved month. */
-export async function checkTermsAgainstApproved(
-  { before, after, offer }: Change<User>,
-  context: RuleContext,
-): Promise<Problem | undefined> {
-  if (!before || offer || TARGET_FIELDS.every((field) => sameValue(before[field], after[field]))) return undefined;
-  const approved = (await context.find('month', 'userId', after.id)).filter(({ state }) => state === 'approved');
+export function checkTermsAgainstApproved({ before, after }: Change<User>, context: RuleContext): Problem | undefined {
+  if (!before || TARGET_FIELDS.every((field) => sameValue(before[field], after[field]))) return undefined;
+  const approved = context.find('month', 'userId', after.id).filter(({ state }) => state === 'approved');
   if (approved.length === 0) return undefined;
-  const holidays = await readHolidays(context);
+  const holidays = readHolidays(context);
   // Reading all of a person's entries is slow, and only matters when a start date comes or goes.
-  const firstDay = !before.startDate === !after.startDate ? ALWAYS : await firstRecordedDay(after, context);
+  const firstDay = !before.startDate === !after.startDate ? ALWAYS : firstRecordedDay(after, context);
   const changed = newestFirst(approved).find((month) => {
     const [was, is] = [before, after].map((user) => targetsOf(month, { user, holidays }, firstDay, context.timeZone));
     return !sameValue(was, is);
@@ -55,19 +52,16 @@ export async function checkTermsAgainstApproved(
 }
 
 /** Refuses to add, move, halve or delete a public holiday where that would change anyone's approved month. */
-export async function checkHolidayAgainstApproved(
-  { before, after, offer }: Change<PublicHoliday>,
+export function checkHolidayAgainstApproved(
+  { before, after }: Change<PublicHoliday>,
   context: RuleContext,
-): Promise<Problem | undefined> {
-  if (offer) return undefined;
+): Problem | undefined {
   const [was, is] = [before, after].map((holiday) => (holiday && !holiday.deleted ? [holiday] : []));
   const touched = new Set([...was!, ...is!].flatMap(({ dates }) => dates.map((date) => date.slice(0, 7))));
-  const approved = (await context.find('month', 'state', 'approved')).filter(({ yearMonth }) => touched.has(yearMonth));
+  const approved = context.find('month', 'state', 'approved').filter(({ yearMonth }) => touched.has(yearMonth));
   if (approved.length === 0) return undefined;
-  const others = (await readHolidays(context)).filter(({ id }) => id !== after.id);
-  const people = new Map(
-    (await context.find('user', 'companyId', context.actor.companyId)).map((user) => [user.id, user]),
-  );
+  const others = readHolidays(context).filter(({ id }) => id !== after.id);
+  const people = new Map(context.find('user', 'companyId', context.actor.companyId).map((user) => [user.id, user]));
   const changed = newestFirst(approved).find((month) => {
     const user = people.get(month.userId)!;
     const [old, next] = [was!, is!].map((own) =>

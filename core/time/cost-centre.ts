@@ -18,10 +18,11 @@ declare module '../records/types' {
 export const costCentre = defineEntity('costCentre', {
   fields,
   essential: true,
+  keepsHistory: true,
   search: (centre) => [centre.code, centre.name],
   sortName: (centre) => centre.code,
   /** Past rates tell an entry recorded offline before a rise from one whose rate was typed in. */
-  derive({ before, after }) {
+  complete({ before, after }) {
     if (before && before.rate !== after.rate)
       after.pastRates = [...new Set([...(before.pastRates ?? []), before.rate])];
   },

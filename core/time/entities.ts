@@ -5,14 +5,16 @@ import { month } from './month';
 import { openingBalance } from './opening-balance';
 import { publicHoliday } from './public-holiday';
 import { qrCode } from './qr-code';
+import { refusedWork } from './refused-work';
 import { timeEntry } from './time-entry';
 
 export const timeEntities: readonly Entity[] = [
   costCentre,
   qrCode,
+  month,
   timeEntry,
   absence,
-  month,
+  refusedWork,
   publicHoliday,
   openingBalance,
 ];

@@ -26,6 +26,7 @@ export const openingBalance = defineEntity('openingBalance', {
   refs: { userId: uses('user') },
   indexes: [['userId']],
   essential: true,
+  keepsHistory: true,
   readers: (balance) => only(balance.userId, MANAGERS),
   derive({ after }) {
     after.userId = after.id.slice(0, -':YYYY'.length);

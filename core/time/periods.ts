@@ -5,8 +5,6 @@ import { fromLocalDate, plusDays, plusMonths, toLocalDate } from '../calendar/da
 /** Both dates are included. */
 export type Period = readonly [from: string, to: string];
 
-export const yearOf = (date: string): number => Number(date.slice(0, 4));
-
 export const monthPeriod = (yearMonth: string): Period => [
   `${yearMonth}-01`,
   plusDays(`${plusMonths(yearMonth, 1)}-01`, -1),

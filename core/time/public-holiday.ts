@@ -29,5 +29,5 @@ export const publicHoliday = defineEntity('publicHoliday', {
   together: [['name', 'translations']],
   essential: true,
   permit: managersOnly,
-  check: checkHolidayAgainstApproved,
+  checkStep: checkHolidayAgainstApproved,
 });

@@ -3,7 +3,8 @@ import { termOn, type Terms } from '../company/terms';
 import type { User } from '../company/user';
 import { figuresOfDay, type AbsenceFacts, type DayFigures } from './day';
 import type { OpeningBalance } from './opening-balance';
-import { yearOf, yearPeriod, type Period } from './periods';
+import { yearPeriod, type Period } from './periods';
+import { yearOf } from '../calendar/dates';
 import type { PublicHoliday } from './public-holiday';
 import { workedMs, type Span } from './span';
 

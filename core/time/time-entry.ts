@@ -1,13 +1,11 @@
 import { z } from 'zod';
 import { isMidMonth, monthIn, toInstant } from '../calendar/zone';
-import { sumHundredths } from '../numbers/decimal';
 import { projectTotalId } from '../projects/project-total';
-import { MANAGERS, only } from '../records/audience';
-import { defineEntity, uses, type Change, type EffectContext, type RuleContext } from '../records/entity';
+import { defineEntity, uses, type Change, type RuleContext, type Share } from '../records/entity';
 import { id, instant, latitude, longitude, text } from '../records/fields';
 import type { RecordWith } from '../records/types';
 import { hourlyRate } from './cost-centre';
-import { monthIdOf, permitInMonths } from './month';
+import { monthIdOf, splitMonthId } from './month';
 import { checkLength, costOf, findOverlap, MAX_ENTRY_MS, runningSpan, workedMs, type Span } from './span';
 
 const fields = {
@@ -53,38 +51,34 @@ function nearbyMonthIds(userId: string, start: string, timeZone: string): string
   return [...new Set(instants.map((near) => monthIdOf(userId, monthIn(near, timeZone))))];
 }
 
-async function neighboursOf({ userId, start }: TimeEntry, context: RuleContext): Promise<readonly TimeEntry[]> {
+function neighboursOf({ userId, start }: TimeEntry, context: RuleContext): readonly TimeEntry[] {
   const [first, second] = nearbyMonthIds(userId, start, context.timeZone);
-  const entries = await context.find('timeEntry', 'monthId', first!);
-  return second ? entries.concat(await context.find('timeEntry', 'monthId', second)) : entries;
+  const entries = context.find('timeEntry', 'monthId', first!);
+  return second ? entries.concat(context.find('timeEntry', 'monthId', second)) : entries;
 }
 
 /** How a running entry ends when something else starts at `end`. If that is no valid entry, no time is invented. */
-async function endingAt(
-  entry: TimeEntry,
-  end: string,
-  context: RuleContext,
-): Promise<{ end: string } | { overrun: true }> {
+function endingAt(entry: TimeEntry, end: string, context: RuleContext): { end: string } | { overrun: true } {
   const span = { id: entry.id, start: entry.start, end };
-  return (checkLength(span) ?? findOverlap(span, await neighboursOf(entry, context))) ? { overrun: true } : { end };
+  return (checkLength(span) ?? findOverlap(span, neighboursOf(entry, context))) ? { overrun: true } : { end };
 }
 
-async function otherTimers(entry: TimeEntry, context: RuleContext): Promise<TimeEntry[]> {
-  return (await context.find('timeEntry', 'runningFor', entry.userId)).filter(({ id }) => id !== entry.id);
+function otherTimers(entry: TimeEntry, context: RuleContext): TimeEntry[] {
+  return context.find('timeEntry', 'runningFor', entry.userId).filter(({ id }) => id !== entry.id);
 }
 
 /** The first timer that was started after this one. On another device it may have been stopped again by now. */
-async function nextTimerStart({ before, after }: Change<TimeEntry>, context: RuleContext): Promise<string | undefined> {
+function nextTimerStart({ before, after }: Change<TimeEntry>, context: RuleContext): string | undefined {
   const now = toInstant(context.now);
-  const stopped = (before ? [] : await neighboursOf(after, context)).filter(
+  const stopped = (before ? [] : neighboursOf(after, context)).filter(
     ({ source, start }) => source !== 'manual' && start <= now,
   );
-  const starts = [...stopped, ...(await otherTimers(after, context))].map(({ start }) => start);
+  const starts = [...stopped, ...otherTimers(after, context)].map(({ start }) => start);
   return starts.filter((start) => start > after.start).sort()[0];
 }
 
-async function deriveRate({ before, after, given }: Change<TimeEntry>, context: RuleContext): Promise<void> {
-  const centre = await context.get('costCentre', after.costCentreId);
+function fillInRate({ before, after, given }: Change<TimeEntry>, context: RuleContext): void {
+  const centre = context.get('costCentre', after.costCentreId);
   if (!centre) return;
   const moved = before?.costCentreId !== after.costCentreId;
   const claimed = given.standardRate;
@@ -93,15 +87,16 @@ async function deriveRate({ before, after, given }: Change<TimeEntry>, context: 
   after.rate = (moved ? given.rate : after.rate) ?? after.standardRate;
 }
 
-async function addToTotal(entry: TimeEntry | undefined, sign: 1 | -1, context: EffectContext): Promise<void> {
-  if (!entry?.end || entry.deleted) return;
-  const id = projectTotalId(entry.projectId);
-  const total = await context.get('projectTotal', id);
-  await context.put('projectTotal', id, {
-    projectId: entry.projectId,
-    workedMs: (total?.workedMs ?? 0) + sign * workedMs(entry),
-    cost: sumHundredths([total?.cost ?? 0, sign * costOf(entry)]),
-  });
+function shareInProject(entry: TimeEntry): Share | undefined {
+  if (!entry.end) return undefined;
+  const { projectId } = entry;
+  const amounts = { workedMs: workedMs(entry), cost: costOf(entry) };
+  return { entity: 'projectTotal', id: projectTotalId(projectId), of: { projectId }, amounts };
+}
+
+function monthsTouched({ before, after }: Change<TimeEntry>): string[] {
+  const monthIds = before && before.monthId !== after.monthId ? [before.monthId, after.monthId] : [after.monthId];
+  return monthIds.map((id) => splitMonthId(id).yearMonth);
 }
 
 const isRunning = (entry: TimeEntry): boolean => !entry.end && !entry.overrun && !entry.deleted;
@@ -113,67 +108,53 @@ export const timeEntry = defineEntity('timeEntry', {
     ['costCentreId', 'rate', 'standardRate'],
     ['lat', 'lon'],
   ],
-  fixed: ['userId'],
-  refs: { userId: uses('user'), projectId: uses('project'), costCentreId: uses('costCentre') },
+  refs: { projectId: uses('project'), costCentreId: uses('costCentre') },
   lookups: ['monthId', 'runningFor'],
-  indexes: [['version']],
   essential: true,
-  readers: (entry) => only(entry.userId, MANAGERS),
+  inMonths: {
+    touchedBy: monthsTouched,
+    findIn: (month, context) => context.find('timeEntry', 'monthId', month.id),
+    isUnfinished: (entry) => !entry.end,
+  },
+  addsTo: shareInProject,
 
-  prefetch({ userId, projectId, start }, { actor, timeZone }) {
-    if (!start || !projectId) return [];
-    const [first, second = first] = nearbyMonthIds(userId ?? actor.id, start, timeZone);
-    return [
-      ['projectTotal', 'id', projectTotalId(projectId)],
-      ['month', 'id', first!],
-      ['month', 'id', second!],
-      ['timeEntry', 'monthId', first!],
-      ['timeEntry', 'monthId', second!],
-    ];
+  prefetch({ userId, start }, { actor, timeZone }) {
+    const monthIds = start ? nearbyMonthIds(userId ?? actor.id, start, timeZone) : [];
+    return monthIds.flatMap((id) => [
+      ['month', 'id', id],
+      ['timeEntry', 'monthId', id],
+    ]);
   },
 
-  async derive(change, context) {
+  complete: fillInRate,
+
+  derive(change, context) {
     const { after } = change;
-    after.userId ??= context.actor.id;
     after.end ??= null;
     after.monthId = monthIdOf(after.userId, monthIn(after.start, context.timeZone));
-    if (context.actor.id !== after.userId && !change.offer) after.recordedBy = context.actor.id;
-    await deriveRate(change, context);
     if (isRunning(after)) {
-      const next = await nextTimerStart(change, context);
-      if (next) Object.assign(after, await endingAt(after, next, context));
+      const next = nextTimerStart(change, context);
+      if (next) Object.assign(after, endingAt(after, next, context));
     }
     if (after.end && after.overrun) after.overrun = false;
     after.runningFor = isRunning(after) ? after.userId : undefined;
   },
 
-  permit(change, context) {
-    const { before, after } = change;
-    const monthIds = before && before.monthId !== after.monthId ? [before.monthId, after.monthId] : [after.monthId];
-    return permitInMonths('timeEntry', change, monthIds, context);
-  },
-
-  async check({ before, after }, context) {
+  check({ before, after }, context) {
     const untouched = before && !before.deleted && before.start === after.start && before.end === after.end;
     if (after.deleted || untouched) return checkLength(after);
     // Only the device knows that a timer is still running now. The server waits for it to be finished.
     const soFar = (entry: TimeEntry): Span =>
       entry.runningFor && context.side === 'device' ? runningSpan(entry, context.now) : entry;
     if (!soFar(after).end) return undefined;
-    const timers = context.side === 'device' ? (await otherTimers(after, context)).map(soFar) : [];
-    return (
-      checkLength(after) ?? findOverlap(soFar(after), await neighboursOf(after, context)) ?? findOverlap(after, timers)
-    );
+    const timers = context.side === 'device' ? otherTimers(after, context).map(soFar) : [];
+    return checkLength(after) ?? findOverlap(soFar(after), neighboursOf(after, context)) ?? findOverlap(after, timers);
   },
 
-  async effects({ before, after }, context) {
-    await addToTotal(before, -1, context);
-    await addToTotal(after, 1, context);
+  effects({ after }, context) {
     if (!after.runningFor) return;
-    for (const earlier of await otherTimers(after, context)) {
-      const ended = { ...earlier, ...(await endingAt(earlier, after.start, context)), runningFor: undefined };
-      await context.put('timeEntry', earlier.id, ended);
-      await addToTotal(ended, 1, context);
+    for (const earlier of otherTimers(after, context)) {
+      context.put('timeEntry', earlier.id, { ...endingAt(earlier, after.start, context), runningFor: undefined });
     }
   },
 });

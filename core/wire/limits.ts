@@ -10,6 +10,8 @@ export const LIMITS = {
   listLength: 100,
   listCharacters: 50_000,
   fileBytes: 100 * MB,
+  /** Of one user's files that no record names yet. */
+  unnamedFileBytes: 2048 * MB,
   importBytes: 20 * MB,
   importUnpackedBytes: 100 * MB,
   importRecords: 50_000,
@@ -18,4 +20,5 @@ export const LIMITS = {
   passwordMinLength: 8,
   sessionIdleDays: 90,
   trashDays: 30,
+  historyYears: 5,
 } as const;

@@ -18,15 +18,22 @@ export interface OutboxItem {
   seenUpTo?: number;
   /** Keys of other unsent records that must be accepted first. */
   needs?: string[];
-  /** A record that a restored server has lost, sent back whole with its original stamps. */
+  /** The id of the Undo that this item is part of. If that leaves a colleague's value standing, this one is void. */
+  undoWith?: string;
+  /** The payload is a whole record as the server once issued it, which the server may have lost. */
   offer?: boolean;
 }
+
+const HELD_VERSIONS = 10;
+const version = z.int().min(0);
 
 export const outboxEnvelope = z.object({
   items: z.custom<unknown[]>(Array.isArray, 'must be a list'),
   deviceId: id.nullish(),
   sentAt: instant.nullish(),
   epoch: id.nullish(),
+  /** Versions that the sender holds. The server checks that it still has them in its history. */
+  holds: z.array(version).max(HELD_VERSIONS).nullish(),
   /** Asks the server to hold back items that follow a rejected one that they depend on. */
   ordered: z.boolean().nullish(),
 });
@@ -37,6 +44,10 @@ export const pullRequest = z.object({
   wait: z.coerce.number().min(0).default(0),
   /** The epoch that the caller knows of. With it, a cursor from before a restore starts again from the beginning. */
   epoch: id.optional(),
+  /** A version that the caller holds besides those of its cursor. */
+  holds: z.coerce.number().pipe(version).optional(),
+  /** The page ends once it has about this many characters. */
+  size: z.coerce.number().min(1).optional(),
 });
 export type PullRequest = z.infer<typeof pullRequest>;
 
@@ -52,7 +63,19 @@ export interface Verdict {
 
 export interface OutboxReply {
   results: Verdict[];
+  /** By entity: the totals that the items add to, as they are now. */
+  totals?: Record<string, StoredRecord[]>;
+  /** The highest version that the company has by now. */
+  version?: number;
   serverTime: string;
+}
+
+export interface HistoryChange {
+  at: string;
+  userId: string;
+  op: Op;
+  /** The fields that the change set. */
+  values: Record<string, unknown>;
 }
 
 const secret = z.string().max(1000);

@@ -12,6 +12,8 @@ const pageHead = z.object({
   total: z.number().optional(),
   /** True while records that Today and Emergency need are still to come. */
   essentialsPending: z.boolean().optional(),
+  /** When the server last found that it lacks files. `GET /media/missing` lists them. */
+  filesMissingAt: z.number().optional(),
 });
 export type PageHead = z.infer<typeof pageHead>;
 

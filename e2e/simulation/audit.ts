@@ -1,16 +1,15 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
-import { sumHundredths } from '@forestry/core/numbers/decimal';
+import { TRASH_MS } from '@forestry/core/merge/ledger';
 import { mayRead } from '@forestry/core/records/audience';
 import { entityOf } from '@forestry/core/records/registry';
-import { stackVolume } from '@forestry/core/timber/log-stack';
-import { stemVolume } from '@forestry/core/timber/volume';
-import { checkLength, costOf, findOverlap } from '@forestry/core/time/span';
 import { listOutbox } from '@forestry/sync/local/outbox';
 import { heldRows } from '../support/held-rows';
+import { checkErasure, checkRules, lockedMonths } from './invariants';
 
 const wordsIn = (value) => new Set(JSON.stringify(value).match(/word\d+x/g));
 const keyOf = (entity, id) => `${entity}:${id}`;
+/** A clock that is off by less than two seconds is taken to be right, and two such can be that far apart twice. */
+const CLOCK_DOUBT_MS = 5000;
 
 async function serverRows({ storage }) {
   const rows = await storage.db.selectFrom('records').selectAll().execute();
@@ -24,21 +23,32 @@ async function heldBy({ engine }) {
 
 /** The words that a device shows, in live records and in unsent changes. */
 async function shownBy({ engine }) {
-  const live = (await heldRows(engine.sql)).filter(({ entity, deleted }) => !deleted && entity !== 'conflict');
-  const refused = await engine.sql.all(
-    "SELECT item FROM outbox WHERE problem IS NOT NULL AND item ->> 'offer' IS NULL",
-  );
+  const live = (await heldRows(engine.sql)).filter(({ entity, deleted }) => !deleted && !entityOf(entity).notice);
+  const refused = await engine.sql.all('SELECT item FROM outbox WHERE problem IS NOT NULL');
   return wordsIn([live.map(({ body }) => body), refused]);
 }
+
+/** Where someone can still find a value: in a record, in the trash, or in a conflict that nobody has settled. */
+const isFindable = ({ entity, record }) => (entity === 'conflict' ? !record.deleted : entity !== 'refusedWork');
 
 /** Follows every saved word, to show that none is lost without someone's knowledge. */
 export function openAudit(world) {
   let count = 0;
-  const owed = new Set();
+  /** When each word was saved. */
+  const owed = new Map();
   const excused = new Set();
+  const rewritten = new Set();
+  const lostFiles = new Set();
+  let hasGoneBack = false;
+  const excuse = (value) => wordsIn(value).forEach((word) => excused.add(word));
   return {
     word: () => `word${++count}x`,
-    excuse: (value) => wordsIn(value).forEach((word) => excused.add(word)),
+    excuse,
+
+    settles(conflict) {
+      excuse(conflict);
+      for (const word of wordsIn(conflict)) rewritten.add(word);
+    },
 
     /** What appears on the screen was saved. What leaves it by the user's own move was knowingly overwritten. */
     async watch(device, act) {
@@ -46,28 +56,64 @@ export function openAudit(world) {
       await act();
       const after = await shownBy(device);
       for (const word of before) if (!after.has(word)) excused.add(word);
-      for (let n = first + 1; n <= count; n++) if (after.has(`word${n}x`)) owed.add(`word${n}x`);
+      for (let n = first + 1; n <= count; n++) if (after.has(`word${n}x`)) owed.set(`word${n}x`, world.now);
     },
 
-    /** What only the server held dies with it: no device can offer that. */
-    async beforeRestore() {
+    /** Nothing in a month changes while it stays locked. What comes back after a loss was in it before. */
+    async watchLocks(sync) {
+      const before = hasGoneBack ? new Map() : lockedMonths(await serverRows(world));
+      await sync();
+      if (before.size === 0) return;
+      for (const [month, contents] of lockedMonths(await serverRows(world))) {
+        assert.deepEqual(contents, before.get(month) ?? contents, 'a locked month has changed');
+      }
+    },
+
+    /** What only the server held dies with it: no device can hand that back. */
+    async aroundLoss(goBack) {
       const held = (await Promise.all(world.devices.map(heldBy))).flat().filter(({ record }) => !record.hidden);
       const rows = await serverRows(world);
-      const [anywhere, heldKeys] = [wordsIn(held), new Set(held.map(({ entity, record }) => keyOf(entity, record.id)))];
+      const [anywhere, heldKeys] = [
+        wordsIn(held.filter(isFindable)),
+        new Set(held.map(({ entity, record }) => keyOf(entity, record.id))),
+      ];
       for (const word of wordsIn(rows.map(({ record }) => record))) if (!anywhere.has(word)) excused.add(word);
-      this.excuse(rows.filter(({ entity, id }) => entity === 'conflict' && !heldKeys.has(keyOf(entity, id))));
+      excuse(rows.filter(({ entity, id }) => entity === 'conflict' && !heldKeys.has(keyOf(entity, id))));
+      for (const { key } of await world.storage.db.selectFrom('uploads').select('key').execute()) lostFiles.add(key);
+      hasGoneBack = true;
+      await goBack();
+    },
+
+    /** What has been in the trash for its time goes, with its parts and conflicts. */
+    async excuseErasable() {
+      const rows = [...(await serverRows(world)), ...(await Promise.all(world.devices.map(heldBy))).flat()];
+      const isDue = ({ record }) =>
+        record.deleted && record.version > 0 && record.version / 1000 + TRASH_MS <= world.now;
+      const ids = new Set(rows.filter(isDue).map(({ record }) => record.id));
+      const goesWith = ({ record }) =>
+        ['id', 'recordId', 'taskId', 'documentId'].some((field) => ids.has(record[field]));
+      excuse(rows.filter(goesWith).map(({ record }) => record));
     },
 
     async check() {
       const rows = await serverRows(world);
       const outboxes = await Promise.all(world.devices.map(({ engine }) => listOutbox(engine.sql, 'all')));
-      const kept = wordsIn([rows.map(({ record }) => record), outboxes]);
+      const kept = wordsIn([rows.filter(isFindable).map(({ record }) => record), outboxes]);
       assert.deepEqual(
-        [...owed].filter((word) => !kept.has(word) && !excused.has(word)),
+        [...owed.keys()].filter((word) => !kept.has(word) && !excused.has(word)),
         [],
         'saved values were lost',
       );
-      checkRules(world, rows);
+      const savedAt = (side) => [...wordsIn(side.values)].map((word) => (rewritten.has(word) ? NaN : owed.get(word)));
+      for (const { record } of rows.filter(({ record }) => record.kind === 'edit' && !hasGoneBack)) {
+        // A task's next occurrence is made with copies of older words.
+        if (record.entity === 'task' || record.entity === 'checklistItem') continue;
+        const [[winner], [loser]] = [savedAt(record.kept), savedAt(record.lost)];
+        assert(!(winner + CLOCK_DOUBT_MS < loser), `the earlier write won in ${record.recordId}`);
+      }
+      const isHeld = (key) => world.devices.some(({ fileStore }) => fileStore.files.has(key));
+      checkRules(world, rows, { hasGoneBack, mayLack: (key) => lostFiles.has(key) && !isHeld(key) });
+      checkErasure(world, rows);
       for (const [index, device] of world.devices.entries()) await checkDevice(device, outboxes[index], rows);
     },
   };
@@ -75,13 +121,22 @@ export function openAudit(world) {
 
 async function checkDevice(device, outbox, rows) {
   assert(outbox.length === 0 || outbox.some(({ problem }) => problem), 'items are stuck with nothing flagged');
+  for (const { item, problem } of outbox.filter(({ item }) => item.offer)) {
+    assert.notEqual(problem?.code, 'forbidden', `${item.entity} ${item.recordId} was not taken back`);
+  }
   const actor = rows.find(({ entity, id }) => entity === 'user' && id === device.user.id).record;
   const unsent = new Set(outbox.map(({ item }) => keyOf(item.entity, item.recordId)));
+  // The totals that come with a reply to the outbox have no seal, since none is ever handed back.
   const visible = (entries) =>
-    Object.fromEntries(entries.filter(([key, record]) => record && !record.hidden && !unsent.has(key)));
+    Object.fromEntries(
+      entries.flatMap(([key, record]) =>
+        record && !record.hidden && !unsent.has(key) ? [[key, { ...record, seal: null }]] : [],
+      ),
+    );
   const held = visible((await heldBy(device)).map(({ entity, record }) => [keyOf(entity, record.id), record]));
   for (const [key, record] of Object.entries(held)) {
-    const secret = record.managersOnly || (/^(timeEntry|absence|month):/.test(key) && record.userId !== actor.id);
+    const secret =
+      record.managersOnly || (/^(timeEntry|absence|month|refusedWork):/.test(key) && record.userId !== actor.id);
     assert(!secret || actor.role === 'manager', `a worker holds ${key}, which they may not read`);
   }
   const due = rows.map((row) => [
@@ -89,38 +144,4 @@ async function checkDevice(device, outbox, rows) {
     mayRead(row.audience, actor) ? row.record : JSON.parse(row.outside),
   ]);
   assert.deepEqual(held, visible(due), 'a device and the server differ');
-}
-
-function checkRules({ storage, firm }, rows) {
-  const live = rows.filter(({ deleted }) => !deleted);
-  const all = (name) => live.filter(({ entity }) => entity === name).map(({ record }) => record);
-  const entries = all('timeEntry');
-  for (const entry of entries) {
-    const own = entries.filter(({ userId }) => userId === entry.userId);
-    assert.equal(checkLength(entry) ?? findOverlap(entry, own), undefined, `${entry.id} breaks a time rule`);
-    assert(own.filter(({ end, overrun }) => !end && !overrun).length <= 1, 'two timers run');
-  }
-  for (const { projectId, cost } of all('projectTotal')) {
-    assert.equal(
-      cost,
-      sumHundredths(entries.filter((entry) => entry.projectId === projectId).map(costOf)),
-      'a total is off',
-    );
-  }
-  for (const stem of all('stem')) assert.equal(stem.volumeM3, stemVolume(stem.lengthM, stem.diametersCm));
-  for (const stack of all('logStack')) {
-    const photoIds = all('photo').flatMap(({ id, ownerId }) => (ownerId === stack.id ? id : []));
-    assert.deepEqual([stack.volumeM3, stack.photoIds], [stackVolume(stack), photoIds.sort()]);
-  }
-  for (const { entity, record } of live) {
-    const { references, files = [] } = entityOf(entity);
-    for (const [field, { to, kind }] of references) {
-      const targets = (kind === 'uses' ? live : rows).filter(
-        (row) => to.includes(row.entity) && row.id === record[field],
-      );
-      assert(!record[field] || targets.length > 0, `${entity} ${record.id} is stranded without its ${field}`);
-    }
-    for (const field of files)
-      assert(!record[field] || existsSync(storage.media.pathOf(firm.companyId, record[field])), 'a file is missing');
-  }
 }

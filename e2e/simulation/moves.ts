@@ -14,7 +14,7 @@ import { time } from './subjects/time';
  */
 export const SUBJECTS = { ...projects, ...time, ...timber, ...addresses, ...tasks, ...documents };
 
-const unplayed = ENTITIES.filter(({ name, computed }) => !computed && name !== 'conflict' && !SUBJECTS[name]);
+const unplayed = ENTITIES.filter(({ name, computed, notice }) => !computed && !notice && !SUBJECTS[name]);
 if (unplayed.length > 0) throw new Error(`The simulation lacks ${unplayed.map(({ name }) => name).join(', ')}`);
 
 /** The device lacks a record that the move needs. */
@@ -36,7 +36,7 @@ function handOf(world, { engine, user }, audit) {
     word: audit.word,
     one,
     id: async (entity) => (await one(entity)).id,
-    file: () => engine.files.add(new TextEncoder().encode(`file ${random.next()}`)),
+    file: () => engine.files.add(new TextEncoder().encode(`file ${random.next()}`.repeat(random.pick([1, 1, 400])))),
   };
 }
 
@@ -56,6 +56,7 @@ async function settle(hand, audit) {
   const refused = hand.pick(await listOutbox(engine.sql, 'flagged'))?.item;
   if (!refused) {
     const conflict = await hand.one('conflict');
+    audit.settles(conflict);
     return (hand.chance(0.5) ? keepWinner : restoreLoser)(engine, conflict);
   }
   if (refused.offer || hand.chance(0.5)) return sendAgain(engine, refused.entity, refused.recordId);

@@ -1,5 +1,10 @@
+import * as contests from '@forestry/core/merge/contest';
+import { Ledger } from '@forestry/core/merge/ledger';
+import * as monthLock from '@forestry/core/time/month-lock';
+import * as epochs from '@forestry/server/sync/epoch';
+import { Pace } from '@forestry/sync/network/pace';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 import { simulate } from './simulate';
 
 const onInsert = (body) => (world) =>
@@ -16,6 +21,28 @@ function acknowledgeBlindly({ devices, random }) {
   }
 }
 
+const [{ contest }, { findLockedMonths }, { keep }] = [{ ...contests }, { ...monthLock }, Ledger.prototype];
+
+const letTheEarlierWin = () =>
+  vi.spyOn(contests, 'contest').mockImplementation((...given) => {
+    const result = contest(...given);
+    return ['later', 'earlier'].includes(result.reason) ? { ...result, wins: !result.wins } : result;
+  });
+
+const lockNothingOnTheServer = () =>
+  vi
+    .spyOn(monthLock, 'findLockedMonths')
+    .mockImplementation((entity, change, context) =>
+      context.side === 'server' ? [] : findLockedMonths(entity, change, context),
+    );
+
+const makeConflictsDeleted = () =>
+  vi.spyOn(Ledger.prototype, 'keep').mockImplementation(function (ref, clash) {
+    keep.call(this, ref, { ...clash, deleted: true });
+  });
+
+afterEach(() => void vi.restoreAllMocks());
+
 test.for([
   ['6, an item leaves only when the server has it', acknowledgeBlindly, /lost|differ/],
   [
@@ -23,7 +50,15 @@ test.for([
     onInsert("UPDATE records SET audience = '' WHERE rowid = new.rowid"),
     /may not read/,
   ],
-  ['15, a losing value is kept', onInsert("DELETE FROM records WHERE entity = 'conflict'"), /saved values were lost/],
+  ['15, a losing value is kept', makeConflictsDeleted, /saved values were lost/],
+  ['15, the later write wins', letTheEarlierWin, /the earlier write won/],
+  ['18, a month is locked', lockNothingOnTheServer, /a locked month has changed/],
+  ['24, the server notices a loss', () => vi.spyOn(epochs, 'checkHistory').mockResolvedValue(), /lost|differ/],
+  [
+    '25, transfers shrink',
+    () => vi.spyOn(Pace.prototype, 'time').mockImplementation((transfer) => transfer()),
+    /lets nothing through/,
+  ],
 ])('the simulation catches a break of guarantee %s', async ([, sabotage, complaint]) => {
   const someSeeds = async () => {
     for (let seed = 1; seed <= 40; seed++) await simulate(seed, sabotage);

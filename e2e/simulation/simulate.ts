@@ -8,6 +8,10 @@ import { Crash, openWorld } from './world';
 const STEPS = 60;
 const PAUSES_MS = [0, 1, 40, 5000, 600_000, 7_200_000];
 
+const ERASURE_MS = 31 * 86_400_000;
+/** Types that get in each other's way. */
+const SCENES = [['timeEntry', 'timeEntry', 'month', 'absence'], ['address'], ['task', 'checklistItem']];
+
 function tolerate(error) {
   if (![RuleError, ApiError, Crash, Pass].some((kind) => error instanceof kind)) throw error;
 }
@@ -23,17 +27,30 @@ async function exchange({ random }, { engine: { sync } }) {
   ])();
 }
 
-/** Syncs every device, with no faults, until a whole round changes nothing. */
+/** Any link that carries something gets a round through in the end. */
+async function syncThrough(engine) {
+  for (let tries = 0; tries < 300; tries++) {
+    try {
+      return await engine.sync.syncOnce();
+    } catch (error) {
+      if (!error.isBrokenLink) throw error;
+    }
+  }
+  throw new Error('a weak link lets nothing through');
+}
+
+/** Syncs every device, with no faults but a weak link's, until a whole round changes nothing. */
 async function quieten(world) {
   world.faultRate = 0;
   for (let last = '', round = 0; round < 20; round++) {
     const state = [];
     for (const { engine } of world.devices) {
-      await engine.sync.syncOnce();
+      await syncThrough(engine);
       state.push(await engine.sql.all('SELECT count(*), total(retry) FROM outbox'));
       state.push(Math.max(...(await heldRows(engine.sql)).map(({ version }) => version)));
     }
-    if (last === (last = JSON.stringify(state))) return;
+    if (last === JSON.stringify(state)) return;
+    last = JSON.stringify(state);
   }
   throw new Error('the devices never come to rest');
 }
@@ -49,24 +66,33 @@ export async function simulate(seed: number, sabotage?) {
     await quieten(world);
     await sabotage?.(world);
     world.faultRate = random.pick([0.05, 0.3]);
-    const focus = Array.from({ length: 1 + random.below(4) }, () => random.pick(Object.keys(SUBJECTS)));
-    const backupAt = random.chance(0.3) ? random.below(STEPS / 2) : Infinity;
-    const restoreAt = backupAt + 1 + random.below(STEPS / 2);
+    world.weakBytes = random.chance(0.2) ? 5000 : 0;
+    const anyTypes = Array.from({ length: 1 + random.below(4) }, () => random.pick(Object.keys(SUBJECTS)));
+    const focus = random.chance(0.4) ? random.pick(SCENES) : anyTypes;
+    const losses = Array.from({ length: random.pick([0, 0, 0, 1, 1, 2]) }, () => {
+      const from = random.below(STEPS / 2);
+      return { from, at: from + 1 + random.below(STEPS / 2) };
+    });
+    const erasureAt = random.chance(0.2) ? random.below(STEPS) : undefined;
 
     for (let step = 0; step < STEPS; step++) {
       world.now += random.pick(PAUSES_MS);
-      if (step === backupAt) await world.backUp();
-      if (step === restoreAt) await audit.beforeRestore().then(world.restore);
+      if (step === erasureAt) world.now += ERASURE_MS;
+      for (const loss of losses) {
+        if (step === loss.from) loss.goBack = await world.remember();
+        if (step === loss.at) await audit.aroundLoss(loss.goBack);
+      }
+      if (step >= erasureAt) await audit.excuseErasable();
       const device = random.pick(devices);
       const mortally = async (act) => {
         if (random.chance(0.1)) device.statementsLeft = random.below(25);
         await act().catch(tolerate);
         if (device.statementsLeft !== Infinity) await device.boot();
       };
-      if (random.chance(0.4)) await mortally(() => exchange(world, device));
+      if (random.chance(0.4)) await audit.watchLocks(() => mortally(() => exchange(world, device)));
       else await audit.watch(device, () => mortally(() => move(world, device, audit, focus)));
     }
-    await quieten(world);
+    await audit.watchLocks(() => quieten(world));
     await audit.check();
   } catch (error) {
     error.message = `Seed ${seed}: ${error.message}`;

@@ -1,29 +1,21 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setImmediate as tick } from 'node:timers/promises';
 import { startSession } from '@forestry/server/accounts/sessions';
 import { buildApp } from '@forestry/server/http/app';
-import { backup, restore } from '@forestry/server/storage/backup';
+import { backup } from '@forestry/server/storage/backup';
+import { restore } from '@forestry/server/storage/restore';
 import { openStorage } from '@forestry/server/storage/storage';
 import { seedCompany } from '@forestry/server/testing/company';
 import { HttpApi } from '@forestry/sync/api/http-api';
 import { Engine } from '@forestry/sync/engine';
 import { memoryFileStore } from '@forestry/sync/node/memory-file-store';
 import { sqliteDriver } from '@forestry/sync/node/sqlite-driver';
-import { answer, linkTo, loseReply, noSignal } from '../support/link';
+import { linkTo } from '../support/link';
+import { snapshot } from '../support/snapshot';
+import { networkOf } from './network';
 import { randomFrom } from './random';
 
-const FAULTS = [
-  noSignal,
-  loseReply,
-  loseReply,
-  (_request, deliver) => deliver().then(deliver),
-  (_request, deliver) => deliver().then(async (reply) => (await tick(), await tick(), await tick(), reply)),
-  answer(503, 'Service Unavailable'),
-  answer(200, '<html>Hotel Bären</html>'),
-  answer(401, '{"code":"unauthorized"}'),
-];
 const SKEWS_MS = [0, 0, 0, 1500, -7 * 60_000, 3 * 3_600_000, -26 * 3_600_000];
 
 export class Crash extends Error {}
@@ -32,7 +24,7 @@ export class Crash extends Error {}
 export async function openWorld(seed: number) {
   const random = randomFrom(seed);
   const dir = mkdtempSync(join(tmpdir(), 'forestry-simulation-'));
-  const world = { random, now: Date.UTC(2027, 2, 29), faultRate: 0.3, devices: [] };
+  const world = { random, now: Date.UTC(2027, 2, 29), faultRate: 0.3, weakBytes: 0, devices: [] };
   const storage = await openStorage({ dataDir: dir, sqliteFile: ':memory:', now: () => world.now });
   const app = await buildApp(storage);
   const firm = await seedCompany(storage);
@@ -42,8 +34,7 @@ export async function openWorld(seed: number) {
   async function addDevice(user) {
     const sqlite = sqliteDriver();
     const link = linkTo(() => app);
-    link.meddle = (request, deliver) =>
-      random.chance(world.faultRate) ? random.pick(FAULTS)(request, deliver) : deliver();
+    link.meddle = networkOf(world);
     const skewMs = random.pick(SKEWS_MS);
     const after = (ms, task) => (ms === 0 && setImmediate(task), () => undefined);
     const clock = { now: () => world.now + skewMs, random: random.next, after };
@@ -75,14 +66,23 @@ export async function openWorld(seed: number) {
   const users = [firm.manager, firm.worker, firm.colleague, firm.worker, firm.manager, firm.colleague];
   for (const user of users.slice(0, 2 + random.below(5))) await addDevice(user);
 
-  const backupFile = join(dir, 'backup.tar.gz');
+  let backups = 0;
+  async function takeBackup() {
+    const file = join(dir, `backup-${++backups}.tar.gz`);
+    await backup(storage, file);
+    return () => restore(storage, file, true);
+  }
   return Object.assign(world, {
     storage,
     firm,
-    backUp: () => backup(storage, backupFile),
-    async restore() {
-      await restore(storage, backupFile, true);
-      for (const device of world.devices) await device.boot();
+    /** The returned function takes the server back to this moment: by `restore`, or without telling it. */
+    async remember() {
+      const goBack = await (random.chance(0.5) ? takeBackup() : snapshot(storage, dir));
+      return async () => {
+        world.now += 10_000;
+        await goBack();
+        for (const device of world.devices) await device.boot();
+      };
     },
     async close() {
       for (const { engine } of world.devices) await engine.close();

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { startSession } from '@forestry/server/accounts/sessions';
-import { backup, restore } from '@forestry/server/storage/backup';
+import { backup } from '@forestry/server/storage/backup';
+import { restore } from '@forestry/server/storage/restore';
 import { scratchDir } from '@forestry/server/testing/scratch';
 import { create, testServer } from '@forestry/server/testing/test-server';
 import { HttpApi } from '@forestry/sync/api/http-api';
@@ -11,6 +12,7 @@ import { memoryFileStore } from '@forestry/sync/node/memory-file-store';
 import { sqliteDriver } from '@forestry/sync/node/sqlite-driver';
 import { onTestFinished } from 'vitest';
 import { linkTo } from './link';
+import { snapshot } from './snapshot';
 
 export const unsent = async (device) => (await countOutbox(device.sql)).unsent;
 export const refusals = async (device) => (await listOutbox(device.sql, 'flagged')).map(({ problem }) => problem.code);
@@ -59,12 +61,15 @@ export async function firm() {
       for (const engine of which.length ? which : devices) await engine.sync.syncOnce();
   }
 
-  /** Takes a backup. The returned function restores it and signs every device in again. */
-  async function backUp() {
+  /** Takes a backup, or with `snapshot` a plain copy. The returned function puts it back and signs every device in again. */
+  async function backUp(way = 'restore') {
     const file = join(scratchDir(), 'backup.tar.gz');
-    await backup(server.storage, file);
+    const putBack =
+      way === 'snapshot'
+        ? await snapshot(server.storage, scratchDir())
+        : await backup(server.storage, file).then(() => () => restore(server.storage, file, true));
     return async () => {
-      await restore(server.storage, file, true);
+      await putBack();
       for (const engine of devices) await engine.signInAgain();
     };
   }

@@ -1,9 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
+import { gunzipSync } from 'node:zlib';
 import { getAdapter } from 'axios';
 
 /**
  * A device's way to a Fastify app, with no socket. `link.meddle(request, deliver)` stands in the middle:
- * it can drop a request or its reply, repeat it, or answer in the server's place.
+ * it can drop a request or its reply, repeat it, deliver only a part of its body, or answer in the server's place.
  */
 export function linkTo(getApp) {
   const link = {
@@ -21,13 +22,14 @@ export function linkTo(getApp) {
         payload = Buffer.from(await encoded.arrayBuffer());
       }
       const request = { method: config.method.toUpperCase(), path: config.url, payload, config };
-      const deliver = async () => {
+      if (headers['content-encoding'] === 'gzip') request.payload = gunzipSync(payload).toString();
+      const deliver = async (part) => {
         await setImmediate();
         const reply = await getApp().inject({
           method: request.method,
           url: `${config.url}?${query}`,
           headers,
-          payload,
+          payload: Buffer.isBuffer(part) ? part : payload,
         });
         return {
           status: reply.statusCode,

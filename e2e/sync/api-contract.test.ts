@@ -1,4 +1,5 @@
-import { addUser, setSubscription } from '@forestry/server/accounts/accounts';
+import { addUser } from '@forestry/server/accounts/accounts';
+import { setSubscription } from '@forestry/server/accounts/companies';
 import { testServer } from '@forestry/server/testing/test-server';
 import { HttpApi } from '@forestry/sync/api/http-api';
 import { MemoryApi } from '@forestry/sync/api/memory-api';
@@ -79,9 +80,36 @@ describe.for([
       ]),
     );
     const key = await api.upload(files, 'photo');
-    expect([key, (await api.download(key, 0)).bytes]).toEqual([await files.digest(bytesOf('photo')), bytesOf('photo')]);
+    expect([key, (await api.download(key, 0, 99)).bytes]).toEqual([
+      await files.digest(bytesOf('photo')),
+      bytesOf('photo'),
+    ]);
     await expect(api.upload(files, 'empty')).rejects.toMatchObject({ kind: 'refused', code: 'file_empty' });
-    await expect(api.download('0'.repeat(64), 0)).rejects.toMatchObject({ kind: 'refused', code: 'not_found' });
+    await expect(api.download('0'.repeat(64), 0, 99)).rejects.toMatchObject({ kind: 'refused', code: 'not_found' });
+  });
+
+  test('carries a file in pieces, from where it has got to', async () => {
+    const { api } = await signedIn();
+    const key = await memoryFileStore().digest(bytesOf('a plan'));
+    expect([await api.openUpload(key, 6), await api.uploadPiece(key, 0, bytesOf('a p'))]).toEqual([0, 3]);
+    await expect(api.uploadPiece(key, 0, bytesOf('a p'))).rejects.toMatchObject({ code: 'wrong_offset' });
+    expect([await api.openUpload(key, 6), await api.uploadPiece(key, 3, bytesOf('lan'))]).toEqual([3, 6]);
+    expect([await api.download(key, 2, 2), await api.missingFiles()]).toEqual([{ bytes: bytesOf('pl'), size: 6 }, []]);
+  });
+
+  test("gives a record's history", async () => {
+    const { api, user } = await signedIn();
+    const sick = { id: 'made', entity: 'absence', recordId: 'a', op: 'create' };
+    await push(
+      api,
+      { ...sick, payload: { type: 'sick', from: '2026-03-02', to: '2026-03-02' } },
+      { ...sick, id: 'edited', op: 'update', payload: { to: '2026-03-03' } },
+    );
+    expect(await api.history('absence', 'a')).toMatchObject([
+      { op: 'create', userId: user.id, values: { to: '2026-03-02' } },
+      { op: 'update', values: { to: '2026-03-03' } },
+    ]);
+    await expect(api.history('absence', 'b')).rejects.toMatchObject({ code: 'not_found' });
   });
 
   test('changes a password and stays signed in', async () => {

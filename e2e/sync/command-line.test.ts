@@ -1,4 +1,4 @@
-import { existsSync, writeFileSync } from 'node:fs';
+import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { scratchDatabaseUrl, scratchDir } from '@forestry/server/testing/scratch';
 import { create, testServer } from '@forestry/server/testing/test-server';
@@ -36,6 +36,33 @@ test('a company and its people are added beside a running server', async () => {
   const waiting = api.pull({ since: next, wait: 30 });
   await add('luc@example.ch');
   expect((await waiting).count).toBe(1);
+
+  expect((await runCli(place, ['company', 'list'])).stdout).toBe(`${company}\tactive\tForêt du Trient\n`);
+  const people = (await runCli(place, ['user', 'list', '--company', company])).stdout.trim().split('\n');
+  expect([people.length, people]).toEqual([
+    2,
+    expect.arrayContaining([`${stdout.trim()}\tmanager\tactive\tzoe@example.ch\tZoé`]),
+  ]);
+  for (const command of ['check', 'clean-up'])
+    expect(await runCli(place, [command])).toEqual({ code: 0, stdout: '', stderr: '' });
+});
+
+test('a check of a store with a lost media folder fails in one line, and a backup still saves the database', async () => {
+  const { as, worker, storage, place } = await testServer();
+  await as(worker).send(create('document', { title: 'Permit', fileKey: await as(worker).upload('permit') }));
+  rmSync(storage.media.root, { recursive: true });
+  expect(await runCli(place, ['check'])).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/^error: Missing files: 1.*\n$/),
+  });
+  const file = join(scratchDir(), 'backup.tar.gz');
+  expect(await runCli(place, ['backup', file])).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('without 1 of'),
+  });
+  const target = await emptyPlace();
+  await runCli(target, ['restore', file]);
+  expect((await runCli(target, ['company', 'list'])).stdout).toContain('Forst Trub');
 });
 
 test('a SQLite backup is restored whole, into either database', async () => {
@@ -56,7 +83,7 @@ test('a SQLite backup is restored whole, into either database', async () => {
   expect((await runCli(target, ['restore', file, '--force'])).stderr).toContain('not a whole backup');
   const { api } = await served(target);
   await api.signIn(source.worker.email, 'a long password');
-  expect(Buffer.from((await api.download(fileKey, 0)).bytes).toString()).toBe('permit');
+  expect(Buffer.from((await api.download(fileKey, 0, 99)).bytes).toString()).toBe('permit');
 });
 
 test('the sample company is made once, with sign-ins that work', async () => {

@@ -123,7 +123,7 @@ test('the words of a search may be in the title, the notes and the current file'
   const text = '28 m³ Fichte [B] und 01 m³ Fichte für Müller, Tel. 034 555 01 01';
   const found = { documentId: note.id, fileKey: note.fileKey, state: 'read', text, size: 1 };
   await writeCompany(server.storage, { company: server.company, actor: server.manager }, (ledger) =>
-    ledger.put('documentText', documentTextId(note.id), found),
+    ledger.run(() => ledger.put('documentText', documentTextId(note.id), found)),
   );
   await settle();
   expect(await list(phone, { search: 'liefer MUELLER montag' })).toMatchObject([

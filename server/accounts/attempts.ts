@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@forestry/core/calendar/zone';
 import { LIMITS } from '@forestry/core/wire/limits';
-import pLimit from 'p-limit';
 import { Failure } from '../failure';
 import type { Storage } from '../storage/storage';
+import type { Db } from '../storage/tables';
 import { verifyPassword } from './passwords';
 import { sha256 } from './sessions';
+import { Turns } from './turns';
 
 export interface Guess {
   account: string;
@@ -14,19 +15,27 @@ export interface Guess {
 }
 
 type Hash = string | null | undefined;
+type Account = { company: number; password_hash: Hash };
 
 /** Hashing shares Node's four threads with files and gzip, so a flood of sign-ins must leave some free. */
 const GUESSES_AT_ONCE = 2;
-const inTurn = pLimit(GUESSES_AT_ONCE);
+/** By company. Guesses at accounts that do not exist share one place in the queue. */
+const turns = new Turns<number | undefined>(GUESSES_AT_ONCE);
 
 /** Checks a password within the limit on failures. */
-export const checkGuess = (storage: Storage, guess: Guess, hash: Hash): Promise<boolean> =>
-  inTurn(() => weighGuess(storage, guess, hash));
+export const checkGuess = (storage: Storage, guess: Guess, account: Account | undefined): Promise<boolean> =>
+  turns.run(account?.company, () => weighGuess(storage, guess, account?.password_hash));
+
+/** Lifts the lock on an account. */
+export async function forgetGuesses(db: Db, account: string): Promise<void> {
+  await db.deleteFrom('sign_in_attempts').where('account', '=', sha256(account)).execute();
+}
 
 /** A guess counts as failed until it is found right, so that many at once, on several servers, gain nothing. */
 async function weighGuess({ db, now }: Storage, guess: Guess, hash: Hash): Promise<boolean> {
   const { failedSignIns, failedSignInMinutes } = LIMITS;
-  const attempt = { id: randomUUID(), who: sha256(`${guess.address} ${guess.account}`), at: now() };
+  const who = sha256(`${guess.address} ${guess.account}`);
+  const attempt = { id: randomUUID(), who, account: sha256(guess.account), at: now() };
   const attempts = db.deleteFrom('sign_in_attempts');
   await attempts.where('at', '<=', attempt.at - failedSignInMinutes * MINUTE_MS).execute();
   await db.insertInto('sign_in_attempts').values(attempt).execute();

@@ -1,15 +1,19 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@forestry/core/calendar/zone';
-import type { Actor } from '@forestry/core/records/types';
 import { LIMITS } from '@forestry/core/wire/limits';
+import { sql } from 'kysely';
 import { Failure } from '../failure';
+import { isDiskFull } from '../storage/disk-full';
 import type { Storage } from '../storage/storage';
 import type { Db, Tables } from '../storage/tables';
+import type { Caller } from '../sync/caller';
 
 /** Who is calling, and the state of their company at that moment. */
-export interface Session extends Pick<Tables['companies'], 'company' | 'version' | 'epoch' | 'past_epochs'> {
-  actor: Actor;
+export interface Session
+  extends Caller, Pick<Tables['companies'], 'version' | 'epoch' | 'past_epochs' | 'files_missing_at'> {
   scope: number;
+  /** When the company's next deleted record is to be erased. */
+  erase_at: number | null;
 }
 
 export const sha256 = (text: string): string => createHash('sha256').update(text).digest('hex');
@@ -21,10 +25,13 @@ export async function startSession({ db, now }: Storage, company: number, userId
   const token = randomBytes(32).toString('base64url');
   await db
     .insertInto('sessions')
-    .values({ token_hash: sha256(token), company, user_id: userId, used_at: now() })
+    .values({ token_hash: sha256(token), company, user_id: userId, used_at: now(), ended: 0 })
     .execute();
   return token;
 }
+
+const NEXT_ERASURE = sql<number | null>`(
+  select min(r.erase_at) from records r where r.company = c.company and r.erase_at is not null)`;
 
 export async function authenticate({ db, now }: Storage, token: string): Promise<Session> {
   const hash = sha256(token);
@@ -34,16 +41,20 @@ export async function authenticate({ db, now }: Storage, token: string): Promise
       join.onRef('a.company', '=', 's.company').onRef('a.user_id', '=', 's.user_id'),
     )
     .innerJoin('companies as c', 'c.company', 's.company')
-    .select(['s.user_id', 's.used_at', 'a.role', 'a.scope'])
-    .select(['c.company', 'c.id', 'c.active', 'c.version', 'c.epoch', 'c.past_epochs'])
+    .select(['s.user_id', 's.used_at', 's.ended', 'a.role', 'a.scope', 'a.active as user_active'])
+    .select(['c.company', 'c.id', 'c.active', 'c.version', 'c.epoch', 'c.past_epochs', 'c.files_missing_at'])
+    .select(NEXT_ERASURE.as('erase_at'))
     .where('s.token_hash', '=', hash)
-    .where('a.active', '=', 1)
     .executeTakeFirst();
-  const idleMs = row ? now() - row.used_at : Infinity;
+  if (row && !row.user_active) throw new Failure(403, 'user_deactivated', 'This account has been deactivated');
+  const idleMs = row && !row.ended ? now() - row.used_at : Infinity;
   if (!row || idleMs > LIMITS.sessionIdleDays * DAY_MS) throw new Failure(401, 'unauthorized', 'Sign in first');
   if (!row.active) throw subscriptionInactive();
-  if (idleMs > HOUR_MS)
-    await db.updateTable('sessions').set({ used_at: now() }).where('token_hash', '=', hash).execute();
+  if (idleMs > HOUR_MS) {
+    const noteUse = db.updateTable('sessions').set({ used_at: now() }).where('token_hash', '=', hash);
+    // With the disk full, people can still read.
+    await noteUse.execute().catch((error: unknown) => isDiskFull(error) || Promise.reject(error));
+  }
   return { ...row, actor: { id: row.user_id, companyId: row.id, role: row.role } };
 }
 
@@ -52,5 +63,10 @@ export async function endSession({ db }: Storage, token: string): Promise<void> 
 }
 
 export async function endAllSessions(db: Db, company: number, userId: string): Promise<void> {
-  await db.deleteFrom('sessions').where('company', '=', company).where('user_id', '=', userId).execute();
+  await db
+    .updateTable('sessions')
+    .set({ ended: 1 })
+    .where('company', '=', company)
+    .where('user_id', '=', userId)
+    .execute();
 }

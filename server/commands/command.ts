@@ -32,6 +32,11 @@ export async function withStorage<T>(
   return work(storage).finally(() => storage.close());
 }
 
+/** One line of a list, with tabs between its values. A name cannot add a line or steer the terminal. */
+export function printLine(...values: (string | null | undefined)[]): void {
+  console.log(values.map((value) => (value ?? '').replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ')).join('\t'));
+}
+
 export function numberOption(typed: string): number {
   const value = readNumber(typed);
   if (value === null || Number.isNaN(value)) throw new InvalidArgumentError('It must be a number.');

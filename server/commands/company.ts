@@ -1,7 +1,8 @@
 import { CANTONS, type Canton } from '@forestry/core/company/company';
 import { Argument, InvalidArgumentError, type Command } from 'commander';
-import { addCompany, setSubscription } from '../accounts/accounts';
-import { withStorage } from './command';
+import { addCompany, listCompanies, setSubscription } from '../accounts/companies';
+import { readRecords } from '../storage/read-records';
+import { printLine, withStorage } from './command';
 
 function cantonOption(typed: string): Canton {
   const canton = CANTONS.find((code) => code === typed.toUpperCase());
@@ -10,7 +11,18 @@ function cantonOption(typed: string): Canton {
 }
 
 export function companyCommands(program: Command): void {
-  const company = program.command('company').description('add a company, or set its subscription');
+  const company = program.command('company').description('add or list companies, or set a subscription');
+  company
+    .command('list')
+    .description("print each company's id, subscription and name")
+    .action((_options: unknown, command: Command) =>
+      withStorage(command, async (storage) => {
+        for (const { id, active, server } of await listCompanies(storage)) {
+          const [record] = await readRecords(storage.db, server.company, 'company');
+          printLine(id, active ? 'active' : 'inactive', record?.name);
+        }
+      }),
+    );
   company
     .command('add <name>')
     .description('add a company and print its id')

@@ -36,17 +36,17 @@ async function serve({ port, host, sample }: ServeOptions, command: Command): Pr
     map,
     trustProxy: process.env.TRUST_PROXY,
   });
-  const { startFileJobs } = await import('../media/file-jobs');
-  let stopFileJobs: (() => Promise<void>) | undefined;
+  const { startJobs } = await import('../upkeep/jobs');
+  let stopJobs: (() => Promise<void>) | undefined;
   app.addHook('onClose', async () => {
-    await stopFileJobs?.();
+    await stopJobs?.();
     await storage.close();
   });
   await storage.database.listen((company) => storage.wakeUps.wake(company));
   // The first use of a time zone loads its data, which would otherwise hold up the first write.
   dateIn(storage.now(), DEFAULT_TIME_ZONE);
   const address = await app.listen({ port, host });
-  stopFileJobs = startFileJobs(storage, app.log);
+  stopJobs = startJobs(storage, app.log);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
   console.log(`Forestry Time Timber is at ${address}`);
 }

@@ -1,15 +1,13 @@
 import { dateIn } from '@forestry/core/calendar/zone';
 import { date, yearMonth } from '@forestry/core/records/fields';
-import { entityOf } from '@forestry/core/records/registry';
 import type { EntityName, RecordOf } from '@forestry/core/records/types';
 import { hoursAndMinutes, wholeMinutes } from '@forestry/core/time/minutes';
 import { TimeAccount } from '@forestry/core/time/time-account';
 import { timesheetOf, type Timesheet } from '@forestry/core/time/timesheet';
 import { InvalidArgumentError, type Command } from 'commander';
 import { requireAccount } from '../accounts/accounts';
+import { readRecords } from '../storage/read-records';
 import type { Storage } from '../storage/storage';
-import { SqlStore } from '../sync/sql-store';
-import { serverActor } from '../sync/write';
 import { withStorage } from './command';
 
 interface Options {
@@ -24,10 +22,12 @@ async function loadTimesheet(storage: Storage, email: string, month: string, tod
     .select(['id', 'time_zone'])
     .where('company', '=', company)
     .executeTakeFirstOrThrow();
-  const store = new SqlStore(storage.db, company, serverActor(companyId));
-  async function find<E extends EntityName>(entity: E, field: string, value: string): Promise<RecordOf<E>[]> {
-    const rows = await store.loadBy(entityOf(entity), field, [value]);
-    return rows.flatMap(({ record }) => (!record.deleted && record[field] === value ? [record as RecordOf<E>] : []));
+  async function find<E extends EntityName>(
+    entity: E,
+    field: keyof RecordOf<E> & string,
+    value: string,
+  ): Promise<RecordOf<E>[]> {
+    return (await readRecords(storage.db, company, entity, { field, value })).filter(({ deleted }) => !deleted);
   }
   const records = {
     user: (await find('user', 'id', userId))[0]!,

@@ -1,8 +1,11 @@
 import { ROLES, type User } from '@forestry/core/company/user';
+import { compareNames } from '@forestry/core/search/fold';
 import { Option, type Command } from 'commander';
 import { addUser, requireAccount, setPassword } from '../accounts/accounts';
+import { findCompany } from '../accounts/companies';
 import { generatePassword } from '../accounts/passwords';
-import { numberOption, withStorage } from './command';
+import { readRecords } from '../storage/read-records';
+import { numberOption, printLine, withStorage } from './command';
 
 interface PasswordOptions {
   passwordStdin?: boolean;
@@ -37,7 +40,20 @@ async function withPassword(
 }
 
 export function userCommands(program: Command): void {
-  const user = program.command('user').description('add a person, or set their password');
+  const user = program.command('user').description('add or list people, or set a password');
+  user
+    .command('list')
+    .description("print each person's id, role, state, e-mail and name")
+    .requiredOption('--company <id>')
+    .action((options: { company: string }, command: Command) =>
+      withStorage(command, async (storage) => {
+        const { company } = await findCompany(storage, options.company);
+        const people = await readRecords(storage.db, company, 'user');
+        for (const { id, role, active, email, name } of people.sort((a, b) => compareNames(a.name, b.name))) {
+          printLine(id, role, active ? 'active' : 'deactivated', email, name);
+        }
+      }),
+    );
   const fromStdin = new Option('--password-stdin', 'read the password from standard input; otherwise one is generated');
   user
     .command('add')

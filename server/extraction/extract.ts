@@ -3,7 +3,8 @@ import type { Document } from '@forestry/core/documents/document';
 import { documentTextId, type DocumentText } from '@forestry/core/documents/document-text';
 import { receiveFile } from '../media/receive';
 import type { Storage } from '../storage/storage';
-import { serverActor, writeCompany, type Writer } from '../sync/write';
+import { serverActor, type Caller } from '../sync/caller';
+import { writeCompany } from '../sync/write';
 import { formatOf } from './format';
 import { LEASE_MS, type ExtractionQueue, type Job, type Pass } from './queue';
 import { readInChild, type ReadOptions } from './read-in-child';
@@ -13,7 +14,7 @@ type Found = Pick<DocumentText, 'text' | 'thumbnailKey' | 'pages' | 'size'>;
 /** A file whose reading has been cut short this often, as by a crash, is given up. */
 const MAX_ATTEMPTS = 3;
 
-const writerOf = ({ company, companyId }: Job): Writer => ({ company, actor: serverActor(companyId) });
+const callerOf = ({ company, companyId }: Job): Caller => ({ company, actor: serverActor(companyId) });
 
 const isCurrent = (document: Document | undefined, job: Job): boolean =>
   !!document && !document.deleted && document.fileKey === job.key;
@@ -45,20 +46,21 @@ async function examine(storage: Storage, job: Job, options: ReadOptions): Promis
   const { text, pages, thumbnail, needsOcr } = await readInChild({ path, format, pass }, options);
   if (options.signal?.aborted) return pass;
   if (needsOcr) return 'ocr';
-  const stored = thumbnail && (await receiveFile(storage, writerOf(job), Readable.from([thumbnail])));
+  const stored = thumbnail && (await receiveFile(storage, callerOf(job), Readable.from([thumbnail])));
   return { text, pages, size, thumbnailKey: stored?.key };
 }
 
 function save(storage: Storage, queue: ExtractionQueue, job: Job, found: Found | undefined): Promise<void> {
   const { document_id: documentId, key: fileKey } = job;
-  return writeCompany(storage, writerOf(job), async (ledger, transaction) => {
-    const current = isCurrent(await ledger.get('document', documentId), job);
+  return writeCompany(storage, callerOf(job), async (ledger, transaction) => {
+    const current = isCurrent(await ledger.run(() => ledger.get('document', documentId)), job);
     if (current && !found) return;
     await queue.remove(job, transaction);
     if (!current || !found) return;
     const { text, thumbnailKey, pages, size } = found;
     const values = { documentId, fileKey, text, thumbnailKey, pages, size };
-    await ledger.put('documentText', documentTextId(documentId), { ...values, state: text ? 'read' : 'unreadable' });
+    const state = text ? 'read' : 'unreadable';
+    await ledger.run(() => ledger.put('documentText', documentTextId(documentId), { ...values, state }));
   });
 }
 

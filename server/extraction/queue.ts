@@ -19,6 +19,9 @@ export class ExtractionQueue {
   /** For each company, the version up to which this server has looked for new files. */
   private readonly seen = new Map<number, number>();
 
+  /** For each pass, the company whose job this server took last. */
+  private readonly lastServed = new Map<Pass, number>();
+
   constructor(private readonly storage: Storage) {}
 
   async addChanged(): Promise<void> {
@@ -31,7 +34,7 @@ export class ExtractionQueue {
     }
   }
 
-  /** Takes the job that has waited longest. No other server gets it while the lease is renewed. */
+  /** Takes the next company's oldest job. No other server gets it while the lease is renewed. */
   async take(pass: Pass): Promise<Job | undefined> {
     const { db, now } = this.storage;
     for (;;) {
@@ -41,10 +44,13 @@ export class ExtractionQueue {
         .select(sql<string>`(select id from companies c where c.company = e.company)`.as('companyId'))
         .where('pass', '=', pass)
         .where('due_at', '<=', now())
+        .orderBy(sql`company <= ${this.lastServed.get(pass) ?? 0}`)
+        .orderBy('company')
         .orderBy('due_at')
         .limit(1)
         .executeTakeFirst();
       if (!job) return undefined;
+      this.lastServed.set(pass, job.company);
       const lease = { attempts: job.attempts + 1, due_at: now() + LEASE_MS };
       const taken = db.updateTable('extractions').set(lease).where(rowOf(job)).where('due_at', '=', job.due_at);
       if ((await taken.executeTakeFirst()).numUpdatedRows > 0) return { ...job, ...lease };

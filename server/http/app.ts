@@ -1,32 +1,25 @@
 import { isUtf8 } from 'node:buffer';
-import { constants } from 'node:zlib';
-import compress, { type FastifyCompressOptions } from '@fastify/compress';
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
+import { LIMITS } from '@forestry/core/wire/limits';
 import type { MapTiles } from '@forestry/core/wire/messages';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { authenticate } from '../accounts/sessions';
 import { Failure } from '../failure';
 import type { Storage } from '../storage/storage';
 import { passwordRoutes, signInRoutes } from './auth-routes';
 import { sendConnectionError, sendError } from './errors';
+import { healthRoute } from './health-route';
 import { mediaRoutes } from './media-routes';
-import { tokenOf } from './request';
+import { COMPRESSION } from './packing';
+import { sessionOf } from './request';
 import { resumableRoutes } from './resumable-routes';
 import { syncRoutes } from './sync-routes';
 import { webRoutes } from './web-routes';
 
 /** A connection that says nothing for this long is dropped. A slow one that keeps sending is not. */
-const IDLE_CONNECTION_MS = 120_000;
-
-/** The fastest settings, since a page is packed afresh for each reader. A small window spares the reader's memory. */
-const COMPRESSION: FastifyCompressOptions = {
-  encodings: ['br', 'gzip'],
-  brotliOptions: {
-    chunkSize: 256 * 1024,
-    params: { [constants.BROTLI_PARAM_QUALITY]: 1, [constants.BROTLI_PARAM_LGWIN]: 18 },
-  },
-  zlibOptions: { chunkSize: 256 * 1024, level: 1 },
-};
+const IDLE_CONNECTION_MS = (LIMITS.waitSeconds + 10) * 1000;
+/** How long a server that is stopping waits for the requests under way. Devices send again what it cuts off. */
+const STOPPING_MS = 3000;
 
 export interface AppOptions {
   webRoot?: string;
@@ -47,10 +40,13 @@ function acceptOnlyJson(app: FastifyInstance): void {
   );
 }
 
-/** A reply that was under way when the server began to stop would otherwise keep its connection, and the process. */
+/** A reply that was under way, or a caller who says nothing, would otherwise keep its connection, and the process. */
 function hangUpWhenStopping(app: FastifyInstance): void {
   let stopping = false;
-  app.addHook('preClose', async () => void (stopping = true));
+  app.addHook('preClose', async () => {
+    stopping = true;
+    setTimeout(() => app.server.closeAllConnections(), STOPPING_MS).unref();
+  });
   app.addHook('onResponse', async () => void (stopping && app.server.closeIdleConnections()));
 }
 
@@ -61,6 +57,7 @@ export async function buildApp(
   const app = Fastify({
     logger: { level: 'warn', stream: process.stderr },
     connectionTimeout: IDLE_CONNECTION_MS,
+    keepAliveTimeout: IDLE_CONNECTION_MS,
     frameworkErrors: sendError,
     clientErrorHandler: sendConnectionError,
     trustProxy,
@@ -81,17 +78,11 @@ export async function buildApp(
   // Any page may call, since a call needs a token and there are no cookies.
   await app.register(cors, { maxAge: 86_400, methods: '*', exposedHeaders: '*' });
 
-  app.get('/health', async () => {
-    const companies = storage.db.selectFrom('companies').select('company').limit(1);
-    await companies
-      .execute()
-      .catch(() => Promise.reject(new Failure(503, 'unavailable', 'The database does not answer')));
-    return { status: 'ok' };
-  });
+  healthRoute(app, storage);
   signInRoutes(app, storage, map);
   await app.register(async (signedIn) => {
     signedIn.addHook('onRequest', async (request) => {
-      request.session = await authenticate(storage, tokenOf(request));
+      request.session = await sessionOf(storage, request);
     });
     passwordRoutes(signedIn, storage);
     await signedIn.register(async (scope) => {

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { addUser, setSubscription } from '../accounts/accounts';
+import { addUser } from '../accounts/accounts';
+import { setSubscription } from '../accounts/companies';
 import { seedCompany } from '../testing/company';
 import { create, outcome, remove, testServer, update } from '../testing/test-server';
 
@@ -45,7 +46,7 @@ test('a sign-in ends with sign-out, a new password or a deactivation', async () 
   await as(manager).push([update('user', id, { active: false }), update('user', id, { active: true })]);
   await as(manager).send(update('user', id, { active: false }));
   expect([(await third.call('GET', '/sync')).statusCode, (await signIn('another password')).statusCode]).toEqual([
-    401, 401,
+    403, 401,
   ]);
 });
 

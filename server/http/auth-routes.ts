@@ -35,11 +35,11 @@ export function passwordRoutes(app: FastifyInstance, storage: Storage): void {
     if (own) {
       const account = await storage.db
         .selectFrom('accounts')
-        .select(['email', 'password_hash'])
+        .select(['company', 'email', 'password_hash'])
         .where((where) => where.and({ company, user_id: id }))
         .executeTakeFirstOrThrow();
       const guess = { account: account.email ?? id, address: request.ip, password: currentPassword };
-      if (!(await checkGuess(storage, guess, account.password_hash))) {
+      if (!(await checkGuess(storage, guess, account))) {
         throw new Failure(403, 'wrong_password', 'The current password is wrong');
       }
     }

@@ -3,6 +3,8 @@ import type { Duplex } from 'node:stream';
 import { MB } from '@forestry/core/wire/limits';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Failure } from '../failure';
+import { logFault } from '../log-fault';
+import { isDiskFull } from '../storage/disk-full';
 
 const CODES: Record<number, string> = { 404: 'not_found', 413: 'too_large', 415: 'unsupported_type', 416: 'bad_range' };
 
@@ -34,10 +36,9 @@ export function sendError(
     reply.code(failure.status).send({ code: failure.code, message: failure.message, ...failure.details });
     return;
   }
-  // A database's message can quote a record, so only its code and the place are logged.
-  const at = error.stack?.split('\n').filter((line) => line.startsWith('    at '));
-  request.log.error({ route: request.routeOptions.url, name: error.name, code: error.code, at }, 'request failed');
-  reply.code(500).send({ code: 'server_error', message: 'The server failed. Nothing was changed; try again.' });
+  logFault(request.log, error, { route: request.routeOptions.url });
+  if (isDiskFull(error)) reply.code(507).send({ code: 'disk_full', message: "The server's disk is full." });
+  else reply.code(500).send({ code: 'server_error', message: 'The server failed. Send the request again.' });
 }
 
 /** Answers what Node cannot read as a request, and so never hands to a route. */

@@ -3,16 +3,23 @@ import { relative } from 'node:path';
 import { addAbortSignal } from 'node:stream';
 import multipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
+import { MINUTE_MS } from '@forestry/core/calendar/zone';
 import { fileKey } from '@forestry/core/records/fields';
 import { LIMITS } from '@forestry/core/wire/limits';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Failure } from '../failure';
 import { mayReadFile } from '../media/access';
+import { checkAllowance } from '../media/allowance';
+import { listMissingFiles, noteMissingFiles } from '../media/missing';
 import { receiveFile, tooLarge } from '../media/receive';
 import type { Storage } from '../storage/storage';
 
 /** Room for the multipart framing around a file at the limit. */
-const BODY_BYTES = LIMITS.fileBytes + 64 * 1024;
+const FRAMING_BYTES = 64 * 1024;
+const BODY_BYTES = LIMITS.fileBytes + FRAMING_BYTES;
+
+/** However many ask for a lost file, the other devices are asked for it only this often. */
+const NEWS_AGAIN_MS = 10 * MINUTE_MS;
 
 /** Whatever its bytes are, a browser saves the file and never shows it as a page. */
 const INERT_HEADERS = {
@@ -47,15 +54,21 @@ export async function mediaRoutes(app: FastifyInstance, storage: Storage): Promi
   await app.register(fastifyStatic, { root: media.root, serve: false, contentType: false, cacheControl: false });
 
   app.post('/media', async (request) => {
+    const statedSize = Math.min(Number(request.headers['content-length']) || 0, BODY_BYTES) - FRAMING_BYTES;
+    await checkAllowance(storage, request.session, statedSize);
     const file = await receiveFile(storage, request.session, fileIn(request));
     return { remoteKey: file.key };
   });
+
+  app.get('/media/missing', async (request) => ({ keys: await listMissingFiles(storage, request.session) }));
 
   app.get<{ Params: { key: string } }>('/media/:key', async (request, reply) => {
     const { company, actor } = request.session;
     const key = fileKey.safeParse(request.params.key).data;
     const allowed = key && (await mayReadFile(storage.db, company, actor, key));
     const size = allowed && (await media.sizeOf(actor.companyId, key));
+    const isNews = (request.session.files_missing_at ?? 0) < storage.now() - NEWS_AGAIN_MS;
+    if (allowed && !size && isNews) await noteMissingFiles(storage.db, company, storage.now());
     if (!size) throw new Failure(404, 'not_found', 'There is no such file');
     // The last bytes of a file that has fewer are all of it. The library would refuse them.
     if (Number(/^bytes=-(\d+)$/.exec(request.headers.range ?? '')?.[1]) > size) request.headers.range = 'bytes=0-';

@@ -1,7 +1,11 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ZodType } from 'zod';
-import type { Session } from '../accounts/sessions';
+import { authenticate, type Session } from '../accounts/sessions';
 import { Failure } from '../failure';
+import { isDiskFull } from '../storage/disk-full';
+import type { Storage } from '../storage/storage';
+import { serverActor } from '../sync/caller';
+import { eraseDue } from '../upkeep/erasure';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -13,6 +17,16 @@ declare module 'fastify' {
 
 export const tokenOf = (request: FastifyRequest): string =>
   /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+
+/** What is due to be erased goes first, so it reaches nobody even if the daily job has not run yet. */
+export async function sessionOf(storage: Storage, request: FastifyRequest): Promise<Session> {
+  const session = await authenticate(storage, tokenOf(request));
+  const { company, actor, erase_at } = session;
+  if (erase_at === null || erase_at > storage.now()) return session;
+  const erasing = eraseDue(storage, { company, actor: serverActor(actor.companyId) });
+  await erasing.catch((error: unknown) => isDiskFull(error) || Promise.reject(error));
+  return authenticate(storage, tokenOf(request));
+}
 
 /** Leaves the bodies of a scope's routes as streams, whatever type the client says that they have. */
 export function leaveBodiesUnread(scope: FastifyInstance): void {

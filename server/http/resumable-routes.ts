@@ -23,7 +23,7 @@ const creation = z.object({
 });
 const address = z.object({ key: fileKey });
 
-/** The tus protocol, for large files. An upload's address ends in the file's hash, which is its key once it is whole. */
+/** The tus protocol, for files that do not go in one piece. An upload's address ends in the file's hash, which is its key once it is whole. */
 export function resumableRoutes(app: FastifyInstance, storage: Storage): void {
   const uploads = new ResumableUploads(storage);
   leaveBodiesUnread(app);
@@ -34,7 +34,11 @@ export function resumableRoutes(app: FastifyInstance, storage: Storage): void {
     const headers = Object.entries(request.headers).filter(([name]) => TUS_HEADER.test(name));
     const body = method === 'HEAD' ? undefined : raw.iterator({ destroyOnReturn: false });
     const init = { method, headers, body, duplex: 'half' } as RequestInit;
-    const response = await uploads.handle(request.session, key, new Request(`http://localhost${PATH}/${key}`, init));
+    const forwarded = new Request(`http://localhost${PATH}/${key}`, init);
+    const response = await uploads.handle(request.session, key, forwarded).catch((error: unknown) => {
+      // What arrived of a piece that broke off is kept, and that is no fault of the server's.
+      throw raw.readableAborted ? new Failure(400, 'bad_upload', 'The piece broke off') : error;
+    });
     if (!response.ok) {
       throw new Failure(response.status, CODES[response.status] ?? 'bad_upload', (await response.text()).trim());
     }
@@ -45,6 +49,7 @@ export function resumableRoutes(app: FastifyInstance, storage: Storage): void {
   app.post(PATH, async (request, reply) => {
     const { 'upload-length': size, 'upload-metadata': key } = read(creation, request.headers);
     checkFileSize(size);
+    await uploads.begin(request.session, key, size);
     await forward(request, reply, key);
     return reply.header('location', `${PATH}/${key}`).send();
   });
@@ -56,6 +61,10 @@ export function resumableRoutes(app: FastifyInstance, storage: Storage): void {
     else reply.headers({ 'upload-offset': size, 'upload-length': size });
     return reply.send();
   });
+
+  app.get(`${PATH}/:key`, { exposeHeadRoute: false }, async (request) => ({
+    received: await uploads.receivedBytes(request.session, read(address, request.params).key),
+  }));
 
   app.patch(`${PATH}/:key`, async (request, reply) => {
     await forward(request, reply, read(address, request.params).key);

@@ -1,14 +1,17 @@
 import { open } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { DEFAULT_TIME_ZONE } from '@forestry/core/calendar/zone';
 import { additionsTo } from '@forestry/core/imports/addresses/completion';
 import type { AddressValues } from '@forestry/core/addresses/address';
 import { openImport, planImport, type ImportFile } from '@forestry/core/imports/file';
 import type { Firm, ImportEntity, Plan } from '@forestry/core/imports/subject';
-import type { EntityName, RecordOf } from '@forestry/core/records/types';
+import { chunksOf } from '@forestry/core/lists/chunks';
+import type { Ledger } from '@forestry/core/merge/ledger';
 import { createItem } from '@forestry/core/wire/create-item';
 import { LIMITS } from '@forestry/core/wire/limits';
-import { findCompany } from '../accounts/accounts';
+import { findCompany } from '../accounts/companies';
+import { readRecords } from '../storage/read-records';
 import type { Storage } from '../storage/storage';
 import { applyAll, writeCompany } from '../sync/write';
 
@@ -32,40 +35,49 @@ export interface ImportOptions {
   complete?: boolean;
 }
 
-/** The comparison takes no lock, so the company's devices go on syncing. The write is one transaction. */
+const ENTRIES_AT_ONCE = 2000;
+
+/**
+ * The comparison takes no lock, and the write takes it in short turns, so all devices go on syncing.
+ * An import that breaks off is finished by running it again.
+ */
 export async function importInto(
   storage: Storage,
   companyId: string,
   file: ImportFile,
   { dryRun, complete }: ImportOptions,
 ): Promise<Plan> {
-  const writer = await findCompany(storage, companyId);
+  const caller = await findCompany(storage, companyId);
   const { db } = storage;
-  const companyRow = db.selectFrom('companies').select('time_zone').where('company', '=', writer.company);
+  const companyRow = db.selectFrom('companies').select('time_zone').where('company', '=', caller.company);
   const plan = await planImport(file, {
     timeZone: (await companyRow.executeTakeFirstOrThrow()).time_zone,
-    async records<E extends EntityName>(entity: E): Promise<RecordOf<E>[]> {
-      const rows = db.selectFrom('records').select('body').where('company', '=', writer.company);
-      return (await rows.where('entity', '=', entity).execute()).map(({ body }) => JSON.parse(body));
-    },
+    records: (entity) => readRecords(db, caller.company, entity),
   });
   if (dryRun) return plan;
 
-  await writeCompany(storage, writer, async (ledger) => {
-    const records = plan.entries.flatMap((entry) => entry.records);
+  for (const entries of chunksOf(plan.entries, ENTRIES_AT_ONCE)) {
+    const startedAt = performance.now();
+    await writeCompany(storage, caller, (ledger) => saveEntries(entries, !!complete, ledger));
+    // A server beside this command polls for SQLite's lock, and must find it free now and then.
+    await setTimeout((performance.now() - startedAt) / 3);
+  }
+  return plan;
+}
+
+async function saveEntries(entries: Plan['entries'], complete: boolean, ledger: Ledger): Promise<void> {
+  const records = entries.flatMap((entry) => entry.records);
+  await applyAll(
+    records.map(({ entity, id, values }) => createItem(entity, values, id)),
+    ledger,
+  );
+  for (const { completion, values } of complete ? entries : []) {
+    const known = completion && (await ledger.run(() => ledger.get('address', completion.id)));
+    if (!known) continue;
+    const payload = additionsTo(known, values as AddressValues).values;
     await applyAll(
-      records.map(({ entity, id, values }) => createItem(entity, values, id)),
+      [{ entity: 'address', recordId: known.id, op: 'update', payload, baseVersion: known.version }],
       ledger,
     );
-    for (const { completion, values } of complete ? plan.entries : []) {
-      const known = completion && (await ledger.get('address', completion.id));
-      if (!known) continue;
-      const payload = additionsTo(known, values as AddressValues).values;
-      await applyAll(
-        [{ entity: 'address', recordId: known.id, op: 'update', payload, baseVersion: known.version }],
-        ledger,
-      );
-    }
-  });
-  return plan;
+  }
 }

@@ -1,7 +1,17 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { fileKey } from '@forestry/core/records/fields';
+
+const PROBE_BYTES = 64 * 1024;
+
+/** A folder that is not there holds nothing. */
+const namesIn = (folder: string): Promise<string[]> =>
+  readdir(folder).catch((error: NodeJS.ErrnoException) => {
+    if (error.code === 'ENOENT' || error.code === 'ENOTDIR') return [];
+    throw error;
+  });
 
 export interface StoredFile {
   key: string;
@@ -25,11 +35,25 @@ export class MediaFolder {
     return (await stat(this.pathOf(companyId, key)).catch(() => undefined))?.size;
   }
 
+  async keysOf(companyId: string): Promise<string[]> {
+    const folder = join(this.root, companyId);
+    const keys: string[] = [];
+    for (const part of await namesIn(folder)) keys.push(...(await namesIn(join(folder, part))));
+    return keys.filter((key) => fileKey.safeParse(key).success);
+  }
+
+  /** Throws unless a file can be written. */
+  async probe(): Promise<void> {
+    const path = join(this.partialFolders.incoming, randomUUID());
+    await mkdir(dirname(path), { recursive: true });
+    await writeFile(path, new Uint8Array(PROBE_BYTES)).finally(() => rm(path, { force: true }));
+  }
+
   /** Streams the bytes to disk. The file gets its name only once it is whole, durable and passed by `accept`. */
   async store(
     companyId: string,
     bytes: AsyncIterable<Uint8Array>,
-    accept?: (file: StoredFile) => void,
+    accept?: (file: StoredFile) => Promise<void>,
   ): Promise<StoredFile> {
     const partial = join(this.partialFolders.incoming, randomUUID());
     await mkdir(dirname(partial), { recursive: true });
@@ -46,7 +70,7 @@ export class MediaFolder {
       // It is opened first, or a refusal at the first byte would remove it before it is there.
       await pipeline(measured, (await open(partial, 'wx')).createWriteStream({ flush: true }));
       const file = { key: hash.digest('hex'), size };
-      accept?.(file);
+      await accept?.(file);
       const path = this.pathOf(companyId, file.key);
       await mkdir(dirname(path), { recursive: true });
       await rename(partial, path);

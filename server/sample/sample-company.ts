@@ -2,7 +2,8 @@ import { Readable } from 'node:stream';
 import { dateIn, DEFAULT_TIME_ZONE } from '@forestry/core/calendar/zone';
 import { plusDays } from '@forestry/core/calendar/dates';
 import { createItem } from '@forestry/core/wire/create-item';
-import { addCompany, addUser, findCompany } from '../accounts/accounts';
+import { addUser } from '../accounts/accounts';
+import { addCompany, findCompany } from '../accounts/companies';
 import { generatePassword } from '../accounts/passwords';
 import { noteUpload } from '../media/access';
 import type { Storage } from '../storage/storage';
@@ -57,7 +58,7 @@ export async function offerSample(storage: Storage): Promise<void> {
   }
   for (const actor of [manager.actor, { id: workerId, companyId, role: 'worker' }] as const) {
     await writeCompany(storage, { company, actor }, async (ledger) => {
-      const costCentres = await ledger.find('costCentre', 'companyId', companyId);
+      const costCentres = await ledger.run(() => ledger.find('costCentre', 'companyId', companyId));
       const costCentreIds = [...costCentres].sort((a, b) => a.code.localeCompare(b.code)).map(({ id }) => id);
       const sample: Sample = { today, fileKeys, now: ledger.now, managerId, workerId, projects, costCentreIds };
       const shared =

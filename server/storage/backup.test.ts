@@ -4,7 +4,8 @@ import * as tar from 'tar';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchDir } from '../testing/scratch';
 import { create, testServer } from '../testing/test-server';
-import { backup, restore } from './backup';
+import { backup } from './backup';
+import { restore } from './restore';
 import { openStorage } from './storage';
 
 async function backedUp() {
@@ -56,11 +57,11 @@ test('a backup of the wrong store replaces no good one, and a backup replaces no
   onTestFinished(empty.close);
   await expect(backup(empty, file)).rejects.toThrow('holds no company');
   rmSync(storage.media.pathOf(companyId, key));
-  await expect(backup(storage, file)).rejects.toThrow('holds none of');
+  expect(await backup(storage, file)).toEqual({ path: `${file}.without-media`, missing: 1 });
   expect(readFileSync(file).equals(good)).toBe(true);
 
   await as(worker).upload('plan');
-  expect(await backup(storage, file)).toBe(1);
+  expect(await backup(storage, file)).toEqual({ path: file, missing: 1 });
   const letter = join(dirname(file), 'letter.txt');
   writeFileSync(letter, 'Dear Ueli');
   await expect(backup(storage, letter)).rejects.toThrow('is no backup');

@@ -9,5 +9,9 @@ export interface Database {
   announce(transaction: Db, company: number): Promise<void>;
   /** Calls back when another process changed that company, or with nothing if it may have been any. */
   listen(onChange: (company?: number) => void): Promise<void>;
+  /** Overwrites what the database still keeps of rows as they were, as far as it lets a client. */
+  dropOldPages(): Promise<void>;
+  /** Reads the whole database, and says what is wrong with it, if anything. */
+  findDamage(): Promise<string | undefined>;
   close(): Promise<void>;
 }

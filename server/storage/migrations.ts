@@ -1,4 +1,6 @@
 import { Migrator, sql, type CreateTableBuilder, type Kysely, type Migration } from 'kysely';
+import type { Db } from './tables';
+import { upgradeFormat1 } from './upgrade';
 
 type Column = [name: string, type: 'text' | 'integer' | 'bigint', nullable?: 'nullable'];
 
@@ -52,9 +54,40 @@ async function createTables(db: Kysely<unknown>): Promise<void> {
   }
 }
 
+async function addHistory(db: Kysely<unknown>): Promise<void> {
+  const company: Column = ['company', 'integer'];
+  const userId: Column = ['user_id', 'text'];
+  // prettier-ignore
+  const tables = [
+    table(db, 'commits', ['company', 'last_version'], [company, ['first_version', 'bigint'], ['last_version', 'bigint']]),
+    table(db, 'changes', ['company', 'entity', 'record_id', 'version', 'step'], [company, ['entity', 'text'],
+      ['record_id', 'text'], ['version', 'bigint'], ['step', 'integer'], ['at', 'bigint'], userId, ['op', 'text'], ['body', 'text']]),
+    table(db, 'partial_uploads', ['company', 'user_id', 'key'], [company, userId, ['key', 'text'], ['size', 'bigint'], ['at', 'bigint']]),
+    table(db, 'heartbeat', ['id'], [['id', 'integer'], ['at', 'bigint']]),
+  ];
+  for (const builder of tables) await builder.execute();
+  for (const statement of [
+    "alter table companies add column seal_key text not null default ''",
+    'alter table companies add column files_missing_at bigint',
+    'alter table companies drop column restored_version',
+    'alter table records add column erase_at bigint',
+    'alter table receipts add column at bigint default 0',
+    'alter table sessions add column ended integer not null default 0',
+    "alter table sign_in_attempts add column account text not null default ''",
+    'create index records_erase_at on records (company, erase_at) where erase_at is not null',
+    'create index receipts_at on receipts (at) where at is not null',
+    'create index changes_version on changes (version)',
+    'create index uploads_user on uploads (company, user_id, at)',
+  ]) {
+    await sql.raw(statement).execute(db);
+  }
+  await upgradeFormat1(db as Db);
+}
+
 /** Forward only. One that has been released is never changed. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-tables': { up: createTables },
+  '002-history': { up: addHistory },
 };
 
 export const SCHEMA_VERSION = Object.keys(MIGRATIONS).length;

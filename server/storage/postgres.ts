@@ -42,6 +42,14 @@ export async function openPostgres(connectionString: string): Promise<Database> 
       await sql`select pg_notify(${CHANNEL}, ${String(company)})`.execute(transaction);
     },
     listen,
+    // Its own vacuum frees them.
+    dropOldPages: async () => undefined,
+    // A damaged page fails the query that reads it.
+    findDamage: () =>
+      sql`select sum(length(body) + length(history)) from records`.execute(db).then(
+        () => undefined,
+        (error: Error) => error.message,
+      ),
     async close() {
       closed = true;
       await listener?.end();

@@ -1,5 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { getOrInsert } from '@forestry/core/lists/get-or-insert';
+import pLimit from 'p-limit';
 import { MediaFolder } from '../media/media-folder';
 import { WakeUps } from '../sync/wake-ups';
 import type { Database } from './database';
@@ -11,6 +13,8 @@ export interface Storage {
   database: Database;
   media: MediaFolder;
   wakeUps: WakeUps;
+  /** Runs one company's tasks one after the other. */
+  inTurn<T>(company: number, task: () => Promise<T>): Promise<T>;
   now(): number;
   close(): Promise<void>;
 }
@@ -28,11 +32,13 @@ export async function openStorage({ dataDir, databaseUrl, sqliteFile, now }: Sto
   const database = databaseUrl
     ? await (await import('./postgres')).openPostgres(databaseUrl)
     : await (await import('./sqlite')).openSqlite(sqliteFile ?? join(dataDir, 'server.db'));
+  const queues = new Map<number, pLimit.Limit>();
   return {
     db: database.db,
     database,
     media: new MediaFolder(join(dataDir, 'media')),
     wakeUps: new WakeUps(),
+    inTurn: (company, task) => getOrInsert(queues, company, () => pLimit(1))(task),
     now: now ?? Date.now,
     close: () => database.close(),
   };

@@ -13,7 +13,10 @@ export interface Tables {
     epoch: string;
     /** JSON: for each earlier epoch, the last version of it that was kept. */
     past_epochs: string;
-    restored_version: number | null;
+    /** The secret with which its records are sealed. */
+    seal_key: string;
+    /** When it was last found that the media folder lacks some of its files. */
+    files_missing_at: number | null;
   };
   records: {
     company: number;
@@ -28,9 +31,26 @@ export interface Tables {
     /** JSON for those outside the audience, if they get anything. */
     outside: string | null;
     body: string;
+    /** The record's lineage, as `encodeLineage` writes it. */
     history: string;
+    erase_at: number | null;
   };
-  receipts: { company: number; user_id: string; item_id: string; verdict: string };
+  /** The versions that each transaction issued. One that is in none of these was lost, or never was. */
+  commits: { company: number; first_version: number; last_version: number };
+  /** Who changed what, for the types that keep their history. One write can add several `step`s. */
+  changes: {
+    company: number;
+    entity: string;
+    record_id: string;
+    version: number;
+    step: number;
+    at: number;
+    user_id: string;
+    op: 'create' | 'update' | 'delete';
+    body: string;
+  };
+  /** `at` is cleared once the verdict has lost its content. */
+  receipts: { company: number; user_id: string; item_id: string; verdict: string; at: number | null };
   accounts: {
     company: number;
     user_id: string;
@@ -41,9 +61,15 @@ export interface Tables {
     /** Changes with the role, so that a cursor from before is known. */
     scope: number;
   };
-  sessions: { token_hash: string; company: number; user_id: string; used_at: number };
-  sign_in_attempts: { id: string; who: string; at: number };
+  /** One that has `ended` stays until it expires, so that its device can still be told of a deactivation. */
+  sessions: { token_hash: string; company: number; user_id: string; used_at: number; ended: number };
+  /** `who` is a hash of the account with the caller's address, and `account` of the account alone. */
+  sign_in_attempts: { id: string; who: string; account: string; at: number };
   uploads: { company: number; key: string; user_id: string; size: number; at: number };
+  /** The tus uploads that have begun, which count towards a user's limit. */
+  partial_uploads: { company: number; user_id: string; key: string; size: number; at: number };
+  /** One row, which a health check writes. */
+  heartbeat: { id: number; at: number };
   file_refs: { company: number; key: string; entity: string; record_id: string };
   /** The files that are waiting to be read. */
   extractions: {

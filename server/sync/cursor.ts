@@ -19,15 +19,17 @@ export interface Cursor extends Position {
   scope: number;
 }
 
+const toVersion = (digits: string): number => Math.min(Number(digits), Number.MAX_SAFE_INTEGER);
+
 export const encodeCursor = ({ epoch, scope, stage, after, top }: Cursor): string =>
   [epoch, scope, STAGES.indexOf(stage), after, top].join('_');
 
 /** `since` is 0, an instant (given here as the version before it), or a cursor. */
 export function decodeSince(since: string): number | Cursor {
   if (since === '0' || since === '') return 0;
-  const parts = /^([0-9a-f]+)_(\d{1,16})_([0-3])_(\d{1,16})_(\d{1,16})$/.exec(since);
+  const parts = /^([0-9a-f]{1,100})_(\d{1,16})_([0-3])_(\d{1,16})_(\d{1,16})$/.exec(since);
   if (parts) {
-    const [scope, stage, after, top] = parts.slice(2).map(Number) as [number, number, number, number];
+    const [scope, stage, after, top] = parts.slice(2).map(toVersion) as [number, number, number, number];
     return { epoch: parts[1]!, scope, stage: STAGES[stage]!, after, top };
   }
   // A `+` that was not escaped in the query arrives as a space.

@@ -1,11 +1,43 @@
+import { hash, randomBytes } from 'node:crypto';
 import type { EpochChange } from '@forestry/core/wire/messages';
 import { Failure } from '../failure';
-import type { Tables } from '../storage/tables';
+import type { Db, Tables } from '../storage/tables';
+import { lastIssuedUpTo } from './commits';
 
-/** Refuses a device that last spoke to this company before a restore, and tells it how much was kept. */
-export function checkEpoch(company: Pick<Tables['companies'], 'epoch' | 'past_epochs'>, epoch: string): void {
-  if (epoch === company.epoch) return;
-  const kept = new Map<string, number>(Object.entries(JSON.parse(company.past_epochs)));
-  const change: EpochChange = { epoch: company.epoch, keptVersion: kept.get(epoch) ?? 0 };
-  throw new Failure(409, 'epoch_changed', 'The server was restored from a backup. Start again from since=0.', change);
+type Company = Pick<Tables['companies'], 'company' | 'version' | 'epoch' | 'past_epochs'>;
+
+/** What a caller knows of the server's history. */
+export interface Knowledge {
+  epoch?: string | null;
+  versions: readonly number[];
+}
+
+const EPOCH_CHARACTERS = 12;
+
+export const newEpoch = (): string => randomBytes(EPOCH_CHARACTERS / 2).toString('hex');
+
+/**
+ * `restore` gives a company a new epoch. A loss that nobody announced shows only in a caller's versions, and that
+ * caller gets the company's epoch with an ending for that loss. So a made-up version disturbs nobody else.
+ */
+const companyPartOf = (epoch: string): string => epoch.slice(0, EPOCH_CHARACTERS);
+
+/** Refuses a caller who holds something that the server has lost, and says how much was kept. */
+export async function checkHistory(db: Db, company: Company, { epoch, versions }: Knowledge): Promise<void> {
+  const restored = !!epoch && companyPartOf(epoch) !== company.epoch;
+  const kept: number[] = [];
+  for (const version of versions) {
+    const issued = version === company.version ? version : await lastIssuedUpTo(db, company.company, version);
+    if (issued !== version) kept.push(issued);
+  }
+  if (!restored && kept.length === 0) return;
+
+  const ending = restored ? '' : hash('sha256', `${epoch} ${Math.max(...versions)}`).slice(0, 8);
+  if (restored) {
+    const keptByRestore = new Map<string, number>(Object.entries(JSON.parse(company.past_epochs)));
+    // A backup from before the caller's epoch began knows nothing of it.
+    kept.push(keptByRestore.get(companyPartOf(epoch)) ?? Math.max(0, ...versions));
+  }
+  const change: EpochChange = { epoch: company.epoch + ending, keptVersion: Math.min(...kept) };
+  throw new Failure(409, 'epoch_changed', 'The server has lost part of its history. Start again from since=0.', change);
 }

@@ -1,4 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
 import { toInstant } from '@forestry/core/calendar/zone';
+import { getOrInsert } from '@forestry/core/lists/get-or-insert';
+import { CREATION } from '@forestry/core/merge/stamps';
 import { tombstoneOf } from '@forestry/core/merge/views';
 import { ENTITIES } from '@forestry/core/records/registry';
 import { LIMITS } from '@forestry/core/wire/limits';
@@ -9,12 +12,17 @@ import type { Session } from '../accounts/sessions';
 import type { Storage } from '../storage/storage';
 import type { Db } from '../storage/tables';
 import { decodeSince, encodeCursor, type Position, type Stage } from './cursor';
-import { checkEpoch } from './epoch';
+import { checkHistory } from './epoch';
+import { decodeLineage } from './lineage';
 import { addressedTo, readableBy } from './visibility';
 
 /** A page ends early past this size, so that long texts do not make memory grow. */
 const PAGE_CHARACTERS = 4_000_000;
+/** Few records are longer. It tells whether a first download will fit into one page. */
+const RECORD_CHARACTERS = 800;
 const ROWS_PER_READ = 250;
+/** A page that takes longer to read lets other requests in between. */
+const TURN_MS = 50;
 const ESSENTIAL = ENTITIES.filter(({ essential }) => essential).map(({ name }) => sql.lit(name));
 
 export interface Pulled {
@@ -43,27 +51,64 @@ async function countRecords(db: Db, session: Session): Promise<number> {
   return count;
 }
 
-async function startOf(
-  db: Db,
-  session: Session,
-  { since, epoch }: PullRequest,
-): Promise<Position & { total?: number }> {
-  const cursor = decodeSince(since);
+interface Start extends Position {
+  /** The epoch that the next cursor is to carry. */
+  epoch: string;
+  total?: number;
+}
+
+async function startOf(db: Db, session: Session, request: PullRequest, pageCharacters: number): Promise<Start> {
+  const cursor = decodeSince(request.since);
   const top = session.version;
-  if (epoch) checkEpoch(session, epoch);
+  const isCursor = typeof cursor !== 'number';
+  const epoch = request.epoch ?? (isCursor ? cursor.epoch : session.epoch);
+  // A caller that names another epoch than its cursor's has been told of the loss, and starts again.
+  const startsAgain = isCursor && cursor.epoch !== epoch;
+  const versions = [request.holds ?? 0, isCursor && !startsAgain ? Math.max(cursor.after, cursor.top) : 0];
+  await checkHistory(db, session, { epoch, versions: versions.filter((version) => version > 0) });
+
   if (cursor === 0) {
     const total = await countRecords(db, session);
-    return { stage: total > LIMITS.pageRecords ? 'essentials' : 'live', after: 0, top, total };
+    const fitsOnePage = total <= Math.min(LIMITS.pageRecords, pageCharacters / RECORD_CHARACTERS);
+    return { stage: fitsOnePage ? 'live' : 'essentials', after: 0, top, epoch, total };
   }
-  if (typeof cursor === 'number') return { stage: 'live', after: Math.min(cursor, top), top };
-  if (!epoch) checkEpoch(session, cursor.epoch);
-  const restored = cursor.epoch !== session.epoch;
-  // A recheck names every record, so it is only for those whose role has changed, or may have before a restore.
-  const again = session.scope !== 0 || session.past_epochs !== '{}' ? 'recheck' : 'live';
-  if (cursor.scope !== session.scope || (cursor.stage === 'recheck' && (restored || again === 'live')))
-    return { stage: again, after: 0, top };
-  if (restored) return { stage: 'live', after: 0, top };
-  return cursor.stage === 'live' ? { ...cursor, top } : cursor;
+  if (!isCursor) return { stage: 'live', after: Math.min(cursor, top), top, epoch };
+  const roleHasChanged = cursor.scope !== session.scope;
+  if (roleHasChanged || (startsAgain && cursor.stage === 'recheck')) return { stage: 'recheck', after: 0, top, epoch };
+  if (startsAgain) return { stage: 'live', after: 0, top, epoch };
+  return { ...cursor, top: cursor.stage === 'live' ? top : cursor.top, epoch };
+}
+
+interface PulledRow {
+  entity: string;
+  version: number;
+  /** The record as this reader gets it. */
+  text: string | null;
+  /** In a recheck, of a record that the reader does not get. */
+  hidden?: string | null;
+  history?: string;
+}
+
+function readRows(db: Db, session: Session, { stage, after, top }: Position): Promise<PulledRow[]> {
+  const readable = readableBy(session.actor);
+  const hidden = sql<string | null>`case when ${readable} then null else body end`;
+  return db
+    .selectFrom('records')
+    .select(['entity', 'version', sql<string | null>`case when ${readable} then body else outside end`.as('text')])
+    .$if(stage === 'recheck', (query) => query.select([hidden.as('hidden'), 'history']))
+    .where(range(session, after, top))
+    .where(filterOf(stage, session))
+    .orderBy('version')
+    .limit(ROWS_PER_READ)
+    .execute();
+}
+
+/** A former manager is told to drop what they could read then. Of any other record, nobody learns even the id. */
+function tombstoneFor({ scope }: Session, { hidden, history }: PulledRow): string | undefined {
+  if (!hidden || !history) return undefined;
+  const record = JSON.parse(hidden);
+  const madeIn = decodeLineage(history, record).writers[CREATION]!;
+  return Math.min(madeIn.version, madeIn.was ?? Infinity) < scope ? JSON.stringify(tombstoneOf(record)) : undefined;
 }
 
 /**
@@ -71,43 +116,43 @@ async function startOf(
  * and a record that changes meanwhile moves above it. So a later page brings whatever this one lacks.
  */
 export async function pull({ db, now }: Storage, session: Session, request: PullRequest): Promise<Pulled> {
-  const { stage, top, total, ...start } = await startOf(db, session, request);
-  const readable = readableBy(session.actor);
-  const unreadable = stage === 'recheck' ? sql`coalesce(outside, '!' || body)` : sql`outside`;
+  const pageCharacters = Math.min(request.size ?? Infinity, PAGE_CHARACTERS);
+  const { stage, top, epoch, total, ...start } = await startOf(db, session, request, pageCharacters);
   const bodies = new Map<string, string[]>();
   let { after } = start;
   let count = 0;
   let characters = 0;
-  while (after < top && count < LIMITS.pageRecords && characters < PAGE_CHARACTERS) {
-    const rows = await db
-      .selectFrom('records')
-      .select(['entity', 'version', sql<string>`case when ${readable} then body else ${unreadable} end`.as('text')])
-      .where(range(session, after, top))
-      .where(filterOf(stage, session))
-      .orderBy('version')
-      .limit(ROWS_PER_READ)
-      .execute();
-    for (const { entity, version, text } of rows) {
-      if (characters >= PAGE_CHARACTERS) break;
-      const body = text[0] === '!' ? JSON.stringify(tombstoneOf(JSON.parse(text.slice(1)))) : text;
-      (bodies.get(entity) ?? bodies.set(entity, []).get(entity)!).push(body);
+  const isFull = (): boolean => count >= LIMITS.pageRecords || characters >= pageCharacters;
+  for (let turnEndsAt = performance.now() + TURN_MS; after < top && !isFull();) {
+    const rows = await readRows(db, session, { stage, after, top });
+    for (const row of rows) {
+      if (isFull()) break;
+      after = row.version;
+      const body = row.text ?? tombstoneFor(session, row);
+      if (!body) continue;
+      getOrInsert(bodies, row.entity, () => []).push(body);
       characters += body.length;
       count++;
-      after = version;
     }
-    if (rows.length < ROWS_PER_READ && after >= (rows.at(-1)?.version ?? 0)) after = top;
+    const tookTheLast = rows.length < ROWS_PER_READ && after >= (rows.at(-1)?.version ?? 0);
+    if (tookTheLast) after = top;
+    if (performance.now() > turnEndsAt) {
+      await setImmediate();
+      turnEndsAt = performance.now() + TURN_MS;
+    }
   }
 
   let next: Position = { stage, after, top };
   if (after >= top) next = stage === 'essentials' ? { stage: 'rest', after: 0, top } : { stage: 'live', after, top: 0 };
   const head: PageHead = {
-    next: encodeCursor({ ...next, epoch: session.epoch, scope: session.scope }),
+    next: encodeCursor({ ...next, epoch, scope: session.scope }),
     more: next.stage !== 'live' || next.after < session.version,
     serverTime: toInstant(now()),
     upTo: next.stage === 'live' ? next.after : 0,
     count,
     total,
     essentialsPending: next.stage === 'essentials' || undefined,
+    filesMissingAt: session.files_missing_at ?? undefined,
   };
   return { head, bodies };
 }

@@ -1,15 +1,20 @@
 import { chunksOf } from '@forestry/core/lists/chunks';
+import { getOrInsert } from '@forestry/core/lists/get-or-insert';
+import { changesIn } from '@forestry/core/merge/change-log';
+import type { Ledger } from '@forestry/core/merge/ledger';
 import type { Receipt, Row } from '@forestry/core/merge/store';
 import { outsideView } from '@forestry/core/merge/views';
 import { entityOf } from '@forestry/core/records/registry';
 import { CompiledQuery } from 'kysely';
 import type { Db, Tables } from '../storage/tables';
+import { encodeLineage } from './lineage';
+import type { Sealer } from './seals';
 
 const ROWS_PER_INSERT = 100;
-const CHANGING = ['version', 'deleted', 'audience', 'key1', 'key2', 'outside', 'body', 'history'] as const;
+const CHANGING = ['version', 'deleted', 'audience', 'key1', 'key2', 'outside', 'body', 'history', 'erase_at'] as const;
 
-function toColumns(company: number, row: Row): Tables['records'] {
-  const { entity, record, audience, history } = row;
+function toColumns(company: number, row: Row, sealer: Sealer): Tables['records'] {
+  const { entity, record, audience } = row;
   const { lookups } = entityOf(entity);
   const outside = outsideView(row);
   return {
@@ -21,48 +26,53 @@ function toColumns(company: number, row: Row): Tables['records'] {
     audience,
     key1: (lookups?.[0] && (record[lookups[0]] as string | undefined)) ?? null,
     key2: (lookups?.[1] && (record[lookups[1]] as string | undefined)) ?? null,
-    outside: outside ? JSON.stringify(outside) : null,
-    body: JSON.stringify(record),
-    history: JSON.stringify(history),
+    outside: !outside ? null : outside.partial ? sealer.text(entity, outside) : JSON.stringify(outside),
+    body: sealer.text(entity, record),
+    history: encodeLineage(row.lineage, record),
+    erase_at: row.eraseAt ?? null,
   };
 }
 
-export async function saveRows(db: Db, company: number, rows: readonly Row[]): Promise<void> {
-  let statement: { rows: number; sql: string } | undefined;
+/** Building a statement takes longer than running it, so it is built once for each number of rows. */
+const upserts = new WeakMap<object, Map<number, string>>();
+
+function upsertSql(db: Db, values: Tables['records'][]): string {
+  const { adapter } = db.getExecutor();
+  if (!upserts.has(adapter)) upserts.set(adapter, new Map());
+  const build = (): string =>
+    db
+      .insertInto('records')
+      .values(values)
+      .onConflict((conflict) =>
+        conflict
+          .columns(['company', 'entity', 'id'])
+          .doUpdateSet((row) => Object.fromEntries(CHANGING.map((column) => [column, row.ref(`excluded.${column}`)]))),
+      )
+      .compile().sql;
+  return getOrInsert(upserts.get(adapter)!, values.length, build);
+}
+
+export async function saveRows(db: Db, company: number, rows: readonly Row[], sealer: Sealer): Promise<void> {
   for (const chunk of chunksOf(rows, ROWS_PER_INSERT)) {
-    const values = chunk.map((row) => toColumns(company, row));
-    // Building a statement takes longer than running it, so chunks of one size share it.
-    if (statement?.rows !== chunk.length) statement = { rows: chunk.length, sql: upsertSql(db, values) };
+    const values = chunk.map((row) => toColumns(company, row, sealer));
     const parameters: unknown[] = [];
     for (const columns of values) parameters.push(...Object.values(columns));
-    await db.executeQuery(CompiledQuery.raw(statement.sql, parameters));
+    await db.executeQuery(CompiledQuery.raw(upsertSql(db, values), parameters));
   }
   await saveFileRefs(db, company, rows);
 }
 
-function upsertSql(db: Db, values: Tables['records'][]): string {
-  return db
-    .insertInto('records')
-    .values(values)
-    .onConflict((conflict) =>
-      conflict
-        .columns(['company', 'entity', 'id'])
-        .doUpdateSet((row) => Object.fromEntries(CHANGING.map((column) => [column, row.ref(`excluded.${column}`)]))),
-    )
-    .compile().sql;
-}
+export const fileKeysOf = ({ entity, record }: Row): string[] =>
+  (entityOf(entity).files ?? []).map((field) => record[field]).filter((key) => typeof key === 'string');
 
 async function saveFileRefs(db: Db, company: number, rows: readonly Row[]): Promise<void> {
-  for (const { entity, record } of rows) {
-    const { files } = entityOf(entity);
-    if (!files) continue;
-    const owner = { company, entity, record_id: record.id };
+  for (const row of rows.filter(({ entity }) => entityOf(entity).files)) {
+    const owner = { company, entity: row.entity, record_id: row.record.id };
     await db
       .deleteFrom('file_refs')
       .where((where) => where.and(owner))
       .execute();
-    const keys = new Set(files.map((field) => record[field]).filter((key) => typeof key === 'string'));
-    for (const key of keys) {
+    for (const key of new Set(fileKeysOf(row))) {
       await db
         .insertInto('file_refs')
         .values({ ...owner, key })
@@ -71,18 +81,25 @@ async function saveFileRefs(db: Db, company: number, rows: readonly Row[]): Prom
   }
 }
 
+export async function saveChanges(db: Db, company: number, { rows, actor, now }: Ledger): Promise<void> {
+  const cause = { userId: actor.id, now };
+  const changes = rows.writes.flatMap((write) =>
+    changesIn(write, cause).map(({ at, userId, op, values }, step): Tables['changes'] => {
+      const { id, version } = write.after.record;
+      const change = { at: Date.parse(at), user_id: userId, op, body: JSON.stringify(values) };
+      return { company, entity: write.entity.name, record_id: id, version, step, ...change };
+    }),
+  );
+  for (const chunk of chunksOf(changes, ROWS_PER_INSERT)) await db.insertInto('changes').values(chunk).execute();
+}
+
 export async function saveReceipts(
   db: Db,
   company: number,
-  userId: string,
+  ledger: Ledger,
   receipts: readonly Receipt[],
 ): Promise<void> {
-  if (receipts.length === 0) return;
-  const rows = receipts.map(({ id, ...verdict }) => ({
-    company,
-    user_id: userId,
-    item_id: id,
-    verdict: JSON.stringify(verdict),
-  }));
-  await db.insertInto('receipts').values(rows).execute();
+  const sender = { company, user_id: ledger.actor.id, at: ledger.now };
+  const rows = receipts.map(({ id, ...verdict }) => ({ ...sender, item_id: id, verdict: JSON.stringify(verdict) }));
+  for (const chunk of chunksOf(rows, ROWS_PER_INSERT)) await db.insertInto('receipts').values(chunk).execute();
 }

@@ -1,24 +1,32 @@
-import type { Receipt, Row, Store } from '@forestry/core/merge/store';
+import type { Lineage, Receipt, Row, Store } from '@forestry/core/merge/store';
 import type { Entity } from '@forestry/core/records/entity';
-import type { Actor } from '@forestry/core/records/types';
+import type { StoredRecord } from '@forestry/core/records/types';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { mayReadFile } from '../media/access';
+import type { MediaFolder } from '../media/media-folder';
 import { isAmong } from '../storage/lists';
 import type { Db, Tables } from '../storage/tables';
+import type { Caller } from './caller';
+import { lastIssuedUpTo } from './commits';
+import { decodeLineage } from './lineage';
+import type { Sealer } from './seals';
 import { holds } from './visibility';
 
-type RowColumns = Pick<Tables['records'], 'body' | 'audience' | 'outside' | 'history'>;
-const ROW_COLUMNS = ['body', 'audience', 'outside', 'history'] as const;
+export const ROW_COLUMNS = ['body', 'audience', 'outside', 'history', 'erase_at'] as const;
+type RowColumns = Pick<Tables['records'], (typeof ROW_COLUMNS)[number]>;
 
-function toRow(entity: Entity, { body, audience, outside, history }: RowColumns): Row {
+export function toRow(entity: Entity, { body, audience, outside, history, erase_at }: RowColumns): Row {
+  const record: StoredRecord = JSON.parse(body);
+  let lineage: Lineage | undefined;
   return {
     entity: entity.name,
-    record: JSON.parse(body),
+    record,
     audience,
     narrowed: outside !== null,
+    eraseAt: erase_at ?? undefined,
     // Most rows are loaded only for a rule to look at.
-    get history() {
-      return JSON.parse(history);
+    get lineage() {
+      return (lineage ??= decodeLineage(history, record));
     },
   };
 }
@@ -34,11 +42,16 @@ function bodyHolds(field: string, value: string): RawBuilder<boolean> {
 
 /** One company's rows, as the merge reads them. */
 export class SqlStore implements Store {
+  private readonly company: number;
+
   constructor(
     private readonly db: Db,
-    private readonly company: number,
-    private readonly actor: Actor,
-  ) {}
+    private readonly caller: Caller,
+    private readonly media: MediaFolder,
+    private readonly sealer: Sealer,
+  ) {
+    this.company = caller.company;
+  }
 
   async load(entity: Entity, ids: readonly string[]): Promise<Row[]> {
     const rows = await this.recordsOf(entity)
@@ -72,14 +85,20 @@ export class SqlStore implements Store {
       .selectFrom('receipts')
       .select(['item_id', 'verdict'])
       .where('company', '=', this.company)
-      .where('user_id', '=', this.actor.id)
+      .where('user_id', '=', this.caller.actor.id)
       .where(isAmong(this.db, 'item_id', itemIds))
       .execute();
     return rows.map(({ item_id, verdict }) => ({ id: item_id, ...JSON.parse(verdict) }));
   }
 
-  mayUseFile(key: string): Promise<boolean> {
-    return mayReadFile(this.db, this.company, this.actor, key);
+  async mayUseFile(key: string): Promise<boolean> {
+    const { company, actor } = this.caller;
+    return (await mayReadFile(this.db, company, actor, key)) && !!(await this.media.sizeOf(actor.companyId, key));
+  }
+
+  async hasLost(entity: Entity, record: StoredRecord): Promise<boolean> {
+    if (!this.sealer.isGenuine(entity.name, record)) return false;
+    return (await lastIssuedUpTo(this.db, this.company, record.version)) !== record.version;
   }
 
   async isEmailTaken(email: string, userId: string): Promise<boolean> {

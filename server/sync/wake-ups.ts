@@ -1,10 +1,12 @@
+import { getOrInsert } from '@forestry/core/lists/get-or-insert';
+
 /** Wakes the requests that are waiting for a company to change. */
 export class WakeUps {
   private readonly waiting = new Map<number, Set<() => void>>();
 
   /** Calls back on each change, until the returned function is called. */
   watch(company: number, onChange: () => void): () => void {
-    const watchers = this.waiting.get(company) ?? this.waiting.set(company, new Set()).get(company)!;
+    const watchers = getOrInsert(this.waiting, company, () => new Set());
     watchers.add(onChange);
     return () => watchers.delete(onChange);
   }

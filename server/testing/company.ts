@@ -1,4 +1,5 @@
-import { addCompany, addUser, findCompany } from '../accounts/accounts';
+import { addUser } from '../accounts/accounts';
+import { addCompany, findCompany } from '../accounts/companies';
 import { startSession } from '../accounts/sessions';
 import type { Storage } from '../storage/storage';
 import { writeCompany } from '../sync/write';
@@ -17,6 +18,8 @@ export async function seedCompany(storage: Storage, domain = 'example.ch') {
     worker: await person('Ueli', 'worker'),
     colleague: await person('Res', 'worker'),
   };
-  const centres = await writeCompany(storage, writer, async (ledger) => ledger.find('costCentre', 'code', '100'));
+  const centres = await writeCompany(storage, writer, (ledger) =>
+    ledger.run(() => ledger.find('costCentre', 'code', '100')),
+  );
   return { companyId, company: writer.company, costCentreId: centres[0]!.id, ...people };
 }

@@ -16,7 +16,7 @@ export async function resolveAddresses(read: Reader, ids: readonly string[]): Pr
     for (const { id, at } of open) if (live.has(at)) resolved.set(id, live.get(at)!);
     open = open.filter(({ at }) => !live.has(at));
     if (open.length === 0) break;
-    const deleted = await read.pluck('address', ['id', 'mergedIntoId'], { where, deleted: true });
+    const deleted = await read.pluck('address', ['id', 'mergedIntoId'], { where, deleted: true, erased: true });
     const successors = new Map(deleted.map(({ id, mergedIntoId }) => [id, mergedIntoId]));
     open = open.flatMap(({ id, at }) => (successors.get(at) ? [{ id, at: successors.get(at)! }] : []));
   }
@@ -31,7 +31,11 @@ export async function readAliases(read: Reader, id: string): Promise<string[]> {
   const aliases = new Set([id]);
   let latest = [id];
   for (let hop = 0; hop < MERGE_HOPS && latest.length > 0; hop++) {
-    const merged = await read.pluck('address', ['id'], { where: { mergedIntoId: { in: latest } }, deleted: true });
+    const merged = await read.pluck('address', ['id'], {
+      where: { mergedIntoId: { in: latest } },
+      deleted: true,
+      erased: true,
+    });
     latest = merged.map(({ id }) => id).filter((other) => !aliases.has(other));
     for (const other of latest) aliases.add(other);
   }

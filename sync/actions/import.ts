@@ -3,7 +3,6 @@ import { toInstant } from '@forestry/core/calendar/zone';
 import { additionsTo } from '@forestry/core/imports/addresses/completion';
 import type { Entry, Firm, ImportEntity } from '@forestry/core/imports/subject';
 import { chunksOf } from '@forestry/core/lists/chunks';
-import type { RuleContext } from '@forestry/core/records/entity';
 import { pick, sameValue, type Values } from '@forestry/core/records/parse';
 import { RuleError } from '@forestry/core/records/problem';
 import type { Engine } from '../engine';
@@ -94,12 +93,12 @@ async function uncomplete(writer: Writer, { id, before, after }: ImportReceipt['
 /** Each delete asks whether its record is in use. For thousands, the few records that could use one are read once. */
 function askOnceWhatIsUsed(writer: Writer): void {
   const used = new Map<string, Set<unknown>>();
-  const has: RuleContext['has'] = async (entity, field, value) => {
+  writer.context.sources.has = async (entity, field, value) => {
     const key = `${entity} ${field}`;
-    if (!used.has(key)) used.set(key, new Set((await writer.read.pluck(entity, [field])).map((row) => row[field])));
-    return used.get(key)!.has(value);
+    const column = field as 'id';
+    if (!used.has(key)) used.set(key, new Set((await writer.read.pluck(entity, [column])).map((row) => row[column])));
+    return !!used.get(key)?.has(value);
   };
-  writer.context = { ...writer.context, has };
 }
 
 /** Moves what the last import made to the trash. Returns how many had to stay, such as a project's customer. */

@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@forestry/core/calendar/zone';
 import { groupBy } from '@forestry/core/lists/group-by';
 import { RuleError } from '@forestry/core/records/problem';
-import { monthIdOf, type Month } from '@forestry/core/time/month';
+import { contentsOf, monthIdOf, type Month } from '@forestry/core/time/month';
 import { monthPeriod, type Period } from '@forestry/core/time/periods';
+import type { RefusedWork } from '@forestry/core/time/refused-work';
 import { isLong, workedMs } from '@forestry/core/time/span';
 import type { Engine } from '../engine';
 import type { Local, Reader } from '../local/reader';
@@ -15,9 +16,8 @@ export const readAbsences = (read: Reader, userId: string, [from, to]: Period): 
 export function submitMonth(engine: Engine, userId: string, yearMonth: string): Promise<Month> {
   const id = monthIdOf(userId, yearMonth);
   return engine.write(async (writer) => {
-    const entries = await writer.read.list('timeEntry', { where: { monthId: id } });
-    const absences = await readAbsences(writer.read, userId, monthPeriod(yearMonth));
-    const flagged = [...entries, ...absences].find(({ syncState }) => syncState === 'conflict');
+    const contents = await writer.ask((context) => contentsOf({ id, userId, yearMonth }, context));
+    const flagged = contents.map(({ record }) => record).find(({ syncState }) => syncState === 'conflict');
     if (flagged) throw new RuleError([{ code: 'month_unfinished', otherId: flagged.id }]);
     return writer.update('month', id, { state: 'submitted' });
   });
@@ -39,18 +39,30 @@ export interface ReviewLine {
   workedMinutes: number;
   longEntries: number;
   changedRates: number;
+  /** What the server has refused, and what waits on a device. */
+  refused: RefusedWork[];
+}
+
+/** A record that was refused from two devices is listed once. */
+export async function readRefusedWork(read: Reader, yearMonth: string, userId?: string): Promise<RefusedWork[]> {
+  const notes = await read.list('refusedWork', {
+    where: { userId, yearMonths: { has: yearMonth } },
+    orderBy: ['createdAt'],
+  });
+  return [...new Map(notes.map((note) => [note.recordId, note])).values()];
 }
 
 /** Everyone who was employed in that month or has something in it. */
 export async function readReview(read: Reader, yearMonth: string): Promise<ReviewLine[]> {
   const people = await read.list('user', { orderBy: ['sortName'] });
   const monthIds = people.map(({ id }) => monthIdOf(id, yearMonth));
-  const [months, shown, refused] = await Promise.all([
+  const [months, shown, refused, waiting] = await Promise.all([
     read.list('month', { where: { yearMonth } }),
     read.pluck('timeEntry', ['id', 'userId', 'start', 'end', 'rate', 'standardRate'], {
       where: { monthId: { in: monthIds } },
     }),
     readRefused(read),
+    readRefusedWork(read, yearMonth),
   ]);
   const entries = withoutRefused(shown, refused.timeEntry, ({ monthId }) => monthIds.includes(monthId));
   const entriesOf = groupBy(entries, ({ userId }) => userId);
@@ -59,7 +71,8 @@ export async function readReview(read: Reader, yearMonth: string): Promise<Revie
     const own = entriesOf.get(id) ?? [];
     const month = months.find(({ userId }) => userId === id);
     const employed = (startDate ?? last) <= last && (leavingDate ? first <= leavingDate : active);
-    if (!employed && !month && own.length === 0) return [];
+    const ownWaiting = waiting.filter(({ userId }) => userId === id);
+    if (!employed && !month && own.length === 0 && ownWaiting.length === 0) return [];
     return {
       id,
       name,
@@ -67,6 +80,7 @@ export async function readReview(read: Reader, yearMonth: string): Promise<Revie
       workedMinutes: own.reduce((sum, entry) => sum + workedMs(entry), 0) / MINUTE_MS,
       longEntries: own.filter(isLong).length,
       changedRates: own.filter(({ rate, standardRate }) => rate !== standardRate).length,
+      refused: ownWaiting,
     };
   });
 }

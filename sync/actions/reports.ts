@@ -55,14 +55,13 @@ export async function readHours(read: Reader, user: Actor, scope: Scope): Promis
     end: { not: null },
   };
   const parameters: SqlValue[] = [];
-  let select = `SELECT ${WORK} ${filterSql('timeEntry', { where }, parameters)}`;
-  if (from && to && daysBetween(from, to) < INDEXED_DAYS) {
+  const months = from && to && daysBetween(from, to) < INDEXED_DAYS ? monthsOf(from, to) : undefined;
+  // With only the rowid left, SQLite cannot choose to walk through every year's entries.
+  let select = `SELECT ${WORK} ${filterSql('timeEntry', { where, notIndexed: !!months }, parameters)}`;
+  if (months) {
     const people = isManager(user) ? await read.pluck('user', ['id']) : [user];
-    parameters.push(
-      JSON.stringify(monthsOf(from, to).flatMap((month) => people.map(({ id }) => monthIdOf(id, month)))),
-    );
-    // `NOT INDEXED` leaves SQLite only the rowid, so it cannot choose to walk through every year's entries.
-    select = `${select.replace(' WHERE ', ' NOT INDEXED WHERE ')} AND ${IN_MONTHS}`;
+    parameters.push(JSON.stringify(months.flatMap((month) => people.map(({ id }) => monthIdOf(id, month)))));
+    select += ` AND ${IN_MONTHS}`;
   }
   const refused = (await readRefused(read)).timeEntry;
   if (refused.size > 0) {

@@ -7,13 +7,15 @@ import { liveTasks, type Undo } from './task-finish';
 
 function changeTasks(engine: Engine, ids: readonly string[], changeOf: (task: Task) => Input<'task'>): Promise<Undo> {
   return engine.write(async (writer) => {
-    const former = new Map<string, Input<'task'>>();
-    for (const task of await liveTasks(writer, ids)) {
-      const change = changeOf(task);
-      former.set(task.id, pick(task, Object.keys(change)));
-      await writer.update('task', task.id, change);
-    }
-    return () => changeTasks(engine, [...former.keys()], ({ id }) => former.get(id)!);
+    const before = await liveTasks(writer, ids);
+    for (const task of before) await writer.update('task', task.id, changeOf(task));
+    return () =>
+      engine.write(async (undoer) => {
+        for (const task of before) {
+          if ((await liveTasks(undoer, [task.id])).length === 0) continue;
+          await undoer.update('task', task.id, pick(task, Object.keys(changeOf(task))), { undoes: task });
+        }
+      });
   });
 }
 

@@ -7,7 +7,7 @@ import type { Writer } from '../local/writer';
 export type Undo = () => Promise<unknown>;
 
 async function makeNext(writer: Writer, task: Task): Promise<Task | undefined> {
-  const next = await planNext(task, writer.context);
+  const next = await writer.ask((context) => planNext(task, context));
   if (!next) return undefined;
   const { id, values, date, steps, again, staleStepIds } = next;
   await writer.create('task', { ...values, id, dueDate: again ? date : undefined });
@@ -47,18 +47,19 @@ export function finishTasks(engine: Engine, ids: readonly string[]): Promise<{ n
   return engine.write(async (writer) => {
     const open = await openAmong(writer, ids);
     const finished = open.map(({ id }) => id);
-    return { next: await finish(writer, open), undo: () => reopenTasks(engine, finished) };
+    return { next: await finish(writer, open), undo: () => reopenTasks(engine, finished, open) };
   });
 }
 
-/** Its Undo gives each task back to whoever had finished it. */
-export function reopenTasks(engine: Engine, ids: readonly string[]): Promise<Undo> {
+/** Its Undo gives each task back to whoever had finished it. If this is itself an Undo, `beforeTick` has the tasks. */
+export function reopenTasks(engine: Engine, ids: readonly string[], beforeTick: readonly Task[] = []): Promise<Undo> {
+  const undone = new Map(beforeTick.map((task) => [task.id, task]));
   return engine.write(async (writer) => {
     const finished = (await liveTasks(writer, ids)).filter(({ done }) => done);
     for (const task of finished) {
-      await writer.update('task', task.id, { done: false });
-      const next = await findUntouchedNext(task, writer.context);
-      if (next) await writer.remove('task', next.id);
+      await writer.update('task', task.id, { done: false }, { undoes: undone.get(task.id) });
+      const next = await writer.ask((context) => findUntouchedNext(task, context));
+      if (next) await writer.remove('task', next.id, { withLastUndo: true });
     }
     const former = new Map(finished.map((task) => [task.id, task]));
     return () => engine.write(async (again) => finish(again, await openAmong(again, [...former.keys()]), former));

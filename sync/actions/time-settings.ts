@@ -1,7 +1,7 @@
 import { RuleError } from '@forestry/core/records/problem';
 import { wholeMinutes } from '@forestry/core/time/minutes';
 import { openingBalanceId, type OpeningBalance } from '@forestry/core/time/opening-balance';
-import { yearOf } from '@forestry/core/time/periods';
+import { yearOf } from '@forestry/core/calendar/dates';
 import { HOLIDAY_YEARS, type PublicHoliday } from '@forestry/core/time/public-holiday';
 import type { Balances } from '@forestry/core/time/time-account';
 import type { Engine } from '../engine';

@@ -16,7 +16,7 @@ export type Work = Pick<Input<'timeEntry'>, 'source' | 'lat' | 'lon' | 'note'> &
 async function stopRunning(writer: Writer): Promise<TimeEntry[]> {
   const { actor, now } = writer.context;
   const stopped: TimeEntry[] = [];
-  for (const { id, start } of await writer.context.find('timeEntry', 'runningFor', actor.id)) {
+  for (const { id, start } of await writer.read.list('timeEntry', { where: { runningFor: actor.id } })) {
     const end = toInstant(now);
     const ending = end <= start || hasOverrun(start, now) ? { overrun: true } : { end };
     stopped.push(await writer.update('timeEntry', id, ending, { regardless: true }));

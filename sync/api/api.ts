@@ -1,5 +1,6 @@
 import type {
   EpochChange,
+  HistoryChange,
   OutboxReply,
   PullRequest,
   SetPasswordRequest,
@@ -14,16 +15,13 @@ export interface PushRequest {
   deviceId: string;
   sentAt: string;
   epoch?: string;
+  holds?: number[];
 }
 
 export interface Transfer {
   signal?: AbortSignal;
+  /** Hears how many bytes of the reply have come. */
   onProgress?(bytes: number): void;
-}
-
-export interface UploadTransfer extends Transfer {
-  /** Runs before each piece of a large file. If it throws, the upload stops there, and can be taken up again. */
-  beforePiece?(): Promise<void>;
 }
 
 export interface Piece {
@@ -31,11 +29,6 @@ export interface Piece {
   /** Of the whole file. It is absent if the reply is the whole file, as from a proxy that ignores `Range`. */
   size?: number;
 }
-
-/** A larger file is uploaded by tus. */
-export const LARGE_FILE_BYTES = 5 * 2 ** 20;
-/** Files travel in pieces of this size, so a broken connection costs at most one. */
-export const PIECE_BYTES = 2 ** 20;
 
 /** The server, as a device sees it. Every failure is an `ApiError`. */
 export interface Api {
@@ -45,18 +38,27 @@ export interface Api {
   /** For one's own password, the reply holds the token that replaces the old one. */
   setPassword(userId: string, request: SetPasswordRequest): Promise<{ token?: string }>;
   pull(request: PullRequest, transfer?: Transfer): Promise<Page>;
+  /** Packs items ahead of the `push` that will be given this same list. */
+  prepare(items: PushRequest['items']): void;
   push(request: PushRequest, transfer?: Transfer): Promise<OutboxReply>;
-  /** Sends a stored file, and returns the key that the server gave it. */
-  upload(files: FileStore, key: string, transfer?: UploadTransfer): Promise<string>;
-  /** The piece of a file that begins at `start`. */
-  download(key: string, start: number, transfer?: Transfer): Promise<Piece>;
+  history(entity: string, id: string): Promise<HistoryChange[]>;
+  /** Sends a stored file in one request, and returns the key that the server gave it. */
+  upload(files: FileStore, key: string, transfer?: Transfer): Promise<string>;
+  /** Begins to send a file in pieces, or takes that up again. Returns how many bytes the server has. */
+  openUpload(key: string, size: number, transfer?: Transfer): Promise<number>;
+  /** Returns how many bytes the server has now. With the last, it checks the whole against `key`. */
+  uploadPiece(key: string, start: number, bytes: Uint8Array, transfer?: Transfer): Promise<number>;
+  download(key: string, start: number, length: number, transfer?: Transfer): Promise<Piece>;
+  /** The keys of the files that records name and the server lacks. */
+  missingFiles(transfer?: Transfer): Promise<string[]>;
 }
 
 /**
  * `network`: anything but a well-formed answer from our own server. It is worth another try.
+ * `server`: the server was reached, and failed. It is worth another try too.
  * `refused`: our server said no, and will say so again.
  */
-export type FailureKind = 'network' | 'unauthorized' | 'inactive' | 'epoch' | 'refused';
+export type FailureKind = 'network' | 'server' | 'unauthorized' | 'inactive' | 'deactivated' | 'epoch' | 'refused';
 
 export class ApiError extends Error {
   constructor(
@@ -67,12 +69,13 @@ export class ApiError extends Error {
   ) {
     super(status ? `${code} (${status})` : code);
   }
+
+  /** Nobody answered at all. */
+  get isBrokenLink(): boolean {
+    return this.kind === 'network' && this.code === 'network' && this.status === undefined;
+  }
 }
 
 /** The request as a whole was too large or malformed. A smaller one may pass. */
 export const isRefusedBody = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.kind === 'refused' && (error.status === 413 || error.status === 400);
-
-export function encodePush({ items, ...envelope }: PushRequest): string {
-  return `${JSON.stringify({ ...envelope, ordered: true }).slice(0, -1)},"items":[${items.join(',')}]}`;
-}

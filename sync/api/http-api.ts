@@ -1,24 +1,23 @@
-import type { OutboxReply, PullRequest, SetPasswordRequest, SignInReply } from '@forestry/core/wire/messages';
+import type {
+  HistoryChange,
+  OutboxReply,
+  PullRequest,
+  SetPasswordRequest,
+  SignInReply,
+} from '@forestry/core/wire/messages';
 import { decodePage, type Page } from '@forestry/core/wire/page';
 import { create, type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { systemClock, type Clock } from '../clock';
 import type { FileStore } from '../files/file-store';
-import {
-  ApiError,
-  encodePush,
-  LARGE_FILE_BYTES,
-  PIECE_BYTES,
-  type Api,
-  type Piece,
-  type PushRequest,
-  type Transfer,
-  type UploadTransfer,
-} from './api';
+import { ApiError, type Api, type Piece, type PushRequest, type Transfer } from './api';
 import { failureOf } from './failure';
-import { uploadInPieces, type ReplyHeaders } from './tus';
+import { OutboxBody } from './outbox-body';
+import { drainMsOf, Watchdog, type Patience } from './watchdog';
 
-/** A request fails when nothing has moved for this long. There is no limit on its total time. */
-export const STALL_MS = 30_000;
+type ReplyHeaders = Record<string, unknown>;
+
+const UPLOADS = '/media/uploads';
+const TUS = { 'tus-resumable': '1.0.0' };
 
 export interface HttpApiOptions {
   baseUrl: string;
@@ -36,6 +35,15 @@ function replyWith<T>(field: keyof T & string): (text: string) => T {
   };
 }
 
+/** Reads how far a tus upload has got. A reply that does not say, such as a hotel network's page, is not ours. */
+function offsetWithin(least: number, most: number): (data: unknown, headers: ReplyHeaders) => number {
+  return (_data, headers) => {
+    const offset = Number(headers['upload-offset'] ?? NaN);
+    if (offset >= least && offset <= most) return offset;
+    throw new SyntaxError('The reply has no fitting offset');
+  };
+}
+
 const json = (data: string): AxiosRequestConfig => ({
   method: 'POST',
   data,
@@ -46,6 +54,7 @@ const json = (data: string): AxiosRequestConfig => ({
 export class HttpApi implements Api {
   private readonly http: AxiosInstance;
   private readonly clock: Clock;
+  private readonly prepared = new WeakMap<PushRequest['items'], OutboxBody>();
   private token: string | undefined;
 
   constructor({ baseUrl, token, clock = systemClock, adapter }: HttpApiOptions) {
@@ -73,38 +82,74 @@ export class HttpApi implements Api {
   }
 
   pull({ wait, ...params }: PullRequest, transfer?: Transfer): Promise<Page> {
+    const config = { url: '/sync', params: { ...params, wait: wait || undefined } };
+    return this.call(config, decodePage, transfer, { quietMs: wait * 1000 });
+  }
+
+  prepare(items: PushRequest['items']): void {
+    this.prepared.set(items, new OutboxBody(items));
+  }
+
+  push({ items, ...envelope }: PushRequest, transfer?: Transfer): Promise<OutboxReply> {
+    const data = (this.prepared.get(items) ?? new OutboxBody(items)).finish(envelope);
+    this.prepared.delete(items);
+    const headers = { 'content-type': 'application/json', 'content-encoding': 'gzip' };
+    const patience = { quietMs: drainMsOf(data.byteLength) };
     return this.call(
-      { url: '/sync', params: { ...params, wait: wait || undefined } },
-      decodePage,
+      { url: '/outbox', method: 'POST', data, headers },
+      replyWith<OutboxReply>('results'),
       transfer,
-      wait * 1000,
+      patience,
     );
   }
 
-  push(request: PushRequest, transfer?: Transfer): Promise<OutboxReply> {
-    return this.call({ url: '/outbox', ...json(encodePush(request)) }, replyWith<OutboxReply>('results'), transfer);
+  async history(entity: string, id: string): Promise<HistoryChange[]> {
+    const url = `/history/${encodeURIComponent(entity)}/${encodeURIComponent(id)}`;
+    return (await this.call({ url }, replyWith<{ changes: HistoryChange[] }>('changes'))).changes;
   }
 
-  async upload(files: FileStore, key: string, transfer?: UploadTransfer): Promise<string> {
-    if ((await files.sizeOf(key)) > LARGE_FILE_BYTES) {
-      await uploadInPieces(
-        (config, piece) => this.call(config, (_data, headers) => headers, piece),
-        files,
-        key,
-        transfer,
-      );
-      return key;
-    }
+  async upload(files: FileStore, key: string, transfer?: Transfer): Promise<string> {
     const data = new FormData();
     data.append('file', await files.formPart(key));
     // Each platform adds the boundary. Left to itself, axios would give React Native a type that Android refuses.
     const headers = { 'content-type': 'multipart/form-data' };
     const read = replyWith<{ remoteKey: string }>('remoteKey');
-    return (await this.call({ url: '/media', method: 'POST', data, headers }, read, transfer)).remoteKey;
+    const patience = { quietMs: drainMsOf(await files.sizeOf(key)) };
+    return (await this.call({ url: '/media', method: 'POST', data, headers }, read, transfer, patience)).remoteKey;
   }
 
-  download(key: string, start: number, transfer?: Transfer): Promise<Piece> {
-    const headers = { range: `bytes=${start}-${start + PIECE_BYTES - 1}` };
+  async openUpload(key: string, size: number, transfer?: Transfer): Promise<number> {
+    try {
+      return await this.call(
+        { method: 'HEAD', url: `${UPLOADS}/${key}`, headers: TUS },
+        offsetWithin(0, size),
+        transfer,
+      );
+    } catch (error) {
+      if (!(error instanceof ApiError && [404, 410].includes(error.status ?? 0))) throw error;
+    }
+    // `false` keeps axios from calling the empty body a form.
+    const headers = { ...TUS, 'content-type': false, 'upload-length': size, 'upload-metadata': `sha256 ${btoa(key)}` };
+    return this.call({ method: 'POST', url: UPLOADS, headers }, () => 0, transfer);
+  }
+
+  uploadPiece(key: string, start: number, bytes: Uint8Array, transfer?: Transfer): Promise<number> {
+    const url = `${UPLOADS}/${key}`;
+    // A copy, since axios sends the whole buffer behind a view.
+    const data = new Uint8Array(bytes).buffer;
+    const headers = { ...TUS, 'content-type': 'application/offset+octet-stream', 'upload-offset': start };
+    let arrived = start;
+    const isMoving = async (): Promise<boolean> => {
+      const before = arrived;
+      arrived = (await this.call({ url }, replyWith<{ received: number }>('received'), transfer)).received;
+      return arrived > before;
+    };
+    const read = offsetWithin(start + 1, start + bytes.length);
+    return this.call({ method: 'PATCH', url, headers, data }, read, transfer, { isMoving });
+  }
+
+  download(key: string, start: number, length: number, transfer?: Transfer): Promise<Piece> {
+    const headers = { range: `bytes=${start}-${start + length - 1}` };
     const read = (data: ArrayBuffer, reply: ReplyHeaders): Piece => {
       const size = /\/(\d+)$/.exec(String(reply['content-range']))?.[1];
       return { bytes: new Uint8Array(data), size: size === undefined ? undefined : Number(size) };
@@ -112,38 +157,34 @@ export class HttpApi implements Api {
     return this.call({ url: `/media/${key}`, responseType: 'arraybuffer', headers }, read, transfer);
   }
 
+  async missingFiles(transfer?: Transfer): Promise<string[]> {
+    return (await this.call({ url: '/media/missing' }, replyWith<{ keys: string[] }>('keys'), transfer)).keys;
+  }
+
   private async call<T>(
     config: AxiosRequestConfig,
     read: (data: never, headers: ReplyHeaders) => T,
     { signal, onProgress }: Transfer = {},
-    quietMs = 0,
+    patience: Patience = {},
   ): Promise<T> {
-    const controller = new AbortController();
-    const abort = (): void => controller.abort();
-    let cancelStall = this.clock.after(STALL_MS + quietMs, abort);
-    const moved = ({ loaded }: { loaded: number }): void => {
-      cancelStall();
-      if (!controller.signal.aborted) cancelStall = this.clock.after(STALL_MS, abort);
-      onProgress?.(loaded);
-    };
-    if (signal?.aborted) abort();
-    signal?.addEventListener('abort', abort);
+    const watchdog = new Watchdog(this.clock, patience, signal);
     try {
       const { status, data, headers } = await this.http.request({
         ...config,
         headers: { ...config.headers, authorization: this.token && `Bearer ${this.token}` },
-        signal: controller.signal,
-        [config.data ? 'onUploadProgress' : 'onDownloadProgress']: moved,
+        signal: watchdog.signal,
+        onUploadProgress: config.data ? watchdog.sent : undefined,
+        onDownloadProgress({ loaded }) {
+          watchdog.received();
+          onProgress?.(loaded);
+        },
       });
       if (status >= 300) throw failureOf(status, data);
       return read(data as never, headers);
     } catch (error) {
       throw error instanceof ApiError ? error : new ApiError('network');
     } finally {
-      // A progress event can still arrive, and must start no new timer.
-      abort();
-      cancelStall();
-      signal?.removeEventListener('abort', abort);
+      watchdog.stop();
     }
   }
 }

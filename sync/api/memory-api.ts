@@ -1,8 +1,11 @@
 import { toInstant } from '@forestry/core/calendar/zone';
+import { findSizeProblem } from '@forestry/core/documents/file-size';
+import { getOrInsert } from '@forestry/core/lists/get-or-insert';
 import { tombstoneOf, viewFor } from '@forestry/core/merge/views';
 import { recordKey, type Actor } from '@forestry/core/records/types';
 import { LIMITS } from '@forestry/core/wire/limits';
 import type {
+  HistoryChange,
   OutboxItem,
   OutboxReply,
   PullRequest,
@@ -13,7 +16,7 @@ import type {
 import { decodePage, encodePage, type Page } from '@forestry/core/wire/page';
 import { v4 as newToken } from 'uuid';
 import type { FileStore } from '../files/file-store';
-import { ApiError, encodePush, PIECE_BYTES, type Api, type Piece, type PushRequest, type Transfer } from './api';
+import { ApiError, type Api, type Piece, type PushRequest, type Transfer } from './api';
 import type { MemoryServer } from './memory-server';
 
 export interface Switches {
@@ -28,9 +31,15 @@ export interface Switches {
   conflict: boolean;
 }
 
+function checkSize(bytes: number): void {
+  const problem = findSizeProblem(bytes);
+  if (problem) throw new ApiError('refused', problem.code, problem.code === 'file_empty' ? 400 : 413);
+}
+
 /** The `Api` with no network, and with switches for what a network and a server can do. */
 export class MemoryApi implements Api {
   readonly switches: Switches = { offline: false, slowMs: 0, unauthorized: false, inactive: false, conflict: false };
+  private readonly partials = new Map<string, { size: number; bytes: Uint8Array }>();
   private token = '';
 
   constructor(private readonly server: MemoryServer) {}
@@ -71,7 +80,7 @@ export class MemoryApi implements Api {
     for (const row of this.server.rows.values()) {
       const view = row.record.version > after && (viewFor(row, actor) ?? (recheck && tombstoneOf(row.record)));
       if (!view) continue;
-      (bodies.get(row.entity) ?? bodies.set(row.entity, []).get(row.entity)!).push(JSON.stringify(view));
+      getOrInsert(bodies, row.entity, () => []).push(JSON.stringify(view));
       count++;
     }
     if (count === 0 && request.wait > 0 && (await this.nextChange(request.wait, transfer)))
@@ -81,40 +90,70 @@ export class MemoryApi implements Api {
     return decodePage(encodePage(head, bodies));
   }
 
+  prepare(): void {
+    // Nothing is packed here.
+  }
+
   async push(request: PushRequest): Promise<OutboxReply> {
     const actor = await this.enter();
     if (request.items.length > LIMITS.outboxItems) throw new ApiError('refused', 'too_large', 413);
-    const envelope: { items: OutboxItem[] } = JSON.parse(encodePush(request));
+    const envelope = { ...request, ordered: true, items: request.items.map((text): OutboxItem => JSON.parse(text)) };
     const lost = new Map<string | undefined, Verdict>();
     for (const { id, entity, recordId } of this.switches.conflict ? envelope.items : []) {
       const row = this.server.rows.get(recordKey(entity, recordId));
       const record = row && viewFor(row, actor);
       if (record) lost.set(id, { id: id!, status: 'conflict', version: record.version, record });
     }
-    const applied = await this.server.push(actor, {
+    const { results: applied, totals } = await this.server.push(actor, {
       ...envelope,
       items: envelope.items.filter(({ id }) => !lost.has(id)),
     });
     const results = envelope.items.map(({ id }) => lost.get(id) ?? applied.shift());
-    return JSON.parse(JSON.stringify({ results, serverTime: this.time() }));
+    return JSON.parse(JSON.stringify({ results, totals, serverTime: this.time() }));
   }
 
-  async upload(files: FileStore, key: string, transfer?: Transfer): Promise<string> {
+  async history(entity: string, id: string): Promise<HistoryChange[]> {
+    const changes = this.server.historyOf(await this.enter(), entity, id);
+    if (!changes) throw new ApiError('refused', 'not_found', 404);
+    return changes;
+  }
+
+  async upload(files: FileStore, key: string): Promise<string> {
     const actor = await this.enter();
     const bytes = await files.read(key);
-    if (bytes.length === 0) throw new ApiError('refused', 'file_empty', 400);
-    if (bytes.length > LIMITS.fileBytes) throw new ApiError('refused', 'too_large', 413);
+    checkSize(bytes.length);
     const remoteKey = await files.digest(bytes);
-    const uploaders = this.server.files.get(remoteKey)?.uploaders ?? new Set();
-    this.server.files.set(remoteKey, { bytes, uploaders: uploaders.add(actor.id) });
-    transfer?.onProgress?.(bytes.length);
+    this.server.storeFile(actor, remoteKey, bytes);
     return remoteKey;
   }
 
-  async download(key: string, start: number): Promise<Piece> {
-    if (!this.server.mayReadFile(await this.enter(), key)) throw new ApiError('refused', 'not_found', 404);
-    const { bytes } = this.server.files.get(key)!;
-    return { bytes: bytes.subarray(start, start + PIECE_BYTES), size: bytes.length };
+  async openUpload(key: string, size: number): Promise<number> {
+    await this.enter();
+    checkSize(size);
+    return getOrInsert(this.partials, key, () => ({ size, bytes: new Uint8Array() })).bytes.length;
+  }
+
+  async uploadPiece(key: string, start: number, piece: Uint8Array): Promise<number> {
+    const actor = await this.enter();
+    const partial = this.partials.get(key);
+    if (partial?.bytes.length !== start) throw new ApiError('refused', 'wrong_offset', 409);
+    const bytes = new Uint8Array(start + piece.length);
+    bytes.set(partial.bytes);
+    bytes.set(piece, start);
+    partial.bytes = bytes;
+    if (bytes.length === partial.size) this.server.storeFile(actor, key, bytes);
+    return bytes.length;
+  }
+
+  async download(key: string, start: number, length: number): Promise<Piece> {
+    const file = this.server.mayReadFile(await this.enter(), key) && this.server.files.get(key);
+    if (!file) throw new ApiError('refused', 'not_found', 404);
+    return { bytes: file.bytes.subarray(start, start + length), size: file.bytes.length };
+  }
+
+  async missingFiles(): Promise<string[]> {
+    await this.enter();
+    return [];
   }
 
   private nextChange(seconds: number, { signal }: Transfer): Promise<boolean> {
@@ -135,7 +174,8 @@ export class MemoryApi implements Api {
   private async enter(): Promise<Actor> {
     await this.travel();
     const userId = this.server.sessions.get(this.token);
-    const user = this.server.users().find(({ id, active }) => id === userId && active);
+    const user = this.server.users().find(({ id }) => id === userId);
+    if (user && !user.active) throw new ApiError('deactivated', 'user_deactivated', 403);
     if (!user || this.switches.unauthorized) throw new ApiError('unauthorized', 'unauthorized', 401);
     this.checkSubscription();
     return { id: user.id, companyId: user.companyId, role: user.role };

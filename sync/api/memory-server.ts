@@ -1,14 +1,17 @@
 import { DEFAULT_TIME_ZONE } from '@forestry/core/calendar/zone';
 import { starterRecords } from '@forestry/core/company/starters';
 import type { User } from '@forestry/core/company/user';
-import { applyBatch } from '@forestry/core/merge/apply-batch';
+import { getOrInsert } from '@forestry/core/lists/get-or-insert';
+import { groupBy } from '@forestry/core/lists/group-by';
+import { Batch } from '@forestry/core/merge/batch';
+import { changesIn, historyInRow, mayReadHistory } from '@forestry/core/merge/change-log';
 import { Ledger } from '@forestry/core/merge/ledger';
 import type { Receipt, Row, Store } from '@forestry/core/merge/store';
 import { mayRead } from '@forestry/core/records/audience';
 import { entityOf } from '@forestry/core/records/registry';
 import { recordKey, type Actor, type Input } from '@forestry/core/records/types';
 import { createItem } from '@forestry/core/wire/create-item';
-import type { OutboxEnvelope, Verdict } from '@forestry/core/wire/messages';
+import type { HistoryChange, OutboxEnvelope, OutboxReply } from '@forestry/core/wire/messages';
 import pLimit from 'p-limit';
 import { v7 as newId } from 'uuid';
 import { systemClock, type Clock } from '../clock';
@@ -24,6 +27,7 @@ export class MemoryServer {
   readonly watchers = new Set<() => void>();
   version = 0;
   private readonly receipts = new Map<string, Receipt>();
+  private readonly changes = new Map<string, HistoryChange[]>();
   private readonly self: Actor = { id: 'server', companyId: this.companyId, role: 'manager' };
   private readonly inTurn = pLimit(1);
 
@@ -32,14 +36,15 @@ export class MemoryServer {
   static async start(name: string, clock = systemClock): Promise<MemoryServer> {
     const server = new MemoryServer(clock);
     const { self, companyId } = server;
-    await server.write(self, (ledger) => ledger.put('company', companyId, { name, timeZone: DEFAULT_TIME_ZONE }));
+    const company = { name, timeZone: DEFAULT_TIME_ZONE };
+    await server.write(self, (ledger) => ledger.run(() => ledger.put('company', companyId, company)));
     await server.push(self, { items: starterRecords().map(([entity, values]) => createItem(entity, values)) });
     return server;
   }
 
   async addUser(user: Input<'user'>, password: string): Promise<string> {
     const item = createItem('user', user);
-    const [verdict] = await this.push(this.self, { items: [item] });
+    const [verdict] = (await this.push(this.self, { items: [item] })).results;
     if (verdict!.status !== 'ok') throw new Error(verdict!.message);
     this.passwords.set(item.recordId, password);
     return item.recordId;
@@ -49,12 +54,26 @@ export class MemoryServer {
     return [...this.rows.values()].filter(({ entity }) => entity === 'user').map(({ record }) => record as User);
   }
 
-  push(actor: Actor, envelope: OutboxEnvelope): Promise<Verdict[]> {
+  push(actor: Actor, envelope: OutboxEnvelope): Promise<Pick<OutboxReply, 'results' | 'totals'>> {
     return this.write(actor, async (ledger) => {
-      const { results, receipts } = await applyBatch(envelope, ledger, ledger.now);
+      const { results, receipts, totals } = await new Batch(envelope, { arrivedAt: ledger.now }).applySome(ledger);
       for (const receipt of receipts) this.receipts.set(recordKey(actor.id, receipt.id), receipt);
-      return results;
+      const lists = [...groupBy(totals, ({ entity }) => entity)];
+      return {
+        results,
+        totals: Object.fromEntries(lists.map(([name, rows]) => [name, rows.map(({ record }) => record)])),
+      };
     });
+  }
+
+  historyOf(actor: Actor, entity: string, id: string): HistoryChange[] | undefined {
+    const row = this.rows.get(recordKey(entity, id));
+    if (!row || !mayReadHistory(row, actor)) return undefined;
+    return this.changes.get(recordKey(entity, id)) ?? historyInRow(entityOf(row.entity), row);
+  }
+
+  storeFile(actor: Actor, key: string, bytes: Uint8Array): void {
+    getOrInsert(this.files, key, () => ({ bytes, uploaders: new Set<string>() })).uploaders.add(actor.id);
   }
 
   mayReadFile(actor: Actor, key: string): boolean {
@@ -68,11 +87,17 @@ export class MemoryServer {
 
   private write<T>(actor: Actor, work: (ledger: Ledger) => Promise<T>): Promise<T> {
     return this.inTurn(async () => {
-      const setting = { timeZone: DEFAULT_TIME_ZONE, lastVersion: this.version, restoredVersion: undefined, newId };
+      const setting = { timeZone: DEFAULT_TIME_ZONE, firstVersion: this.version + 1, newId };
       const ledger = new Ledger({ store: this.storeFor(actor), actor, now: this.clock.now(), ...setting });
       const value = await work(ledger);
       for (const row of ledger.rows.changedRows()) this.rows.set(recordKey(row.entity, row.record.id), row);
-      this.version = ledger.lastVersion;
+      for (const write of ledger.rows.writes) {
+        const key = recordKey(write.entity.name, write.after.record.id);
+        for (const change of changesIn(write, { userId: actor.id, now: ledger.now })) {
+          getOrInsert(this.changes, key, () => []).push(change);
+        }
+      }
+      this.version = ledger.nextVersion - 1;
       for (const wake of this.watchers) wake();
       return value;
     });
@@ -91,6 +116,7 @@ export class MemoryServer {
       loadReceipts: async (ids) => ids.flatMap((id) => this.receipts.get(recordKey(actor.id, id)) ?? []),
       mayUseFile: async (key) => this.mayReadFile(actor, key),
       isEmailTaken: async () => false,
+      hasLost: async () => false,
     };
   }
 }

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@forestry/core/calendar/zone';
 import { LIMITS } from '@forestry/core/wire/limits';
-import { ApiError, PIECE_BYTES } from '../api/api';
+import { ApiError } from '../api/api';
 import type { Device } from '../device';
 import { readKept, writeKept } from '../local/kept';
 import { isNamedSql } from './in-use';
@@ -21,42 +21,68 @@ export interface DownloadOptions {
   mayGoOn(): boolean;
 }
 
-const pieceName = (key: string, start: number): string => `${key}.${start / PIECE_BYTES}`;
+const pieceName = (key: string, index: number): string => `${key}.${index}`;
+
+/** The size of each piece that is here. They follow on from each other, and each is as large as the link allowed. */
+async function heldPieces({ fileStore }: Device, key: string): Promise<number[]> {
+  const sizes: number[] = [];
+  while (await fileStore.has(pieceName(key, sizes.length)))
+    sizes.push(await fileStore.sizeOf(pieceName(key, sizes.length)));
+  return sizes;
+}
+
+const corrupt = (): ApiError => new ApiError('network', 'file_corrupt');
 
 /** Fetches the pieces that are not here yet, and returns the file once it matches its hash. */
 export async function downloadInPieces(device: Device, key: string, options: DownloadOptions): Promise<Uint8Array> {
   const { api, clock, database, fileStore, status } = device;
+  const { signal } = options;
+  const pace = device.paces.downloads;
   const matches = async (bytes: Uint8Array): Promise<boolean> => (await fileStore.digest(bytes)) === key;
   let size = (await readKept<Begun>(database, NOTE + key))?.size;
-  for (let start = 0; start < (size ?? 1); start += PIECE_BYTES) {
-    if (size && (await fileStore.has(pieceName(key, start)))) continue;
+  const sizes = size === undefined ? [] : await heldPieces(device, key);
+  let held = sizes.reduce((sum, bytes) => sum + bytes, 0);
+  while (size === undefined || held < size) {
     if (!options.mayGoOn()) throw new Paused();
+    const [start, length] = [held, pace.size];
     const onProgress = (bytes: number): void => status.setTransfer(key, start + bytes);
-    const piece = await api.download(key, start, { signal: options.signal, onProgress });
-    if (piece.size === undefined || piece.size <= PIECE_BYTES) {
+    const piece = await pace.time(
+      () => api.download(key, start, length, { signal, onProgress }),
+      ({ bytes }) => bytes.length,
+      signal,
+    );
+    if (piece.size === undefined || piece.size === piece.bytes.length) {
       if (await matches(piece.bytes)) return piece.bytes;
-      throw new ApiError('network', 'file_corrupt');
+      throw corrupt();
     }
-    const fits = piece.size <= LIMITS.fileBytes && piece.bytes.length === Math.min(PIECE_BYTES, piece.size - start);
-    if (!fits) throw new ApiError('network', 'file_corrupt');
-    if (!size) {
-      const begun: Begun = { size: (size = piece.size), at: clock.now() };
+    if (piece.size > LIMITS.fileBytes || piece.bytes.length !== Math.min(length, piece.size - start)) throw corrupt();
+    if (size === undefined) {
+      size = piece.size;
+      const begun: Begun = { size, at: clock.now() };
       await database.write((transaction) => writeKept(transaction, NOTE + key, begun));
     }
-    await fileStore.write(pieceName(key, start), piece.bytes);
+    await fileStore.write(pieceName(key, sizes.length), piece.bytes);
+    sizes.push(piece.bytes.length);
+    held += piece.bytes.length;
   }
-  const whole = new Uint8Array(size!);
-  for (let start = 0; start < size!; start += PIECE_BYTES)
-    whole.set(await fileStore.read(pieceName(key, start)), start);
+  const whole = new Uint8Array(held);
+  let offset = 0;
+  for (const [index, bytes] of sizes.entries()) {
+    whole.set(await fileStore.read(pieceName(key, index)), offset);
+    offset += bytes;
+  }
   if (await matches(whole)) return whole;
   await dropPieces(device, key);
-  throw new ApiError('network', 'file_corrupt');
+  throw corrupt();
 }
 
-export async function dropPieces({ database, fileStore }: Device, key: string): Promise<void> {
-  const begun = await readKept<Begun>(database, NOTE + key);
-  if (!begun) return;
-  for (let start = 0; start < begun.size; start += PIECE_BYTES) await fileStore.remove(pieceName(key, start));
+export async function dropPieces(device: Device, key: string): Promise<void> {
+  const { database, fileStore } = device;
+  if (!(await readKept<Begun>(database, NOTE + key))) return;
+  // From the last, so that those that a crash leaves are still found.
+  for (let index = (await heldPieces(device, key)).length - 1; index >= 0; index--) {
+    await fileStore.remove(pieceName(key, index));
+  }
   await database.write((transaction) => writeKept(transaction, NOTE + key, undefined));
 }
 

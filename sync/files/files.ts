@@ -1,6 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@forestry/core/calendar/zone';
+import { findSizeProblem } from '@forestry/core/documents/file-size';
 import { RuleError } from '@forestry/core/records/problem';
-import { LIMITS, MB } from '@forestry/core/wire/limits';
+import { MB } from '@forestry/core/wire/limits';
+import { ApiError } from '../api/api';
 import type { Device } from '../device';
 import { DiskFullError, explainStorageError, type SqlValue } from '../local/database';
 import { downloadInPieces, dropPieces, findAbandoned } from './download';
@@ -14,12 +16,12 @@ export interface LocalFile {
   size: number;
   state: FileState;
   attempts: number;
+  /** How many bytes of a waiting file the server has. */
+  sent: number;
 }
 
-export interface Sizes {
-  over: number;
-  upTo: number;
-}
+/** A larger file waits for the smaller ones. */
+const LARGE_BYTES = 5 * MB;
 
 /** How long a draft stays that no form holds. */
 const DRAFT_DAYS = 1;
@@ -36,8 +38,8 @@ export class Files {
 
   /** Takes a file into the app's own folder, and returns its key. It is uploaded once a saved record names that. */
   async add(bytes: Uint8Array): Promise<string> {
-    if (bytes.length === 0) throw new RuleError([{ code: 'file_empty' }]);
-    if (bytes.length > LIMITS.fileBytes) throw new RuleError([{ code: 'file_too_large', max: LIMITS.fileBytes / MB }]);
+    const problem = findSizeProblem(bytes.length);
+    if (problem) throw new RuleError([problem]);
     const key = await this.device.fileStore.digest(bytes);
     await this.store(key, bytes, 'draft', this.device.clock.now()).catch(explainFailure);
     return key;
@@ -48,11 +50,10 @@ export class Files {
     return file;
   }
 
-  listWaiting(limit = -1, { over, upTo }: Sizes = { over: 0, upTo: LIMITS.fileBytes }): Promise<LocalFile[]> {
-    // One that keeps failing goes to the back, and starves no other.
-    const select = `SELECT * FROM files WHERE state = 'waiting' AND size > ? AND size <= ?
-                    ORDER BY attempts, rowid LIMIT ?`;
-    return this.device.database.all(select, [over, upTo, limit]);
+  /** In the order of sending. One that has begun is finished first. One that cannot begin starves no other. */
+  listWaiting(limit = -1): Promise<LocalFile[]> {
+    const select = `SELECT * FROM files WHERE state = 'waiting' ORDER BY size > ?, sent = 0, attempts, rowid LIMIT ?`;
+    return this.device.database.all(select, [LARGE_BYTES, limit]);
   }
 
   /** Makes sure that the file is here, and downloads it if not. */
@@ -106,11 +107,20 @@ export class Files {
       const bytes = await downloadInPieces(device, key, { signal, mayGoOn });
       await this.store(key, bytes, 'stored', asked.has(key) ? clock.now() : 0);
       await dropPieces(device, key);
+      this.noteLacking(key, false);
     } catch (error) {
+      if (error instanceof ApiError && error.code === 'not_found') this.noteLacking(key, true);
       explainFailure(error);
     } finally {
       status.setTransfer(key);
     }
+  }
+
+  private noteLacking(key: string, lacks: boolean): void {
+    const { status } = this.device;
+    const { lacking = [] } = status.current;
+    if (lacking.includes(key) === lacks) return;
+    status.set({ lacking: lacks ? [...lacking, key] : lacking.filter((other) => other !== key) });
   }
 
   /** A file opens without waiting for this, and also on a full disk. */

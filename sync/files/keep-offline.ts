@@ -30,7 +30,7 @@ export async function keepOffline(engine: Engine, { signal, isStale }: Round = {
       if (error instanceof Paused) break;
       if (!(error instanceof ApiError)) throw error;
       // One file that the server lacks, or holds damaged, keeps no other back.
-      if (error.code === 'file_corrupt') failure = error;
+      if (error.code === 'file_corrupt' || error.code === 'server_error') failure = error;
       else if (error.kind !== 'refused') throw error;
     }
     if (isStale?.()) break;
@@ -45,10 +45,11 @@ export function startKeepingOffline(engine: Engine): { wake(): void; stop(): Pro
   let stale = false;
   let { connection } = status.current;
   let cancelWait: (() => void) | undefined;
-  const lane = new Lane(clock, (signal) => {
+  const work = (signal: AbortSignal): Promise<void> => {
     stale = false;
     return keepOffline(engine, { signal, isStale: () => stale });
-  });
+  };
+  const lane = new Lane(clock, work, engine.device.paces.downloads);
   const replan = (): void => {
     cancelWait = undefined;
     stale = true;

@@ -1,8 +1,10 @@
+import { ApiError } from '../api/api';
 import type { Engine } from '../engine';
 import type { Reading } from '../local/database';
 import { readProgress, writeKept } from '../local/kept';
 import { USE_PRECISION_MS } from './files';
 import { IS_UNSETTLED } from './in-use';
+import { resendMissingFiles } from './missing';
 import { planOffline, readStorageChoice, STORAGE_CHOICE, type OfflinePlan, type StorageChoice } from './offline-plan';
 
 const AMONG = 'key IN (SELECT value FROM json_each(?))';
@@ -53,6 +55,10 @@ export const setBudget = (engine: Engine, budgetBytes: number): Promise<void> =>
 /** Removes every file that is neither pinned nor unsent. Only new and changed documents then come by themselves. */
 export async function freeSpace(engine: Engine): Promise<void> {
   const { files, sql, device } = engine;
+  // This copy may be the last. With no signal there is only what the server said before to go by.
+  await resendMissingFiles(device).catch((error: unknown) => {
+    if (!(error instanceof ApiError && error.kind === 'network')) throw error;
+  });
   const { pinned } = await planOffline(sql);
   const freedUpTo = (await readProgress(sql))!.upTo;
   // The files go first, since a full disk would refuse the note.

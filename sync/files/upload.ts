@@ -1,51 +1,87 @@
 import type { Problem } from '@forestry/core/records/problem';
 import type { EntityName } from '@forestry/core/records/types';
-import { LIMITS } from '@forestry/core/wire/limits';
-import { ApiError, isRefusedBody, LARGE_FILE_BYTES, type UploadTransfer } from '../api/api';
+import { ApiError, isRefusedBody } from '../api/api';
 import type { Device } from '../device';
-import type { Files, FileState, Sizes } from './files';
-import { Paused } from './paused';
+import type { Files, FileState, LocalFile } from './files';
 
 const REFUSED: Problem = { code: 'file_refused' };
-const SMALL: Sizes = { over: 0, upTo: LARGE_FILE_BYTES };
-const LARGE: Sizes = { over: LARGE_FILE_BYTES, upTo: LIMITS.fileBytes };
+/** A file that goes in one request starts again if that is cut. */
+const ONE_REQUEST_BYTES = 2 ** 20;
 
-/**
- * Sends the waiting files. Each one that arrives releases the items that name it. Small files go first, and also
- * between the pieces of a large one, so that a plan holds up no photo. One that fails holds up no plan either.
- */
-export async function uploadFiles(device: Device, files: Files, signal?: AbortSignal): Promise<void> {
-  async function sendAll(sizes: Sizes, beforePiece?: () => Promise<void>): Promise<void> {
-    while (device.mayMoveFiles()) {
-      const [file] = await files.listWaiting(1, sizes);
-      if (!file) return;
-      await upload(device, file.key, { signal, beforePiece });
-    }
-  }
-  let [small] = await Promise.allSettled([sendAll(SMALL)]);
-  await sendAll(LARGE, async () => {
-    [small] = await Promise.allSettled([sendAll(SMALL)]);
-    if (!device.mayMoveFiles()) throw new Paused();
-  });
-  if (small.status === 'rejected') throw small.reason;
+export interface UploadOptions {
+  signal?: AbortSignal;
+  /** Resolves once the records that can go have gone, since they would share the link with a file. */
+  afterRecords(): Promise<unknown>;
 }
 
-async function upload(device: Device, key: string, transfer: UploadTransfer): Promise<void> {
-  const { api, fileStore, status } = device;
-  if (!(await fileStore.has(key))) return conclude(device, key, 'refused');
-  try {
-    const onProgress = (bytes: number): void => status.setTransfer(key, bytes);
-    const remoteKey = await api.upload(fileStore, key, { ...transfer, onProgress });
-    if (remoteKey !== key) throw new ApiError('network', 'file_corrupt');
-    await conclude(device, key, 'stored');
-  } catch (error) {
-    if (error instanceof Paused) return;
-    const refused = isRefusedBody(error) || (await isDamagedHere(device, key, error));
-    await conclude(device, key, refused ? 'refused' : 'waiting');
-    if (!refused) throw error;
-  } finally {
-    status.setTransfer(key);
+/**
+ * Sends the waiting files, a piece at a time. Each one that arrives releases the items that name it. The next piece is
+ * always that of the most urgent file, so a plan holds up no photo. A file at which the server fails holds up no other.
+ */
+export async function uploadFiles(device: Device, files: Files, options: UploadOptions): Promise<void> {
+  const failures = new Map<string, unknown>();
+  /** For each file, how far the server has said in this pass that it has got. */
+  const offsets = new Map<string, number>();
+  while (device.mayMoveFiles()) {
+    const file = (await files.listWaiting(failures.size + 1)).find(({ key }) => !failures.has(key));
+    if (!file) break;
+    try {
+      await sendNextPiece(device, file, offsets, options);
+    } catch (error) {
+      const refused = isRefusedBody(error) || (await isDamagedHere(device, file.key, error));
+      await conclude(device, file.key, refused ? 'refused' : 'waiting');
+      if (refused) continue;
+      if (!isAboutThisFile(error)) throw error;
+      failures.set(file.key, error);
+    }
   }
+  for (const failure of failures.values()) throw failure;
+}
+
+const isAboutThisFile = (error: unknown): boolean =>
+  error instanceof ApiError &&
+  (error.code === 'server_error' || error.code === 'file_corrupt' || error.kind === 'refused');
+
+async function sendNextPiece(
+  device: Device,
+  { key, size, sent }: LocalFile,
+  offsets: Map<string, number>,
+  { signal, afterRecords }: UploadOptions,
+): Promise<void> {
+  const { api, fileStore, status } = device;
+  const pace = device.paces.uploads;
+  if (!(await fileStore.has(key))) return conclude(device, key, 'refused');
+  await afterRecords();
+
+  let offset = offsets.get(key);
+  if (offset === undefined && sent === 0 && size <= Math.min(pace.size, ONE_REQUEST_BYTES)) {
+    const remoteKey = await pace.time(
+      () => api.upload(fileStore, key, { signal }),
+      () => size,
+      signal,
+    );
+    if (remoteKey !== key) throw new ApiError('network', 'file_corrupt');
+    offset = size;
+  } else if (offset === undefined) {
+    offset = await api.openUpload(key, size, { signal });
+    pace.noteContact();
+  } else {
+    const start = offset;
+    const bytes = await fileStore.readPiece(key, start, pace.size);
+    if (bytes.length === 0) return conclude(device, key, 'refused');
+    offset = await pace.time(
+      () => api.uploadPiece(key, start, bytes, { signal }),
+      () => bytes.length,
+      signal,
+    );
+  }
+  status.set({ connection: 'online' });
+  if (offset === size) {
+    offsets.delete(key);
+    return conclude(device, key, 'stored');
+  }
+  offsets.set(key, offset);
+  if (offset !== sent) await noteSent(device, key, offset);
 }
 
 /** Bytes that were damaged on the way are worth sending again. Those damaged on this device are not. */
@@ -54,9 +90,20 @@ async function isDamagedHere({ fileStore }: Device, key: string, error: unknown)
   return (await fileStore.digest(await fileStore.read(key))) !== key;
 }
 
+function noteSent({ database }: Device, key: string, bytes: number): Promise<void> {
+  return database.write(async (transaction) => {
+    await transaction.run('UPDATE files SET sent = ? WHERE key = ?', [bytes, key]);
+    transaction.touch('attempts');
+  });
+}
+
 function conclude({ database }: Device, key: string, state: FileState): Promise<void> {
   return database.write(async (transaction) => {
-    await transaction.run('UPDATE files SET state = ?, attempts = attempts + 1 WHERE key = ?', [state, key]);
+    const sent = state === 'waiting' ? 'sent' : '0';
+    await transaction.run(`UPDATE files SET state = ?, attempts = attempts + 1, sent = ${sent} WHERE key = ?`, [
+      state,
+      key,
+    ]);
     transaction.touch('files');
     if (state === 'stored') transaction.touch('outbox');
     if (state !== 'refused') return;

@@ -29,6 +29,12 @@ export class DiskFullError extends Error {
   }
 }
 
+const DAMAGED =
+  /disk image is malformed|file is not a database|SQLITE_CORRUPT|SQLITE_NOTADB|malformed database schema/i;
+
+/** Whether the database file itself is damaged, so that trying again is of no use. */
+export const isDamage = (error: unknown): boolean => DAMAGED.test(String(error));
+
 const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|quota/i;
 
 export const explainStorageError = (error: unknown): unknown =>
@@ -66,6 +72,14 @@ export class LocalDatabase implements Reading {
       }
       if (topics.size > 0) for (const listener of this.listeners) listener(topics);
       return result;
+    });
+  }
+
+  /** Writes the file anew, so that nothing of what was deleted can be read from it. */
+  dropOldPages(): Promise<void> {
+    return this.enqueue(async () => {
+      await this.driver.run('VACUUM');
+      await this.driver.all('PRAGMA wal_checkpoint(TRUNCATE)');
     });
   }
 

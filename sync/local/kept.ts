@@ -13,6 +13,14 @@ export function writeKept(transaction: Transaction, key: string, value: unknown)
     : transaction.run('INSERT OR REPLACE INTO kept VALUES (?, ?)', [key, JSON.stringify(value)]);
 }
 
+export const DRAFT_PREFIX = 'draft:';
+
+/** How many half-filled forms are kept. */
+export async function countDrafts(sql: Reading): Promise<number> {
+  const [row] = await sql.all<{ n: number }>(`SELECT count(*) AS n FROM kept WHERE key GLOB '${DRAFT_PREFIX}*'`);
+  return row?.n ?? 0;
+}
+
 /** The key of what was last chosen in a field of that name, in any form. */
 export const lastChoiceKey = (field: string): string => `last:${field}`;
 
@@ -23,11 +31,21 @@ export interface Progress {
   /** Everything up to this version has been received. */
   upTo: number;
   lastSyncAt?: number;
+  /** The last of the server's calls for missing files that this device has answered. */
+  filesMissingAt?: number;
   /** Present until the first download is complete. */
   download?: { done: number; total?: number; essentialsPending: boolean };
 }
 
-const PROGRESS = 'sync';
+export const NOTHING_RECEIVED = { cursor: '0', upTo: 0, download: { done: 0, essentialsPending: true } };
+
+export const PROGRESS = 'sync';
+const ACKNOWLEDGED = 'sync:acknowledged';
+
+/** The server's version at its last reply to the outbox. What the device was told then may be ahead of its cursor. */
+export const readAcknowledged = async (sql: Reading): Promise<number> => (await readKept(sql, ACKNOWLEDGED)) ?? 0;
+export const writeAcknowledged = (transaction: Transaction, version: number): Promise<void> =>
+  writeKept(transaction, ACKNOWLEDGED, version);
 
 export const readProgress = (sql: Reading): Promise<Progress | undefined> => readKept(sql, PROGRESS);
 export const writeProgress = (transaction: Transaction, progress: Progress): Promise<void> =>

@@ -18,6 +18,10 @@ export interface Filter<E extends EntityName> {
   search?: string;
   /** Lists the deleted records in place of the others. */
   deleted?: boolean;
+  /** With `deleted`: the tombstones of erased records too. */
+  erased?: boolean;
+  /** Keeps SQLite from choosing an index, for a query that names its rows itself. */
+  notIndexed?: boolean;
 }
 
 export interface Query<E extends EntityName> extends Filter<E> {
@@ -48,7 +52,10 @@ const toSql = (value: Scalar | null): SqlValue => (typeof value === 'boolean' ? 
 
 function conditionSql(field: string, condition: Exclude<Condition, undefined>, parameters: SqlValue[]): string[] {
   const column = columnOf(field);
-  const bind = (value: Scalar | null): string => (parameters.push(toSql(value)), '?');
+  const bind = (value: Scalar | null): string => {
+    parameters.push(toSql(value));
+    return '?';
+  };
   if (condition === null) return [`${column} IS NULL`];
   if (typeof condition !== 'object') return [`${column} = ${bind(condition)}`];
   return Object.entries(condition).flatMap(([operator, value]) => {
@@ -63,7 +70,8 @@ function conditionSql(field: string, condition: Exclude<Condition, undefined>, p
 
 /** The `FROM` and `WHERE` of a filter. Its values are added to `parameters`. */
 export function filterSql<E extends EntityName>(entity: E, filter: Filter<E>, parameters: SqlValue[]): string {
-  const terms = [filter.deleted ? `deleted = 1 AND ${columnOf('hidden')} IS NULL` : 'deleted = 0'];
+  const isShown = `(${columnOf('hidden')} IS NULL${filter.erased ? ` OR ${columnOf('erased')}` : ''})`;
+  const terms = [filter.deleted ? `deleted = 1 AND ${isShown}` : 'deleted = 0'];
   for (const [field, condition] of Object.entries<Condition>(filter.where ?? {})) {
     if (condition !== undefined) terms.push(...conditionSql(field, condition, parameters));
   }
@@ -71,7 +79,7 @@ export function filterSql<E extends EntityName>(entity: E, filter: Filter<E>, pa
     terms.push(`(${spellings.map(() => 'instr(search, ?)').join(' OR ')})`);
     parameters.push(...spellings);
   }
-  return `FROM ${tableOf(entity)} WHERE ${terms.join(' AND ')}`;
+  return `FROM ${tableOf(entity)}${filter.notIndexed ? ' NOT INDEXED' : ''} WHERE ${terms.join(' AND ')}`;
 }
 
 export function querySql<E extends EntityName>(entity: E, query: Query<E>, parameters: SqlValue[]): string {

@@ -22,6 +22,11 @@ export class Reader {
     private readonly onRead?: (entity: EntityName) => void,
   ) {}
 
+  /** For a query with SQL of its own, which names what it reads. */
+  watch(entity: EntityName): void {
+    this.onRead?.(entity);
+  }
+
   /** Finds a deleted record too, but not one that this user may no longer see. */
   async get<E extends EntityName>(entity: E, id: string): Promise<Local<E> | undefined> {
     this.onRead?.(entity);

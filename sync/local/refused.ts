@@ -1,15 +1,29 @@
-import type { Values } from '@forestry/core/records/parse';
+import { withLoading } from '@forestry/core/records/loading';
+import { pick, sameValue, type Values } from '@forestry/core/records/parse';
 import { findEntity, referrersOf } from '@forestry/core/records/registry';
 import type { EntityName, StoredRecord } from '@forestry/core/records/types';
 import type { Device } from '../device';
 import type { Transaction } from './database';
-import { deviceContext } from './device-context';
+import { DeviceContext } from './device-context';
 import { dequeue, enqueue, itemsOf, type Item, type Queued } from './outbox';
-import { freshRecord, rebuild } from './overlay';
+import { rebuild, recordMadeBy } from './overlay';
 import { Reader } from './reader';
-import { heldVersions, removeRecords, storeBases, type Key } from './rows';
+import { heldVersions, readBase, removeRecords, storeBases, type Key } from './rows';
 
-const isOwnRefusal = ({ item, problem }: Queued): boolean => !!problem && !item.offer;
+/** A hand-back that waits for someone else's is not this user's to fix. One that clashes with newer work is. */
+export const WAITING_HAND_BACKS: readonly string[] = ['forbidden', 'missing_reference', 'not_found', 'file_missing'];
+
+export const isOwnRefusal = ({ item, problem }: Queued): boolean =>
+  !!problem && !(item.offer && WAITING_HAND_BACKS.includes(problem.code));
+
+/** A hand-back that is being fixed becomes the user's own change, of all that the server lacks. */
+async function asOwnChange(transaction: Transaction, item: Item, view: StoredRecord): Promise<Item> {
+  const base = await readBase(transaction, [item.entity, item.recordId]);
+  const fields = Object.keys(findEntity(item.entity)?.fields ?? {});
+  if (!base?.version) return { ...item, op: 'create', payload: pick(view, fields) };
+  const differing = fields.filter((field) => !sameValue(view[field], base[field]));
+  return { ...item, op: 'update', payload: pick(view, differing) };
+}
 
 /**
  * Puts a new item in the place of a refused one: its input, with the `fix` on top.
@@ -24,7 +38,7 @@ export async function fixRefused(
   const key: Key = [fix.entity, fix.recordId];
   const items = await itemsOf(transaction, [key]);
   const refused = items.find(isOwnRefusal)!;
-  const earlier = refused.item;
+  const earlier = refused.item.offer ? await asOwnChange(transaction, refused.item, view) : refused.item;
   const needs = [...(earlier.needs ?? []).filter((need) => stillNeeded(need, view)), ...(fix.needs ?? [])];
   const payload =
     earlier.op === 'delete' ? fix.payload : { ...earlier.payload, ...fix.payload, deleted: earlier.payload.deleted };
@@ -50,25 +64,18 @@ export async function fixRefused(
 const stillNeeded = (need: string, view: StoredRecord): boolean =>
   Object.values(view).includes(need.slice(need.indexOf(':') + 1));
 
-async function rebaseOnCreate(
-  device: Device,
-  transaction: Transaction,
-  { entity, recordId, payload }: Item,
-): Promise<void> {
-  const context = await deviceContext(device, new Reader(transaction));
-  const after = { ...freshRecord(recordId, payload.updatedAt as string, context), ...payload };
-  await findEntity(entity)?.derive?.(
-    { op: 'create', before: undefined, after, given: payload, unseen: [], offer: false },
-    context,
-  );
-  await storeBases(transaction, [{ entity, record: after }]);
+async function rebaseOnCreate(device: Device, transaction: Transaction, item: Item): Promise<void> {
+  const context = await DeviceContext.open(device, new Reader(transaction));
+  const record = await withLoading(() => recordMadeBy(item, context));
+  await storeBases(transaction, [{ entity: item.entity, record }]);
 }
 
 /** Drops a record's refused item. If that was to make the record, the record goes too, with its unsent parts. */
 export async function discardRefused(device: Device, transaction: Transaction, key: Key): Promise<void> {
   const items = await itemsOf(transaction, [key]);
   const refused = items.find(({ problem }) => problem);
-  if (refused) await drop(device, transaction, key, refused.item.op === 'create' ? items : [refused]);
+  const takesAll = refused?.item.op === 'create' || refused?.problem?.code === 'erased';
+  if (refused) await drop(device, transaction, key, takesAll ? items : [refused]);
 }
 
 /** Drops all of a record's unsent items from the refused one on. Returns whether the record went with them. */
@@ -90,7 +97,7 @@ async function drop(device: Device, transaction: Transaction, key: Key, items: r
     (findEntity(entity)?.implicit && (await itemsOf(transaction, [key])).length === 0);
   if (version !== 0 || !made) {
     await rebuild(device, transaction, [key]);
-    return false;
+    return !(await reader.get(entity as EntityName, id));
   }
   await removeRecords(transaction, [key]);
   for (const { entity: type, field } of referrersOf(entity as EntityName, 'partOf')) {

@@ -1,10 +1,10 @@
 import { groupBy } from '@forestry/core/lists/group-by';
 import { findEntity } from '@forestry/core/records/registry';
 import { recordKey, type EntityName, type StoredRecord } from '@forestry/core/records/types';
-import { foldName, searchText } from '@forestry/core/search/fold';
 import type { Reading, Transaction } from './database';
 import { tableOf } from './query';
 import { createTableSql } from './schema';
+import { keysOf } from './search-keys';
 
 export interface Entry {
   entity: string;
@@ -19,14 +19,6 @@ const NO_OLDER = 'WHERE excluded.version >= held.version';
 
 const idsByEntity = (keys: readonly Key[]): [entity: string, ids: string[]][] =>
   [...groupBy(keys, ([entity]) => entity)].map(([entity, own]) => [entity, own.map(([, id]) => id)]);
-
-function keysOf(entity: string, record: StoredRecord): [sort: string | null, search: string | null] {
-  const type = record.deleted && record.hidden ? undefined : findEntity(entity);
-  return [
-    type?.sortName ? foldName(type.sortName(record)) : null,
-    type?.search ? searchText(type.search(record)) : null,
-  ];
-}
 
 async function upsert(
   transaction: Transaction,
@@ -90,6 +82,11 @@ export async function heldVersions(sql: Reading, keys: readonly Key[]): Promise<
     for (const { id, version } of rows) versions.set(recordKey(entity, id), version);
   }
   return versions;
+}
+
+export async function readBase(sql: Reading, key: Key): Promise<StoredRecord | undefined> {
+  const [row] = await sql.all<{ body: string }>('SELECT body FROM bases WHERE entity = ? AND id = ?', key);
+  return row && JSON.parse(row.body);
 }
 
 export async function removeBases(transaction: Transaction, keys: readonly Key[]): Promise<void> {

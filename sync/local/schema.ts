@@ -2,6 +2,7 @@ import type { Entity } from '@forestry/core/records/entity';
 import { ENTITIES } from '@forestry/core/records/registry';
 import type { LocalDatabase, Reading, Transaction } from './database';
 import { columnOf, tableOf } from './query';
+import { alignSearchKeys } from './search-keys';
 
 /** Forward only. One that has been released is never changed. */
 export const MIGRATIONS: readonly (readonly string[])[] = [
@@ -20,6 +21,8 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'CREATE INDEX files_state ON files (state)',
     'CREATE TABLE kept (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
   ],
+  // How many bytes of a waiting file the server has.
+  ['ALTER TABLE files ADD COLUMN sent INTEGER NOT NULL DEFAULT 0'],
 ];
 
 /** `body` is what the screen shows. `local` is 1 if unsent changes have been laid over the server's record. */
@@ -42,7 +45,7 @@ function indexesOf({ name, lookups = [], files = [], indexes = [], sortName }: E
     `CREATE INDEX by_${name}_${fields.join('_')} ON ${tableOf(name)} (${fields.map(columnOf).join(', ')}) WHERE ${where}`;
   return [
     ...single.map((field) => index([field], `${columnOf(field)} IS NOT NULL`)),
-    ...indexes.map((fields) => index(fields, fields[0] === 'version' ? 'version = 0' : 'deleted = 0')),
+    ...indexes.map((fields) => index(fields, 'deleted = 0')),
     // With the search text in it, a search by name order reads no record that it does not show.
     ...(sortName ? [index(['sortName', 'id', 'searchText'], 'deleted = 0')] : []),
   ];
@@ -70,5 +73,6 @@ export function migrate(database: LocalDatabase, migrations = MIGRATIONS): Promi
     for (const statement of migrations.slice(done).flat()) await transaction.run(statement);
     if (done < migrations.length) await transaction.run(`PRAGMA user_version = ${migrations.length}`);
     await alignTables(transaction);
+    await alignSearchKeys(transaction);
   });
 }

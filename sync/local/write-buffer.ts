@@ -4,6 +4,7 @@ import { recordKey, type RecordRef, type StoredRecord } from '@forestry/core/rec
 import type { Transaction } from './database';
 import { enqueue, type Item } from './outbox';
 import { tableOf } from './query';
+import { WAITING_HAND_BACKS } from './refused';
 import { storeBases, storeViews, type Entry } from './rows';
 
 interface Slot {
@@ -22,6 +23,9 @@ interface SlotRow extends Record<'hasBase' | 'unsent' | 'unborn' | 'refused', nu
 }
 
 const ITEMS = 'SELECT 1 FROM outbox o WHERE o.entity = r.entity AND o.record_id = r.id';
+
+const IS_WAITING_HAND_BACK = `(o.item ->> 'offer' IS NOT NULL
+  AND o.problem ->> 'code' IN (${WAITING_HAND_BACKS.map((code) => `'${code}'`).join(', ')}))`;
 
 /** Gathers a transaction's writes, so that an import of thousands takes three statements. */
 export class WriteBuffer {
@@ -44,7 +48,7 @@ export class WriteBuffer {
     const rows = await this.transaction.all<SlotRow>(
       `SELECT json(r.body) AS body, EXISTS (SELECT 1 FROM bases b WHERE b.entity = r.entity AND b.id = r.id) AS hasBase,
          EXISTS (${ITEMS}) AS unsent, EXISTS (${ITEMS} AND o.op = 'create') AS unborn,
-         EXISTS (${ITEMS} AND o.problem IS NOT NULL AND o.item ->> 'offer' IS NULL) AS refused
+         EXISTS (${ITEMS} AND o.problem IS NOT NULL AND NOT ${IS_WAITING_HAND_BACK}) AS refused
        FROM (SELECT '${entity}' AS entity, id, body FROM ${tableOf(entity)} WHERE id IN (SELECT value FROM json_each(?))) r`,
       [JSON.stringify(missing)],
     );

@@ -1,19 +1,20 @@
 import { toInstant } from '@forestry/core/calendar/zone';
 import { fieldsOf, groupsOf, stampsOf } from '@forestry/core/merge/stamps';
 import type { Change, Entity, RuleContext } from '@forestry/core/records/entity';
-import { findFlaw, findRefusal } from '@forestry/core/records/judge';
+import { fillIn, findFlaw, findRefusal } from '@forestry/core/records/judge';
+import { withLoading } from '@forestry/core/records/loading';
 import { parsePatch, parseRecord, pick, sameValue, type Parsed, type Values } from '@forestry/core/records/parse';
 import { RuleError } from '@forestry/core/records/problem';
 import { entityOf } from '@forestry/core/records/registry';
-import type { EntityName, Input, RecordOf, StoredRecord } from '@forestry/core/records/types';
+import { recordKey, type EntityName, type Input, type RecordOf, type StoredRecord } from '@forestry/core/records/types';
 import type { Device } from '../device';
 import type { Transaction } from './database';
-import { deviceContext } from './device-context';
+import { DeviceContext } from './device-context';
 import { readProgress, writeKept } from './kept';
 import type { Item } from './outbox';
-import { changeBy, freshRecord } from './overlay';
+import { changeBy, creationOf } from './overlay';
 import { Reader } from './reader';
-import { discardAll, fixRefused } from './refused';
+import { discardAll, fixRefused, resendRefused } from './refused';
 import { WriteBuffer } from './write-buffer';
 
 export interface WriteOptions {
@@ -24,6 +25,13 @@ export interface WriteOptions {
 export interface UpdateOptions<E extends EntityName> extends WriteOptions {
   /** The record as it was when the form opened. Only what differs from it is written. */
   seen?: RecordOf<E>;
+  /** For an Undo: the record as it was before the edit. What a colleague has written since counts as unseen. */
+  undoes?: RecordOf<E>;
+}
+
+export interface RemoveOptions extends WriteOptions {
+  /** The delete is part of the Undo that was written last, and is void if a colleague's value outlasts that. */
+  withLastUndo?: boolean;
 }
 
 function valuesOf(parsed: Parsed): Values {
@@ -35,7 +43,8 @@ function valuesOf(parsed: Parsed): Values {
 export class Writer {
   /** Reads see what has been written so far. */
   readonly read: Reader;
-  context!: RuleContext;
+  context!: DeviceContext;
+  private lastItem: Item | undefined;
   private readonly buffer: WriteBuffer;
   private upTo: number | undefined;
 
@@ -44,13 +53,14 @@ export class Writer {
     private readonly transaction: Transaction,
   ) {
     this.buffer = new WriteBuffer(transaction);
-    this.read = new Reader({ all: async (sql, values) => (await this.buffer.flush(), transaction.all(sql, values)) });
+    this.read = new Reader({ all: (sql, values) => this.buffer.flush().then(() => transaction.all(sql, values)) });
   }
 
   static run<T>(device: Device, work: (writer: Writer) => Promise<T>): Promise<T> {
     return device.database.write(async (transaction) => {
       const writer = new Writer(device, transaction);
-      writer.context = await deviceContext(device, writer.read, (entity, id) => writer.get(entity, id));
+      writer.context = await DeviceContext.open(device, writer.read);
+      writer.context.sources.get = (entity, id) => writer.get(entity, id);
       const result = await work(writer);
       await writer.buffer.flush();
       return result;
@@ -60,6 +70,11 @@ export class Writer {
   async get<E extends EntityName>(entity: E, id: string): Promise<RecordOf<E> | undefined> {
     const { record } = await this.buffer.slot(entity, id);
     return record?.hidden ? undefined : (record as RecordOf<E> | undefined);
+  }
+
+  /** Runs a rule of `core` on this device's records. */
+  ask<T>(rule: (context: RuleContext) => T): Promise<T> {
+    return withLoading(() => rule(this.context));
   }
 
   /** Loads many records at once, before a bulk change. */
@@ -73,11 +88,11 @@ export class Writer {
     const givenId = input.id as string | undefined;
     if (givenId && (await this.get(name, givenId))) return this.update(name, givenId, input, options);
     const given = valuesOf(parseRecord(entity, input));
-    const after = { ...freshRecord(givenId ?? this.device.newId(), this.stamp(), this.context), ...given };
-    await this.judge(entity, { op: 'create', before: undefined, after, given, unseen: [], offer: false }, options);
+    const id = givenId ?? this.device.newId();
+    const after = await this.judge(entity, () => creationOf(id, given, this.stamp(), this.context), options);
     const payload: Values = { updatedAt: after.updatedAt };
     for (const field in entity.fields) payload[field] = after[field] ?? undefined;
-    this.buffer.add(after, await this.itemFor(entity, after, { op: 'create', payload }));
+    this.add(after, await this.itemFor(entity, after, { op: 'create', payload }));
     return after as RecordOf<E>;
   }
 
@@ -93,39 +108,51 @@ export class Writer {
     const seen = (options.seen as StoredRecord | undefined) ?? before;
     const typed = valuesOf(parsePatch(entity, input));
     const changed = Object.keys(typed).filter((field) => !sameValue(typed[field], seen[field]));
-    if (changed.length === 0 && !before.deleted) return before as RecordOf<E>;
+    const { refused } = await this.buffer.slot(name, id);
+    if (changed.length === 0 && !before.deleted) {
+      // Saving it unchanged says that the cause of the refusal has gone.
+      if (refused) await this.around(() => resendRefused(this.device, this.transaction, [name, id]));
+      return before as RecordOf<E>;
+    }
 
     const fields = groupsOf(entity, changed).flatMap((group) => fieldsOf(entity, group));
-    const change = changeBy(entity, before, {
-      op: 'update',
-      seen: stampsOf(seen),
-      payload: { ...pick({ ...seen, ...typed }, fields), updatedAt: this.stamp() },
+    const edit = { ...pick({ ...seen, ...typed }, fields), updatedAt: this.stamp() };
+    const changeOf = (): Change<StoredRecord> => ({
+      ...changeBy(entity, before, { op: 'update', seen: stampsOf(seen), payload: edit }),
+      given: pick(typed, changed),
     });
-    change.given = pick(typed, changed);
-    await this.judge(entity, change, options);
-    const { after } = change;
+    const after = await this.judge(entity, changeOf, options);
     const payload = { ...pick(after, fields), updatedAt: after.updatedAt, deleted: seen.deleted ? false : undefined };
-    const item = await this.itemFor(entity, after, { op: 'update', payload }, seen);
-    const { refused } = await this.buffer.slot(name, id);
+    const item = await this.itemFor(
+      entity,
+      after,
+      { op: 'update', payload },
+      (options.undoes as StoredRecord | undefined) ?? seen,
+    );
     if (refused && !changed.some((field) => entity.stepwise?.includes(field))) {
-      await this.buffer.around(() => fixRefused(this.device, this.transaction, item, after));
-    } else this.buffer.add(after, item, before);
+      await this.around(() => fixRefused(this.device, this.transaction, item, after));
+    } else this.add(after, item, before);
     return after as RecordOf<E>;
   }
 
-  async remove(name: EntityName, id: string): Promise<void> {
+  async remove(name: EntityName, id: string, options: RemoveOptions = {}): Promise<void> {
     const entity = entityOf(name);
-    if ((await this.buffer.slot(name, id)).refused) {
-      const gone = await this.buffer.around(() => discardAll(this.device, this.transaction, [name, id]));
-      if (gone) return;
-    }
+    if (await this.discard(name, id)) return;
     const before = await this.existing(entity, id);
     if (before.deleted) return;
     const draft = { op: 'delete', payload: { updatedAt: this.stamp() } } as const;
-    const change = changeBy(entity, before, draft);
-    await this.judge(entity, change, {});
-    const seenUpTo = (this.upTo ??= (await readProgress(this.transaction))!.upTo);
-    this.buffer.add(change.after, { ...(await this.itemFor(entity, change.after, draft, before)), seenUpTo }, before);
+    const after = await this.judge(entity, () => changeBy(entity, before, draft), options);
+    this.upTo ??= (await readProgress(this.transaction))?.upTo;
+    const item = { ...(await this.itemFor(entity, after, draft, before)), seenUpTo: this.upTo };
+    const undo = options.withLastUndo ? this.lastItem : undefined;
+    const needs = undo && [...(item.needs ?? []), recordKey(undo.entity, undo.recordId)];
+    this.add(after, undo ? { ...item, undoWith: undo.id, needs } : item, before);
+  }
+
+  /** Drops a record's changes from its refused one on, if it has one. Returns whether the record went with them. */
+  async discard(name: EntityName, id: string): Promise<boolean> {
+    const { refused } = await this.buffer.slot(name, id);
+    return !!refused && this.around(() => discardAll(this.device, this.transaction, [name, id]));
   }
 
   /** Brings a deleted record back. */
@@ -139,6 +166,18 @@ export class Writer {
     this.transaction.touch('kept');
   }
 
+  private add(record: StoredRecord, item: Item, before?: StoredRecord): void {
+    this.buffer.add(record, item, before);
+    this.lastItem = item;
+    this.context.forget();
+  }
+
+  private around<T>(work: () => Promise<T>): Promise<T> {
+    this.lastItem = undefined;
+    this.context.forget();
+    return this.buffer.around(work);
+  }
+
   private stamp(): string {
     return toInstant(this.context.now);
   }
@@ -147,20 +186,23 @@ export class Writer {
     const record = (await this.get(entity.name, id)) as StoredRecord | undefined;
     if (record) return record;
     if (!entity.implicit) throw new RuleError([{ code: 'not_found' }]);
-    const after = { ...freshRecord(id, this.stamp(), this.context), ...entity.implicit(id) } as StoredRecord;
-    await entity.derive?.(
-      { op: 'create', before: undefined, after, given: {}, unseen: [], offer: false },
-      this.context,
-    );
-    return after;
+    const first = entity.implicit(id);
+    return this.judge(entity, () => creationOf(id, first, this.stamp(), this.context), { regardless: true });
   }
 
-  private async judge(entity: Entity, change: Change<StoredRecord>, { regardless }: WriteOptions): Promise<void> {
-    const { context } = this;
-    await entity.derive?.(change, context);
-    const problem =
-      !regardless && ((await findRefusal(entity, change, context)) ?? (await findFlaw(entity, change, context)));
-    if (problem) throw new RuleError([problem]);
+  /** Returns the record as the change leaves it. The change is made afresh whenever a rule had to load something. */
+  private judge(
+    entity: Entity,
+    changeOf: () => Change<StoredRecord>,
+    { regardless }: WriteOptions,
+  ): Promise<StoredRecord> {
+    return this.ask((context) => {
+      const change = changeOf();
+      fillIn(entity, change, context);
+      const problem = !regardless && (findRefusal(entity, change, context) ?? findFlaw(entity, change, context));
+      if (problem) throw new RuleError([problem]);
+      return change.after;
+    });
   }
 
   private async itemFor(
@@ -169,11 +211,8 @@ export class Writer {
     draft: Pick<Item, 'op' | 'payload'>,
     seen?: StoredRecord,
   ): Promise<Item> {
-    const needs = await this.buffer.unsentAmong(
-      entity,
-      draft.payload,
-      (await entity.waitsFor?.(record, this.context)) ?? [],
-    );
+    const awaited = entity.waitsFor ? await this.ask((context) => entity.waitsFor?.(record, context)) : undefined;
+    const needs = await this.buffer.unsentAmong(entity, draft.payload, awaited ?? []);
     return {
       id: this.device.newId(),
       entity: entity.name,

@@ -1,4 +1,6 @@
+import { ApiError } from '../api/api';
 import type { Clock } from '../clock';
+import type { Pace } from './pace';
 
 const FIRST_RETRY_MS = 1000;
 export const LONGEST_RETRY_MS = 60_000;
@@ -15,6 +17,8 @@ export class Lane {
   constructor(
     private readonly clock: Clock,
     private readonly work: (signal: AbortSignal) => Promise<void>,
+    /** While its transfers have been getting through, a broken link is tried again at once, however often. */
+    private readonly pace: Pick<Pace, 'isLively'>,
   ) {}
 
   get isBackingOff(): boolean {
@@ -48,20 +52,22 @@ export class Lane {
   }
 
   private async run(): Promise<void> {
-    let failed = false;
+    let failure: unknown;
     while (this.again && !this.stopped) {
       this.again = false;
       this.controller = new AbortController();
-      failed = await Promise.resolve(this.controller.signal)
-        .then(this.work)
-        .then(
-          () => false,
-          () => true,
-        );
-      this.failures = failed ? this.failures + 1 : 0;
+      try {
+        // The work begins only once `running` is set.
+        await Promise.resolve(this.controller.signal).then(this.work);
+        this.failures = 0;
+      } catch (error) {
+        failure = error;
+        this.failures++;
+      }
     }
     this.running = undefined;
-    if (!failed || this.stopped) return;
+    if (this.failures === 0 || this.stopped) return;
+    if (this.pace.isLively && failure instanceof ApiError && failure.isBrokenLink) this.failures = 1;
     const longest = Math.min(FIRST_RETRY_MS * 2 ** (this.failures - 1), LONGEST_RETRY_MS);
     this.cancelRetry = this.clock.after((longest * (1 + this.clock.random())) / 2, () => this.wake());
   }

@@ -1,52 +1,24 @@
 import { toInstant } from '@forestry/core/calendar/zone';
 import { recordKey } from '@forestry/core/records/types';
-import { LIMITS } from '@forestry/core/wire/limits';
-import type { Verdict } from '@forestry/core/wire/messages';
+import type { OutboxReply } from '@forestry/core/wire/messages';
 import { ApiError, isRefusedBody } from '../api/api';
 import { breathe } from '../clock';
 import type { Device } from '../device';
-import { readProgress } from '../local/kept';
-import { applyVerdicts, type Answered, type Sendable } from './verdicts';
+import { readAcknowledged, readProgress, type Progress } from '../local/kept';
+import { readBatch, type Candidate } from './next-batch';
+import { withdrawRefusalNotes } from './refusal-notes';
+import { applyVerdicts, type Answer } from './verdicts';
 
-/** Leaves room for the envelope. */
-const BATCH_BYTES = LIMITS.outboxBytes - 1000;
-
-type OutboxRow = [
-  seq: number,
-  id: string,
-  entity: string,
-  recordId: string,
-  needs: string[] | null,
-  blocked: number,
-  bytes: number,
-];
-
-interface Candidate extends Sendable {
-  needs: string[] | null;
-  /** It was refused, or a file that it names is not on the server yet. */
-  blocked: boolean;
+/** Some items that follow each other in the outbox, with their texts packed for sending. */
+interface Batch {
+  afterSeq: number;
+  /** The size that it was cut to. */
+  size: number;
+  candidates: readonly Candidate[];
+  texts: readonly string[];
 }
 
-/** The next items in order, as many as fit one request. */
-async function readBatch({ database }: Device, afterSeq: number): Promise<Candidate[]> {
-  const [page] = await database.all<{ rows: string; texts: string | null }>(
-    `SELECT json_group_array(json_array(seq, id, entity, record_id, json(needs), blocked, bytes)) AS rows,
-       group_concat(item, char(10)) AS texts
-     FROM (SELECT *, length(CAST(item AS BLOB)) AS bytes, (problem IS NOT NULL AND NOT retry) OR (files IS NOT NULL AND EXISTS (
-         SELECT 1 FROM json_each(outbox.files) j CROSS JOIN files f ON f.key = j.value WHERE f.state = 'waiting')) AS blocked
-       FROM outbox WHERE seq > ? ORDER BY seq LIMIT ?)`,
-    [afterSeq, LIMITS.outboxItems],
-  );
-  const texts = page!.texts?.split('\n') ?? [];
-  const batch: Candidate[] = [];
-  let size = 0;
-  for (const [seq, id, entity, recordId, needs, blocked, bytes] of JSON.parse(page!.rows) as OutboxRow[]) {
-    size += bytes + 1;
-    if (size > BATCH_BYTES && batch.length > 0) break;
-    batch.push({ seq, id, entity, recordId, needs, blocked: !!blocked, text: texts[batch.length]! });
-  }
-  return batch;
-}
+const textsOf = (candidates: readonly Candidate[]): string[] => candidates.map(({ text }) => text);
 
 /** One pass over the outbox. It remembers the records that are stuck, so that what depends on them waits. */
 class Pass {
@@ -54,28 +26,42 @@ class Pass {
 
   constructor(
     private readonly device: Device,
-    private readonly envelope: { deviceId: string; epoch?: string },
+    private readonly progress: Progress,
+    private acknowledged: number,
     private readonly signal?: AbortSignal,
   ) {}
 
+  async read(afterSeq: number): Promise<Batch> {
+    const { database, paces, api } = this.device;
+    const { size } = paces.outbox;
+    const candidates = await readBatch(database, afterSeq, size);
+    const texts = textsOf(candidates);
+    if (texts.length > 0 && !candidates.some(({ blocked }) => blocked)) api.prepare(texts);
+    return { afterSeq, size, candidates, texts };
+  }
+
   /** Sends what is free to go. If the server refuses the request as a whole, sends it in halves. */
-  async send(candidates: readonly Candidate[]): Promise<Answered[]> {
-    const batch = candidates.filter((candidate) => this.isFree(candidate));
-    if (batch.length === 0) return [];
+  async send(candidates: readonly Candidate[], texts?: readonly string[]): Promise<Answer | undefined> {
+    const items = candidates.filter((candidate) => this.isFree(candidate));
+    const [first] = items;
+    if (!first) return undefined;
     try {
-      return this.note(batch, await this.request(batch));
+      return this.note(items, await this.request(items, items.length === texts?.length ? texts : textsOf(items)));
     } catch (error) {
-      if (!isRefusedBody(error)) throw await this.countAttempt(batch, error);
+      if (!isRefusedBody(error)) {
+        await this.countAttempt(items);
+        throw error;
+      }
       const code = error.status === 413 ? 'too_large' : 'invalid';
-      if (batch.length === 1) return this.note(batch, [{ id: batch[0]!.id, status: 'rejected', code }]);
-      const half = batch.length >> 1;
-      await this.store(await this.send(batch.slice(0, half)));
-      return this.send(batch.slice(half));
+      if (items.length === 1) return this.note(items, { results: [{ id: first.id, status: 'rejected', code }] });
+      const half = Math.floor(items.length / 2);
+      await this.store(await this.send(items.slice(0, half)));
+      return this.send(items.slice(half));
     }
   }
 
-  store(answered: readonly Answered[]): Promise<void> {
-    return applyVerdicts(this.device, answered, this.envelope.epoch);
+  async store(answer: Answer | undefined): Promise<void> {
+    if (answer) await applyVerdicts(this.device, answer, this.progress.epoch);
   }
 
   private isFree({ entity, recordId, needs, blocked }: Candidate): boolean {
@@ -87,53 +73,66 @@ class Pass {
   }
 
   /** Only a reply that names every item, in order, counts as one. */
-  private async request(batch: readonly Candidate[]): Promise<Verdict[]> {
-    const { api, clock, status } = this.device;
-    const request = { ...this.envelope, sentAt: toInstant(clock.now()), items: batch.map(({ text }) => text) };
-    const { results } = await api.push(request, { signal: this.signal });
+  private async request(items: readonly Candidate[], texts: readonly string[]): Promise<OutboxReply> {
+    const { api, clock, status, paces } = this.device;
+    const { deviceId, epoch, upTo } = this.progress;
+    const holds = [upTo, this.acknowledged].filter((version) => version > 0);
+    const request = { items: texts, deviceId, epoch, holds, sentAt: toInstant(clock.now()) };
+    const bytes = items.reduce((sum, item) => sum + item.bytes, 0);
+    const reply = await paces.outbox.time(
+      () => api.push(request, { signal: this.signal }),
+      () => bytes,
+      this.signal,
+    );
+    const { results } = reply;
     const answers = ({ id }: Candidate, index: number): boolean =>
       results?.[index]?.id === id && ['ok', 'conflict', 'rejected'].includes(results[index].status);
-    if (!batch.every(answers)) throw new ApiError('network');
+    if (!items.every(answers)) throw new ApiError('network');
+    this.acknowledged = reply.version ?? this.acknowledged;
     status.set({ connection: 'online' });
-    return results;
+    return reply;
   }
 
-  private note(batch: readonly Candidate[], verdicts: readonly Verdict[]): Answered[] {
-    return batch.map((item, index) => {
-      const verdict = verdicts[index]!;
-      if (verdict.status === 'rejected') this.stuck.add(recordKey(item.entity, item.recordId));
-      return { item, verdict };
-    });
+  private note(items: readonly Candidate[], reply: Answer['reply']): Answer {
+    for (const [index, { entity, recordId }] of items.entries()) {
+      if (reply.results[index]?.status === 'rejected') this.stuck.add(recordKey(entity, recordId));
+    }
+    return { items, reply };
   }
 
-  private async countAttempt(batch: readonly Candidate[], error: unknown): Promise<unknown> {
-    await this.device.database.write(async (transaction) => {
-      const seqs = JSON.stringify(batch.map(({ seq }) => seq));
+  private countAttempt(items: readonly Candidate[]): Promise<void> {
+    return this.device.database.write(async (transaction) => {
+      const seqs = JSON.stringify(items.map(({ seq }) => seq));
       await transaction.run('UPDATE outbox SET attempts = attempts + 1 WHERE seq IN (SELECT value FROM json_each(?))', [
         seqs,
       ]);
       transaction.touch('attempts');
     });
-    return error;
   }
 }
 
-/** Sends the outbox in order. While the server works on one batch, the last reply is stored and the next batch read. */
+/** Sends the outbox in order. While the server works on one batch, the last reply is stored and the next batch packed. */
 export async function push(device: Device, signal?: AbortSignal): Promise<void> {
-  const { deviceId, epoch } = (await readProgress(device.database))!;
-  const pass = new Pass(device, { deviceId, epoch }, signal);
-  let answered: Answered[] = [];
-  for (let batch = await readBatch(device, -Number.MAX_SAFE_INTEGER); batch.length > 0;) {
-    const meanwhile = async (): Promise<Candidate[]> => {
-      await breathe(device.clock);
-      await pass.store(answered);
-      return readBatch(device, batch.at(-1)!.seq);
+  const { database, paces, clock } = device;
+  await withdrawRefusalNotes(device);
+  const pass = new Pass(device, (await readProgress(database))!, await readAcknowledged(database), signal);
+  let answer: Answer | undefined;
+  let batch = await pass.read(-Number.MAX_SAFE_INTEGER);
+  for (let last = batch.candidates.at(-1); last; last = batch.candidates.at(-1)) {
+    const { seq } = last;
+    const meanwhile = async (): Promise<Batch> => {
+      await breathe(clock);
+      await pass.store(answer);
+      return pass.read(seq);
     };
     // Both are awaited even if one fails, so that no request outlives its pass and overtakes the next.
-    const [sent, read] = await Promise.allSettled([pass.send(batch), meanwhile()]);
+    const [sent, read] = await Promise.allSettled([pass.send(batch.candidates, batch.texts), meanwhile()]);
     if (sent.status === 'rejected') throw sent.reason;
     if (read.status === 'rejected') throw read.reason;
-    [answered, batch] = [sent.value, read.value];
+    answer = sent.value;
+    // The next batch was cut before this one showed how the link is.
+    const isTooLarge = read.value.size > 2 * paces.outbox.size;
+    batch = isTooLarge ? await pass.read(read.value.afterSeq) : read.value;
   }
-  await pass.store(answered);
+  await pass.store(answer);
 }

@@ -1,41 +1,31 @@
 import { tombstoneOf } from '@forestry/core/merge/views';
 import { recordKey, type EntityName } from '@forestry/core/records/types';
-import type { Verdict } from '@forestry/core/wire/messages';
+import type { OutboxReply, Verdict } from '@forestry/core/wire/messages';
 import type { Device } from '../device';
 import type { Transaction } from '../local/database';
-import { readProgress } from '../local/kept';
+import { readProgress, writeAcknowledged } from '../local/kept';
 import { rebuild } from '../local/overlay';
 import { tableOf } from '../local/query';
-import { heldVersions, removeBases, storeViews, type Entry, type Key } from '../local/rows';
+import { heldVersions, removeBases, storeReceived, storeViews, type Entry, type Key } from '../local/rows';
+import type { Candidate } from './next-batch';
 
-export interface Sendable {
-  seq: number;
-  id: string;
-  entity: string;
-  recordId: string;
-  text: string;
-}
-
-export interface Answered {
-  item: Sendable;
-  verdict: Verdict;
+/** Some items, and the reply that names each of them, in order. */
+export interface Answer {
+  items: readonly Candidate[];
+  reply: Omit<OutboxReply, 'serverTime'>;
 }
 
 /** Takes accepted items out of the outbox, flags refused ones, and shows what the server made of each record. */
-export async function applyVerdicts(
-  device: Device,
-  answered: readonly Answered[],
-  epoch: string | undefined,
-): Promise<void> {
-  if (answered.length === 0) return;
-  await device.database.write(async (transaction) => {
+export function applyVerdicts(device: Device, { items, reply }: Answer, epoch: string | undefined): Promise<void> {
+  return device.database.write(async (transaction) => {
     // A reply from before a restore says nothing about the server as it is now.
     if ((await readProgress(transaction))!.epoch !== epoch) return;
     const keys = new Map<string, Key>();
     const received: Entry[] = [];
-    const accepted: Sendable[] = [];
+    const accepted: Candidate[] = [];
     const unreadable: Key[] = [];
-    for (const { item, verdict } of answered) {
+    for (const [index, item] of items.entries()) {
+      const verdict = reply.results[index]!;
       if (verdict.status !== 'rejected') accepted.push(item);
       else if (verdict.code !== 'held') await flag(transaction, item, verdict);
       if (verdict.record) received.push({ entity: item.entity, record: verdict.record });
@@ -55,7 +45,11 @@ export async function applyVerdicts(
     await transaction.run(`DELETE FROM outbox AS o WHERE ${leaving}`, pairs);
     await rebuild(device, transaction, [...keys.values()], await notOlder(transaction, received));
     await hide(transaction, unreadable);
-    transaction.touch('outbox', ...new Set(answered.map(({ item }) => item.entity as EntityName)));
+    for (const [entity, totals] of Object.entries(reply.totals ?? {})) {
+      await storeReceived(transaction, entity, JSON.stringify(totals));
+    }
+    if (reply.version) await writeAcknowledged(transaction, reply.version);
+    transaction.touch('outbox', ...new Set(items.map(({ entity }) => entity as EntityName)));
   });
 }
 
@@ -82,7 +76,7 @@ async function hide(transaction: Transaction, keys: readonly Key[]): Promise<voi
 
 async function flag(
   transaction: Transaction,
-  { seq, id }: Sendable,
+  { seq, id }: Candidate,
   { code = 'invalid', field }: Verdict,
 ): Promise<void> {
   if (code === 'file_missing') {

@@ -1,3 +1,4 @@
+import { getOrInsert } from '@forestry/core/lists/get-or-insert';
 import Sqlite from 'better-sqlite3';
 import { SQLITE_SETTINGS, WAL_SETTINGS, type SqlDriver, type SqlValue } from '../local/database';
 
@@ -6,8 +7,7 @@ export function sqliteDriver(file = ':memory:'): SqlDriver & { handle: Sqlite.Da
   const handle = new Sqlite(file);
   for (const setting of [...SQLITE_SETTINGS, ...WAL_SETTINGS]) handle.pragma(setting);
   const statements = new Map<string, Sqlite.Statement>();
-  const prepare = (sql: string): Sqlite.Statement =>
-    statements.get(sql) ?? statements.set(sql, handle.prepare(sql)).get(sql)!;
+  const prepare = (sql: string): Sqlite.Statement => getOrInsert(statements, sql, () => handle.prepare(sql));
   return {
     handle,
     all: async <Row>(sql: string, parameters: readonly SqlValue[] = []) => prepare(sql).all(parameters) as Row[],

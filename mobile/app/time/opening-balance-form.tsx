@@ -1,7 +1,7 @@
 import type { Input } from '@forestry/core/records/types';
 import { hoursAndMinutes, readMinutes } from '@forestry/core/time/minutes';
 import { openingBalanceId } from '@forestry/core/time/opening-balance';
-import { yearOf } from '@forestry/core/time/periods';
+import { yearOf } from '@forestry/core/calendar/dates';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';

@@ -1,7 +1,8 @@
 import { HISTORY_OF, historyWith, TERM_VALUES, type Term } from '@forestry/core/company/terms';
 import { ROLES, type User } from '@forestry/core/company/user';
 import type { Input } from '@forestry/core/records/types';
-import { yearOf, yearPeriod } from '@forestry/core/time/periods';
+import { yearPeriod } from '@forestry/core/time/periods';
+import { yearOf } from '@forestry/core/calendar/dates';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';

@@ -1,4 +1,4 @@
-import { yearOf } from '@forestry/core/time/periods';
+import { yearOf } from '@forestry/core/calendar/dates';
 import { useState, type ReactElement } from 'react';
 import { RecordRow } from '@/components/records/record-row';
 import { HolidaySheet, type HolidayChoice } from '@/components/time/holiday-sheet';

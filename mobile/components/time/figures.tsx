@@ -1,5 +1,5 @@
 import type { DayFigures } from '@forestry/core/time/day';
-import { yearOf } from '@forestry/core/time/periods';
+import { yearOf } from '@forestry/core/calendar/dates';
 import { carryOver } from '@forestry/sync/actions/time-settings';
 import { readStanding, type Standing } from '@forestry/sync/actions/timesheet';
 import type { ReactElement, ReactNode } from 'react';

@@ -1,4 +1,5 @@
-import { isLocked, waitsForFix, type Month, type MonthState } from '@forestry/core/time/month';
+import { isLocked, type Month, type MonthState } from '@forestry/core/time/month';
+import { waitsForFix } from '@forestry/core/time/month-lock';
 import type { Local, Reader } from '@forestry/sync/local/reader';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/badge';

@@ -1,16 +1,19 @@
 import { setImmediate, setTimeout } from 'node:timers/promises';
-import { DAY_MS, MINUTE_MS } from '@forestry/core/calendar/zone';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@forestry/core/calendar/zone';
 import type { FastifyBaseLogger } from 'fastify';
+import { listCompanies } from '../accounts/companies';
 import { extractNext } from '../extraction/extract';
 import { ExtractionQueue } from '../extraction/queue';
+import { logFault } from '../log-fault';
+import { surveyFiles } from '../media/missing';
 import type { Storage } from '../storage/storage';
-import { cleanUpFiles } from './clean-up';
+import { cleanUp } from './clean-up';
 
 const POLL_MS = 500;
 const AFTER_FAILURE_MS = 10_000;
 
-/** Starts the work on files that no request waits for. Returns the function that stops it. */
-export function startFileJobs(storage: Storage, log: FastifyBaseLogger): () => Promise<void> {
+/** Starts the work that no request waits for. Returns the function that stops it. */
+export function startJobs(storage: Storage, log: FastifyBaseLogger): () => Promise<void> {
   const controller = new AbortController();
   const { signal } = controller;
   const rest = (ms: number): Promise<void> => setTimeout(ms, undefined, { signal }).catch(() => undefined);
@@ -27,10 +30,16 @@ export function startFileJobs(storage: Storage, log: FastifyBaseLogger): () => P
       try {
         await ((await work()) ? setImmediate() : rest(restMs));
       } catch (error) {
-        const { name, code } = error as NodeJS.ErrnoException;
-        log.error({ job, name, code }, 'file job failed');
+        logFault(log, error, { job });
         await rest(Math.max(restMs, AFTER_FAILURE_MS));
       }
+    }
+  }
+
+  async function lookForLostFiles(): Promise<void> {
+    for (const { id, server } of await listCompanies(storage)) {
+      const { length: missing } = await surveyFiles(storage, server);
+      if (missing > 0) log.error({ company: id, missing }, 'the media folder lacks files, which devices are asked for');
     }
   }
 
@@ -40,7 +49,8 @@ export function startFileJobs(storage: Storage, log: FastifyBaseLogger): () => P
     repeat('queue', () => queue.addChanged(), 0, POLL_MS),
     repeat('text', () => extractNext(storage, queue, 'text', { signal }), 0, POLL_MS),
     repeat('ocr', () => extractNext(storage, queue, 'ocr', { signal }), 0, POLL_MS),
-    repeat('clean-up', () => cleanUpFiles(storage), 10 * MINUTE_MS, DAY_MS),
+    repeat('lost files', lookForLostFiles, 0, HOUR_MS),
+    repeat('clean-up', () => cleanUp(storage), 10 * MINUTE_MS, DAY_MS),
   ];
   return async () => {
     controller.abort();

@@ -1,0 +1,25 @@
+import type { Change } from '../records/entity';
+import type { Problem } from '../records/problem';
+import type { StoredRecord } from '../records/types';
+
+export interface Outcome {
+  /**
+   * `created` is an `ok` in which the server changed nothing that the author needs to be told.
+   * `stands` is an `ok` for an Undo that left a colleague's equal value standing.
+   */
+  status: 'created' | 'ok' | 'stands' | 'conflict' | 'rejected';
+  problem?: Problem;
+  /** What a rejected item would have done, if it got that far. */
+  change?: Change<StoredRecord>;
+}
+
+export const CREATED: Outcome = { status: 'created' };
+export const OK: Outcome = { status: 'ok' };
+export const STANDS: Outcome = { status: 'stands' };
+export const CONFLICT: Outcome = { status: 'conflict' };
+
+export const rejected = (problem: Problem, change?: Change<StoredRecord>): Outcome => ({
+  status: 'rejected',
+  problem,
+  change,
+});

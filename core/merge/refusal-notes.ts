@@ -1,0 +1,47 @@
+import { v5 as idFromName } from 'uuid';
+import { toInstant } from '../calendar/zone';
+import type { Entity } from '../records/entity';
+import { pick, sameValue } from '../records/parse';
+import type { ProblemCode } from '../records/problem';
+import type { Ledger } from './ledger';
+import type { Outcome } from './outcome';
+
+const ID_NAMESPACE = '8f3b6c52-1d0e-4a77-b6a4-52c9e07d13af';
+/** These are no hours that wait: the sender had no business with the record, or it names no sound span of time. */
+const NOT_WORK: readonly ProblemCode[] = ['forbidden', 'immutable', 'out_of_range', 'end_before_start'];
+
+/** Lets managers know of hours that the server has just refused, and takes the note back once they are in. */
+export function noteRefusal(
+  entity: Entity,
+  recordId: string,
+  { status, problem, change }: Outcome,
+  deviceId: string | undefined,
+  ledger: Ledger,
+): void {
+  if (!entity.inMonths) return;
+  if (status !== 'rejected') return withdrawNotes(entity, recordId, ledger);
+  if (!problem || !change || change.op === 'delete' || NOT_WORK.includes(problem.code)) return;
+
+  const id = idFromName(`${entity.name}|${recordId}|${ledger.actor.id}`, ID_NAMESPACE);
+  const note = {
+    entity: entity.name,
+    recordId,
+    userId: change.after.userId as string,
+    yearMonths: [...new Set(entity.inMonths.touchedBy(change))],
+    code: problem.code,
+    values: pick(change.after, Object.keys(entity.fields)),
+    deviceId,
+  };
+  const former = ledger.get('refusedWork', id);
+  const unchanged = former && !former.deleted && former.code === note.code && sameValue(former.values, note.values);
+  if (!unchanged) ledger.put('refusedWork', id, { ...note, deleted: undefined, deletedAt: undefined });
+}
+
+function withdrawNotes(entity: Entity, recordId: string, ledger: Ledger): void {
+  const userId = ledger.rows.row(entity, recordId)?.record.userId;
+  if (typeof userId !== 'string') return;
+  const notes = ledger.find('refusedWork', 'userId', userId);
+  for (const { id } of notes.filter((note) => note.recordId === recordId && note.createdBy === ledger.actor.id)) {
+    ledger.put('refusedWork', id, { deleted: true, deletedAt: toInstant(ledger.now) });
+  }
+}

@@ -1,0 +1,26 @@
+import { Gzip, strToU8 } from 'fflate';
+import type { PushRequest } from './api';
+
+/**
+ * The packed body of an `/outbox` request. Its items are packed ahead, while the last request is under way.
+ * The envelope follows when it is sent, since `sentAt` must be the time of sending.
+ */
+export class OutboxBody {
+  private readonly pieces: Uint8Array[] = [];
+  private readonly gzip = new Gzip({ level: 1, mtime: 0 }, (piece) => this.pieces.push(piece));
+
+  constructor(items: PushRequest['items']) {
+    this.gzip.push(strToU8(`{"items":[${items.join(',')}],`));
+  }
+
+  finish(envelope: Omit<PushRequest, 'items'>): ArrayBuffer {
+    this.gzip.push(strToU8(JSON.stringify({ ...envelope, ordered: true }).slice(1)), true);
+    const body = new Uint8Array(this.pieces.reduce((sum, { length }) => sum + length, 0));
+    let offset = 0;
+    for (const piece of this.pieces) {
+      body.set(piece, offset);
+      offset += piece.length;
+    }
+    return body.buffer;
+  }
+}
