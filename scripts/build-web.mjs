@@ -32,6 +32,7 @@ export function buildWeb() {
         navigateFallback: '/index.html',
         navigateFallbackAllowlist: [/^\/app(\/|$)/],
         clientsClaim: true,
+        skipWaiting: true,
         inlineWorkboxRuntime: true,
         sourcemap: false,
       });

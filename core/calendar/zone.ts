@@ -1,3 +1,5 @@
+import { getOrInsert } from '../lists/get-or-insert';
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -11,16 +13,15 @@ interface Zone {
   offsets: Map<number, number>;
 }
 const zones = new Map<string, Zone>();
+/** By the number of the day, since writing a date out is slow too. */
+const dates = new Map<number, string>();
 
 function zoneOf(timeZone: string): Zone {
-  let zone = zones.get(timeZone);
-  if (!zone) {
+  return getOrInsert(zones, timeZone, () => {
     const n = 'numeric';
     const parts = { year: n, month: n, day: n, hour: n, minute: n, second: n, hourCycle: 'h23' } as const;
-    zone = { format: new Intl.DateTimeFormat('en-US', { timeZone, ...parts }), offsets: new Map() };
-    zones.set(timeZone, zone);
-  }
-  return zone;
+    return { format: new Intl.DateTimeFormat('en-US', { timeZone, ...parts }), offsets: new Map() };
+  });
 }
 
 function askOffset({ format }: Zone, ms: number): number {
@@ -29,8 +30,7 @@ function askOffset({ format }: Zone, ms: number): number {
 }
 
 function stretchOffset(zone: Zone, stretch: number): number {
-  if (!zone.offsets.has(stretch)) zone.offsets.set(stretch, askOffset(zone, stretch * STRETCH_MS));
-  return zone.offsets.get(stretch)!;
+  return getOrInsert(zone.offsets, stretch, () => askOffset(zone, stretch * STRETCH_MS));
 }
 
 function offsetAt(ms: number, timeZone: string): number {
@@ -48,7 +48,11 @@ function wallClock(instant: string | number, timeZone: string): string {
 }
 
 /** The `YYYY-MM-DD` of an instant in that zone, whatever the device's own. */
-export const dateIn = (instant: string | number, timeZone: string): string => wallClock(instant, timeZone).slice(0, 10);
+export function dateIn(instant: string | number, timeZone: string): string {
+  const ms = typeof instant === 'string' ? Date.parse(instant) : instant;
+  const day = Math.floor((ms + offsetAt(ms, timeZone)) / DAY_MS);
+  return getOrInsert(dates, day, () => toInstant(day * DAY_MS).slice(0, 10));
+}
 
 /** The `HH:mm` of an instant in that zone. */
 export const timeIn = (instant: string | number, timeZone: string): string =>
@@ -62,7 +66,7 @@ export function isMidMonth(instant: string): boolean {
 
 /** The `YYYY-MM` of an instant in that zone. */
 export function monthIn(instant: string, timeZone: string): string {
-  return (isMidMonth(instant) ? instant : wallClock(instant, timeZone)).slice(0, 7);
+  return (isMidMonth(instant) ? instant : dateIn(instant, timeZone)).slice(0, 7);
 }
 
 /** The instant of a wall-clock time. One that occurs twice is the first; one that is skipped moves forward. */

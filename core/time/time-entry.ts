@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { isMidMonth, monthIn, toInstant } from '../calendar/zone';
+import { dateIn, isMidMonth, monthIn, toInstant } from '../calendar/zone';
 import { projectTotalId } from '../projects/project-total';
 import { defineEntity, uses, type Change, type RuleContext, type Share } from '../records/entity';
 import { id, instant, latitude, longitude, text } from '../records/fields';
 import type { RecordWith } from '../records/types';
 import { hourlyRate } from './cost-centre';
 import { monthIdOf, splitMonthId } from './month';
-import { checkLength, costOf, findOverlap, MAX_ENTRY_MS, runningSpan, workedMs, type Span } from './span';
+import { checkLength, costAt, findOverlap, MAX_ENTRY_MS, runningSpan, workedMs, type Span } from './span';
 
 const fields = {
   userId: id.nullish(),
@@ -47,8 +47,8 @@ declare module '../records/types' {
 function nearbyMonthIds(userId: string, start: string, timeZone: string): string[] {
   if (isMidMonth(start)) return [monthIdOf(userId, monthIn(start, timeZone))];
   const ms = Date.parse(start);
-  const instants = [toInstant(ms - MAX_ENTRY_MS), toInstant(ms + MAX_ENTRY_MS)];
-  return [...new Set(instants.map((near) => monthIdOf(userId, monthIn(near, timeZone))))];
+  const [first, last] = [dateIn(ms - MAX_ENTRY_MS, timeZone), dateIn(ms + MAX_ENTRY_MS, timeZone)];
+  return [...new Set([first, last].map((date) => monthIdOf(userId, date.slice(0, 7))))];
 }
 
 function neighboursOf({ userId, start }: TimeEntry, context: RuleContext): readonly TimeEntry[] {
@@ -90,7 +90,8 @@ function fillInRate({ before, after, given }: Change<TimeEntry>, context: RuleCo
 function shareInProject(entry: TimeEntry): Share | undefined {
   if (!entry.end) return undefined;
   const { projectId } = entry;
-  const amounts = { workedMs: workedMs(entry), cost: costOf(entry) };
+  const ms = workedMs(entry);
+  const amounts = { workedMs: ms, cost: costAt(ms, entry.rate) };
   return { entity: 'projectTotal', id: projectTotalId(projectId), of: { projectId }, amounts };
 }
 

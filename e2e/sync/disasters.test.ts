@@ -1,4 +1,9 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { scratchDir } from '@forestry/server/testing/scratch';
+import { isDamage } from '@forestry/sync/errors';
+import { adoptRescued, readWhatIsLeft } from '@forestry/sync/local/rescue';
+import { sqliteDriver } from '@forestry/sync/node/sqlite-driver';
 import { entityOf } from '@forestry/core/records/registry';
 import { setSubscription } from '@forestry/server/accounts/companies';
 import { exportUnsent } from '@forestry/sync/actions/export-unsent';
@@ -120,6 +125,35 @@ test('30. a device that is shut out forgets, and keeps its unsent work for when 
   await tablet.signInAgain();
   await settle();
   expect([await office.count('photo'), await tablet.count('document')]).toEqual([1, 1]);
+});
+
+test('what can be read of a damaged database is saved into a new one, and sent', async () => {
+  const { server, device, phone, office, stem, stack, settle } = await firm();
+  await phone.write(async (writer) => {
+    for (let n = 0; n < 600; n++) await writer.create('stem', { ...stem, lengthM: 1 + n / 100 });
+  });
+  const remoteKey = await phone.files.add(bytesOf('photo'));
+  await phone.create('photo', { ownerId: (await phone.create('logStack', stack)).id, remoteKey });
+  await phone.keep('draft:task:new:', { title: 'Half done' });
+  const [{ id }] = await phone.sql.all('SELECT id FROM outbox LIMIT 1 OFFSET 300');
+  await phone.device.database.dropOldPages();
+  const bytes = readFileSync(phone.driver.handle.name);
+  const page = bytes.indexOf(id) - (bytes.indexOf(id) % 16_384);
+  const file = join(scratchDir(), 'damaged.db');
+  writeFileSync(file, bytes.fill(0xff, page, page + 16_384));
+  const damaged = sqliteDriver(file);
+  expect(isDamage(await damaged.all('SELECT item FROM outbox').catch((error) => error))).toBe(true);
+
+  const rescued = await readWhatIsLeft(damaged);
+  const fresh = await device(server.worker, { fileStore: phone.fileStore });
+  await adoptRescued(fresh.device, rescued);
+  await settle(fresh, office);
+  expect([rescued.complete, await office.count('photo'), await fresh.kept('draft:task:new:')]).toEqual([
+    false,
+    1,
+    { title: 'Half done' },
+  ]);
+  expect(await office.count('stem')).toBeGreaterThan(550);
 });
 
 test('the unsent changes export as a file that a server takes', async () => {

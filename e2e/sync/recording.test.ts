@@ -1,4 +1,4 @@
-import { DiskFullError } from '@forestry/sync/local/database';
+import { DiskFullError } from '@forestry/sync/errors';
 import { expect, test } from 'vitest';
 import { bytesOf, firm, refusals, unsent } from '../support/firm';
 import { noSignal } from '../support/link';

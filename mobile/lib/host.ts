@@ -1,8 +1,16 @@
 /** What keeps the app from opening its data. */
 export type Obstacle = 'elsewhere' | 'insecure';
 
+/** What a browser has to tell. */
+export interface HostNews {
+  /** It has not promised to keep the app's data when it runs short of space. */
+  storageMayBeCleared?: boolean;
+  updateIsReady?: boolean;
+}
+
 export interface Claim {
   onObstacle(obstacle: Obstacle): void;
+  onNews(news: HostNews): void;
   /** Closes the data, before another tab takes it over. */
   release(): Promise<void>;
 }
@@ -14,6 +22,8 @@ export const DEFAULT_SERVER: string = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 export const claimData = async (_claim: Claim): Promise<void> => undefined;
 
 export const takeOver = (): void => undefined;
+
+export const reloadApp = (): void => undefined;
 
 /** Tells the system which language the screen is in. */
 export const announceLanguage = (_language: string): void => undefined;

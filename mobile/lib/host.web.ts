@@ -6,11 +6,30 @@ const HANDOVER_MS = 400;
 
 export const DEFAULT_SERVER: typeof Phone.DEFAULT_SERVER = process.env.EXPO_PUBLIC_SERVER_URL ?? location.origin;
 
-export const claimData: typeof Phone.claimData = ({ onObstacle, release }) =>
+export const reloadApp: typeof Phone.reloadApp = () => location.reload();
+
+/** A new build takes over as soon as the browser has it. A page that nobody has touched yet loads it by itself. */
+function followUpdates(onNews: Phone.Claim['onNews']): void {
+  const { serviceWorker } = navigator;
+  let hasBuild = !!serviceWorker.controller;
+  let isInUse = false;
+  for (const type of ['pointerdown', 'keydown'])
+    addEventListener(type, () => (isInUse = true), { capture: true, once: true });
+  serviceWorker.addEventListener('controllerchange', () => {
+    if (hasBuild && isInUse) onNews({ updateIsReady: true });
+    else if (hasBuild) reloadApp();
+    hasBuild = true;
+  });
+  const look = serviceWorker.register('/sw.js').then((registration) => registration.update());
+  // With no signal there is nothing to look at.
+  look.catch(() => undefined);
+}
+
+export const claimData: typeof Phone.claimData = ({ onObstacle, onNews, release }) =>
   new Promise((resolve) => {
     if (!isSecureContext) return onObstacle('insecure');
-    void navigator.storage.persist();
-    if (!__DEV__) void navigator.serviceWorker?.register('/sw.js');
+    void navigator.storage.persist().then((granted) => onNews({ storageMayBeCleared: !granted }));
+    if (!__DEV__ && navigator.serviceWorker) followUpdates(onNews);
     const hold = (delayMs: number): Promise<never> => {
       new BroadcastChannel(LOCK).onmessage = () => void release().finally(() => location.reload());
       setTimeout(resolve, delayMs);
@@ -19,7 +38,11 @@ export const claimData: typeof Phone.claimData = ({ onObstacle, release }) =>
     void navigator.locks.request(LOCK, { ifAvailable: true }, (lock) => {
       if (lock) return hold(0);
       const notice = setTimeout(() => onObstacle('elsewhere'), HANDOVER_MS);
-      return void navigator.locks.request(LOCK, () => (clearTimeout(notice), hold(HANDOVER_MS)));
+      void navigator.locks.request(LOCK, () => {
+        clearTimeout(notice);
+        return hold(HANDOVER_MS);
+      });
+      return undefined;
     });
   });
 

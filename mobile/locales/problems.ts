@@ -1,7 +1,7 @@
 import { RuleError, type Problem, type ProblemCode } from '@forestry/core/records/problem';
 import { splitMonthId } from '@forestry/core/time/month';
 import { ApiError } from '@forestry/sync/api/api';
-import { DiskFullError } from '@forestry/sync/local/database';
+import { DiskFullError, isDamage } from '@forestry/sync/errors';
 import { phrases, type Phrase, type Translate } from './phrase';
 
 export const problems = phrases<ProblemCode>({
@@ -48,6 +48,18 @@ export const problems = phrases<ProblemCode>({
     'Es gehört zu etwas, das der Server nicht hat.',
     'Ceci dépend d’un élément que le serveur n’a pas.',
     'Dipende da qualcosa che il server non ha.',
+  ],
+  erased: [
+    'This, or what it belongs to, was deleted over 30 days ago and has been erased.',
+    'Das, oder wozu es gehört, wurde vor über 30 Tagen gelöscht und ist endgültig entfernt.',
+    'Ceci, ou ce dont il dépend, a été supprimé il y a plus de 30 jours et est effacé.',
+    'Questo, o ciò a cui appartiene, è stato eliminato oltre 30 giorni fa ed è cancellato.',
+  ],
+  rule_failed: [
+    'The server failed while checking this. Tell its operator, and send it again later.',
+    'Der Server ist beim Prüfen gescheitert. Melden Sie es dem Betreiber und senden Sie es später nochmals.',
+    'Le serveur a échoué en vérifiant ceci. Avertissez son exploitant et renvoyez-le plus tard.',
+    'Il server ha fallito nel controllo. Avvisi il gestore e lo invii di nuovo più tardi.',
   ],
   file_missing: [
     'Its file is not on the server.',
@@ -186,6 +198,30 @@ const failures = phrases({
     'Il faut une connexion, et le serveur ne répond pas.',
     'Serve una connessione e il server non risponde.',
   ],
+  server_error: [
+    'The server answers, but has a fault. Your work stays here and is sent again. If it lasts, tell its operator.',
+    'Der Server antwortet, hat aber eine Störung. Ihre Arbeit bleibt hier und wird nochmals gesendet. Melden Sie es dem Betreiber, wenn es anhält.',
+    'Le serveur répond, mais il est en panne. Votre travail reste ici et sera renvoyé. Si cela dure, avertissez son exploitant.',
+    'Il server risponde, ma ha un guasto. Il suo lavoro resta qui e verrà reinviato. Se dura, avvisi il gestore.',
+  ],
+  disk_full: [
+    'The server’s disk is full. Your work stays here and is sent again. Tell its operator.',
+    'Der Speicher des Servers ist voll. Ihre Arbeit bleibt hier und wird nochmals gesendet. Melden Sie es dem Betreiber.',
+    'Le disque du serveur est plein. Votre travail reste ici et sera renvoyé. Avertissez son exploitant.',
+    'Il disco del server è pieno. Il suo lavoro resta qui e verrà reinviato. Avvisi il gestore.',
+  ],
+  file_corrupt: [
+    'A file was damaged on the way, and is being sent again.',
+    'Eine Datei wurde unterwegs beschädigt und wird nochmals übertragen.',
+    'Un fichier a été endommagé en route et est retransmis.',
+    'Un file si è danneggiato per strada e viene ritrasmesso.',
+  ],
+  damaged: [
+    'The data on this device is damaged. What was sent is safe on the server. Unsent work may be affected.',
+    'Die Daten auf diesem Gerät sind beschädigt. Gesendetes ist auf dem Server sicher. Ungesendetes kann betroffen sein.',
+    'Les données de cet appareil sont endommagées. Ce qui a été envoyé est en sécurité sur le serveur. Le reste peut être touché.',
+    'I dati su questo dispositivo sono danneggiati. Quanto inviato è al sicuro sul server. Il resto può essere colpito.',
+  ],
   invalid_credentials: [
     'The e-mail or the password is wrong.',
     'E-Mail oder Passwort ist falsch.',
@@ -244,6 +280,7 @@ export function explainError(t: Translate, error: unknown): string {
   if (error instanceof Complaint) return t(error.phrase, error.values);
   if (error instanceof RuleError) return explainProblem(t, error.problem);
   if (error instanceof DiskFullError) return t(failures.diskFull);
+  if (isDamage(error)) return t(failures.damaged);
   if (error instanceof ApiError) return explainProblem(t, error);
   return t(failures.other, { cause: error instanceof Error ? error.message : String(error) });
 }

@@ -29,6 +29,32 @@ export const session = phrases({
     'Votre session a pris fin. Reconnectez-vous. Vos saisies sont toujours sur cet appareil.',
     'La sessione è terminata. Acceda di nuovo. I suoi dati sono ancora su questo dispositivo.',
   ],
+  deactivated: [
+    'This account has been deactivated, and the firm’s data has been removed from this device. Unsent work stays, in case you are let in again.',
+    'Dieses Konto ist deaktiviert, und die Daten des Betriebs wurden von diesem Gerät entfernt. Ungesendetes bleibt, falls Sie wieder Zugang erhalten.',
+    'Ce compte est désactivé et les données de l’entreprise ont été retirées de cet appareil. Les saisies non envoyées restent, au cas où l’accès serait rétabli.',
+    'Questo conto è disattivato e i dati dell’azienda sono stati rimossi dal dispositivo. I dati non inviati restano, nel caso l’accesso venga ridato.',
+  ],
+  signOutDrafts: [
+    '{n} half-filled form will be removed.|{n} half-filled forms will be removed.',
+    '{n} angefangenes Formular wird entfernt.|{n} angefangene Formulare werden entfernt.',
+    '{n} formulaire commencé sera retiré.|{n} formulaires commencés seront retirés.',
+    '{n} modulo iniziato sarà rimosso.|{n} moduli iniziati saranno rimossi.',
+  ],
+  rescue: ['Save what can be read', 'Lesbares retten', 'Sauver ce qui est lisible', 'Salva il leggibile'],
+  rescued: [
+    '{n} unsent change was saved. All else comes from the server again.|{n} unsent changes were saved. All else comes from the server again.',
+    '{n} ungesendete Änderung wurde gerettet. Alles andere kommt neu vom Server.|{n} ungesendete Änderungen wurden gerettet. Alles andere kommt neu vom Server.',
+    '{n} modification non envoyée a été sauvée. Le reste sera rechargé du serveur.|{n} modifications non envoyées ont été sauvées. Le reste sera rechargé du serveur.',
+    '{n} modifica non inviata è stata salvata. Il resto torna dal server.|{n} modifiche non inviate sono state salvate. Il resto torna dal server.',
+  ],
+  rescuedPartly: [
+    'Some of the data could not be read. Check what you recorded since the last sync.',
+    'Ein Teil der Daten war nicht lesbar. Prüfen Sie, was Sie seit dem letzten Abgleich erfasst haben.',
+    'Une partie des données était illisible. Vérifiez vos saisies depuis la dernière synchro.',
+    'Una parte dei dati non era leggibile. Controlli quanto registrato dall’ultima sincronizzazione.',
+  ],
+  startAfresh: ['Start afresh', 'Neu beginnen', 'Repartir à neuf', 'Ricomincia'],
   inactiveTitle: ['Subscription inactive', 'Abo nicht aktiv', 'Abonnement inactif', 'Abbonamento non attivo'],
   inactive: [
     'Your company’s subscription is not active. Ask your office. Unsent work stays on this device.',
@@ -44,10 +70,10 @@ export const session = phrases({
     '{n} modifica non è inviata. Resta su questo dispositivo e partirà al prossimo accesso qui.|{n} modifiche non sono inviate. Restano su questo dispositivo e partiranno al prossimo accesso qui.',
   ],
   signOutClean: [
-    'Everything saved has been sent. Your data, and any unsaved form, will be removed from this device.',
-    'Alles Gespeicherte ist gesendet. Ihre Daten und ungespeicherte Formulare werden von diesem Gerät entfernt.',
-    'Tout ce qui est enregistré a été envoyé. Vos données et les formulaires non enregistrés seront retirés de cet appareil.',
-    'Tutto ciò che è salvato è stato inviato. I suoi dati e i moduli non salvati saranno rimossi da questo dispositivo.',
+    'Everything saved has been sent. Your data will be removed from this device.',
+    'Alles Gespeicherte ist gesendet. Ihre Daten werden von diesem Gerät entfernt.',
+    'Tout ce qui est enregistré a été envoyé. Vos données seront retirées de cet appareil.',
+    'Tutto ciò che è salvato è stato inviato. I suoi dati saranno rimossi da questo dispositivo.',
   ],
   needsSignal: [
     'Signing in again needs signal.',

@@ -6,7 +6,7 @@ import type { Engine } from '@forestry/sync/engine';
 import type { SyncStatus } from '@forestry/sync/status';
 import { create } from 'zustand';
 import type { AppFileStore } from '@/lib/file-store';
-import type { Obstacle } from '@/lib/host';
+import type { HostNews, Obstacle } from '@/lib/host';
 
 /** What the sign-in gave, without the token. */
 export interface Account {
@@ -25,20 +25,24 @@ export interface OpenSession {
   company?: Company;
 }
 
-export type Phase = 'starting' | Obstacle | 'broken' | 'signedOut' | 'downloading' | 'inactive' | 'ready';
+export type Phase = 'starting' | Obstacle | 'broken' | 'rescued' | 'signedOut' | 'downloading' | 'inactive' | 'ready';
 
 interface SessionState {
   phase: Phase;
   session?: OpenSession;
   status: SyncStatus;
-  /** The server ended the last sign-in. */
-  expired?: boolean;
+  /** Why the server ended the last sign-in, if it did. */
+  ended?: 'expired' | 'deactivated';
+  host: HostNews;
+  /** What was saved from a damaged database. */
+  rescued?: { changes: number; complete: boolean };
   /** Why the app could not start. */
   error?: unknown;
 }
 
 export const useSession = create<SessionState>(() => ({
   phase: 'starting',
+  host: {},
   status: { connection: 'unknown', clockErrorMs: 0, transfers: {} },
 }));
 

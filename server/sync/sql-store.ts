@@ -15,21 +15,31 @@ import { holds } from './visibility';
 export const ROW_COLUMNS = ['body', 'audience', 'outside', 'history', 'erase_at'] as const;
 type RowColumns = Pick<Tables['records'], (typeof ROW_COLUMNS)[number]>;
 
-export function toRow(entity: Entity, { body, audience, outside, history, erase_at }: RowColumns): Row {
-  const record: StoredRecord = JSON.parse(body);
-  let lineage: Lineage | undefined;
-  return {
-    entity: entity.name,
-    record,
-    audience,
-    narrowed: outside !== null,
-    eraseAt: erase_at ?? undefined,
-    // Most rows are loaded only for a rule to look at.
-    get lineage() {
-      return (lineage ??= decodeLineage(history, record));
-    },
-  };
+/** Most rows are loaded only for a rule to look at, so the lineage is read when it is asked for. */
+class StoredRow implements Row {
+  readonly record: StoredRecord;
+  readonly audience: string;
+  readonly narrowed: boolean;
+  readonly eraseAt: number | undefined;
+  private readonly history: string;
+
+  constructor(
+    readonly entity: Row['entity'],
+    { body, audience, outside, history, erase_at }: RowColumns,
+  ) {
+    this.record = JSON.parse(body);
+    this.audience = audience;
+    this.narrowed = outside !== null;
+    this.eraseAt = erase_at ?? undefined;
+    this.history = history;
+  }
+
+  get lineage(): Lineage {
+    return decodeLineage(this.history, this.record);
+  }
 }
+
+export const toRow = (entity: Entity, columns: RowColumns): Row => new StoredRow(entity.name, columns);
 
 function keyColumnOf(entity: Entity, field: string): 'key1' | 'key2' | undefined {
   return (['key1', 'key2'] as const)[entity.lookups?.indexOf(field) ?? -1];

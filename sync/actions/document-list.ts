@@ -39,7 +39,7 @@ export type ListedDocument = Local<'document'> & {
   /** What the server found in the current file, once it has read it. */
   findings?: Pick<DocumentText, (typeof FINDINGS)[number]>;
   /** The file, if it is on this device. */
-  local?: Pick<LocalFile, 'state' | 'size'>;
+  local?: Pick<LocalFile, 'state' | 'size' | 'sent'>;
 };
 
 /** As a pattern for `GLOB`, which skips through a long text much faster than `instr` does. */
@@ -73,7 +73,7 @@ export async function listDocuments(read: Reader, query: DocumentQuery): Promise
   const documents = await read.list('document', { where: { id: { in: ids } } });
   const texts = await read.pluck('documentText', FINDINGS, { where: { id: { in: ids.map(documentTextId) } } });
   const [held] = await read.sql.all<{ files: string }>(
-    `SELECT json_group_object(key, json_object('state', state, 'size', size)) AS files
+    `SELECT json_group_object(key, json_object('state', state, 'size', size, 'sent', sent)) AS files
      FROM files WHERE key IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(documents.map(({ fileKey }) => fileKey))],
   );

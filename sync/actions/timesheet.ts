@@ -1,8 +1,7 @@
-import { monthsOf } from '@forestry/core/calendar/dates';
+import { monthsOf , yearOf } from '@forestry/core/calendar/dates';
 import { DEFAULT_TIME_ZONE } from '@forestry/core/calendar/zone';
 import { monthIdOf } from '@forestry/core/time/month';
 import { yearPeriod, type Period } from '@forestry/core/time/periods';
-import { yearOf } from '@forestry/core/calendar/dates';
 import type { Span } from '@forestry/core/time/span';
 import { TimeAccount, type Balances, type Day } from '@forestry/core/time/time-account';
 import { timesheetOf, type Timesheet } from '@forestry/core/time/timesheet';

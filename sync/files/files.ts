@@ -4,7 +4,8 @@ import { RuleError } from '@forestry/core/records/problem';
 import { MB } from '@forestry/core/wire/limits';
 import { ApiError } from '../api/api';
 import type { Device } from '../device';
-import { DiskFullError, explainStorageError, type SqlValue } from '../local/database';
+import { type SqlValue } from '../local/database';
+import { DiskFullError, explainStorageError } from '../errors';
 import { downloadInPieces, dropPieces, findAbandoned } from './download';
 import { IS_UNSETTLED, isNamedSql } from './in-use';
 

@@ -93,7 +93,7 @@ async function isDamagedHere({ fileStore }: Device, key: string, error: unknown)
 function noteSent({ database }: Device, key: string, bytes: number): Promise<void> {
   return database.write(async (transaction) => {
     await transaction.run('UPDATE files SET sent = ? WHERE key = ?', [bytes, key]);
-    transaction.touch('attempts');
+    transaction.touch('files');
   });
 }
 

@@ -1,10 +1,17 @@
 import type { EntityName } from '@forestry/core/records/types';
 import pLimit from 'p-limit';
+import { explainStorageError } from '../errors';
 
 export type SqlValue = string | number | null;
 
-/** Every driver sets these pragmas. A commit is on the disk before it returns. */
-export const SQLITE_SETTINGS = ['page_size = 16384', 'synchronous = FULL', 'temp_store = MEMORY', 'cache_size = -6000'];
+/** Every driver sets these pragmas. A commit is on the disk before it returns, and what it deletes is overwritten. */
+export const SQLITE_SETTINGS = [
+  'page_size = 16384',
+  'synchronous = FULL',
+  'temp_store = MEMORY',
+  'cache_size = -6000',
+  'secure_delete = ON',
+];
 export const WAL_SETTINGS = ['journal_mode = WAL', 'wal_autocheckpoint = 4000', 'journal_size_limit = 8000000'];
 
 /** One SQLite connection. */
@@ -22,24 +29,6 @@ export interface Transaction extends Pick<SqlDriver, 'all' | 'run'> {
 }
 export type Reading = Pick<SqlDriver, 'all'>;
 
-/** The device has no room left. Nothing of the save was written. */
-export class DiskFullError extends Error {
-  constructor(cause: unknown) {
-    super('The device has no space left', { cause });
-  }
-}
-
-const DAMAGED =
-  /disk image is malformed|file is not a database|SQLITE_CORRUPT|SQLITE_NOTADB|malformed database schema/i;
-
-/** Whether the database file itself is damaged, so that trying again is of no use. */
-export const isDamage = (error: unknown): boolean => DAMAGED.test(String(error));
-
-const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|quota/i;
-
-export const explainStorageError = (error: unknown): unknown =>
-  DISK_FULL.test(String(error)) ? new DiskFullError(error) : error;
-
 /** One connection and one queue, so that no read sees half of a write and no two transactions mix. */
 export class LocalDatabase implements Reading {
   private readonly enqueue = pLimit(1);
@@ -53,26 +42,42 @@ export class LocalDatabase implements Reading {
 
   /** Inside `work`, use only the transaction: a call on the database itself would wait for ever. */
   write<T>(work: (transaction: Transaction) => Promise<T>): Promise<T> {
+    return this.enqueue(() => this.transact(work));
+  }
+
+  /**
+   * For what can be fetched again. It commits as a whole, but reaches the disk only with the next `write`, so a power
+   * cut may take it back. Only a write-ahead log makes that safe.
+   */
+  writeUnflushed<T>(work: (transaction: Transaction) => Promise<T>): Promise<T> {
     const { driver } = this;
     return this.enqueue(async () => {
-      const topics = new Set<Topic>();
-      let result: T;
-      try {
-        await driver.run('BEGIN IMMEDIATE');
-        result = await work({
-          all: (sql, parameters) => driver.all(sql, parameters),
-          run: (sql, parameters) => driver.run(sql, parameters),
-          touch: (...touched) => touched.forEach((topic) => topics.add(topic)),
-        });
-        await driver.run('COMMIT');
-      } catch (error) {
-        // After some errors SQLite has rolled back by itself, and this fails too.
-        await driver.run('ROLLBACK').catch(() => undefined);
-        throw explainStorageError(error);
-      }
-      if (topics.size > 0) for (const listener of this.listeners) listener(topics);
-      return result;
+      const [setting] = await driver.all<{ journal_mode: string }>('PRAGMA journal_mode');
+      if (setting?.journal_mode !== 'wal') return this.transact(work);
+      await driver.run('PRAGMA synchronous = NORMAL');
+      return this.transact(work).finally(() => driver.run('PRAGMA synchronous = FULL'));
     });
+  }
+
+  private async transact<T>(work: (transaction: Transaction) => Promise<T>): Promise<T> {
+    const { driver } = this;
+    const topics = new Set<Topic>();
+    let result: T;
+    try {
+      await driver.run('BEGIN IMMEDIATE');
+      result = await work({
+        all: (sql, parameters) => driver.all(sql, parameters),
+        run: (sql, parameters) => driver.run(sql, parameters),
+        touch: (...touched) => touched.forEach((topic) => topics.add(topic)),
+      });
+      await driver.run('COMMIT');
+    } catch (error) {
+      // After some errors SQLite has rolled back by itself, and this fails too.
+      await driver.run('ROLLBACK').catch(() => undefined);
+      throw explainStorageError(error);
+    }
+    if (topics.size > 0) for (const listener of this.listeners) listener(topics);
+    return result;
   }
 
   /** Writes the file anew, so that nothing of what was deleted can be read from it. */

@@ -71,7 +71,7 @@ function progressAfter(progress: Progress, page: Page, now: number): Progress {
 
 /** A page and its cursor commit together. Returns false, storing nothing, if a restore or another pull came between. */
 function store(device: Device, page: Page, from: Progress, to: Progress): Promise<boolean> {
-  return device.database.write(async (transaction) => {
+  const work = async (transaction: Transaction): Promise<boolean> => {
     const current = (await readProgress(transaction))!;
     if (current.epoch !== from.epoch || current.cursor !== from.cursor) return false;
     for (const [entity, json] of page.lists) await storeReceived(transaction, entity, json);
@@ -82,7 +82,9 @@ function store(device: Device, page: Page, from: Progress, to: Progress): Promis
     }
     await writeProgress(transaction, to);
     return true;
-  });
+  };
+  // The last page flushes all.
+  return page.more ? device.database.writeUnflushed(work) : device.database.write(work);
 }
 
 async function answerCallForFiles(

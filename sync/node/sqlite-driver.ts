@@ -7,7 +7,9 @@ export function sqliteDriver(file = ':memory:'): SqlDriver & { handle: Sqlite.Da
   const handle = new Sqlite(file);
   for (const setting of [...SQLITE_SETTINGS, ...WAL_SETTINGS]) handle.pragma(setting);
   const statements = new Map<string, Sqlite.Statement>();
-  const prepare = (sql: string): Sqlite.Statement => getOrInsert(statements, sql, () => handle.prepare(sql));
+  // Some pragmas take effect when they are prepared, and not when they run.
+  const prepare = (sql: string): Sqlite.Statement =>
+    sql.startsWith('PRAGMA') ? handle.prepare(sql) : getOrInsert(statements, sql, () => handle.prepare(sql));
   return {
     handle,
     all: async <Row>(sql: string, parameters: readonly SqlValue[] = []) => prepare(sql).all(parameters) as Row[],

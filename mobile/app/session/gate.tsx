@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Breakdown } from '@/components/session/error-boundary';
+import { RescueButton } from '@/components/session/rescue-button';
+import { SignOutSheet } from '@/components/session/sign-out-sheet';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState, Notice } from '@/components/ui/notice';
@@ -11,7 +13,7 @@ import { common } from '@/locales/common';
 import { explainError } from '@/locales/problems';
 import { session } from '@/locales/session';
 import { useSession } from '@/stores/session';
-import { signOut, startApp } from '@/stores/session-actions';
+import { reopen, signOut, startApp } from '@/stores/session-actions';
 import { SignInScreen } from './sign-in';
 
 /** Whatever stands between the user and the tabs. */
@@ -21,12 +23,10 @@ export function GateScreen(): ReactElement {
   const error = useSession((state) => state.error);
   if (phase === 'signedOut') return <SignInScreen />;
   if (phase === 'downloading') return <DownloadScreen />;
+  if (phase === 'rescued') return <RescuedScreen />;
   if (phase === 'inactive') {
     return (
-      <Screen
-        title={t(session.inactiveTitle)}
-        footer={<Button kind="primary" label={t(session.signOut)} onPress={signOut} />}
-      >
+      <Screen title={t(session.inactiveTitle)} footer={<SignOutButton kind="primary" />}>
         <EmptyState icon="lock" text={t(session.inactive)} />
       </Screen>
     );
@@ -43,12 +43,39 @@ export function GateScreen(): ReactElement {
   );
 }
 
+/** Someone who was turned away at the sign-in has no data here to be asked about. */
+function SignOutButton({ kind }: { kind?: 'primary' }): ReactElement {
+  const t = useText();
+  const hasData = useSession((state) => !!state.session);
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button kind={kind} label={t(session.signOut)} onPress={hasData ? () => setAsking(true) : signOut} />
+      {asking && hasData && <SignOutSheet onClose={() => setAsking(false)} />}
+    </>
+  );
+}
+
+function RescuedScreen(): ReactElement {
+  const t = useText();
+  const rescued = useSession((state) => state.rescued);
+  return (
+    <Screen
+      title={t(common.appName)}
+      footer={<Button kind="primary" label={t(session.startAfresh)} onPress={reopen} />}
+    >
+      <EmptyState icon="healing" text={t(session.rescued, { n: rescued?.changes ?? 0 })} />
+      {!rescued?.complete && <Notice tone="warning" text={t(session.rescuedPartly)} />}
+    </Screen>
+  );
+}
+
 function DownloadScreen(): ReactElement {
   const t = useText();
   const { connection, download, fault } = useSession((state) => state.status);
   const fraction = download?.total ? download.done / download.total : 0;
   return (
-    <Screen title={t(session.download)} footer={<Button label={t(session.signOut)} onPress={signOut} />}>
+    <Screen title={t(session.download)} footer={<SignOutButton />}>
       <Card>
         <StepList
           steps={[
@@ -60,6 +87,7 @@ function DownloadScreen(): ReactElement {
       </Card>
       {connection === 'offline' && <Notice tone="warning" text={t(session.downloadOffline)} />}
       {fault ? <Notice tone="danger" text={explainError(t, fault)} /> : null}
+      <RescueButton error={fault} />
     </Screen>
   );
 }

@@ -29,7 +29,7 @@ function reword(error: unknown): never {
 export function SignInScreen(): ReactElement {
   const t = useText();
   const scale = useTextScale();
-  const expired = useSession((state) => state.expired);
+  const ended = useSession((state) => state.ended);
   const { server, lastEmail } = useSettings();
   const [busy, setBusy] = useState(false);
   const handle = useFormHandle({ server, email: lastEmail, password: '' }, async (typed) => {
@@ -64,7 +64,7 @@ export function SignInScreen(): ReactElement {
             {t(session.tagline)}
           </Text>
         </Inline>
-        {expired && <Notice tone="warning" text={t(session.expired)} />}
+        {ended && <Notice tone="warning" text={t(session[ended])} />}
         <TextField name="email" label={t(common.email)} inputMode="email" autoComplete="username" {...EXACT} />
         <TextField
           name="password"

@@ -1,7 +1,7 @@
 import { exportUnsent } from '@forestry/sync/actions/export-unsent';
 import type { ReactElement } from 'react';
 import { ConnectionCard } from '@/components/sync/connection-card';
-import { readQueue } from '@/components/sync/queue';
+import { readQueueLines } from '@/components/sync/queue';
 import { QueueCard } from '@/components/sync/queue-card';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
@@ -20,7 +20,7 @@ export function SyncScreen(): ReactElement {
   const engine = useEngine();
   const today = useToday();
   const unsent = useOutboxCounts()?.unsent;
-  const { rows, loadMore } = usePaged([], (_read, limit) => readQueue(engine, limit), [
+  const { rows, loadMore } = usePaged([], (_read, limit) => readQueueLines(engine, limit), [
     'outbox',
     'attempts',
     'files',

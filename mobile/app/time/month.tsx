@@ -6,12 +6,14 @@ import { readAbsences } from '@forestry/sync/actions/month';
 import { readTimesheet } from '@forestry/sync/actions/timesheet';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { HistoryButton } from '@/components/records/history-button';
 import { FlagNotice } from '@/components/sync/flag-notice';
 import { AbsenceRow, EntryRow, readEntries } from '@/components/time/entry-rows';
 import { FiguresCard } from '@/components/time/figures';
 import { MonthActions } from '@/components/time/month-actions';
 import { MonthBadge, MonthNotice } from '@/components/time/month-state';
 import { PersonLine } from '@/components/time/person-line';
+import { RefusedRows } from '@/components/time/refused-rows';
 import { Stepper } from '@/components/time/stepper';
 import { usePerson } from '@/components/time/use-person';
 import { useWording } from '@/components/time/wording';
@@ -68,6 +70,7 @@ export function MonthDetail({ person, yearMonth, onMonth }: Props): ReactElement
     <Screen
       title={t(time.month)}
       layout="rows"
+      actions={month && <HistoryButton entity="month" id={month.id} />}
       footer={sheet && (manager || !isLocked(state)) && <MonthActions userId={userId} sheet={sheet} state={state} />}
     >
       <Column padded gap="sm">
@@ -83,6 +86,7 @@ export function MonthDetail({ person, yearMonth, onMonth }: Props): ReactElement
         )}
         <Button icon="date-range" label={t(time.week)} onPress={openWeek} />
       </Column>
+      {manager && <RefusedRows userId={userId} yearMonth={yearMonth} />}
       {!!sheet?.missingDays.length && (
         <>
           <SectionHeading title={t(months.missingDays)} value={format.number(sheet.missingDays.length)} />

@@ -20,12 +20,13 @@ import { time } from '@/locales/time';
 import { months } from '@/locales/time-months';
 import { MonthDetail } from './month';
 
-/** Opens on the oldest month that waits for a decision. */
+/** Opens on the oldest month that waits for a decision, or for which hours are waiting. */
 export function ReviewScreen(): ReactElement {
   const t = useText();
   const waiting = useLive([], async (read) => {
     const submitted = await read.pluck('month', ['yearMonth'], { where: { state: 'submitted' } });
-    return submitted.map(({ yearMonth }) => yearMonth).sort();
+    const refused = await read.pluck('refusedWork', ['yearMonths']);
+    return [...submitted.map(({ yearMonth }) => yearMonth), ...refused.flatMap(({ yearMonths }) => yearMonths)].sort();
   });
   return waiting ? <Review waiting={waiting} /> : <Screen title={t(months.review)} />;
 }
@@ -55,7 +56,7 @@ function Review({ waiting }: { waiting: readonly string[] }): ReactElement {
           <List
             rows={lines}
             empty={<EmptyState icon="groups" text={t(months.nobody)} />}
-            renderRow={({ id, name, month, workedMinutes, longEntries, changedRates }) => (
+            renderRow={({ id, name, month, workedMinutes, longEntries, changedRates, refused }) => (
               <Row
                 title={name}
                 value={format.minutes(workedMinutes)}
@@ -63,6 +64,9 @@ function Review({ waiting }: { waiting: readonly string[] }): ReactElement {
                 onPress={() => open(id)}
               >
                 <MonthBadge month={month} />
+                {refused.length > 0 && (
+                  <Badge tone="danger" icon="error" label={`${t(months.refused)}: ${refused.length}`} />
+                )}
                 {longEntries > 0 && (
                   <Badge tone="warning" icon="warning" label={`${t(time.overTenHours)}: ${longEntries}`} />
                 )}

@@ -41,7 +41,9 @@ export function Fact({ icon, text }: { icon: IconName; text: string }): ReactEle
 /** Where a document's file is, and how far it has come. */
 export function FileStatus({ document }: { document: ListedDocument }): ReactElement {
   const t = useText();
-  const moved = useSession((state) => state.status.transfers[document.fileKey]);
+  const { local, fileKey } = document;
+  const downloaded = useSession((state) => state.status.transfers[fileKey]);
+  const moved = local?.state === 'waiting' ? local.sent || undefined : downloaded;
   const status = statusOf(document.local, moved !== undefined);
   const size = sizeOf(document);
   const label = t(documents[status]);

@@ -12,6 +12,7 @@ import { useColors } from '@/hooks/use-theme';
 import { PdfView } from '@/lib/pdf-view';
 import type { Command, ViewerEvent, ViewerHandle } from '@/lib/pdf-viewer/messages';
 import { documents } from '@/locales/documents';
+import { sync } from '@/locales/sync';
 import { useEngine, useSession } from '@/stores/session';
 import { shareDocument, type TitledFile } from './share-document';
 import { PasswordPrompt, ViewerToolbar } from './viewer-controls';
@@ -27,7 +28,9 @@ export function FileView({ file, find }: Props): ReactElement {
   const t = useText();
   const uri = useFileUri(file.fileKey, true);
   const view = viewOf(file);
-  if (uri === null) return <EmptyState icon="cloud-off" text={t(documents.willDownload)} />;
+  const isLacking = useSession((state) => state.status.lacking?.includes(file.fileKey));
+  if (uri === null)
+    return <EmptyState icon="cloud-off" text={t(isLacking ? sync.lacksFile : documents.willDownload)} />;
   if (uri === undefined) return <Loading file={file} />;
   if (!view) return <Elsewhere file={file} text={t(documents.otherType)} />;
   return <Viewer key={uri} uri={uri} view={view} file={file} find={find} />;

@@ -5,6 +5,7 @@ import type { Local } from '@forestry/sync/local/reader';
 import type { Writer } from '@forestry/sync/local/writer';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { HistoryButton } from '@/components/records/history-button';
 import { FlagNotice } from '@/components/sync/flag-notice';
 import { Button, IconButton } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -95,7 +96,12 @@ function OpenForm<E extends EntityName>(
       <Screen
         title={title}
         actions={
-          id && deletable && <IconButton icon="delete" color="danger" label={t(common.delete)} onPress={onDelete} />
+          id && (
+            <>
+              <HistoryButton entity={entity} id={id} />
+              {deletable && <IconButton icon="delete" color="danger" label={t(common.delete)} onPress={onDelete} />}
+            </>
+          )
         }
         footer={<SaveFooter>{summary}</SaveFooter>}
       >

@@ -1,7 +1,6 @@
-import { plusMonths } from '@forestry/core/calendar/dates';
+import { plusMonths , yearOf } from '@forestry/core/calendar/dates';
 import { isDate } from '@forestry/core/records/fields';
 import { monthPeriod, yearPeriod } from '@forestry/core/time/periods';
-import { yearOf } from '@forestry/core/calendar/dates';
 import type { Scope } from '@forestry/sync/actions/reports';
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';

@@ -1,3 +1,4 @@
+import { isDamage } from '@forestry/sync/errors';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
@@ -8,14 +9,17 @@ import { useColors } from '@/hooks/use-theme';
 import { common } from '@/locales/common';
 import { explainError } from '@/locales/problems';
 import { session } from '@/locales/session';
+import { RescueButton } from './rescue-button';
 
 export function Breakdown({ error, onRetry }: { error: unknown; onRetry(): unknown }): ReactElement {
   const t = useText();
+  const damaged = isDamage(error);
   return (
     <Column grow style={{ justifyContent: 'center', backgroundColor: useColors().background }}>
-      <EmptyState icon="error" text={t(session.broken)}>
-        <Text variant="detail">{explainError(t, error)}</Text>
-        <Button kind="primary" label={t(common.tryAgain)} onPress={onRetry} />
+      <EmptyState icon="error" text={damaged ? explainError(t, error) : t(session.broken)}>
+        {!damaged && <Text variant="detail">{explainError(t, error)}</Text>}
+        <RescueButton error={error} />
+        <Button kind={damaged ? 'quiet' : 'primary'} label={t(common.tryAgain)} onPress={onRetry} />
       </EmptyState>
     </Column>
   );

@@ -1,17 +1,19 @@
+import { readUnsaved } from '@forestry/sync/actions/unsaved';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useOutboxCounts } from '@/hooks/use-live';
+import { useLive } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { session } from '@/locales/session';
 import { signOut } from '@/stores/session-actions';
 
 export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement | null {
   const t = useText();
-  const unsent = useOutboxCounts()?.unsent;
-  if (unsent === undefined) return null;
+  const unsaved = useLive([], readUnsaved, ['outbox', 'kept']);
+  if (!unsaved) return null;
+  const { unsent, drafts } = unsaved;
   return (
     <Sheet
       title={t(session.signOut)}
@@ -23,6 +25,7 @@ export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement | n
       ) : (
         <Text>{t(session.signOutClean)}</Text>
       )}
+      {unsent === 0 && drafts > 0 && <Notice tone="warning" text={t(session.signOutDrafts, { n: drafts })} />}
       <Text variant="strong">{t(session.needsSignal)}</Text>
     </Sheet>
   );

@@ -1,6 +1,6 @@
-import type { Conflict, ConflictSide } from '@forestry/core/merge/conflict';
+import type { ConflictSide } from '@forestry/core/merge/conflict';
 import { sameValue } from '@forestry/core/records/parse';
-import { keepWinner, restoreLoser } from '@forestry/sync/actions/settle';
+import { keepWinner, restoreLoser, type OpenConflict } from '@forestry/sync/actions/settle';
 import type { ReactElement, ReactNode } from 'react';
 import { FieldValues } from '@/components/records/field-values';
 import { Badge } from '@/components/ui/badge';
@@ -24,14 +24,15 @@ export const CONFLICT_KINDS = {
 };
 
 /** Both values, with who wrote each and when. */
-export function ConflictChoice({ conflict }: { conflict: Conflict }): ReactElement {
+export function ConflictChoice({ conflict }: { conflict: OpenConflict }): ReactElement {
   const t = useText();
   const engine = useEngine();
-  const { entity, kind, kept, lost, code } = conflict;
+  const { entity, kind, inForce: kept, lost, code } = conflict;
   const keep = <Button kind="primary" label={t(sync.keep)} onPress={() => keepWinner(engine, conflict)} />;
   return (
     <Column gap="md">
       <Text>{[t(CONFLICT_KINDS[kind]), code && explainProblem(t, { code })].filter(Boolean).join(' ')}</Text>
+      {kind !== 'limit' && kept !== conflict.kept && <Text variant="strong">{t(sync.changedSince)}</Text>}
       {kind === 'limit' ? (
         keep
       ) : (

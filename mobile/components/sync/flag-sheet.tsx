@@ -10,6 +10,7 @@ import { useLive } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
 import { showFlags, useOverlays } from '@/stores/notices';
+import { useMe } from '@/stores/session';
 import { ConflictChoice } from './conflict-choice';
 import { RefusalChoice } from './refusal-choice';
 
@@ -25,10 +26,11 @@ function OpenSheet({ entity, id }: RecordRef): ReactElement | null {
   const t = useText();
   const format = useFormat();
   const navigation = useNavigation();
+  const me = useMe();
   const flags = useLive(
     [entity, id],
     async (read) => ({
-      ...(await flagsOf(read, entity, id)),
+      ...(await flagsOf(read, entity, id, me.id)),
       record: (await read.get(entity, id)) as StoredRecord | undefined,
     }),
     ['outbox'],

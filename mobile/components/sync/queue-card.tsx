@@ -1,4 +1,4 @@
-import type { LocalFile } from '@forestry/sync/files/files';
+import type { Queue } from '@forestry/sync/actions/queue';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeRecord } from '@/components/records/kinds';
@@ -11,26 +11,24 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useFormat, useText } from '@/hooks/use-text';
 import { common } from '@/locales/common';
-import { explainProblem } from '@/locales/problems';
 import { sync } from '@/locales/sync';
 import { showFlags } from '@/stores/notices';
 import { useEngine, useSession } from '@/stores/session';
 import { CONFLICT_KINDS } from './conflict-choice';
 import type { QueueLine } from './queue';
+import { explainRefusal } from './refusal-choice';
 import { SyncMark } from './sync-mark';
 
 export function QueueCard({ line }: { line: QueueLine }): ReactElement {
   const t = useText();
   const format = useFormat();
   if (line.type === 'heading') return <SectionHeading title={t(line.title)} />;
-  if (line.type === 'file') return <FileCard file={line.file} />;
+  if (line.type === 'file') return <FileCard {...line} />;
 
   const { label, title } = describeRecord(line.ref.entity, line.record, { t, format });
   const queued = line.type === 'change' ? line.queued : undefined;
   const reason =
-    line.type === 'conflict'
-      ? t(CONFLICT_KINDS[line.conflict.kind])
-      : queued?.problem && explainProblem(t, queued.problem);
+    line.type === 'conflict' ? t(CONFLICT_KINDS[line.conflict.kind]) : queued?.problem && explainRefusal(t, queued);
   const details = queued
     ? [t(queued.item.offer ? sync.offer : sync[queued.item.op]), t(sync.attempts, { n: queued.attempts })]
     : [];
@@ -42,16 +40,20 @@ export function QueueCard({ line }: { line: QueueLine }): ReactElement {
   );
 }
 
-function FileCard({ file: { key, size, attempts } }: { file: LocalFile }): ReactElement {
+function FileCard({ file: { size, sent }, namedBy, partOf }: Queue['files'][number]): ReactElement {
   const t = useText();
   const format = useFormat();
   const { device } = useEngine();
-  const sent = useSession(({ status }) => Math.min(size, status.transfers[key] ?? 0));
   const held = useSession(() => !device.mayMoveFiles());
+  const [own, parent] = [namedBy, partOf].map(
+    (named) => named && describeRecord(named.ref.entity, named.record, { t, format }),
+  );
+  const title = [parent?.title, own?.title].filter(Boolean).join(' · ') || t(sync.file);
+  const progress = t(sync.sentOf, { sent: format.bytes(sent), size: format.bytes(size) });
   return (
-    <Frame label={t(sync.file)} title={`${format.bytes(sent)} / ${format.bytes(size)}`}>
-      <ProgressBar label={t(sync.file)} fraction={sent / size} />
-      <Text variant="detail">{held ? t(sync.waitsForWifi) : t(sync.attempts, { n: attempts })}</Text>
+    <Frame label={own?.label ?? t(sync.file)} title={title}>
+      <ProgressBar label={title} fraction={sent / size} />
+      <Text variant="detail">{held ? `${progress} · ${t(sync.waitsForWifi)}` : progress}</Text>
     </Frame>
   );
 }

@@ -22,7 +22,10 @@ function useLasting(condition: boolean): boolean {
   useEffect(() => {
     if (!condition) return;
     const timer = setTimeout(() => setLasted(true), PATIENCE_MS);
-    return () => (clearTimeout(timer), setLasted(false));
+    return () => {
+      clearTimeout(timer);
+      setLasted(false);
+    };
   }, [condition]);
   return condition && lasted;
 }
@@ -37,6 +40,7 @@ export function SyncBanner(): ReactElement | null {
   const download = useSession(({ status }) => status.download);
   const fault = useSession(({ status }) => status.fault);
   const minutesOff = useSession(({ status }) => Math.round(Math.abs(status.clockErrorMs) / MINUTE_MS));
+  const host = useSession((state) => state.host);
   const { unsent = 0, refused = 0, conflicts = 0 } = useOutboxCounts() ?? {};
   const flagged = refused + conflicts;
   const waiting = useLasting(unsent > refused);
@@ -44,6 +48,8 @@ export function SyncBanner(): ReactElement | null {
   const parts = [
     offline && t(sync.offline),
     unsent > 0 && (offline || waiting) && t(sync.unsent, { n: unsent }),
+    host.storageMayBeCleared && unsent > 0 && (offline || waiting) && t(sync.mayBeCleared),
+    host.updateIsReady && t(sync.updateReady),
     flagged > 0 && t(sync.flaggedCount, { n: flagged }),
     download?.total &&
       t(sync.downloading, { done: format.number(download.done), total: format.number(download.total) }),

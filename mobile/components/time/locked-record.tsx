@@ -2,6 +2,7 @@ import type { Month } from '@forestry/core/time/month';
 import type { Local } from '@forestry/sync/local/reader';
 import type { ReactElement, ReactNode } from 'react';
 import { FieldValues } from '@/components/records/field-values';
+import { HistoryButton } from '@/components/records/history-button';
 import { FlagNotice } from '@/components/sync/flag-notice';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
@@ -19,7 +20,7 @@ interface Props {
 export function LockedRecord({ title, entity, record, month, children }: Props): ReactElement {
   const values = Object.fromEntries(Object.entries(record).filter(([, value]) => value !== null));
   return (
-    <Screen title={title}>
+    <Screen title={title} actions={<HistoryButton entity={entity} id={record.id} />}>
       <MonthNotice month={month} />
       <FlagNotice entity={entity} record={record} />
       {children}
