@@ -47,6 +47,11 @@ export default defineConfig([
             zone('server', 'sync', 'mobile'),
             zone('mobile', 'server'),
             ...appZones,
+            {
+              target: ['mobile/app', 'mobile/components', 'mobile/hooks'],
+              from: 'sync/local',
+              message: "Call a subject's queries and commands, and take the types from sync/records.",
+            },
           ],
         },
       ],

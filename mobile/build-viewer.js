@@ -3,7 +3,7 @@ const { dirname, join } = require('node:path');
 const { buildSync } = require('esbuild');
 
 const PDFJS = dirname(require.resolve('pdfjs-dist/package.json'));
-const SOURCE = join(__dirname, 'lib/pdf-viewer');
+const SOURCE = join(__dirname, 'lib/viewer/page');
 
 function bundle(entry, options) {
   const settings = { bundle: true, minify: true, write: false, logLevel: 'error', target: ['chrome110', 'safari16.4'] };

@@ -1,8 +1,8 @@
-import '@/lib/polyfills';
+import '@/lib/host/polyfills';
 import { registerRootComponent } from 'expo';
 import { Root } from '@/app/root';
 import { refreshReminders } from '@/components/tasks/refresh-reminders';
-import { defineBackgroundSync } from '@/lib/background-sync';
+import { defineBackgroundSync } from '@/lib/sync/background-sync';
 import { syncInBackground } from '@/stores/session-actions';
 
 defineBackgroundSync(() => syncInBackground().finally(refreshReminders));

@@ -1,6 +1,7 @@
 import type { Canton } from '@forestry/core/company/company';
 import type { Starter } from '@forestry/core/company/starters';
 import { HOLIDAY_YEARS, type PublicHoliday } from '@forestry/core/time/public-holiday';
+import { getOrInsert } from '@forestry/core/lists/get-or-insert';
 
 type Series = Pick<PublicHoliday, 'name' | 'translations' | 'dates' | 'halfDay'>;
 
@@ -30,6 +31,5 @@ async function listHolidays(canton?: Canton): Promise<Starter[]> {
 
 /** The canton's public holidays, or without one the national ones. Each list is worked out once. */
 export function starterHolidays(canton?: Canton): Promise<Starter[]> {
-  if (!lists.has(canton)) lists.set(canton, listHolidays(canton));
-  return lists.get(canton)!;
+  return getOrInsert(lists, canton, () => listHolidays(canton));
 }

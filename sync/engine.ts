@@ -6,7 +6,7 @@ import type { Device } from './device';
 import type { FileStore } from './files/file-store';
 import { Files } from './files/files';
 import { LocalDatabase, type SqlDriver, type Topic } from './local/database';
-import { NOTHING_RECEIVED, readKept, readProgress, writeKept, writeProgress } from './local/kept';
+import { NOTHING_RECEIVED, readProgress, writeKept, writeProgress } from './local/kept';
 import { Reader } from './local/reader';
 import { migrate } from './local/schema';
 import { Writer, type UpdateOptions } from './local/writer';
@@ -88,11 +88,6 @@ export class Engine extends Reader {
 
   restore(entity: EntityName, id: string): Promise<void> {
     return this.write((writer) => writer.restore(entity, id));
-  }
-
-  /** A value that stays on this device, such as a form's draft. */
-  kept<T>(key: string): Promise<T | undefined> {
-    return readKept(this.sql, key);
   }
 
   keep(key: string, value: unknown): Promise<void> {

@@ -6,6 +6,7 @@ const FORMATS = [
   { mime: 'image/png', extension: /\.png$/i, signature: /^\x89PNG/ },
   { mime: 'image/gif', extension: /\.gif$/i, signature: /^GIF8/ },
   { mime: 'image/webp', extension: /\.webp$/i, signature: /^RIFF[^]{4}WEBP/ },
+  { mime: 'image/tiff', extension: /\.tiff?$/i, signature: /^(II\*\0|MM\0\*)/, unshown: true },
 ];
 const UNKNOWN = 'application/octet-stream';
 
@@ -22,7 +23,8 @@ export function viewOf({ mime, fileName, title }: Named): 'pdf' | 'image' | unde
   const format = FORMATS.find((known) =>
     mime === UNKNOWN ? known.extension.test(fileName ?? title) : known.mime === mime.toLowerCase(),
   );
-  return format && (format.mime === 'application/pdf' ? 'pdf' : 'image');
+  if (!format || format.unshown) return undefined;
+  return format.mime === 'application/pdf' ? 'pdf' : 'image';
 }
 
 /** The name under which a file leaves the app. Other apps need its extension. */

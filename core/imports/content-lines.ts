@@ -2,6 +2,7 @@ import { ensureString } from 'ensure-string';
 import { LIMITS } from '../wire/limits';
 import { checkCount, remarkAt, type Remark } from './remarks';
 import { tidy } from './text';
+import { getOrInsert } from '../lists/get-or-insert';
 
 /** A line of a vCard or an iCalendar file, unfolded. */
 export interface Property {
@@ -61,7 +62,7 @@ function propertyOf(line: number, text: string): Property | undefined {
   const parameters = new Map<string, string[]>();
   for (const [, key = 'TYPE', value] of list?.matchAll(PARAMETER) ?? []) {
     const upper = key.toUpperCase();
-    (parameters.get(upper) ?? parameters.set(upper, []).get(upper)!).push(value!.replace(/"/g, ''));
+    getOrInsert(parameters, upper, () => []).push(value!.replace(/"/g, ''));
   }
   return { line, name: name!.toUpperCase(), group: group?.toLowerCase(), parameters, raw: text.slice(head.length) };
 }

@@ -1,9 +1,10 @@
 import { addressEntities } from '../addresses/entities';
 import { projectContact } from '../addresses/project-contact';
 import { company } from '../company/company';
-import { user } from '../company/user';
+import { user } from '../people/user';
 import { documentEntities } from '../documents/entities';
 import { photo } from '../documents/photo';
+import { emergencyEntities } from '../emergency/entities';
 import { getOrInsert } from '../lists/get-or-insert';
 import { conflict } from '../merge/conflict';
 import { projectEntities } from '../projects/entities';
@@ -19,6 +20,7 @@ export const ENTITIES: readonly Entity[] = [
   user,
   ...addressEntities,
   ...projectEntities,
+  ...emergencyEntities,
   projectContact,
   ...timeEntities,
   ...timberEntities,

@@ -1,5 +1,5 @@
 import { grayscale, PageSizes, PDFDocument, rgb, type PDFPage } from '@cantoo/pdf-lib';
-import { Typesetter, type Canvas, type Style } from './pdf-type';
+import { Typesetter, type FontFiles, type Style } from './pdf-type';
 import { barsOf, textOf, type Cell, type Pictures, type Report, type Table } from './report';
 
 const MARGIN = 45;
@@ -40,22 +40,22 @@ class Pages {
     private readonly type: Typesetter,
   ) {}
 
-  async text(text: string, style: Style): Promise<void> {
+  text(text: string, style: Style): void {
     for (const line of this.type.wrap(text, WIDTH, style)) {
       this.makeRoom(style.size * LEADING);
-      await this.type.draw(this.page, line, MARGIN, this.y - style.size, style);
+      this.type.draw(this.page, line, MARGIN, this.y - style.size, style);
       this.y -= style.size * LEADING;
     }
   }
 
   /** It stays on one page with the first `following` points under it. */
-  async heading(text: string, following: number): Promise<void> {
+  heading(text: string, following: number): void {
     this.y -= 2 * GAP;
     this.makeRoom(HEADING.size * LEADING + following);
-    await this.text(text, HEADING);
+    this.text(text, HEADING);
   }
 
-  async table(table: Table): Promise<void> {
+  table(table: Table): void {
     const { columns, rows, total, textColumns } = table;
     const all = [columns, ...rows, ...(total ? [total] : [])];
     const widthOf = (cell: Cell): number =>
@@ -65,19 +65,19 @@ class Pages {
     const widths = fitColumns(needed, room, textColumns);
     const bars = barsOf(table);
 
-    const drawRow = async (cells: readonly Cell[], style: Style, bar?: number): Promise<void> => {
+    const drawRow = (cells: readonly Cell[], style: Style, bar?: number): void => {
       const wrapped = cells.map((cell, column) => this.type.wrap(textOf(cell), widths[column]!, style));
       const height = Math.max(...wrapped.map((lines) => lines.length));
       for (let index = 0; index < height; index++) {
         const together = index === 0 ? Math.min(height, UNSPLIT_LINES) : 1;
         if (this.makeRoom(together * style.size * LEADING + GAP / 2) && cells !== columns)
-          await drawRow(columns, STRONG_CELL);
+          drawRow(columns, STRONG_CELL);
         this.y -= style.size * LEADING;
         let x = MARGIN;
         for (const [column, width] of widths.entries()) {
           const line = wrapped[column]![index];
           const indent = line && column >= textColumns ? width - this.type.width(line, style) : 0;
-          if (line) await this.type.draw(this.page, line, x + indent, this.y, style);
+          if (line) this.type.draw(this.page, line, x + indent, this.y, style);
           x += width + GAP;
         }
         if (bar && index === 0)
@@ -87,15 +87,15 @@ class Pages {
       this.page.drawRectangle({ x: MARGIN, y: this.y, width: WIDTH, height: 0.5, color: grayscale(0.7) });
     };
 
-    await this.heading(table.heading, (1 + UNSPLIT_LINES) * CELL.size * LEADING + 2 * GAP);
-    await drawRow(columns, STRONG_CELL);
-    for (const [index, row] of rows.entries()) await drawRow(row, CELL, bars[index]);
-    if (total) await drawRow(total, STRONG_CELL);
+    this.heading(table.heading, (1 + UNSPLIT_LINES) * CELL.size * LEADING + 2 * GAP);
+    drawRow(columns, STRONG_CELL);
+    for (const [index, row] of rows.entries()) drawRow(row, CELL, bars[index]);
+    if (total) drawRow(total, STRONG_CELL);
   }
 
   /** Two side by side. */
   async pictures({ heading, pictures }: Pictures): Promise<void> {
-    await this.heading(heading, PICTURE.height + GAP);
+    this.heading(heading, PICTURE.height + GAP);
     for (const [index, { type, bytes }] of pictures.entries()) {
       const image = await (type === 'image/png' ? this.pdf.embedPng(bytes) : this.pdf.embedJpg(bytes));
       const size = image.scaleToFit(PICTURE.width, PICTURE.height);
@@ -118,19 +118,22 @@ class Pages {
 }
 
 /** A report on A4 pages, for where the system cannot turn HTML into a file. */
-export async function reportPdf({ title, lines, blocks }: Report, canvas: Canvas): Promise<Uint8Array> {
+export async function reportPdf({ title, lines, blocks }: Report, fonts: FontFiles): Promise<Uint8Array> {
   const pdf = await PDFDocument.create();
   pdf.setTitle(title);
-  const type = new Typesetter(pdf, canvas);
+  const type = await Typesetter.embed(pdf, fonts);
   const pages = new Pages(pdf, type);
-  await pages.text(title, TITLE);
-  for (const line of lines) await pages.text(line, BODY);
+  pages.text(title, TITLE);
+  for (const line of lines) pages.text(line, BODY);
   for (const block of blocks) {
     if ('pictures' in block) await pages.pictures(block);
-    else if ('rows' in block) await pages.table(block);
-    else await pages.heading(block.heading, 2 * GAP).then(() => pages.text(block.text, BODY));
+    else if ('rows' in block) pages.table(block);
+    else {
+      pages.heading(block.heading, 2 * GAP);
+      pages.text(block.text, BODY);
+    }
   }
   for (const [index, page] of pdf.getPages().entries())
-    await type.draw(page, `${index + 1} / ${pdf.getPageCount()}`, MARGIN, MARGIN / 2, CELL);
+    type.draw(page, `${index + 1} / ${pdf.getPageCount()}`, MARGIN, MARGIN / 2, CELL);
   return pdf.save();
 }

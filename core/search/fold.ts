@@ -1,3 +1,5 @@
+import { swissDigits } from '../addresses/phone';
+
 const LIGATURES: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o' };
 const PHONE_IN_TEXT = /\d[\d\u00a0 ()./-]{5,20}\d/g;
 const ONLY_A_NUMBER = /^[+(]*\d[\d\s()./-]*$/;
@@ -21,7 +23,7 @@ export const fold = (text: string): string => foldName(text).replace(/([aou])e+/
 /** A Swiss number as its digits, in both the national and the international way. */
 function phoneDigits(text: string): string {
   const digits = text.replace('(0)', '').replace(/\D/g, '');
-  const national = /^(?:0041|41)?0?([2-9]\d{8})$/.exec(digits)?.[1];
+  const national = swissDigits(digits);
   return national ? `0${national} 0041${national}` : digits;
 }
 

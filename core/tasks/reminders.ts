@@ -1,5 +1,6 @@
 import { instantAt } from '../calendar/zone';
 import type { Task } from './task';
+import { getOrInsert } from '../lists/get-or-insert';
 
 /** iOS keeps no more pending notifications than this. */
 const MAX_REMINDERS = 64;
@@ -18,7 +19,7 @@ export function planReminders(tasks: readonly DueTask[], now: number, timeZone: 
   const byInstant = new Map<string, DueTask[]>();
   for (const task of tasks) {
     const at = task.dueDate && instantAt(task.dueDate, task.dueTime ?? MORNING, timeZone);
-    if (at && Date.parse(at) > now) byInstant.set(at, [...(byInstant.get(at) ?? []), task]);
+    if (at && Date.parse(at) > now) getOrInsert(byInstant, at, () => []).push(task);
   }
   const instants = [...byInstant.keys()].sort().slice(0, MAX_REMINDERS);
   return instants.map((at) => ({ at, tasks: byInstant.get(at)! }));

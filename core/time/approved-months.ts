@@ -1,4 +1,4 @@
-import type { User } from '../company/user';
+import type { User } from '../people/user';
 import type { Change, RuleContext } from '../records/entity';
 import { sameValue } from '../records/parse';
 import type { Problem } from '../records/problem';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { plusDays } from '../calendar/dates';
 import { instantAt } from '../calendar/zone';
-import { historyWith, termOn } from '../company/terms';
+import { historyWith, termOn } from '../people/terms';
 import { figuresOfDay } from './day';
 import { hoursAndMinutes, readMinutes } from './minutes';
 import { TimeAccount } from './time-account';

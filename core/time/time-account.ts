@@ -1,6 +1,6 @@
 import { dateIn, DAY_MS, MINUTE_MS, toInstant } from '../calendar/zone';
-import { termOn, type Terms } from '../company/terms';
-import type { User } from '../company/user';
+import { termOn, type Terms } from '../people/terms';
+import type { User } from '../people/user';
 import { figuresOfDay, type AbsenceFacts, type DayFigures } from './day';
 import type { OpeningBalance } from './opening-balance';
 import { yearPeriod, type Period } from './periods';

@@ -79,7 +79,7 @@ test('the page that phones get works through a text-only bridge, and zooms by a 
   const { context, page } = await launchProfile(scratchDir(), { hasTouch: true });
   onTestFinished(() => context.close());
   const file = await faxPdf();
-  const html = readFileSync(new URL('../../mobile/lib/pdf-viewer/dist/viewer.html', import.meta.url), 'utf8');
+  const html = readFileSync(new URL('../../mobile/lib/viewer/page/dist/viewer.html', import.meta.url), 'utf8');
   const requested = [];
   await context.route(
     /^http/,

@@ -113,7 +113,8 @@ test('a scan is put in order, survives a restart, and reaches the office as one 
   await phone.sees('The scan is not finished');
 
   phone = await openDocuments(await phone.restart({ offline: true }));
-  await phone.tap('Scan');
+  await phone.tap(/2 pages.*Not saved yet/);
+  await phone.tap(/2 pages/);
   await phone.tap('Make PDF');
   await phone.fill({ Title: 'Lieferschein 4711' });
   await phone.tap('Save');

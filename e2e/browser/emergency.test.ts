@@ -10,10 +10,11 @@ test('a manager types a point in LV95 and adds a number, and both outlive the si
   await office.tab('More');
   await office.tap(/Rescue points/);
   await office.tap('New rescue point');
-  await office.fill({ Code: 'TI-7', 'East (E)': '700 000', 'North (N)': "1'100'000" });
+  await office.fill({ Code: 'TI-7', Coordinates: '8.7305, 46.04413' });
   await office.tap('Save');
-  await office.sees('Enter seven digits, from 2 450 000 to 2 870 000.');
-  await office.fill({ 'East (E)': '2 700 000' });
+  await office.sees('Latitude and longitude are swapped');
+  await office.fill({ Coordinates: "700 000 / 100'000" });
+  await office.sees('LV95 2 700 000 / 1 100 000 · 46.04413 N, 8.73050 E');
   await office.tap('Save');
   await office.sees('2 700 000 / 1 100 000');
   await office.tap(/Brücke/);

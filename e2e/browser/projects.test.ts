@@ -100,7 +100,7 @@ test('with no tiles set up, the map is the list of sites with their coordinates'
   const { firm, app } = await onMap({});
   await app.sees('No map is set up', '46.88600 N, 7.86200 E');
   await app.tap('Add site');
-  await app.fill({ Name: 'Rigi', Latitude: '46,04413056', Longitude: '8.73049722' });
+  await app.fill({ Name: 'Rigi', Coordinates: '46,04413056 N, 8.73049722 E' });
   await app.tap('Save');
   await app.sees('46.04413 N, 8.73050 E', '2 700 000 / 1 100 000');
   await expect.poll(() => firm.stored('site')).toHaveLength(2);

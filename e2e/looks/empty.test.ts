@@ -1,9 +1,9 @@
 import { create, update } from '@forestry/server/testing/test-server';
 import { expect, test } from 'vitest';
-import { common } from '../../mobile/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { imports } from '../../mobile/locales/imports';
 import { sync } from '../../mobile/locales/sync';
-import { time } from '../../mobile/locales/time';
+import { time } from '@forestry/core/locales/time';
 import { screensWith } from '../../mobile/testing/screens';
 import { browserFirm, PASSWORD } from '../support/browser-firm';
 import { profileOf, TABS } from '../support/screen-tour';

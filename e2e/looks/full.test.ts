@@ -1,16 +1,16 @@
 import { expect, test } from 'vitest';
 import { addresses, duplicates } from '../../mobile/locales/addresses';
-import { common } from '../../mobile/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { documents } from '../../mobile/locales/documents';
 import { imports } from '../../mobile/locales/imports';
 import { projects } from '../../mobile/locales/projects';
-import { reports } from '../../mobile/locales/reports';
+import { reports } from '@forestry/core/locales/reports';
 import { session } from '../../mobile/locales/session';
 import { templates } from '../../mobile/locales/task-templates';
 import { tasks } from '../../mobile/locales/tasks';
-import { time } from '../../mobile/locales/time';
-import { months } from '../../mobile/locales/time-months';
-import { office } from '../../mobile/locales/time-office';
+import { time } from '@forestry/core/locales/time';
+import { months } from '@forestry/core/locales/time-months';
+import { office } from '@forestry/core/locales/time-office';
 import { openSample } from '../support/screen-tour';
 import { LOOKS, MeasuringTour } from './looks';
 

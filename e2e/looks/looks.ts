@@ -1,4 +1,4 @@
-import type { Phrase } from '../../mobile/locales/phrase';
+import type { Phrase } from '@forestry/core/locales/phrase';
 import { DESKTOP, PHONE } from '../support/chromium';
 import { ScreenTour, type Look } from '../support/screen-tour';
 import { layoutFaults } from './layout-faults';

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { ENTITIES } from '@forestry/core/records/registry';
 import { HttpApi } from '@forestry/sync/api/http-api';
-import { startTimer } from '@forestry/sync/actions/timer';
+import { startTimer } from '@forestry/sync/time/timer';
 import { Engine } from '@forestry/sync/engine';
 import { countOutbox } from '@forestry/sync/local/outbox';
 import { memoryFileStore } from '@forestry/sync/node/memory-file-store';

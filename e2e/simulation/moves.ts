@@ -1,5 +1,5 @@
 import { ENTITIES } from '@forestry/core/records/registry';
-import { discardChange, keepWinner, restoreLoser, sendAgain } from '@forestry/sync/actions/settle';
+import { discardChange, keepWinner, restoreLoser, sendAgain } from '@forestry/sync/queue/settle';
 import { itemsOf, listOutbox } from '@forestry/sync/local/outbox';
 import { addresses } from './subjects/addresses';
 import { documents } from './subjects/documents';

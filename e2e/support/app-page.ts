@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import type { Locator, Page } from 'playwright-core';
 
@@ -27,6 +28,18 @@ export class AppPage {
 
   tap(name: string | RegExp): Promise<void> {
     return this.button(name).click();
+  }
+
+  /** Two taps on one spot, a fifth of a second apart, as a gloved finger makes them. */
+  async tapTwice(control: Locator): Promise<void> {
+    await control.click({ trial: true });
+    const { x, y, width, height } = (await control.boundingBox())!;
+    await this.page.evaluate('window.gloves = true');
+    const tap = (): Promise<void> => this.page.mouse.click(x + width / 2, y + height / 2);
+    // The second is not held back until the page has handled the first.
+    await Promise.all([tap(), sleep(200).then(tap)]);
+    await sleep(520);
+    await this.page.evaluate('window.gloves = false');
   }
 
   tab(name: string | RegExp): Promise<void> {

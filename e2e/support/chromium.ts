@@ -17,6 +17,18 @@ function findChromium(): string {
   return path;
 }
 
+/**
+ * The app ignores a second tap on the same spot within half a second, and a script is faster than that.
+ * So the spot is covered for that long, which makes Playwright wait as a person would. `window.gloves` turns it off.
+ */
+const WAIT_BETWEEN_TAPS = `addEventListener('click', ({ clientX, clientY, isTrusted }) => {
+  if (!isTrusted || window.gloves || window !== top) return;
+  const cover = document.createElement('div');
+  cover.style = 'position:fixed;z-index:99999;width:50px;height:50px;translate:-50% -50%;left:' + clientX + 'px;top:' + clientY + 'px';
+  document.documentElement.append(cover);
+  cover.animate({}, 520).finished.then(() => cover.remove());
+}, true)`;
+
 /** A browser with its own profile folder, which is one device. */
 export async function launchProfile(
   dir: string,
@@ -30,6 +42,7 @@ export async function launchProfile(
     args: ['--disable-gpu', '--disable-quic', ...args],
     ...options,
   });
+  await context.addInitScript(WAIT_BETWEEN_TAPS);
   context.setDefaultTimeout(30_000);
   return { context, page: context.pages()[0]! };
 }

@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { scratchDir } from '@forestry/server/testing/scratch';
-import { onTestFinished } from 'vitest';
-import { common } from '../../mobile/locales/common';
-import { translatorFor, type Language, type Translate } from '../../mobile/locales/phrase';
+import { HttpApi } from '@forestry/sync/api/http-api';
+import { expect, onTestFinished } from 'vitest';
+import { common } from '@forestry/core/locales/common';
+import { translatorFor, type Language, type Translate } from '@forestry/core/locales/phrase';
 import { session } from '../../mobile/locales/session';
 import { screensWith } from '../../mobile/testing/screens';
 import { AppPage } from './app-page';
@@ -89,9 +90,15 @@ export async function openSample(look: Look) {
   const { context, page } = await launchProfile(scratchDir(), profileOf(look));
   onTestFinished(() => context.close().then(() => server.stop()));
   const app = new AppPage(page, server.url);
-  const downloaded = page.waitForResponse(/\/sync\?since=0/).then((response) => response.json());
-  await app.signIn(...server.output.match(/(manager@\S+) +(\S+)/).slice(1));
-  const { records } = await downloaded;
+  let isWaiting = false;
+  context.on('request', (request) => (isWaiting ||= /\/sync\?.*wait=[1-9]/.test(request.url())));
+  const [email, password] = server.output.match(/(manager@\S+) +(\S+)/).slice(1);
+  await app.signIn(email, password);
+  const { token } = await new HttpApi({ baseUrl: server.url }).signIn(email, password);
+  const headers = { authorization: `Bearer ${token}` };
+  const { records } = await (await fetch(`${server.url}/sync?since=0`, { headers })).json();
+  // Its first long wait for news says that the device has all.
+  await expect.poll(() => isWaiting).toBe(true);
   await context.setOffline(true);
   return { app, screens: { ...TABS, ...screensWith((entity, index = 0) => records[entity]?.[index].id ?? 'none') } };
 }

@@ -1,6 +1,6 @@
 import { instantAt } from '@forestry/core/calendar/zone';
 import { spanOfTyped } from '@forestry/core/time/typed-span';
-import { readDays, readTimesheet } from '@forestry/sync/actions/timesheet';
+import { readDays, readTimesheet } from '@forestry/sync/time/timesheet';
 import { afterAll, beforeAll, describe, expect, vi } from 'vitest';
 import { firm } from './firm';
 

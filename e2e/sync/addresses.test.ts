@@ -4,17 +4,12 @@ import {
   readCategories,
   readFavouriteIds,
   setFavourite,
-} from '@forestry/sync/actions/address-book';
-import {
-  linkContact,
-  readAddressProjects,
-  readProjectContacts,
-  unlinkContact,
-} from '@forestry/sync/actions/address-links';
-import { findMergeObstacle, mergeAddresses, readUndoableMerge, undoMerge } from '@forestry/sync/actions/address-merge';
-import { resolveAddress } from '@forestry/sync/actions/address-successors';
-import { listDocuments } from '@forestry/sync/actions/document-list';
-import { listGrouped, listOpen, readTaskIds } from '@forestry/sync/actions/task-lists';
+} from '@forestry/sync/addresses/book';
+import { linkContact, readAddressProjects, readProjectContacts, unlinkContact } from '@forestry/sync/addresses/links';
+import { findMergeObstacle, mergeAddresses, readUndoableMerge, undoMerge } from '@forestry/sync/addresses/merge';
+import { resolveAddress } from '@forestry/sync/addresses/successors';
+import { listDocuments } from '@forestry/sync/documents/queries';
+import { listGrouped, listOpen, readTaskIds } from '@forestry/sync/tasks/queries';
 import { expect, test } from 'vitest';
 import { firm, refusals, unsent } from '../support/firm';
 

@@ -1,5 +1,5 @@
-import { flagsOf, keepWinner, restoreLoser } from '@forestry/sync/actions/settle';
-import { startTimer, stopTimer } from '@forestry/sync/actions/timer';
+import { flagsOf, keepWinner, restoreLoser } from '@forestry/sync/queue/settle';
+import { startTimer, stopTimer } from '@forestry/sync/time/timer';
 import { describe, expect, test } from 'vitest';
 import { bytesOf, firm, refusals, unsent } from '../support/firm';
 import { loseReply } from '../support/link';

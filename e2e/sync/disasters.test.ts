@@ -6,7 +6,7 @@ import { adoptRescued, readWhatIsLeft } from '@forestry/sync/local/rescue';
 import { sqliteDriver } from '@forestry/sync/node/sqlite-driver';
 import { entityOf } from '@forestry/core/records/registry';
 import { setSubscription } from '@forestry/server/accounts/companies';
-import { exportUnsent } from '@forestry/sync/actions/export-unsent';
+import { exportUnsent } from '@forestry/sync/queue/export-unsent';
 import { migrate, MIGRATIONS } from '@forestry/sync/local/schema';
 import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';

@@ -1,8 +1,8 @@
 import { documentTextId } from '@forestry/core/documents/document-text';
 import { writeCompany } from '@forestry/server/sync/write';
 import { create, update } from '@forestry/server/testing/test-server';
-import { listDocuments, listVersions } from '@forestry/sync/actions/document-list';
-import { addDocument, replaceFile } from '@forestry/sync/actions/documents';
+import { listDocuments, listVersions } from '@forestry/sync/documents/queries';
+import { addDocument, replaceFile } from '@forestry/sync/documents/commands';
 import { expect, test } from 'vitest';
 import { bytesOf, firm, refusals } from '../support/firm';
 

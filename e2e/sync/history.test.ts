@@ -1,6 +1,6 @@
 import { cleanUp } from '@forestry/server/upkeep/clean-up';
-import { readReview } from '@forestry/sync/actions/month';
-import { discardChange, flagsOf } from '@forestry/sync/actions/settle';
+import { readReview } from '@forestry/sync/time/month';
+import { discardChange, flagsOf } from '@forestry/sync/queue/settle';
 import { describe, expect, test } from 'vitest';
 import { firm, refusals, unsent } from '../support/firm';
 

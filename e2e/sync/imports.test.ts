@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { openImport, planImport } from '@forestry/core/imports/file';
 import { calendar, todo } from '@forestry/core/imports/testing/preview';
 import { scratchDatabaseUrl, scratchDir } from '@forestry/server/testing/scratch';
-import { firmOn, runImport, undoImport } from '@forestry/sync/actions/import';
+import { firmOn, runImport, undoImport } from '@forestry/sync/imports/commands';
 import { expect, test } from 'vitest';
 import { bytesOf, firm, refusals, unsent } from '../support/firm';
 import { runCli } from '../support/server-process';

@@ -1,4 +1,4 @@
-import { readProjectWork } from '@forestry/sync/actions/project-work';
+import { readProjectWork } from '@forestry/sync/projects/work';
 import { expect, test } from 'vitest';
 import { firm, unsent } from '../support/firm';
 import { noSignal, onlyFor } from '../support/link';

@@ -1,5 +1,5 @@
 import { create } from '@forestry/server/testing/test-server';
-import { readProjectWork } from '@forestry/sync/actions/project-work';
+import { readProjectWork } from '@forestry/sync/projects/work';
 import { describe, expect, test } from 'vitest';
 import { bytesOf, firm, refusals, unsent } from '../support/firm';
 import { loseReply, noSignal } from '../support/link';

@@ -1,9 +1,9 @@
 import { projectTotalId } from '@forestry/core/projects/project-total';
 import { sumHours } from '@forestry/core/reports/hours';
-import { submitMonth } from '@forestry/sync/actions/month';
-import { readProjectWork } from '@forestry/sync/actions/project-work';
-import { readPayrollMonth } from '@forestry/sync/actions/report-month';
-import { readHours, readVolumes } from '@forestry/sync/actions/reports';
+import { submitMonth } from '@forestry/sync/time/month';
+import { readProjectWork } from '@forestry/sync/projects/work';
+import { readPayrollMonth } from '@forestry/sync/reports/payroll-month';
+import { readHours, readVolumes } from '@forestry/sync/reports/queries';
 import { expect, test } from 'vitest';
 import { firm, refusals } from '../support/firm';
 

@@ -1,5 +1,5 @@
 import { entityOf } from '@forestry/core/records/registry';
-import { discardChange, sendAgain } from '@forestry/sync/actions/settle';
+import { discardChange, sendAgain } from '@forestry/sync/queue/settle';
 import { drainMsOf, STALL_MS } from '@forestry/sync/api/watchdog';
 import { listOutbox } from '@forestry/sync/local/outbox';
 import { LONGEST_RETRY_MS } from '@forestry/sync/network/lane';

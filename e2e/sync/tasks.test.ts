@@ -1,9 +1,9 @@
-import { assignTasks, deleteTasks, postponeTasks } from '@forestry/sync/actions/task-changes';
-import { addSteps, moveStep, readChecklist } from '@forestry/sync/actions/task-checklist';
-import { finishTasks, reopenTasks } from '@forestry/sync/actions/task-finish';
-import { countPressing, listDone, listGrouped, listOpen } from '@forestry/sync/actions/task-lists';
-import { applyTemplate, saveTemplate, setTemplateTask } from '@forestry/sync/actions/task-templates';
-import { listTrash } from '@forestry/sync/actions/trash';
+import { assignTasks, deleteTasks, postponeTasks } from '@forestry/sync/tasks/commands';
+import { addSteps, moveStep, readChecklist } from '@forestry/sync/tasks/checklist';
+import { finishTasks, reopenTasks } from '@forestry/sync/tasks/finish';
+import { countPressing, listDone, listGrouped, listOpen } from '@forestry/sync/tasks/queries';
+import { applyTemplate, saveTemplate, setTemplateTask } from '@forestry/sync/tasks/templates';
+import { listTrash } from '@forestry/sync/trash/queries';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { firm, unsent } from '../support/firm';
 

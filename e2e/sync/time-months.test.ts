@@ -1,9 +1,9 @@
 import { HOUR_MS } from '@forestry/core/calendar/zone';
 import { create, update } from '@forestry/server/testing/test-server';
-import { approveMonth, readReview, returnMonth, submitMonth } from '@forestry/sync/actions/month';
-import { sendAgain } from '@forestry/sync/actions/settle';
-import { removeHoliday, saveHoliday } from '@forestry/sync/actions/time-settings';
-import { addPosition, startScanned, startTimer, stopTimer } from '@forestry/sync/actions/timer';
+import { approveMonth, readReview, returnMonth, submitMonth } from '@forestry/sync/time/month';
+import { sendAgain } from '@forestry/sync/queue/settle';
+import { removeHoliday, saveHoliday } from '@forestry/sync/time/settings';
+import { addPosition, startScanned, startTimer, stopTimer } from '@forestry/sync/time/timer';
 import { expect, test } from 'vitest';
 import { refusals, unsent } from '../support/firm';
 import { inEachDeviceZone, timeFirm } from '../support/time-firm';

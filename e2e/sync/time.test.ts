@@ -1,11 +1,11 @@
 import { instantAt, toInstant } from '@forestry/core/calendar/zone';
-import { historyWith } from '@forestry/core/company/terms';
+import { historyWith } from '@forestry/core/people/terms';
 import { weekNumberOf, weekPeriod } from '@forestry/core/time/periods';
 import { costOf } from '@forestry/core/time/span';
 import { spanOfTyped, typedSpanOf } from '@forestry/core/time/typed-span';
-import { touchingStart } from '@forestry/sync/actions/time-entry';
-import { carryOver, removeHoliday, saveHoliday } from '@forestry/sync/actions/time-settings';
-import { readStanding } from '@forestry/sync/actions/timesheet';
+import { touchingStart } from '@forestry/sync/time/touching-start';
+import { carryOver, removeHoliday, saveHoliday } from '@forestry/sync/time/settings';
+import { readStanding } from '@forestry/sync/time/timesheet';
 import { expect, test } from 'vitest';
 import { inEachDeviceZone, timeFirm, ZONE } from '../support/time-firm';
 

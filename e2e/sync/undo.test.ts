@@ -1,4 +1,4 @@
-import { finishTasks } from '@forestry/sync/actions/task-finish';
+import { finishTasks } from '@forestry/sync/tasks/finish';
 import { describe, expect, test } from 'vitest';
 import { firm, unsent } from '../support/firm';
 import { loseReply } from '../support/link';

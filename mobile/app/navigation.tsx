@@ -12,7 +12,9 @@ import { OfflineKeeper } from '@/components/documents/offline-keeper';
 import { ErrorBoundary } from '@/components/session/error-boundary';
 import { FlagSheet } from '@/components/sync/flag-sheet';
 import { TaskReminders } from '@/components/tasks/task-reminders';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
+import { SheetHost } from '@/components/ui/sheet-host';
+import { Toast } from '@/components/ui/toast';
 import { useSession } from '@/stores/session';
 import { addressRoutes } from './addresses/routes';
 import { documentRoutes } from './documents/routes';
@@ -20,6 +22,7 @@ import { EmergencyScreen } from './emergency/emergency';
 import { importRoutes } from './imports/routes';
 import { emergencyRoutes } from './emergency/routes';
 import { SettingsScreen } from './more/settings';
+import { peopleRoutes } from './people/routes';
 import { projectRoutes } from './projects/routes';
 import { reportRoutes } from './reports/routes';
 import { GateScreen } from './session/gate';
@@ -35,7 +38,7 @@ const useIsNotReady = (): boolean => !useIsReady();
 function Frame({ children }: { children: ReactNode }): ReactElement {
   const ready = useIsReady();
   return (
-    <>
+    <SheetHost onTop={<Toast inSheet />}>
       {children}
       {ready && (
         <ErrorBoundary>
@@ -44,7 +47,7 @@ function Frame({ children }: { children: ReactNode }): ReactElement {
           <OfflineKeeper />
         </ErrorBoundary>
       )}
-    </>
+    </SheetHost>
   );
 }
 
@@ -60,6 +63,7 @@ const RootStack = createNativeStackNavigator({
         Sync: SyncScreen,
         Settings: SettingsScreen,
         ...timeRoutes,
+        ...peopleRoutes,
         ...timberRoutes,
         ...projectRoutes,
         ...emergencyRoutes,

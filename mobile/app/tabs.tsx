@@ -1,6 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useTaskCount } from '@/components/tasks/use-task-count';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
@@ -8,12 +8,13 @@ import { Text } from '@/components/ui/text';
 import { OUTLINE, SIZE, SPACE } from '@/constants/tokens';
 import { useText } from '@/hooks/use-text';
 import { themedStyles } from '@/hooks/use-theme';
-import { tapFeedback } from '@/lib/haptics';
-import { common } from '@/locales/common';
+import { tapFeedback } from '@/lib/input/haptics';
+import { common } from '@forestry/core/locales/common';
 import { MoreScreen } from './more/more';
 import { ProjectsScreen } from './projects/projects';
 import { WoodListsScreen } from './timber/wood-lists';
 import { TodayScreen } from './time/today';
+import { Tap } from '@/components/ui/tap';
 
 const LOOKS = {
   Time: { icon: 'timer', label: common.time },
@@ -37,7 +38,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
         const color = selected ? 'onPrimary' : 'text';
         const count = name === 'More' ? taskCount : 0;
         return (
-          <Pressable
+          <Tap
             key={key}
             role="tab"
             aria-selected={selected}
@@ -54,7 +55,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
                 <Badge tone="danger" label={String(count)} maxScale={LABEL_SCALE} />
               </View>
             ) : null}
-          </Pressable>
+          </Tap>
         );
       })}
     </View>

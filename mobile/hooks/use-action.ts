@@ -1,5 +1,5 @@
 import type { EntityName } from '@forestry/core/records/types';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { explainError } from '@/locales/problems';
 import { notify } from '@/stores/notices';
 import { useEngine } from '@/stores/session';

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { FONT, TEXT_SCALE } from '@/constants/tokens';
-import { onTextScaleChange, readTextScale } from '@/lib/text-scale';
+import { onTextScaleChange, readTextScale } from '@/lib/input/text-scale';
 
 const currentScale = (): number => Math.min(readTextScale(), TEXT_SCALE.most);
 const useScale = create(currentScale);

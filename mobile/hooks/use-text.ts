@@ -1,8 +1,9 @@
 import { getLocales, useLocales, type Locale } from 'expo-localization';
-import { Format } from '@/lib/format';
-import { LANGUAGES, translatorFor, type Language, type Translate } from '@/locales/phrase';
+import { Format } from '@forestry/core/locales/format';
+import { LANGUAGES, translatorFor, type Language, type Translate } from '@forestry/core/locales/phrase';
 import { useTimeZone } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
+import { getOrInsert } from '@forestry/core/lists/get-or-insert';
 
 function languageOf(locales: readonly Locale[]): Language {
   return locales.flatMap(({ languageCode }) => LANGUAGES.filter((language) => language === languageCode))[0] ?? 'en';
@@ -22,8 +23,7 @@ export const currentText = (): Translate => translatorFor(useSettings.getState()
 const formats = new Map<string, Format>();
 
 function formatFor(locale: string, timeZone: string): Format {
-  const key = `${locale} ${timeZone}`;
-  return formats.get(key) ?? formats.set(key, new Format(locale, timeZone)).get(key)!;
+  return getOrInsert(formats, `${locale} ${timeZone}`, () => new Format(locale, timeZone));
 }
 
 /** The device's locale, or the Swiss one of the app's language if the device speaks another. */

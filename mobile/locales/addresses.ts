@@ -1,4 +1,4 @@
-import { phrases, type Phrase } from './phrase';
+import { phrases, type Phrase } from '@forestry/core/locales/phrase';
 
 export const addresses = phrases({
   address: ['Address', 'Adresse', 'Adresse', 'Indirizzo'],

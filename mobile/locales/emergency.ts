@@ -1,4 +1,4 @@
-import { phrases } from './phrase';
+import { phrases } from '@forestry/core/locales/phrase';
 
 export const emergency = phrases({
   position: ['Your position', 'Ihr Standort', 'Votre position', 'La sua posizione'],
@@ -51,18 +51,8 @@ export const emergency = phrases({
     'Nessun punto di soccorso. Aggiunga i luoghi in cui l’ambulanza può raggiungere la squadra.',
   ],
   code: ['Code', 'Kennung', 'Code', 'Codice'],
-  accessNote: ['Access', 'Zufahrt', 'Accès', 'Accesso'],
-  coordinates: ['Coordinates', 'Koordinaten', 'Coordonnées', 'Coordinate'],
   lv95: ['LV95', 'LV95', 'MN95', 'MN95'],
-  degrees: ['Latitude and longitude', 'Breite und Länge', 'Latitude et longitude', 'Latitudine e longitudine'],
-  east: ['East (E)', 'Ost (E)', 'Est (E)', 'Est (E)'],
-  north: ['North (N)', 'Nord (N)', 'Nord (N)', 'Nord (N)'],
-  outsideGrid: [
-    'Enter seven digits, from {min} to {max}.',
-    'Geben Sie sieben Ziffern ein, von {min} bis {max}.',
-    'Saisissez sept chiffres, de {min} à {max}.',
-    'Inserisca sette cifre, da {min} a {max}.',
-  ],
+  accessNote: ['Access', 'Zufahrt', 'Accès', 'Accesso'],
   numbers: ['Emergency numbers', 'Notrufnummern', 'Numéros d’urgence', 'Numeri d’emergenza'],
   emergencyNumber: ['Emergency number', 'Notrufnummer', 'Numéro d’urgence', 'Numero d’emergenza'],
   addNumber: ['New number', 'Neue Nummer', 'Nouveau numéro', 'Nuovo numero'],

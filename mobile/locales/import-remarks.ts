@@ -1,5 +1,5 @@
 import type { FailureCode, RemarkCode } from '@forestry/core/imports/remarks';
-import { phrases } from './phrase';
+import { phrases } from '@forestry/core/locales/phrase';
 
 export const importFailures = phrases<FailureCode>({
   empty: ['The file is empty.', 'Die Datei ist leer.', 'Le fichier est vide.', 'Il file è vuoto.'],

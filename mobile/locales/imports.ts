@@ -1,6 +1,6 @@
 import type { AddressField } from '@forestry/core/imports/addresses/columns';
 import type { TaskField } from '@forestry/core/imports/tasks/columns';
-import { phrases } from './phrase';
+import { phrases } from '@forestry/core/locales/phrase';
 
 export const imports = phrases({
   import: ['Import', 'Import', 'Importer', 'Importa'],

@@ -1,4 +1,4 @@
-import { phrases } from './phrase';
+import { phrases } from '@forestry/core/locales/phrase';
 
 export const map = phrases({
   title: ['Map', 'Karte', 'Carte', 'Carta'],

@@ -2,7 +2,7 @@ import { RuleError, type Problem, type ProblemCode } from '@forestry/core/record
 import { splitMonthId } from '@forestry/core/time/month';
 import { ApiError } from '@forestry/sync/api/api';
 import { DiskFullError, isDamage } from '@forestry/sync/errors';
-import { phrases, type Phrase, type Translate } from './phrase';
+import { phrases, type Phrase, type Translate } from '@forestry/core/locales/phrase';
 
 export const problems = phrases<ProblemCode>({
   invalid: [

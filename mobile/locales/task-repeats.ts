@@ -1,4 +1,4 @@
-import { phrases } from './phrase';
+import { phrases } from '@forestry/core/locales/phrase';
 
 export const repeats = phrases({
   repeat: ['Repeat', 'Wiederholung', 'Répétition', 'Ripetizione'],

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { connect, mayUseBluetooth, watchRadio, type CaliperDevice, type Radio } from '@/lib/caliper';
+import { connect, mayUseBluetooth, watchRadio, type CaliperDevice, type Radio } from '@/lib/caliper/caliper';
 
 const RETRY_MS = 2000;
 

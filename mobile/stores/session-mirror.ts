@@ -1,7 +1,7 @@
 import { nearestFirst } from '@forestry/core/places/distance';
-import { inCallOrder } from '@forestry/core/projects/emergency-number';
+import { inCallOrder } from '@forestry/core/emergency/emergency-number';
 import type { Engine } from '@forestry/sync/engine';
-import { lastChoiceKey } from '@forestry/sync/local/kept';
+import { readLastWork } from '@forestry/sync/time/timer';
 import { useSession } from './session';
 import { useSettings } from './settings';
 
@@ -12,10 +12,10 @@ async function mirrorUser(engine: Engine): Promise<void> {
   if (session?.engine === engine) useSession.setState({ session: { ...session, user: user ?? session.user, company } });
 }
 
-/** The project of the running timer, or else the one that the user chose last. */
+/** The project of the running timer, or else of the last one. */
 async function currentProjectId(engine: Engine): Promise<string | undefined> {
   const [timer] = await engine.pluck('timeEntry', ['projectId'], { where: { runningFor: engine.device.user.id } });
-  return timer?.projectId ?? engine.kept<string>(lastChoiceKey('projectId'));
+  return timer?.projectId ?? (await readLastWork(engine)).projectId;
 }
 
 async function mirrorEmergency(engine: Engine, projectId = ''): Promise<void> {
@@ -45,7 +45,7 @@ export async function mirrorRecords(engine: Engine): Promise<() => void> {
   }
   return engine.subscribe((topics) => {
     if (topics.has('user') || topics.has('company')) mirrorUser(engine).catch(console.warn);
-    if (topics.has('timeEntry') || topics.has('woodList')) followProject().catch(console.warn);
+    if (topics.has('timeEntry')) followProject().catch(console.warn);
     if (topics.has('emergencyNumber') || topics.has('rescuePoint') || topics.has('site'))
       mirrorEmergency(engine, projectId).catch(console.warn);
   });

@@ -1,12 +1,12 @@
 import { DEFAULT_TIME_ZONE } from '@forestry/core/calendar/zone';
 import type { Company } from '@forestry/core/company/company';
-import type { User } from '@forestry/core/company/user';
+import type { User } from '@forestry/core/people/user';
 import type { MapTiles } from '@forestry/core/wire/messages';
 import type { Engine } from '@forestry/sync/engine';
 import type { SyncStatus } from '@forestry/sync/status';
 import { create } from 'zustand';
-import type { AppFileStore } from '@/lib/file-store';
-import type { HostNews, Obstacle } from '@/lib/host';
+import type { AppFileStore } from '@/lib/files/file-store';
+import type { HostNews, Obstacle } from '@/lib/host/host';
 
 /** What the sign-in gave, without the token. */
 export interface Account {

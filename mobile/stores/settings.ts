@@ -1,11 +1,11 @@
 import { starterEmergencyNumbers } from '@forestry/core/company/starters';
-import type { EmergencyNumber } from '@forestry/core/projects/emergency-number';
-import type { RescuePoint } from '@forestry/core/projects/rescue-point';
+import type { EmergencyNumber } from '@forestry/core/emergency/emergency-number';
+import type { RescuePoint } from '@forestry/core/emergency/rescue-point';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { DEFAULT_SERVER } from '@/lib/host';
-import type { Language } from '@/locales/phrase';
+import { DEFAULT_SERVER } from '@/lib/host/host';
+import type { Language } from '@forestry/core/locales/phrase';
 
 /** What belongs to this device, whoever is signed in. */
 export interface Settings {

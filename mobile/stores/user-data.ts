@@ -3,11 +3,11 @@ import { HttpApi } from '@forestry/sync/api/http-api';
 import { Engine, type EngineOptions } from '@forestry/sync/engine';
 import { forgetDownloads } from '@forestry/sync/local/forget';
 import { adoptRescued, NOTHING_RESCUED, readWhatIsLeft, type Rescued } from '@forestry/sync/local/rescue';
-import { readUnsaved } from '@forestry/sync/actions/unsaved';
+import { readUnsaved } from '@forestry/sync/queue/unsaved';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { sha256 } from '@/lib/digest';
-import { openFileStore, type AppFileStore } from '@/lib/file-store';
-import { deleteDatabase, openDriver } from '@/lib/sqlite-driver';
+import { sha256 } from '@/lib/files/digest';
+import { openFileStore, type AppFileStore } from '@/lib/files/file-store';
+import { deleteDatabase, openDriver } from '@/lib/database/sqlite-driver';
 import type { Account } from './session';
 
 // One database and one folder for each server and user, so that a shared tablet never mixes people's data.

@@ -1,4 +1,4 @@
-import type { User } from '@forestry/core/company/user';
+import type { User } from '@forestry/core/people/user';
 import type { Row } from '@forestry/core/merge/store';
 import { sql } from 'kysely';
 import type { Db } from '../storage/tables';

@@ -1,4 +1,4 @@
-import { ROLES, type User } from '@forestry/core/company/user';
+import { ROLES, type User } from '@forestry/core/people/user';
 import { compareNames } from '@forestry/core/search/fold';
 import { Option, type Command } from 'commander';
 import { addUser, requireAccount, setPassword } from '../accounts/accounts';

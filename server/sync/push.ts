@@ -16,7 +16,7 @@ import { Sealer } from './seals';
 import { writeCompany } from './write';
 
 /** A request that takes longer is applied in several transactions, between which other companies have their turn. */
-const TURN_MS = 100;
+const TURN_MS = 200;
 const REPLY_MB = 50;
 
 /** A record that came back after a restore may name a file that only some other device still has. */
@@ -55,6 +55,8 @@ export async function push(
       }
       results.push(verdict);
     }
+    // Refused on this turn's evidence, the request has not yet changed anything.
+    if ((replyCharacters / results.length) * envelope.items.length > REPLY_MB * MB) throw replyTooLarge();
     for (const { entity, record } of slice.totals) (totals[entity] ??= {})[record.id] = record;
     await saveReceipts(db, caller.company, ledger, slice.receipts);
     if (handsBack) await askForAbsentFiles(storage, db, caller, ledger);

@@ -1,6 +1,6 @@
 import { DEFAULT_TIME_ZONE } from '@forestry/core/calendar/zone';
 import { starterRecords } from '@forestry/core/company/starters';
-import type { User } from '@forestry/core/company/user';
+import type { User } from '@forestry/core/people/user';
 import { getOrInsert } from '@forestry/core/lists/get-or-insert';
 import { groupBy } from '@forestry/core/lists/group-by';
 import { Batch } from '@forestry/core/merge/batch';

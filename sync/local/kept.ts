@@ -21,9 +21,6 @@ export async function countDrafts(sql: Reading): Promise<number> {
   return row?.n ?? 0;
 }
 
-/** The key of what was last chosen in a field of that name, in any form. */
-export const lastChoiceKey = (field: string): string => `last:${field}`;
-
 export interface Progress {
   deviceId: string;
   epoch?: string;

@@ -1,5 +1,6 @@
 import type { EntityName, RecordOf } from '@forestry/core/records/types';
 import type { Reading, SqlValue } from './database';
+import { readKept } from './kept';
 import { columnOf, filterSql, querySql, tableOf, type FieldOf, type Filter, type Query } from './query';
 
 export type SyncState = 'pending' | 'synced' | 'conflict';
@@ -25,6 +26,11 @@ export class Reader {
   /** For a query with SQL of its own, which names what it reads. */
   watch(entity: EntityName): void {
     this.onRead?.(entity);
+  }
+
+  /** A value that stays on this device, such as a form's draft. */
+  kept<T>(key: string): Promise<T | undefined> {
+    return readKept(this.sql, key);
   }
 
   /** Finds a deleted record too, but not one that this user may no longer see. */

@@ -10,7 +10,9 @@ async function carry({ bytesAMs, roundTripMs, upMs, downMs = 20_000, total, firs
   let [now, wasted, upTime] = [0, 0, 0];
   const pace = new Pace({ now: () => now }, { first, least: KB, most: 4096 * KB, shortestMs: 2400 });
   async function transfer(bytes) {
-    const leftMs = upMs - (now % (upMs + downMs));
+    // No two spells in a row are equally long.
+    const spell = Math.floor(now / (upMs + downMs));
+    const leftMs = upMs + 500 * ((spell % 5) - 2) - (now % (upMs + downMs));
     const needsMs = roundTripMs + bytes / bytesAMs;
     const tookMs = Math.max(0, Math.min(needsMs, leftMs));
     now += tookMs;

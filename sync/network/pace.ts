@@ -13,7 +13,8 @@ export interface PaceLimits {
 const LONGEST_MS = 10_000;
 /** A transfer takes this part of the time for which the link has been holding, since a cut wastes the one under way. */
 const PART_OF_SPELL = 1 / 4;
-const ROUND_TRIPS = 4;
+/** It takes at least this many round trips. After a gap, the one that is measured includes a handshake. */
+const ROUND_TRIPS = { steady: 4, withGaps: 2 };
 const MOST_GROWTH = 16;
 /** For this long after something got through, the link is expected back at any moment. */
 const LIVELY_MS = 120_000;
@@ -65,7 +66,8 @@ export class Pace {
   private get targetMs(): number {
     const spellMs = Math.max(this.lastSpellMs, this.clock.now() - (this.holdsSince ?? Infinity));
     const forSpell = Math.min(spellMs * PART_OF_SPELL, LONGEST_MS);
-    return Math.max(this.limits.shortestMs, forSpell, ROUND_TRIPS * (this.roundTripMs ?? 0));
+    const roundTrips = this.lastSpellMs > 0 ? ROUND_TRIPS.withGaps : ROUND_TRIPS.steady;
+    return Math.max(this.limits.shortestMs, forSpell, roundTrips * (this.roundTripMs ?? 0));
   }
 
   private passed(bytes: number, ms: number): void {

@@ -7,6 +7,7 @@ import { headingOf, noteLine } from '../text';
 import { joined, type Card } from './card';
 import { digitsOf, isRounded, withLeadingZero } from './figures';
 import { labelFrom } from './labels';
+import { getOrInsert } from '../../lists/get-or-insert';
 
 /** Google writes several values of one kind into one cell. */
 export const GOOGLE_SEPARATOR = ':::';
@@ -67,7 +68,7 @@ function cardOf({ cells, ...place }: Row, { columns }: Sheet, remarks: Remark[])
     } else if (['street', 'houseNumber', 'postcode', 'town', 'country'].includes(field)) {
       valuesIn(cell).forEach((value, nth) => {
         const key = `${group?.startsWith('postal') ? group : 'postal '} ${nth}`;
-        const postal = places.get(key) ?? places.set(key, { label }).get(key)!;
+        const postal = getOrInsert(places, key, () => ({ label }));
         const part = field as keyof Postal;
         postal[part] = [postal[part], joined(value.split('\n'), ', ')].filter(Boolean).join(', ');
       });

@@ -1,5 +1,5 @@
-import { linkContact, unlinkContact } from '@forestry/sync/actions/address-links';
-import { setFavourite } from '@forestry/sync/actions/address-book';
+import { linkContact, unlinkContact } from '@forestry/sync/addresses/links';
+import { setFavourite } from '@forestry/sync/addresses/book';
 
 export const addresses = {
   address: {

@@ -1,4 +1,4 @@
-import { replaceFile } from '@forestry/sync/actions/documents';
+import { replaceFile } from '@forestry/sync/documents/commands';
 
 async function replace({ engine, id, file }) {
   const [documentId, fileKey] = [await id('document'), await file()];

@@ -1,7 +1,7 @@
-import { assignTasks, postponeTasks } from '@forestry/sync/actions/task-changes';
-import { moveStep } from '@forestry/sync/actions/task-checklist';
-import { finishTasks, reopenTasks } from '@forestry/sync/actions/task-finish';
-import { applyTemplate } from '@forestry/sync/actions/task-templates';
+import { assignTasks, postponeTasks } from '@forestry/sync/tasks/commands';
+import { moveStep } from '@forestry/sync/tasks/checklist';
+import { finishTasks, reopenTasks } from '@forestry/sync/tasks/finish';
+import { applyTemplate } from '@forestry/sync/tasks/templates';
 
 const retitle = ({ word }) => ({ title: word() });
 const toggle = (_hand, { done }) => ({ done: !done });

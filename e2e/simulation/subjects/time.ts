@@ -1,4 +1,4 @@
-import { startTimer, stopTimer } from '@forestry/sync/actions/timer';
+import { startTimer, stopTimer } from '@forestry/sync/time/timer';
 
 const HOUR = 3_600_000;
 const work = async ({ id }) => ({ projectId: await id('project'), costCentreId: await id('costCentre') });

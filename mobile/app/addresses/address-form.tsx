@@ -1,4 +1,4 @@
-import { renameOrganisation } from '@forestry/sync/actions/address-book';
+import { renameOrganisation } from '@forestry/sync/addresses/book';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AddressFields } from '@/components/addresses/address-fields';

@@ -1,5 +1,5 @@
 import { combineAddresses } from '@forestry/core/addresses/combine';
-import { findMergeObstacle, markDistinct, mergeAddresses, undoMerge } from '@forestry/sync/actions/address-merge';
+import { findMergeObstacle, markDistinct, mergeAddresses, undoMerge } from '@forestry/sync/addresses/merge';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { AddressSummary } from '@/components/addresses/address-summary';

@@ -1,4 +1,4 @@
-import { readFavouriteIds, setFavourite } from '@forestry/sync/actions/address-book';
+import { readFavouriteIds, setFavourite } from '@forestry/sync/addresses/book';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AddressCard } from '@/components/addresses/address-card';
@@ -21,7 +21,7 @@ import { Text } from '@/components/ui/text';
 import { useLive } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { addresses } from '@/locales/addresses';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { useEngine } from '@/stores/session';
 
 export function AddressScreen({ route }: StaticScreenProps<{ id: string }>): ReactElement {

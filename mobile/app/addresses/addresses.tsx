@@ -1,4 +1,4 @@
-import { listAddresses, type BookFilter } from '@forestry/sync/actions/address-book';
+import { listAddresses, type BookFilter } from '@forestry/sync/addresses/book';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,7 +17,7 @@ import { Split } from '@/components/ui/split';
 import { SPACE } from '@/constants/tokens';
 import { useText } from '@/hooks/use-text';
 import { addresses, duplicates } from '@/locales/addresses';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { imports } from '@/locales/imports';
 import { useEngine } from '@/stores/session';
 import { AddressDetail } from './address';

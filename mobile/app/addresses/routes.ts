@@ -1,3 +1,4 @@
+import { anId, needing } from '../guards';
 import { TrashScreen } from '../trash/trash';
 import { AddressScreen } from './address';
 import { AddressFormScreen } from './address-form';
@@ -7,9 +8,9 @@ import { DuplicatesScreen } from './duplicates';
 
 export const addressRoutes = {
   Addresses: AddressesScreen,
-  Address: AddressScreen,
+  Address: needing(AddressScreen, anId),
   AddressForm: AddressFormScreen,
-  AddressMerge: AddressMergeScreen,
+  AddressMerge: needing(AddressMergeScreen, ({ firstId, secondId }) => firstId && secondId),
   Duplicates: DuplicatesScreen,
   Trash: TrashScreen,
 };

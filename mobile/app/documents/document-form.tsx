@@ -1,6 +1,6 @@
 import { fileOf } from '@forestry/core/documents/file-fields';
 import type { Input } from '@forestry/core/records/types';
-import { addDocument } from '@forestry/sync/actions/documents';
+import { addDocument } from '@forestry/sync/documents/commands';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -16,7 +16,7 @@ import { Columns } from '@/components/ui/layout';
 import { useLeave } from '@/components/ui/split';
 import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { documents } from '@/locales/documents';
 import { Complaint } from '@/locales/problems';
 import { notify } from '@/stores/notices';
@@ -32,10 +32,10 @@ function documentsOf({ files = [], pages = [], ...shared }: FieldValues): Input<
 
 export function DocumentFormScreen({
   route,
-}: StaticScreenProps<(DocumentLink & { id?: string }) | undefined>): ReactElement {
+}: StaticScreenProps<(DocumentLink & { id?: string; draft?: string }) | undefined>): ReactElement {
   const t = useText();
-  const { id, ...link } = route.params ?? {};
-  if (!id) return <NewDocuments link={link} />;
+  const { id, draft, ...link } = route.params ?? {};
+  if (!id) return <NewDocuments link={link} draft={draft} />;
   return (
     <RecordForm entity="document" id={id} title={t(documents.document)}>
       <TextField name="title" label={t(documents.title)} />
@@ -45,7 +45,7 @@ export function DocumentFormScreen({
 }
 
 /** Nothing is sent before Save, so a file for managers only never reaches a worker's device. */
-function NewDocuments({ link }: { link: DocumentLink }): ReactElement {
+function NewDocuments({ link, draft }: { link: DocumentLink; draft?: string }): ReactElement {
   const t = useText();
   const leave = useLeave();
   const today = useToday();
@@ -53,7 +53,7 @@ function NewDocuments({ link }: { link: DocumentLink }): ReactElement {
     <RecordForm
       entity="document"
       title={t(documents.add)}
-      scope={Object.values(link).join('')}
+      scope={draft}
       defaults={{ ...link, date: today }}
       toInput={(values) => documentsOf(values)[0]!}
       alsoSave={async (writer, _first, values) => {

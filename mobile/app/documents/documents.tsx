@@ -1,9 +1,10 @@
-import { DOCUMENT_TOPICS, listDocuments } from '@forestry/sync/actions/document-list';
+import { DOCUMENT_TOPICS, listDocuments } from '@forestry/sync/documents/queries';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { AddButtons } from '@/components/documents/add-buttons';
 import { DocumentFilters, type Filters } from '@/components/documents/document-filters';
 import { DocumentRow } from '@/components/documents/document-row';
+import { UnsavedDocuments } from '@/components/documents/unsaved-documents';
 import { useAdding, type DocumentLink } from '@/components/documents/use-adding';
 import { useAllProjectOptions } from '@/components/projects/project-field';
 import { TrashButton } from '@/components/trash/trash-button';
@@ -18,7 +19,7 @@ import { SPACE } from '@/constants/tokens';
 import { usePaged } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { documents } from '@/locales/documents';
 import { DocumentDetail } from './document';
 
@@ -63,6 +64,7 @@ export function DocumentsScreen({
           <List
             rows={rows}
             loadMore={loadMore}
+            header={<UnsavedDocuments link={link} />}
             empty={<EmptyState icon={narrowed ? 'search-off' : 'folder-open'} text={t(emptyText)} />}
             renderRow={(document) => (
               <DocumentRow

@@ -1,9 +1,10 @@
+import { anId, needing } from '../guards';
 import { DocumentScreen } from './document';
 import { DocumentFormScreen } from './document-form';
 import { DocumentsScreen } from './documents';
 
 export const documentRoutes = {
   Documents: DocumentsScreen,
-  Document: DocumentScreen,
+  Document: needing(DocumentScreen, anId),
   DocumentForm: DocumentFormScreen,
 };

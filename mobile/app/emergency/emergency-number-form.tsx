@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { TextField } from '@/components/form/fields';
 import { RecordForm } from '@/components/form/record-form';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { emergency } from '@/locales/emergency';
-import { starterName } from '@/locales/starters';
+import { starterName } from '@forestry/core/locales/starters';
 
 export function EmergencyNumberFormScreen({ route }: StaticScreenProps<{ id?: string } | undefined>): ReactElement {
   return <EmergencyNumberForm id={route.params?.id} />;

@@ -1,4 +1,4 @@
-import { inCallOrder } from '@forestry/core/projects/emergency-number';
+import { inCallOrder } from '@forestry/core/emergency/emergency-number';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RecordList } from '@/components/records/record-list';
@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/notice';
 import { useRecords } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { emergency } from '@/locales/emergency';
-import { starterName } from '@/locales/starters';
+import { starterName } from '@forestry/core/locales/starters';
 import { EmergencyNumberForm } from './emergency-number-form';
 
 export function EmergencyNumbersScreen(): ReactElement {

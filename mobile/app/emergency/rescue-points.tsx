@@ -1,5 +1,5 @@
 import { formatLatLon, formatLv95 } from '@forestry/core/places/lv95';
-import { rescuePointTitle } from '@forestry/core/projects/rescue-point';
+import { rescuePointTitle } from '@forestry/core/emergency/rescue-point';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RecordList } from '@/components/records/record-list';

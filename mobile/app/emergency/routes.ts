@@ -1,11 +1,12 @@
+import { forManagers } from '../guards';
 import { EmergencyNumberFormScreen } from './emergency-number-form';
 import { EmergencyNumbersScreen } from './emergency-numbers';
 import { RescuePointFormScreen } from './rescue-point-form';
 import { RescuePointsScreen } from './rescue-points';
 
 export const emergencyRoutes = {
-  RescuePoints: RescuePointsScreen,
-  RescuePointForm: RescuePointFormScreen,
-  EmergencyNumbers: EmergencyNumbersScreen,
-  EmergencyNumberForm: EmergencyNumberFormScreen,
+  RescuePoints: forManagers(RescuePointsScreen),
+  RescuePointForm: forManagers(RescuePointFormScreen),
+  EmergencyNumbers: forManagers(EmergencyNumbersScreen),
+  EmergencyNumberForm: forManagers(EmergencyNumberFormScreen),
 };

@@ -19,9 +19,9 @@ jest.mock('react-native-maps', () => {
   };
 });
 // Jest runs no dynamic import.
-jest.mock('@/lib/map-library', () => ({ loadMapLibrary: async () => jest.requireActual('@/lib/map-view') }));
+jest.mock('@/lib/map/map-library', () => ({ loadMapLibrary: async () => jest.requireActual('@/lib/map/map-view') }));
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
-jest.mock('@/lib/location', () => ({ locate: async () => ({ lat: 46.88, lon: 7.86, accuracyM: 5 }) }));
+jest.mock('@/lib/map/location', () => ({ locate: async () => ({ lat: 46.88, lon: 7.86, accuracyM: 5 }) }));
 
 const TILES = { urlTemplate: 'https://tiles.example.ch/{z}/{x}/{y}', attribution: '© Test map' };
 
@@ -47,7 +47,9 @@ test('the phone’s map gets the tiles and the markers, and a long press starts 
   fireEvent(screen.getByTestId('map'), 'longPress', {
     nativeEvent: { coordinate: { latitude: 46.9, longitude: 7.8 } },
   });
-  expect((await screen.findByLabelText('Latitude', {}, PATIENT)).props.value).toBe('46.9');
+  expect((await screen.findByLabelText('Coordinates', {}, PATIENT)).props.value).toMatch(
+    /^2 6\d\d \d{3} \/ 1 194 \d{3}$/,
+  );
 });
 
 test('without a Google Maps key, Android lists the sites and iOS draws the map', async () => {

@@ -7,8 +7,8 @@ import { Notice } from '@/components/ui/notice';
 import { AbsentScreen, Screen } from '@/components/ui/screen';
 import { useRecord } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { loadMapLibrary, type MapLibrary } from '@/lib/map-library';
-import { canDrawMap } from '@/lib/map-scene';
+import { loadMapLibrary, type MapLibrary } from '@/lib/map/map-library';
+import { canDrawMap } from '@/lib/map/map-scene';
 import { map } from '@/locales/map';
 import { useSession } from '@/stores/session';
 

@@ -1,14 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { TextField } from '@/components/form/fields';
-import { NumberField } from '@/components/form/number-fields';
 import { RecordForm } from '@/components/form/record-form';
 import { LinkedRecords } from '@/components/projects/linked-records';
 import { useMayDelete } from '@/components/projects/use-may-delete';
-import { LocationField } from '@/components/timber/location-field';
-import { Columns } from '@/components/ui/layout';
+import { PlaceField } from '@/components/form/place-field';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { map } from '@/locales/map';
 
 /** `lat` and `lon` are the spot that was pressed on the map. */
@@ -28,12 +26,7 @@ export function SiteFormScreen({ route }: StaticScreenProps<Params>): ReactEleme
       deletable={mayDelete}
     >
       <TextField name="name" label={t(common.name)} autoFocus={!id} />
-      <LocationField automatic={false}>
-        <Columns>
-          <NumberField name="lat" label={t(common.latitude)} />
-          <NumberField name="lon" label={t(common.longitude)} />
-        </Columns>
-      </LocationField>
+      <PlaceField />
       <TextField name="note" label={t(common.note)} multiline />
       {id && <LinkedRecords link={{ siteId: id }} />}
     </RecordForm>

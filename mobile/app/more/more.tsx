@@ -15,7 +15,7 @@ import { Row, SectionHeading } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { session } from '@/locales/session';
 import { sync } from '@/locales/sync';
 import { useMe, useSession } from '@/stores/session';

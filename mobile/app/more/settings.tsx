@@ -6,7 +6,7 @@ import { Labelled } from '@/components/ui/input';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useText } from '@/hooks/use-text';
-import { LANGUAGES } from '@/locales/phrase';
+import { LANGUAGES } from '@forestry/core/locales/phrase';
 import { session } from '@/locales/session';
 import { changeSettings, useSettings } from '@/stores/settings';
 

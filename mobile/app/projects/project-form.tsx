@@ -8,7 +8,7 @@ import { NumberField } from '@/components/form/number-fields';
 import { RecordForm } from '@/components/form/record-form';
 import { Columns } from '@/components/ui/layout';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { projects } from '@/locales/projects';
 
 export function ProjectFormScreen({ route }: StaticScreenProps<{ id?: string } | undefined>): ReactElement {

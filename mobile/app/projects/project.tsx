@@ -15,7 +15,7 @@ import { AbsentScreen, Screen } from '@/components/ui/screen';
 import { Tabs } from '@/components/ui/tabs';
 import { useRecord } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { projects } from '@/locales/projects';
 import { useIsManager } from '@/stores/session';
 

@@ -4,7 +4,7 @@ import { RecordList } from '@/components/records/record-list';
 import { EmptyState } from '@/components/ui/notice';
 import { usePaged } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { projects } from '@/locales/projects';
 import { useIsManager } from '@/stores/session';
 import { ProjectDetail } from './project';

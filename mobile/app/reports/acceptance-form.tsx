@@ -1,26 +1,27 @@
 import type { Project } from '@forestry/core/projects/project';
 import { MAX_ACCEPTANCE_PHOTOS, parseAcceptance } from '@forestry/core/reports/acceptance';
-import { addDocument } from '@forestry/sync/actions/documents';
+import { addDocument } from '@forestry/sync/documents/commands';
 import type { StaticScreenProps } from '@react-navigation/native';
+import type { Draft } from '@forestry/sync/forms/drafts';
 import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { DateField, TextField } from '@/components/form/fields';
 import { Form, useFormHandle } from '@/components/form/form';
 import { SaveFooter } from '@/components/form/save-footer';
-import { useDraft, useDraftSaving, type Draft } from '@/components/form/use-draft';
+import { DraftNotice } from '@/components/form/draft-notice';
+import { useDraft, useDraftSaving } from '@/components/form/use-draft';
 import { newPhotosOf, PhotosField } from '@/components/photos/photos-field';
-import { acceptanceReport } from '@/components/reports/acceptance-report';
+import { acceptanceReport } from '@forestry/core/reports/acceptance-report';
 import { SignatureField } from '@/components/reports/signature-field';
-import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
 import { AbsentScreen, Screen } from '@/components/ui/screen';
 import { useLeave } from '@/components/ui/split';
 import { Text } from '@/components/ui/text';
 import { useRecord } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { useFormat, useText } from '@/hooks/use-text';
-import { printReport } from '@/lib/print-report';
-import { common } from '@/locales/common';
-import { reports } from '@/locales/reports';
+import { printReport } from '@/lib/print/print-report';
+import { common } from '@forestry/core/locales/common';
+import { reports } from '@forestry/core/locales/reports';
 import { useEngine, useMe, useSession } from '@/stores/session';
 
 export function AcceptanceFormScreen({ route }: StaticScreenProps<{ projectId: string }>): ReactElement {
@@ -49,7 +50,7 @@ function OpenForm({
 }: {
   project: Project;
   draft: Draft<'document'>;
-  discard(): Promise<void>;
+  discard(values: FieldValues): Promise<void>;
 }): ReactElement {
   const t = useText();
   const format = useFormat();
@@ -74,15 +75,11 @@ function OpenForm({
     });
     leave();
   });
-  useDraftSaving(draft, handle.methods);
+  useDraftSaving(draft, handle);
   return (
     <Form handle={handle}>
       <Screen title={t(reports.acceptance)} footer={<SaveFooter />}>
-        {draft.restored && (
-          <Notice icon="history" text={t(common.draftRestored)}>
-            <Button kind="quiet" label={t(common.discard)} onPress={discard} />
-          </Notice>
-        )}
+        {draft.restored && <DraftNotice onDiscard={discard} />}
         <Text variant="name">{project.name}</Text>
         <DateField name="date" label={t(common.date)} />
         <TextField name="customer" label={t(reports.customer)} onSubmitEditing={undefined} />

@@ -3,7 +3,7 @@ import { MonthReport } from '@/components/reports/month-report';
 import { PeriodReport } from '@/components/reports/period-report';
 import { Tabs } from '@/components/ui/tabs';
 import { useText } from '@/hooks/use-text';
-import { reports } from '@/locales/reports';
+import { reports } from '@forestry/core/locales/reports';
 
 const KINDS = ['hours', 'volume', 'monthSheet'] as const;
 

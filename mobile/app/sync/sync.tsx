@@ -1,4 +1,4 @@
-import { exportUnsent } from '@forestry/sync/actions/export-unsent';
+import { exportUnsent } from '@forestry/sync/queue/export-unsent';
 import type { ReactElement } from 'react';
 import { ConnectionCard } from '@/components/sync/connection-card';
 import { readQueueLines } from '@/components/sync/queue';
@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { useOutboxCounts, usePaged } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
-import { shareFile } from '@/lib/share';
+import { shareFile } from '@/lib/files/share';
 import { sync } from '@/locales/sync';
 import { useEngine } from '@/stores/session';
 

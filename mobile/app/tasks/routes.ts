@@ -1,3 +1,4 @@
+import { anId, needing } from '../guards';
 import { TaskScreen } from './task';
 import { TaskFormScreen } from './task-form';
 import { TasksScreen } from './tasks';
@@ -6,8 +7,8 @@ import { TemplatesScreen } from './templates';
 
 export const taskRoutes = {
   Tasks: TasksScreen,
-  Task: TaskScreen,
+  Task: needing(TaskScreen, anId),
   TaskForm: TaskFormScreen,
   TaskTemplates: TemplatesScreen,
-  TaskTemplate: TemplateScreen,
+  TaskTemplate: needing(TemplateScreen, anId),
 };

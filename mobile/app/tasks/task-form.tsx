@@ -1,5 +1,5 @@
 import type { Task } from '@forestry/core/tasks/task';
-import { addSteps } from '@forestry/sync/actions/task-checklist';
+import { addSteps } from '@forestry/sync/tasks/checklist';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';

@@ -1,4 +1,4 @@
-import { readTaskIds, readTasks } from '@forestry/sync/actions/task-lists';
+import { readTaskIds, readTasks } from '@forestry/sync/tasks/queries';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,8 +20,9 @@ import { Split } from '@/components/ui/split';
 import { Tabs } from '@/components/ui/tabs';
 import { SPACE } from '@/constants/tokens';
 import { useToday } from '@/hooks/use-now';
+import { useSelection } from '@/hooks/use-selection';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { templates } from '@/locales/task-templates';
 import { tasks } from '@/locales/tasks';
 import { useEngine, useMe } from '@/stores/session';
@@ -54,8 +55,8 @@ function TasksPane({ params, ...pane }: { params: Params; openId?: string; onOpe
   const navigation = useNavigation();
   const [view, setView] = useState(() => firstView(params));
   const [filtering, setFiltering] = useState(isFiltered(view));
-  const [chosen, setChosen] = useState<ReadonlySet<string>>();
   const filter = filterOf(view, me.id, today);
+  const [chosen, setChosen] = useSelection([filter], (read) => readTaskIds(read, filter));
   const { tab, projectId, addressId, siteId, stackId } = view;
 
   /** Nothing stays selected that may have left the view. */

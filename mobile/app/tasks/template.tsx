@@ -1,6 +1,6 @@
 import { isOwnerOrManager } from '@forestry/core/records/permissions';
-import { applyTemplate, type TemplateUse } from '@forestry/sync/actions/task-templates';
-import type { Local } from '@forestry/sync/local/reader';
+import { applyTemplate, type TemplateUse } from '@forestry/sync/tasks/templates';
+import type { Local } from '@forestry/sync/records';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { DateField } from '@/components/form/fields';

@@ -8,10 +8,10 @@ import { RecordList } from '@/components/records/record-list';
 import { useListedNames, type NameList } from '@/components/timber/class-fields';
 import { EmptyState } from '@/components/ui/notice';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { Complaint } from '@/locales/problems';
-import { starterName } from '@/locales/starters';
-import { timber } from '@/locales/timber';
+import { starterName } from '@forestry/core/locales/starters';
+import { timber } from '@forestry/core/locales/timber';
 
 /** The route's value may have been typed into the browser's address bar. */
 const listOf = (params: { list: string } | undefined): NameList =>

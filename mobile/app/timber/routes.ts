@@ -1,3 +1,4 @@
+import { anId, forManagers, needing } from '../guards';
 import { CaliperScreen } from './caliper';
 import { ListedNameFormScreen, ListedNamesScreen } from './listed-names';
 import { StackFormScreen } from './stack-form';
@@ -5,12 +6,14 @@ import { StemFormScreen } from './stem-form';
 import { WoodListScreen } from './wood-list';
 import { WoodListFormScreen } from './wood-list-form';
 
+const aList = ({ list }: { list?: string }): boolean => list === 'species' || list === 'assortment';
+
 export const timberRoutes = {
-  WoodList: WoodListScreen,
+  WoodList: needing(WoodListScreen, anId),
   WoodListForm: WoodListFormScreen,
-  StackForm: StackFormScreen,
-  StemForm: StemFormScreen,
+  StackForm: needing(StackFormScreen, ({ id, woodListId }) => id ?? woodListId),
+  StemForm: needing(StemFormScreen, ({ id, woodListId }) => id ?? woodListId),
   Caliper: CaliperScreen,
-  ListedNames: ListedNamesScreen,
-  ListedNameForm: ListedNameFormScreen,
+  ListedNames: forManagers(needing(ListedNamesScreen, aList)),
+  ListedNameForm: forManagers(needing(ListedNameFormScreen, aList)),
 };

@@ -12,13 +12,13 @@ import { PhotosField, savePhotos } from '@/components/photos/photos-field';
 import { LinkedRecords } from '@/components/projects/linked-records';
 import { useMayDelete } from '@/components/projects/use-may-delete';
 import { CLASS_FIELDS, ClassFields } from '@/components/timber/class-fields';
-import { LocationField } from '@/components/timber/location-field';
+import { PlaceField } from '@/components/form/place-field';
 import { areMeasurements, VolumeSummary } from '@/components/timber/volume-summary';
 import { Columns } from '@/components/ui/layout';
 import { useRecord } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
-import { timber } from '@/locales/timber';
+import { common } from '@forestry/core/locales/common';
+import { timber } from '@forestry/core/locales/timber';
 import { useMe } from '@/stores/session';
 
 /** Only the chosen method's measurements are saved. */
@@ -70,7 +70,7 @@ export function StackFormScreen({ route }: StaticScreenProps<{ id?: string; wood
       <ClassFields />
       <Measurements />
       <PhotosField ownerId={id} max={MAX_STACK_PHOTOS} />
-      <LocationField automatic={!id} />
+      <PlaceField automatic={!id} />
       {id && <LinkedRecords link={{ stackId: id }} />}
     </RecordForm>
   );
@@ -88,8 +88,8 @@ function Measurements(): ReactElement {
       ) : (
         <>
           <Columns>
-            <NumberField name="lengthM" label={t(timber.lengthM)} />
-            <NumberField name="widthM" label={t(timber.widthM)} />
+            <NumberField belowThousand name="lengthM" label={t(timber.lengthM)} />
+            <NumberField belowThousand name="widthM" label={t(timber.widthM)} />
           </Columns>
           <NumberListField
             name="heightsM"

@@ -14,7 +14,7 @@ import { Toggle } from '@/components/ui/chips';
 import { Text } from '@/components/ui/text';
 import { useFormat, useText } from '@/hooks/use-text';
 import { caliper } from '@/locales/caliper';
-import { timber } from '@/locales/timber';
+import { timber } from '@forestry/core/locales/timber';
 import { setAutoNext, useCaliper } from '@/stores/caliper';
 
 function volumeOf({ lengthM, diametersCm }: FieldValues): number | undefined {
@@ -71,7 +71,7 @@ export function StemFormScreen({ route }: StaticScreenProps<{ id?: string; woodL
       }
     >
       <ClassFields />
-      <NumberField name="lengthM" label={t(timber.lengthM)} />
+      <NumberField belowThousand name="lengthM" label={t(timber.lengthM)} />
       <DiametersField autoNext={autoNext} />
       {!id && <Toggle label={t(caliper.autoNext)} value={autoNext} onChange={setAutoNext} />}
     </RecordForm>

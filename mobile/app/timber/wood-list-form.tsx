@@ -8,8 +8,8 @@ import { readTotals } from '@/components/timber/totals';
 import { Text } from '@/components/ui/text';
 import { useLive } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
-import { timber } from '@/locales/timber';
+import { common } from '@forestry/core/locales/common';
+import { timber } from '@forestry/core/locales/timber';
 
 export function WoodListFormScreen({
   route,

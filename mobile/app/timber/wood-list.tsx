@@ -10,8 +10,8 @@ import { EmptyState } from '@/components/ui/notice';
 import { AbsentScreen, Screen } from '@/components/ui/screen';
 import { useLive, usePaged, useRecord } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
-import { timber } from '@/locales/timber';
+import { common } from '@forestry/core/locales/common';
+import { timber } from '@forestry/core/locales/timber';
 
 export function WoodListScreen({ route }: StaticScreenProps<{ id: string }>): ReactElement {
   return <WoodListDetail id={route.params.id} />;

@@ -8,15 +8,15 @@ import { ChoiceField, DateField, TextField, ToggleField } from '@/components/for
 import { RecordForm } from '@/components/form/record-form';
 import { LockedRecord } from '@/components/time/locked-record';
 import { readLockedMonth } from '@/components/time/month-state';
-import { PersonLine } from '@/components/time/person-line';
-import { usePerson } from '@/components/time/use-person';
+import { PersonLine } from '@/components/people/person-line';
+import { usePerson } from '@/components/people/use-person';
 import { Columns } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { useLive } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
-import { time } from '@/locales/time';
+import { common } from '@forestry/core/locales/common';
+import { time } from '@forestry/core/locales/time';
 import { dateParam } from './params';
 
 export function AbsenceFormScreen({

@@ -4,14 +4,15 @@ import { TextField, ToggleField } from '@/components/form/fields';
 import { NumberField } from '@/components/form/number-fields';
 import { RecordForm } from '@/components/form/record-form';
 import { RecordList } from '@/components/records/record-list';
-import { costCentreName, useWording } from '@/components/time/wording';
+import { useWording } from '@/components/time/wording';
+import { costCentreName } from '@forestry/core/time/cost-centre-name';
 import { EmptyState } from '@/components/ui/notice';
 import { useRecords } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
-import { starterName } from '@/locales/starters';
-import { time } from '@/locales/time';
-import { office } from '@/locales/time-office';
+import { common } from '@forestry/core/locales/common';
+import { starterName } from '@forestry/core/locales/starters';
+import { time } from '@forestry/core/locales/time';
+import { office } from '@forestry/core/locales/time-office';
 
 export function CostCentresScreen(): ReactElement {
   const { t, format } = useWording();

@@ -1,15 +1,15 @@
 import { plusDays } from '@forestry/core/calendar/dates';
 import { isLocked, monthIdOf } from '@forestry/core/time/month';
-import { readDays } from '@forestry/sync/actions/timesheet';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { readDays } from '@forestry/sync/time/timesheet';
+import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { AbsenceRow, EntryRow } from '@/components/time/entry-rows';
 import { FiguresCard } from '@/components/time/figures';
 import { MonthNotice } from '@/components/time/month-state';
-import { PersonLine } from '@/components/time/person-line';
+import { PersonLine } from '@/components/people/person-line';
 import { Stepper } from '@/components/time/stepper';
 import { useDayRecords } from '@/components/time/use-day-records';
-import { usePerson } from '@/components/time/use-person';
+import { usePerson } from '@/components/people/use-person';
 import { holidayName, useWording } from '@/components/time/wording';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
@@ -18,22 +18,32 @@ import { SectionHeading } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { useLive, useRecord } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
-import { time } from '@/locales/time';
+import { time } from '@forestry/core/locales/time';
 import { dateParam } from './params';
 
 export function DayScreen({ route }: StaticScreenProps<{ date?: string; userId?: string } | undefined>): ReactElement {
   const today = useToday();
+  const navigation = useNavigation<NavigationProp<{ TimeDay: { date: string } }>>();
   return (
-    <DayDetail key={route.params?.date} first={dateParam(route.params?.date) ?? today} person={route.params?.userId} />
+    <DayDetail
+      date={dateParam(route.params?.date) ?? today}
+      onDate={(date) => navigation.setParams({ date })}
+      person={route.params?.userId}
+    />
   );
 }
 
-export function DayDetail({ first, person }: { first: string; person: string | undefined }): ReactElement {
+interface Props {
+  date: string;
+  onDate(date: string): void;
+  person: string | undefined;
+}
+
+export function DayDetail({ date, onDate, person }: Props): ReactElement {
   const { t, format } = useWording();
   const navigation = useNavigation();
   const today = useToday();
   const { userId, name } = usePerson(person);
-  const [date, setDate] = useState(first);
   const day = useLive([userId, date, today], (read) => readDays(read, userId, [date, date], today))?.[0];
   const records = useDayRecords(userId, date);
   const month = useRecord('month', monthIdOf(userId, date.slice(0, 7)));
@@ -60,7 +70,7 @@ export function DayDetail({ first, person }: { first: string; person: string | u
         <Stepper
           label={format.date(date, 'long')}
           detail={day?.publicHoliday && holidayName(t, day.publicHoliday)}
-          onStep={(by) => setDate(plusDays(date, by))}
+          onStep={(by) => onDate(plusDays(date, by))}
         />
         <MonthNotice month={month} />
         {day && <FiguresCard figures={day} />}

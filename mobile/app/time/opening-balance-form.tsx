@@ -8,13 +8,13 @@ import type { FieldValues } from 'react-hook-form';
 import { TextField } from '@/components/form/fields';
 import { NumberField } from '@/components/form/number-fields';
 import { RecordForm } from '@/components/form/record-form';
-import { PersonLine } from '@/components/time/person-line';
+import { PersonLine } from '@/components/people/person-line';
 import { useRecord, useRecords } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
 import { Complaint } from '@/locales/problems';
-import { time } from '@/locales/time';
-import { office } from '@/locales/time-office';
+import { time } from '@forestry/core/locales/time';
+import { office } from '@forestry/core/locales/time-office';
 import { typedYear } from './params';
 
 function toInput({ year, flexitimeMinutes, holidayDays }: FieldValues, userId: string): Input<'openingBalance'> {

@@ -1,5 +1,4 @@
-import type { Filter } from '@forestry/sync/local/query';
-import type { Local } from '@forestry/sync/local/reader';
+import type { Filter, Local } from '@forestry/sync/records';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { lazy, Suspense, type ReactElement } from 'react';
 import { RecordForm } from '@/components/form/record-form';
@@ -7,7 +6,7 @@ import { ProjectField } from '@/components/projects/project-field';
 import { RecordList } from '@/components/records/record-list';
 import { CostCentreField } from '@/components/time/cost-centre-field';
 import { printQrSheet, type QrLabel } from '@/components/time/qr-sheet';
-import { costCentreName } from '@/components/time/wording';
+import { costCentreName } from '@forestry/core/time/cost-centre-name';
 import { Button, IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/notice';
 import { AbsentScreen, Screen } from '@/components/ui/screen';
@@ -16,8 +15,8 @@ import { Text } from '@/components/ui/text';
 import { useRemove } from '@/hooks/use-action';
 import { useLive, useLookup } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
-import { office } from '@/locales/time-office';
+import { common } from '@forestry/core/locales/common';
+import { office } from '@forestry/core/locales/time-office';
 
 const QrPicture = lazy(() => import('react-native-qrcode-svg'));
 

@@ -1,4 +1,4 @@
-import { addPosition, startScanned } from '@forestry/sync/actions/timer';
+import { addPosition, startScanned } from '@forestry/sync/time/timer';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Camera } from '@/components/photos/camera';
 import { StartSheet } from '@/components/time/start-form';
@@ -8,10 +8,10 @@ import { Screen } from '@/components/ui/screen';
 import { useLeave } from '@/components/ui/split';
 import { attempt } from '@/hooks/use-action';
 import { useText } from '@/hooks/use-text';
-import { tapFeedback } from '@/lib/haptics';
-import { locate } from '@/lib/location';
-import { prepareQrDecoder } from '@/lib/qr-decoder';
-import { time } from '@/locales/time';
+import { tapFeedback } from '@/lib/input/haptics';
+import { locate } from '@/lib/map/location';
+import { prepareQrDecoder } from '@/lib/input/qr-decoder';
+import { time } from '@forestry/core/locales/time';
 import { useEngine } from '@/stores/session';
 
 export function QrScanScreen(): ReactElement {

@@ -1,5 +1,5 @@
 import { plusMonths } from '@forestry/core/calendar/dates';
-import { readReview } from '@forestry/sync/actions/month';
+import { readReview } from '@forestry/sync/time/month';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { MonthBadge } from '@/components/time/month-state';
@@ -16,8 +16,8 @@ import { Split } from '@/components/ui/split';
 import { useLive } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
-import { time } from '@/locales/time';
-import { months } from '@/locales/time-months';
+import { time } from '@forestry/core/locales/time';
+import { months } from '@forestry/core/locales/time-months';
 import { MonthDetail } from './month';
 
 /** Opens on the oldest month that waits for a decision, or for which hours are waiting. */

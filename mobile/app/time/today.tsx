@@ -1,4 +1,4 @@
-import { startTimer } from '@forestry/sync/actions/timer';
+import { startTimer } from '@forestry/sync/time/timer';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ExpiringDocuments } from '@/components/documents/expiring-documents';
@@ -19,7 +19,7 @@ import { Screen } from '@/components/ui/screen';
 import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
 import { session } from '@/locales/session';
-import { time } from '@/locales/time';
+import { time } from '@forestry/core/locales/time';
 import { useEngine, useMe, useSession } from '@/stores/session';
 
 export function TodayScreen(): ReactElement {

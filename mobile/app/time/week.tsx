@@ -2,12 +2,12 @@ import { plusDays } from '@forestry/core/calendar/dates';
 import { weekNumberOf, weekPeriod } from '@forestry/core/time/periods';
 import type { Day } from '@forestry/core/time/time-account';
 import { totalOf } from '@forestry/core/time/timesheet';
-import { readDays } from '@forestry/sync/actions/timesheet';
+import { readDays } from '@forestry/sync/time/timesheet';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { PersonLine } from '@/components/time/person-line';
+import { PersonLine } from '@/components/people/person-line';
 import { Stepper } from '@/components/time/stepper';
-import { usePerson } from '@/components/time/use-person';
+import { usePerson } from '@/components/people/use-person';
 import { absenceTexts, holidayName, useWording } from '@/components/time/wording';
 import { Badge } from '@/components/ui/badge';
 import { Card, Figure } from '@/components/ui/card';
@@ -16,11 +16,11 @@ import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Split } from '@/components/ui/split';
 import { Text } from '@/components/ui/text';
-import type { Wording } from '@/components/records/kind';
+import type { Wording } from '@forestry/core/locales/wording';
 import { useLive } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
-import { time } from '@/locales/time';
-import { months } from '@/locales/time-months';
+import { time } from '@forestry/core/locales/time';
+import { months } from '@forestry/core/locales/time-months';
 import { DayDetail } from './day';
 import { dateParam } from './params';
 
@@ -46,7 +46,8 @@ export function WeekScreen({ route }: StaticScreenProps<{ date?: string; userId?
   return (
     <Split
       navigate={(day) => navigation.navigate('TimeDay', { date: day, userId })}
-      detail={(day) => <DayDetail first={day} person={userId} />}
+      choice={[date, (day) => setDate(day ?? date)]}
+      detail={(day) => <DayDetail date={day} onDate={setDate} person={userId} />}
       list={(open, selected) => (
         <Screen title={t(time.week)} layout="rows">
           <Column padded gap="sm">

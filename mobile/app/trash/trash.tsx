@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@forestry/core/calendar/zone';
 import { LIMITS } from '@forestry/core/wire/limits';
-import { listTrash, TRASHED_ENTITIES, type TrashedEntity } from '@forestry/sync/actions/trash';
+import { listTrash, TRASHED_ENTITIES, type TrashedEntity } from '@forestry/sync/trash/queries';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { TrashRow } from '@/components/trash/trash-row';
@@ -15,7 +15,7 @@ import { usePaged } from '@/hooks/use-live';
 import { useNow } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
 import { addresses } from '@/locales/addresses';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { trash } from '@/locales/trash';
 
 const LABELS = { address: addresses.addresses, task: addresses.tasks, document: addresses.documents };

@@ -1,4 +1,4 @@
-import type { Local } from '@forestry/sync/local/reader';
+import type { Local } from '@forestry/sync/records';
 import type { ReactElement } from 'react';
 import { SyncMark } from '@/components/sync/sync-mark';
 import { Card } from '@/components/ui/card';

@@ -1,6 +1,6 @@
 import { sectionOf } from '@forestry/core/addresses/sections';
-import { listAddresses, type BookFilter } from '@forestry/sync/actions/address-book';
-import type { Local } from '@forestry/sync/local/reader';
+import { listAddresses, type BookFilter } from '@forestry/sync/addresses/book';
+import type { Local } from '@forestry/sync/records';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { List } from '@/components/ui/list';

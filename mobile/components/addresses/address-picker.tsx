@@ -1,4 +1,4 @@
-import { listAddresses } from '@forestry/sync/actions/address-book';
+import { listAddresses } from '@forestry/sync/addresses/book';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
@@ -11,7 +11,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { usePaged } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { addresses } from '@/locales/addresses';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { summaryOf } from './address-row';
 import { QuickAddress } from './quick-address';
 

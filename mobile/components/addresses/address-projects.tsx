@@ -1,4 +1,4 @@
-import { readAddressProjects } from '@forestry/sync/actions/address-links';
+import { readAddressProjects } from '@forestry/sync/addresses/links';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/row';

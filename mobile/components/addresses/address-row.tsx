@@ -1,7 +1,7 @@
 import type { Address } from '@forestry/core/addresses/address';
 import { phonesOf } from '@forestry/core/addresses/channels';
 import { dialString } from '@forestry/core/addresses/phone';
-import type { Local } from '@forestry/sync/local/reader';
+import type { Local } from '@forestry/sync/records';
 import type { ReactElement } from 'react';
 import { SyncMark } from '@/components/sync/sync-mark';
 import { IconButton } from '@/components/ui/button';

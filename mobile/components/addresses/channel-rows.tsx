@@ -6,10 +6,10 @@ import { IconButton } from '@/components/ui/button';
 import { Row } from '@/components/ui/row';
 import { attempt } from '@/hooks/use-action';
 import { useText } from '@/hooks/use-text';
-import { openInMapApp } from '@/lib/map-app';
+import { openInMapApp } from '@/lib/map/map-app';
 import { addresses, CHANNEL_LABELS } from '@/locales/addresses';
-import { common } from '@/locales/common';
-import type { Phrase, Translate } from '@/locales/phrase';
+import { common } from '@forestry/core/locales/common';
+import type { Phrase, Translate } from '@forestry/core/locales/phrase';
 import { call, copy, sendMail, sendText } from './reach';
 
 export function labelText(t: Translate, label: string): string {

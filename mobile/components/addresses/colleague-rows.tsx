@@ -1,5 +1,5 @@
 import type { Address } from '@forestry/core/addresses/address';
-import type { Local, Reader } from '@forestry/sync/local/reader';
+import type { Local, Reader } from '@forestry/sync/records';
 import { compareNames, foldName } from '@forestry/core/search/fold';
 import { useNavigation, StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';

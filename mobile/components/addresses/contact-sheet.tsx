@@ -1,4 +1,4 @@
-import { linkContact, unlinkContact, type Involvement, type Pair } from '@forestry/sync/actions/address-links';
+import { linkContact, unlinkContact, type Involvement, type Pair } from '@forestry/sync/addresses/links';
 import type { ReactElement } from 'react';
 import { TextField } from '@/components/form/fields';
 import { Form, useFormHandle } from '@/components/form/form';

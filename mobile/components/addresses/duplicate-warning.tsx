@@ -1,5 +1,5 @@
 import type { Comparable } from '@forestry/core/addresses/duplicates';
-import { findLookalikes } from '@forestry/sync/actions/address-book';
+import { findLookalikes } from '@forestry/sync/addresses/book';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Column } from '@/components/ui/layout';

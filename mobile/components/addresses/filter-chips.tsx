@@ -1,4 +1,4 @@
-import { readCategories, type BookFilter } from '@forestry/sync/actions/address-book';
+import { readCategories, type BookFilter } from '@forestry/sync/addresses/book';
 import type { ReactElement } from 'react';
 import { ChipBar } from '@/components/search/chip-bar';
 import { Chip } from '@/components/ui/chips';

@@ -1,4 +1,4 @@
-import type { Involvement, Pair } from '@forestry/sync/actions/address-links';
+import type { Involvement, Pair } from '@forestry/sync/addresses/links';
 import { Fragment, useState, type ReactElement } from 'react';
 import { Button, IconButton } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';

@@ -1,10 +1,10 @@
 import type { Kinds } from '@/components/records/kind';
 import { addresses } from '@/locales/addresses';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 
 const { kind, organisation, role, phone, morePhones, moreEmails, street, postcode, town, country } = addresses;
 
-export const addressKinds: Kinds = {
+export const addressKinds = {
   address: {
     label: addresses.address,
     fields: {
@@ -34,4 +34,4 @@ export const addressKinds: Kinds = {
     fields: { addressId: addresses.address, projectId: common.project, role },
     edit: (navigation, { addressId }) => navigation.navigate('Address', { id: addressId }),
   },
-};
+} satisfies Kinds;

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@forestry/core/calendar/zone';
-import { readUndoableMerge, undoMerge } from '@forestry/sync/actions/address-merge';
+import { readUndoableMerge, undoMerge } from '@forestry/sync/addresses/merge';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';

@@ -1,4 +1,4 @@
-import { readProjectContacts } from '@forestry/sync/actions/address-links';
+import { readProjectContacts } from '@forestry/sync/addresses/links';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/notice';

@@ -1,5 +1,5 @@
 import { openURL } from 'expo-linking';
-import { openInMapApp } from '@/lib/map-app';
+import { openInMapApp } from '@/lib/map/map-app';
 import { call, sendMail, sendText } from './reach';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));

@@ -1,14 +1,14 @@
 import type { Address } from '@forestry/core/addresses/address';
-import { dialString } from '@forestry/core/addresses/phone';
+import { callUrl, dialString } from '@forestry/core/addresses/phone';
 import { toVCard } from '@forestry/core/imports/vcard-export';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { currentText } from '@/hooks/use-text';
-import { shareFile } from '@/lib/share';
+import { shareFile } from '@/lib/files/share';
 import { addresses } from '@/locales/addresses';
 import { notify } from '@/stores/notices';
 
-export const call = (number: string): Promise<unknown> => openURL(`tel:${dialString(number)}`);
+export const call = (number: string): Promise<unknown> => openURL(callUrl(number));
 
 export const sendText = (number: string): Promise<unknown> => openURL(`sms:${dialString(number)}`);
 

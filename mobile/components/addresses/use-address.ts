@@ -1,5 +1,5 @@
-import { resolveAddress } from '@forestry/sync/actions/address-successors';
-import type { Local } from '@forestry/sync/local/reader';
+import { resolveAddress } from '@forestry/sync/addresses/successors';
+import type { Local } from '@forestry/sync/records';
 import { useLive } from '@/hooks/use-live';
 
 /** As `useRecord`, but an address that was merged away gives the one that it went into. */

@@ -4,7 +4,7 @@ import { Columns } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { attempt } from '@/hooks/use-action';
 import { useText } from '@/hooks/use-text';
-import type { PickedFile } from '@/lib/pick-files';
+import type { PickedFile } from '@/lib/files/pick-files';
 import { documents } from '@/locales/documents';
 import { useDrop } from './use-adding';
 

@@ -1,6 +1,6 @@
 import { isOwnerOrManager } from '@forestry/core/records/permissions';
 import type { EntityName, StoredRecord } from '@forestry/core/records/types';
-import type { ListedDocument } from '@forestry/sync/actions/document-list';
+import type { ListedDocument } from '@forestry/sync/documents/queries';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useAddress } from '@/components/addresses/use-address';
@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/text';
 import { useRemove } from '@/hooks/use-action';
 import { useRecord } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { documents } from '@/locales/documents';
 import { useMe } from '@/stores/session';
 import { ExpiryBadge } from './expiry-badge';

@@ -1,10 +1,10 @@
-import type { DocumentOrder } from '@forestry/sync/actions/document-list';
+import type { DocumentOrder } from '@forestry/sync/documents/queries';
 import type { ReactElement } from 'react';
 import { ChipBar } from '@/components/search/chip-bar';
 import { OptionChip } from '@/components/search/option-chip';
 import { Chip, type Option } from '@/components/ui/chips';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { documents } from '@/locales/documents';
 import { useTypeOptions } from './type-field';
 import type { DocumentLink } from './use-adding';

@@ -1,7 +1,7 @@
 import { documentTextId } from '@forestry/core/documents/document-text';
 import { excerptOf } from '@forestry/core/documents/excerpt';
 import { viewOf } from '@forestry/core/documents/file-type';
-import type { ListedDocument } from '@forestry/sync/actions/document-list';
+import type { ListedDocument } from '@forestry/sync/documents/queries';
 import { Fragment, type ReactElement } from 'react';
 import { RecordRow } from '@/components/records/record-row';
 import { Text } from '@/components/ui/text';

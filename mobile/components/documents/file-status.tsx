@@ -1,4 +1,4 @@
-import type { ListedDocument } from '@forestry/sync/actions/document-list';
+import type { ListedDocument } from '@forestry/sync/documents/queries';
 import type { ReactElement } from 'react';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Column, Inline } from '@/components/ui/layout';

@@ -1,12 +1,12 @@
 import type { DocumentFile } from '@forestry/core/documents/file-fields';
+import { findSizeProblem } from '@forestry/core/documents/file-size';
 import { mimeOf } from '@forestry/core/documents/file-type';
 import { isTurned } from '@forestry/core/documents/orientation';
 import { RuleError } from '@forestry/core/records/problem';
-import { LIMITS, MB } from '@forestry/core/wire/limits';
 import type { Engine } from '@forestry/sync/engine';
-import { readUri } from '@/lib/file-store';
-import { compressPhoto } from '@/lib/photos';
-import type { PickedFile } from '@/lib/pick-files';
+import { readUri } from '@/lib/files/file-store';
+import { compressPhoto } from '@/lib/files/photos';
+import type { PickedFile } from '@/lib/files/pick-files';
 
 /** The most that a phone can turn in memory. */
 const PHOTO_PIXELS = 16_000_000;
@@ -29,7 +29,9 @@ export async function storeFile(
 
 /** Copies a chosen file into the app. A turned photo is set upright, and an iPhone's HEIC becomes a JPEG. */
 export async function takeIn(engine: Engine, { uri, name, size, mimeType }: PickedFile): Promise<DocumentFile> {
-  if (size > LIMITS.fileBytes) throw new RuleError([{ code: 'file_too_large', max: LIMITS.fileBytes / MB }]);
+  // A picker may not know the size. An empty file is refused once it has been read.
+  const problem = size > 0 && findSizeProblem(size);
+  if (problem) throw new RuleError([problem]);
   const bytes = await readUri(uri);
   const converts = HEIC.test(name) || (mimeOf(bytes) === 'image/jpeg' && isTurned(bytes));
   // A picture that this device cannot decode is still filed, as it is.

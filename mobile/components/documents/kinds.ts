@@ -1,10 +1,10 @@
 import type { Kinds } from '@/components/records/kind';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { documents } from '@/locales/documents';
 
 const { permit, contract, plan, deliveryNote, safetySheet } = documents;
 
-export const documentKinds: Kinds = {
+export const documentKinds = {
   document: {
     label: documents.document,
     fields: {
@@ -29,4 +29,4 @@ export const documentKinds: Kinds = {
     fields: { documentId: documents.document, fileName: documents.file },
   },
   documentType: { label: documents.documentType, fields: { name: common.name } },
-};
+} satisfies Kinds;

@@ -7,6 +7,7 @@ import { useText } from '@/hooks/use-text';
 import { documents } from '@/locales/documents';
 import { AddButtons } from './add-buttons';
 import { DocumentRow } from './document-row';
+import { UnsavedDocuments } from './unsaved-documents';
 import { useAdding, type DocumentLink } from './use-adding';
 import { useDocuments } from './use-documents';
 
@@ -21,6 +22,7 @@ export function LinkedDocuments({ link, kind }: { link: DocumentLink; kind?: 'fi
   const reports = kind === 'acceptance';
   return (
     <Column>
+      {!reports && <UnsavedDocuments link={link} />}
       {rows?.slice(0, SHOWN).map((document) => (
         <DocumentRow
           key={document.id}

@@ -1,6 +1,6 @@
 import { startKeepingOffline } from '@forestry/sync/files/keep-offline';
 import { useEffect } from 'react';
-import { watchNetwork } from '@/lib/network';
+import { watchNetwork } from '@/lib/sync/network';
 import { useEngine } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 

@@ -10,10 +10,10 @@ import { Text } from '@/components/ui/text';
 import { attempt } from '@/hooks/use-action';
 import { useFileUri } from '@/hooks/use-file-uri';
 import { useText } from '@/hooks/use-text';
-import { compressPhoto, pickPhotos } from '@/lib/photos';
-import { common } from '@/locales/common';
+import { compressPhoto, pickPhotos } from '@/lib/files/photos';
+import { common } from '@forestry/core/locales/common';
 import { documents } from '@/locales/documents';
-import { photos } from '@/locales/photos';
+import { photos } from '@forestry/core/locales/photos';
 import { Complaint } from '@/locales/problems';
 import { useEngine } from '@/stores/session';
 
@@ -62,7 +62,7 @@ export function ScanSheet({ pages, onChange, onDone, onClose }: Props): ReactEle
   }
   const addFromLibrary = async (): Promise<void> => addAll(await pickPhotos(PAGES_A_PICK));
   async function finish(): Promise<void> {
-    const { pagesToPdf } = await import('@/lib/pdf-writers');
+    const { pagesToPdf } = await import('@/lib/print/pdf-writers');
     const loading = pages.map(async ({ key, quarterTurns }) => ({
       jpeg: await engine.device.fileStore.read(key),
       quarterTurns,
@@ -128,7 +128,12 @@ export function ScanSheet({ pages, onChange, onDone, onClose }: Props): ReactEle
                   disabled={n === pages.length}
                   onPress={() => swap(index, n)}
                 />
-                <IconButton icon="rotate-right" label={t(documents.turnPage, { n })} onPress={() => turn(index)} />
+                <IconButton
+                  repeats
+                  icon="rotate-right"
+                  label={t(documents.turnPage, { n })}
+                  onPress={() => turn(index)}
+                />
                 <IconButton
                   icon="delete"
                   color="danger"

@@ -1,7 +1,7 @@
 import type { DocumentFile } from '@forestry/core/documents/file-fields';
 import { sharedName } from '@forestry/core/documents/file-type';
 import type { Engine } from '@forestry/sync/engine';
-import { shareFile } from '@/lib/share';
+import { shareFile } from '@/lib/files/share';
 
 export type TitledFile = DocumentFile & { title: string };
 

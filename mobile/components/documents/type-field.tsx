@@ -13,9 +13,9 @@ import { Text } from '@/components/ui/text';
 import { useRemove } from '@/hooks/use-action';
 import { useRecords } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { documents } from '@/locales/documents';
-import type { Translate } from '@/locales/phrase';
+import type { Translate } from '@forestry/core/locales/phrase';
 import { useEngine, useIsManager } from '@/stores/session';
 
 export function typeName(t: Translate, type: string): string {

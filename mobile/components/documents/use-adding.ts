@@ -1,10 +1,10 @@
-import { projectOfLink } from '@forestry/sync/actions/linked-project';
+import { projectOfLink } from '@forestry/sync/projects/linked-project';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { create } from 'zustand';
 import { attempt } from '@/hooks/use-action';
-import { watchDrops } from '@/lib/drop';
-import { pickFiles, type PickedFile } from '@/lib/pick-files';
+import { watchDrops } from '@/lib/files/drop';
+import { pickFiles, type PickedFile } from '@/lib/files/pick-files';
 import { useEngine } from '@/stores/session';
 
 export type DocumentLink = {
@@ -29,8 +29,11 @@ export function useAdding(link: DocumentLink): {
   const navigation = useNavigation();
   const engine = useEngine();
   // Without its project, a task's or a stack's document would not download by itself.
-  const openForm = async (): Promise<void> =>
-    navigation.navigate('DocumentForm', { ...link, projectId: await projectOfLink(engine, link) });
+  // Each adding is a draft of its own, so that new files never take on an older draft's project or readers.
+  async function openForm(): Promise<void> {
+    const projectId = await projectOfLink(engine, link);
+    navigation.navigate('DocumentForm', { ...link, projectId, draft: engine.device.newId() });
+  }
   const take = (files: PickedFile[]): void => {
     if (files.length === 0) return;
     handToForm(files);

@@ -3,7 +3,7 @@ import {
   listDocuments,
   type DocumentQuery,
   type ListedDocument,
-} from '@forestry/sync/actions/document-list';
+} from '@forestry/sync/documents/queries';
 import { useLive } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 

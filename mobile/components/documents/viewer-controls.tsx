@@ -7,8 +7,8 @@ import { OptionSheet } from '@/components/ui/select';
 import { OUTLINE, SIZE } from '@/constants/tokens';
 import { useText } from '@/hooks/use-text';
 import { themedStyles } from '@/hooks/use-theme';
-import type { Command } from '@/lib/pdf-viewer/messages';
-import { common } from '@/locales/common';
+import type { Command } from '@/lib/viewer/page/messages';
+import { common } from '@forestry/core/locales/common';
 import { documents } from '@/locales/documents';
 
 const ZOOM_STEP = 1.5;
@@ -32,6 +32,7 @@ export function ViewerToolbar({ view, position, send }: Props): ReactElement {
       {pages > 1 && (
         <>
           <IconButton
+            repeats
             icon="chevron-left"
             label={t(documents.previousPage)}
             disabled={page === 1}
@@ -39,6 +40,7 @@ export function ViewerToolbar({ view, position, send }: Props): ReactElement {
           />
           <Button kind="quiet" label={`${page} / ${pages}`} onPress={() => setChoosing(true)} />
           <IconButton
+            repeats
             icon="chevron-right"
             label={t(documents.nextPage)}
             disabled={page === pages}
@@ -47,12 +49,14 @@ export function ViewerToolbar({ view, position, send }: Props): ReactElement {
         </>
       )}
       <IconButton
+        repeats
         icon="zoom-out"
         label={t(documents.zoomOut)}
         disabled={!position}
         onPress={() => send({ type: 'zoom', factor: 1 / ZOOM_STEP })}
       />
       <IconButton
+        repeats
         icon="zoom-in"
         label={t(documents.zoomIn)}
         disabled={!position}
@@ -60,6 +64,7 @@ export function ViewerToolbar({ view, position, send }: Props): ReactElement {
       />
       {view === 'pdf' && (
         <IconButton
+          repeats
           icon="rotate-right"
           label={t(documents.turn)}
           disabled={!position}

@@ -1,10 +1,10 @@
-import { callUrl } from '@forestry/core/projects/emergency-number';
+import { callUrl } from '@forestry/core/addresses/phone';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { useText } from '@/hooks/use-text';
-import { starterName } from '@/locales/starters';
+import { starterName } from '@forestry/core/locales/starters';
 import { useSettings } from '@/stores/settings';
 
 export function CallButtons(): ReactElement {

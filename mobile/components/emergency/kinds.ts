@@ -1,12 +1,12 @@
-import { rescuePointTitle } from '@forestry/core/projects/rescue-point';
+import { rescuePointTitle } from '@forestry/core/emergency/rescue-point';
 import type { Kinds } from '@/components/records/kind';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { emergency } from '@/locales/emergency';
-import { starterName } from '@/locales/starters';
+import { starterName } from '@forestry/core/locales/starters';
 
 const { code, accessNote, number } = emergency;
 
-export const emergencyKinds: Kinds = {
+export const emergencyKinds = {
   rescuePoint: {
     label: emergency.point,
     title: rescuePointTitle,
@@ -19,4 +19,4 @@ export const emergencyKinds: Kinds = {
     fields: { label: common.name, number },
     edit: (navigation, { id }) => navigation.navigate('EmergencyNumberForm', { id }),
   },
-};
+} satisfies Kinds;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Row, SectionHeading } from '@/components/ui/row';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { emergency } from '@/locales/emergency';
 import { useIsManager } from '@/stores/session';
 

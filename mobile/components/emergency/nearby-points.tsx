@@ -1,13 +1,13 @@
 import { nearestFirst, type Point } from '@forestry/core/places/distance';
 import { formatCoordinates } from '@forestry/core/places/lv95';
-import { rescuePointTitle } from '@forestry/core/projects/rescue-point';
+import { rescuePointTitle } from '@forestry/core/emergency/rescue-point';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/notice';
 import { Row, SectionHeading } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useFormat, useText } from '@/hooks/use-text';
-import type { Format } from '@/lib/format';
+import type { Format } from '@forestry/core/locales/format';
 import { emergency } from '@/locales/emergency';
 import { useSettings } from '@/stores/settings';
 

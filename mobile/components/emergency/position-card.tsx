@@ -5,8 +5,8 @@ import { Card } from '@/components/ui/card';
 import { Column, Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useFormat, useText } from '@/hooks/use-text';
-import { openAppSettings } from '@/lib/app-settings';
-import { common } from '@/locales/common';
+import { openAppSettings } from '@/lib/host/app-settings';
+import { common } from '@forestry/core/locales/common';
 import { emergency } from '@/locales/emergency';
 import type { Locating } from './use-position';
 

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { locate, type Position } from '@/lib/location';
+import { locate, type Position } from '@/lib/map/location';
 
 export interface Locating {
   /** The last position that was found. It stays while the next is looked for. */

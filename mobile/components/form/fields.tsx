@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/ui/button';
 import { Choice, Toggle, type Option } from '@/components/ui/chips';
 import { Input, Labelled, useBoxStyle, type InputProps } from '@/components/ui/input';
 import { Column, Inline } from '@/components/ui/layout';
 import { Select, type SelectProps } from '@/components/ui/select';
 import { useFormat, useText } from '@/hooks/use-text';
-import { DateInput } from '@/lib/date-input';
-import { common } from '@/locales/common';
-import { useField, useSubmit } from './form';
+import { DateInput } from '@/lib/input/date-input';
+import { common } from '@forestry/core/locales/common';
+import { input } from '@/locales/input';
+import { useField, useSubmit, useUnreadable } from './form';
 
 export interface FieldProps {
   name: string;
@@ -32,12 +33,14 @@ export function TextField({ name, hint, ...props }: FieldProps & InputProps): Re
   );
 }
 
+/** An `optional` choice is cleared by a tap on it. */
 export function ChoiceField<T>({
   name,
   label,
   hint,
   options,
-}: FieldProps & { options: readonly Option<T>[] }): ReactElement {
+  optional,
+}: FieldProps & { options: readonly Option<T>[]; optional?: boolean }): ReactElement {
   const { value, onChange, error } = useField<T>(name);
   return (
     <Labelled label={label} error={error} hint={hint}>
@@ -45,7 +48,7 @@ export function ChoiceField<T>({
         label={label}
         options={options}
         value={value}
-        onChange={(chosen) => onChange(chosen ?? null)}
+        onChange={(chosen) => onChange(optional && chosen === value ? null : (chosen ?? null))}
       />
     </Labelled>
   );
@@ -80,6 +83,18 @@ export function DateField({
   const t = useText();
   const format = useFormat();
   const { value = null, onChange, error } = useField<string>(name);
+  const [unreadable, setUnreadable] = useState(false);
+  useUnreadable(name, unreadable ? t(mode === 'date' ? input.noSuchDate : input.noSuchTime) : undefined);
+  function change(next: string | null): void {
+    setUnreadable(false);
+    onChange(next);
+  }
+  // A browser keeps a half-typed date in its box until the box is made anew.
+  const [clearings, setClearings] = useState(0);
+  function clear(): void {
+    change(null);
+    setClearings(clearings + 1);
+  }
   const shown = value && mode === 'date' ? format.date(value) : (value ?? '');
   const texts = { confirm: t(common.ok), cancel: t(common.cancel) };
   const style = useBoxStyle(!!error);
@@ -88,17 +103,19 @@ export function DateField({
       <Inline gap="xs">
         <Column grow>
           <DateInput
+            key={clearings}
             mode={mode}
             label={label}
-            value={value}
+            value={unreadable ? null : value}
             shown={shown}
-            onChange={onChange}
+            onChange={change}
+            onUnreadable={() => setUnreadable(true)}
             texts={texts}
             style={style}
           />
         </Column>
-        {optional && value ? (
-          <IconButton icon="close" label={t(common.clear, { name: label })} onPress={() => onChange(null)} />
+        {optional && (value || unreadable) ? (
+          <IconButton icon="close" label={t(common.clear, { name: label })} onPress={clear} />
         ) : null}
       </Inline>
     </Labelled>

@@ -11,8 +11,13 @@ import {
 } from 'react-hook-form';
 import { Notice } from '@/components/ui/notice';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { Complaint, explainError, explainProblem } from '@/locales/problems';
+
+interface Message {
+  field: string | undefined;
+  message: string;
+}
 
 export interface FormHandle<Values extends FieldValues> {
   methods: UseFormReturn<Values>;
@@ -20,9 +25,13 @@ export interface FormHandle<Values extends FieldValues> {
   submit(): Promise<void>;
   shownFields: Set<string>;
   awaited: Set<Promise<boolean>>;
+  /** The fields whose input cannot be read, each with what to say. Nothing is saved while there is one. */
+  unreadable: Map<string, string>;
+  /** Values that the app found by itself, such as a position. They are no part of a draft. */
+  prefilled: Map<string, unknown>;
 }
 
-const FormContext = createContext<Omit<FormHandle<FieldValues>, 'methods'> | undefined>(undefined);
+export const FormContext = createContext<FormHandle<FieldValues> | undefined>(undefined);
 
 /** The rules are not declared here: `onSubmit` throws what the record's declaration, or the server, has to say. */
 export function useFormHandle<Values extends FieldValues>(
@@ -33,13 +42,17 @@ export function useFormHandle<Values extends FieldValues>(
   const methods = useForm<FieldValues>({ defaultValues: initial });
   const [shownFields] = useState(() => new Set<string>());
   const [awaited] = useState(() => new Set<Promise<boolean>>());
+  const [unreadable] = useState(() => new Map<string, string>());
+  const [prefilled] = useState(() => new Map<string, unknown>());
   const busy = useRef(false);
 
-  function show(error: unknown): void {
-    const messages =
-      error instanceof RuleError
-        ? error.problems.map((problem) => ({ field: problem.field, message: explainProblem(t, problem) }))
-        : [{ field: error instanceof Complaint ? error.field : undefined, message: explainError(t, error) }];
+  function messagesOf(error: unknown): Message[] {
+    if (error instanceof RuleError)
+      return error.problems.map((problem) => ({ field: problem.field, message: explainProblem(t, problem) }));
+    return [{ field: error instanceof Complaint ? error.field : undefined, message: explainError(t, error) }];
+  }
+
+  function show(messages: Message[]): void {
     const unplaced = messages.find(({ field }) => !field || !shownFields.has(field));
     for (const { field, message } of messages.reverse())
       if (field) methods.setError(field, { message }, { shouldFocus: true });
@@ -52,10 +65,12 @@ export function useFormHandle<Values extends FieldValues>(
     methods.clearErrors();
     let complete = true;
     for (const work of awaited) complete = (await work) && complete;
-    if (complete) await onSubmit(methods.getValues() as Values, methods.reset).catch(show);
+    if (unreadable.size > 0) show([...unreadable].map(([field, message]) => ({ field, message })));
+    else if (complete)
+      await onSubmit(methods.getValues() as Values, methods.reset).catch((error) => show(messagesOf(error)));
     busy.current = false;
   }
-  return { methods: methods as UseFormReturn<Values>, submit, shownFields, awaited };
+  return { methods: methods as UseFormReturn<Values>, submit, shownFields, awaited, unreadable, prefilled };
 }
 
 export function Form<Values extends FieldValues>({
@@ -67,7 +82,7 @@ export function Form<Values extends FieldValues>({
 }): ReactElement {
   return (
     <FormProvider {...handle.methods}>
-      <FormContext value={handle}>{children}</FormContext>
+      <FormContext value={handle as FormHandle<FieldValues>}>{children}</FormContext>
     </FormProvider>
   );
 }
@@ -83,6 +98,24 @@ export function useSaveAfter(): (work: Promise<boolean>) => void {
   return (work) => {
     awaited?.add(work);
     void work.then(() => awaited?.delete(work));
+  };
+}
+
+/** While there is a `message`, Save is refused with it, so that unreadable input never counts as empty or as the old value. */
+export function useUnreadable(name: string, message: string | undefined): void {
+  const { unreadable } = use(FormContext)!;
+  useEffect(() => {
+    if (message) unreadable.set(name, message);
+    return () => void unreadable.delete(name);
+  }, [unreadable, name, message]);
+}
+
+/** Sets a value that the user did not ask for. A form that was only opened leaves no draft. */
+export function usePrefill(): (name: string, value: unknown) => void {
+  const { prefilled, methods } = use(FormContext)!;
+  return (name, value) => {
+    prefilled.set(name, value);
+    methods.setValue(name, value);
   };
 }
 

@@ -1,19 +1,20 @@
-import { readNumber } from '@forestry/core/numbers/typed-number';
+import { isAmbiguous, readNumber } from '@forestry/core/numbers/typed-number';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/ui/button';
 import { Input, Labelled, type InputProps } from '@/components/ui/input';
 import { Inline } from '@/components/ui/layout';
-import { useFormat } from '@/hooks/use-text';
+import { useFormat, useText } from '@/hooks/use-text';
 import { useTextScale } from '@/hooks/use-text-scale';
+import { input } from '@/locales/input';
 import type { FieldProps } from './fields';
-import { useField, useSubmit } from './form';
+import { useField, useSubmit, useUnreadable } from './form';
 
 /** A number, or the text as it was typed if it is none. The record's rules then refuse it at its field. */
 export type Typed = number | string | null;
 
-function read(text: string): Typed {
+function read(text: string, belowThousand?: boolean): Typed {
   const number = readNumber(text);
-  return Number.isNaN(number) ? text : number;
+  return Number.isNaN(number) || (isAmbiguous(text) && !belowThousand) ? text : number;
 }
 
 interface NumberInputProps extends Omit<InputProps, 'value' | 'onChange'> {
@@ -21,19 +22,25 @@ interface NumberInputProps extends Omit<InputProps, 'value' | 'onChange'> {
   onChange(value: Typed): void;
   /** The decimal keypad has no minus. */
   signed?: boolean;
+  /** It never reaches a thousand, so `1,250` can only have decimals. */
+  belowThousand?: boolean;
 }
 
-function NumberInput({ value = null, onChange, signed, ...props }: NumberInputProps): ReactElement {
+function NumberInput({ value = null, onChange, signed, belowThousand, ...props }: NumberInputProps): ReactElement {
   const separator = useFormat().number(0.5)[1]!;
   const submit = useSubmit();
   const [typed, setTyped] = useState('');
   // What is being typed stays as it is ("1,"), until the value is changed from outside.
-  const text = read(typed) === value ? typed : String(value ?? '').replace('.', separator);
+  const text = read(typed, belowThousand) === value ? typed : String(value ?? '').replace('.', separator);
+  function type(next: string): void {
+    setTyped(next);
+    onChange(read(next, belowThousand));
+  }
   return (
     <Input
       inputMode={signed ? 'text' : 'decimal'}
       value={text}
-      onChangeText={(next) => (setTyped(next), onChange(read(next)))}
+      onChangeText={type}
       onSubmitEditing={submit}
       selectTextOnFocus
       {...props}
@@ -47,6 +54,10 @@ export function NumberField({
   ...props
 }: FieldProps & Omit<NumberInputProps, 'value' | 'onChange'>): ReactElement {
   const { value, onChange, error, attach } = useField<Typed>(name);
+  const t = useText();
+  const ambiguous = typeof value === 'string' && isAmbiguous(value) ? value.trim() : undefined;
+  const readings = ambiguous && { whole: ambiguous.replace(/[.,]/, "'"), decimal: `${ambiguous}0` };
+  useUnreadable(name, readings && t(input.ambiguous, readings));
   return (
     <Labelled label={props.label} error={error} hint={hint}>
       <NumberInput ref={attach} value={value} onChange={onChange} invalid={!!error} {...props} />
@@ -79,11 +90,12 @@ export function NumberListField({ name, label, hint, itemLabel, addLabel, boxes,
             value={item}
             onChange={(next) => onChange(values.map((other, at) => (at === index ? next : other)))}
             invalid={!!error}
+            belowThousand
             style={{ width }}
             {...props}
           />
         ))}
-        <IconButton icon="add" label={addLabel} onPress={() => onChange([...values, null])} />
+        <IconButton repeats icon="add" label={addLabel} onPress={() => onChange([...values, null])} />
       </Inline>
     </Labelled>
   );

@@ -1,26 +1,26 @@
-import { pick } from '@forestry/core/records/parse';
 import type { EntityName, Input, RecordOf } from '@forestry/core/records/types';
-import { lastChoiceKey } from '@forestry/sync/local/kept';
-import type { Local } from '@forestry/sync/local/reader';
-import type { Writer } from '@forestry/sync/local/writer';
+import { catchUp, seenFor, type Draft, type DraftOptions } from '@forestry/sync/forms/drafts';
+import { rememberChoices } from '@forestry/sync/forms/last-choices';
+import type { Local, Reader, Writer } from '@forestry/sync/records';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { HistoryButton } from '@/components/records/history-button';
 import { FlagNotice } from '@/components/sync/flag-notice';
-import { Button, IconButton } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
+import { IconButton } from '@/components/ui/button';
 import { AbsentScreen, Screen } from '@/components/ui/screen';
 import { useLeave } from '@/components/ui/split';
 import { useRemove } from '@/hooks/use-action';
 import { useRecord } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { useEngine } from '@/stores/session';
+import { DraftNotice } from './draft-notice';
 import { Form, useFormHandle } from './form';
 import { SaveFooter } from './save-footer';
-import { useDraft, useDraftSaving, type Draft, type DraftOptions } from './use-draft';
+import { useDraft, useDraftSaving } from './use-draft';
 
 export interface RecordFormProps<E extends EntityName> extends DraftOptions<E> {
+  toValues?(record: RecordOf<E>, read: Reader): FieldValues | Promise<FieldValues>;
   title: string;
   /** The record's fields, if they are not simply the form's values. It may throw a `Complaint`. */
   toInput?(values: FieldValues, seen: RecordOf<E> | undefined): Input<E> | Promise<Input<E>>;
@@ -44,7 +44,7 @@ export function RecordForm<E extends EntityName>(props: RecordFormProps<E>): Rea
 }
 
 function OpenForm<E extends EntityName>(
-  props: RecordFormProps<E> & { draft: Draft<E>; discard(): Promise<void> },
+  props: RecordFormProps<E> & { draft: Draft<E>; discard(values: FieldValues): Promise<void> },
 ): ReactElement {
   const {
     entity,
@@ -68,22 +68,22 @@ function OpenForm<E extends EntityName>(
   const record = useRecord(entity, id) as Local<EntityName> | null | undefined;
   const [restored, setRestored] = useState(draft.restored);
 
-  const handle = useFormHandle(draft.values, async (values, reset) => {
-    const { seen } = draft;
-    const input = (await toInput?.(values, seen)) ?? (values as Input<E>);
+  const handle = useFormHandle(draft.values, async (typed, reset) => {
+    const { values, now } = await catchUp(engine, props, draft, typed);
+    const input = (await toInput?.(values, now)) ?? (values as Input<E>);
+    const seen = draft.seen && now && seenFor(input, draft.seen, now);
     const saved = await engine.write(async (writer) => {
       const written = id ? await writer.update(entity, id, input, { seen }) : await writer.create(entity, input);
       await alsoSave?.(writer, written, values);
       await writer.keep(draft.key, undefined);
-      for (const [field, value] of Object.entries(pick(values, id ? [] : remember)))
-        await writer.keep(lastChoiceKey(field), value);
+      if (!id) await rememberChoices(writer, entity, Object.fromEntries(remember.map((name) => [name, values[name]])));
       return written;
     });
     const next = onSaved ? onSaved(saved, values) : leave();
     if (next) reset(next);
     setRestored(false);
   });
-  useDraftSaving(draft, handle.methods);
+  useDraftSaving(draft, handle);
 
   async function onDelete(): Promise<void> {
     if (!(await remove(entity, id!))) return;
@@ -106,11 +106,7 @@ function OpenForm<E extends EntityName>(
         footer={<SaveFooter>{summary}</SaveFooter>}
       >
         {record && <FlagNotice entity={entity} record={record} />}
-        {restored && (
-          <Notice icon="history" text={t(common.draftRestored)}>
-            <Button kind="quiet" label={t(common.discard)} onPress={discard} />
-          </Notice>
-        )}
+        {restored && <DraftNotice onDiscard={discard} />}
         {children}
       </Screen>
     </Form>

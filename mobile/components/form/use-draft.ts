@@ -1,95 +1,60 @@
-import type { EntityName, RecordOf } from '@forestry/core/records/types';
-import type { Engine } from '@forestry/sync/engine';
-import { lastChoiceKey } from '@forestry/sync/local/kept';
-import type { Reader } from '@forestry/sync/local/reader';
-import { entityOf } from '@forestry/core/records/registry';
+import type { EntityName } from '@forestry/core/records/types';
+import { changesOf, draftKeyOf, openDraft, type Draft, type DraftOptions } from '@forestry/sync/forms/drafts';
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { attempt } from '@/hooks/use-action';
 import { useEngine } from '@/stores/session';
+import type { FormHandle } from './form';
 
-export interface DraftOptions<E extends EntityName> {
-  entity: E;
-  /** The record to edit. With none, the form makes a new one. */
-  id?: string;
-  /** A new record's first values. */
-  defaults?: FieldValues;
-  /** Tells the drafts of new records apart, such as by their wood list. */
-  scope?: string;
-  /** Fields in which a new record starts with what was chosen last. */
-  remember?: readonly string[];
-  /** The form's values, if they are not simply the record's fields. */
-  toValues?(record: RecordOf<E>, read: Reader): FieldValues | Promise<FieldValues>;
-}
+const fileKeyOf = (item: FieldValues | null): unknown => item?.fileKey ?? item?.remoteKey ?? item?.key;
 
-export interface Draft<E extends EntityName> {
-  key: string;
-  values: FieldValues;
-  /** The record as it was when the editing began. */
-  seen: RecordOf<E> | undefined;
-  /** The values were left unsaved earlier. */
-  restored: boolean;
-}
-
-async function lastChoices(engine: Engine, entity: EntityName, fields: readonly string[]): Promise<FieldValues> {
-  const values: FieldValues = {};
-  for (const field of fields) {
-    const value = await engine.kept<string>(lastChoiceKey(field));
-    const type = entityOf(entity).refs?.[field]?.to[0];
-    const target = value && type ? ((await engine.get(type, value)) as FieldValues | undefined) : undefined;
-    const usable = !type || (target && !target.deleted && target.status !== 'closed' && target.active !== false);
-    if (value && usable) values[field] = value;
+/** The files, scanned pages and photos that came since the form opened. They are no part of the old draft. */
+function filesAddedTo(opened: FieldValues, values: FieldValues): FieldValues {
+  const added: FieldValues = {};
+  for (const [field, items] of Object.entries(values)) {
+    if (!Array.isArray(items)) continue;
+    const earlier = new Set((opened[field] ?? []).map(fileKeyOf));
+    const fresh = items.filter((item) => fileKeyOf(item) && !earlier.has(fileKeyOf(item)));
+    if (fresh.length > 0) added[field] = fresh;
   }
-  return values;
-}
-
-async function load<E extends EntityName>(
-  engine: Engine,
-  key: string,
-  options: DraftOptions<E>,
-): Promise<Draft<E> | null> {
-  const { entity, id, defaults = {}, remember = [], toValues } = options;
-  const kept = await engine.kept<Pick<Draft<E>, 'values' | 'seen'>>(key);
-  if (kept) return { ...kept, key, restored: true };
-  if (!id) {
-    const given = Object.fromEntries(Object.entries(defaults).filter(([, value]) => value !== undefined));
-    return {
-      key,
-      values: { ...(await lastChoices(engine, entity, remember)), ...given },
-      seen: undefined,
-      restored: false,
-    };
-  }
-  const seen = await engine.get(entity, id);
-  if (!seen || seen.deleted) return null;
-  return { key, values: (await toValues?.(seen, engine)) ?? seen, seen, restored: false };
+  return added;
 }
 
 /** What a form starts with: `undefined` while it loads, and `null` if its record is gone. */
 export function useDraft<E extends EntityName>(
   options: DraftOptions<E>,
-): { draft: Draft<E> | null | undefined; discard(): Promise<void> } {
+): { draft: Draft<E> | null | undefined; discard(values: FieldValues): Promise<void> } {
   const engine = useEngine();
-  const key = `draft:${options.entity}:${options.id ?? `new:${options.scope ?? ''}`}`;
+  const key = draftKeyOf(options as DraftOptions<EntityName>);
   const [draft, setDraft] = useState<Draft<E> | null>();
-  const open = async (): Promise<void> => setDraft(await load(engine, key, options));
-  const onKey = useEffectEvent(open);
-  useEffect(() => void attempt(() => onKey()), [key]);
-  return {
-    draft: draft && draft.key !== key ? undefined : draft,
-    discard: () => engine.keep(key, undefined).then(open),
-  };
+  const open = useEffectEvent(async () => setDraft(await openDraft(engine, options)));
+  useEffect(() => void attempt(() => open()), [key]);
+
+  async function discard(current: FieldValues): Promise<void> {
+    const added = filesAddedTo(draft?.values ?? {}, current);
+    await engine.keep(key, undefined);
+    const fresh = await openDraft(engine, options);
+    const values = { ...fresh?.values, ...added };
+    if (fresh && Object.keys(added).length > 0) await engine.keep(key, { values, seen: fresh.seen });
+    setDraft(fresh && { ...fresh, values });
+  }
+  return { draft: draft && draft.key !== key ? undefined : draft, discard };
 }
 
-/** Stores the form after each change that the user makes, so that it survives a phone call or a killed app. */
-export function useDraftSaving<E extends EntityName>({ key, seen }: Draft<E>, { subscribe }: UseFormReturn): void {
+/** Stores what the user has changed, so that it survives a phone call or a killed app. */
+export function useDraftSaving<E extends EntityName>(
+  { key, seen, base }: Draft<E>,
+  { methods: { subscribe }, prefilled }: FormHandle<FieldValues>,
+): void {
   const engine = useEngine();
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values, type }) => void (type === 'change' && attempt(() => engine.keep(key, { values, seen }))),
-      }),
-    [engine, key, seen, subscribe],
-  );
+  useEffect(() => {
+    function keep(values: FieldValues): Promise<void> {
+      const changes = changesOf(values, { ...base, ...Object.fromEntries(prefilled) });
+      return engine.keep(key, { values: changes, seen });
+    }
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values, type }) => void (type === 'change' && attempt(() => keep(values))),
+    });
+  }, [engine, key, seen, base, prefilled, subscribe]);
 }

@@ -3,7 +3,7 @@ import { postalLines } from '@forestry/core/addresses/channels';
 import type { Entry } from '@forestry/core/imports/subject';
 import type { Task } from '@forestry/core/tasks/task';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
@@ -11,6 +11,7 @@ import { SIZE, SPACE } from '@/constants/tokens';
 import { useFormat, useText } from '@/hooks/use-text';
 import { columnNames, imports } from '@/locales/imports';
 import { placeText } from './wording';
+import { Tap } from '@/components/ui/tap';
 
 interface Props {
   entry: Entry;
@@ -43,7 +44,7 @@ export function EntryRow({ entry, withLine, chosen, toggle }: Props): ReactEleme
       ]}
       before={
         chosen !== undefined && (
-          <Pressable
+          <Tap
             role="checkbox"
             aria-checked={chosen}
             aria-label={t(imports.take, { name: entry.title })}
@@ -51,7 +52,7 @@ export function EntryRow({ entry, withLine, chosen, toggle }: Props): ReactEleme
             style={({ pressed }) => [styles.box, pressed && styles.pressed]}
           >
             <Icon name={chosen ? 'check-box' : 'check-box-outline-blank'} color="primary" />
-          </Pressable>
+          </Tap>
         )
       }
     >

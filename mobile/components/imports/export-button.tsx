@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useText } from '@/hooks/use-text';
-import { shareFile } from '@/lib/share';
+import { shareFile } from '@/lib/files/share';
 import { imports } from '@/locales/imports';
 import { useEngine, useTimeZone } from '@/stores/session';
 import { addressFile, taskFile, type ExportFormat } from './export-files';

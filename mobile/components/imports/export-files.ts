@@ -3,9 +3,9 @@ import type { Address } from '@forestry/core/addresses/address';
 import type { Step } from '@forestry/core/imports/tasks/draft';
 import type { ExportedTask } from '@forestry/core/imports/tasks/task-export';
 import type { Task } from '@forestry/core/tasks/task';
-import type { Reader } from '@forestry/sync/local/reader';
+import type { Reader } from '@forestry/sync/records';
 import { columnNames } from '@/locales/imports';
-import type { Translate } from '@/locales/phrase';
+import type { Translate } from '@forestry/core/locales/phrase';
 
 export type ExportFormat = 'own' | 'csv';
 export type ExportFile = [extension: string, mimeType: string, text: string];

@@ -1,6 +1,5 @@
 import type { ImportEntity } from '@forestry/core/imports/subject';
-import { receiptKey, type ImportReceipt } from '@forestry/sync/actions/import';
-import { readKept } from '@forestry/sync/local/kept';
+import { receiptKey, type ImportReceipt } from '@forestry/sync/imports/commands';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card, Figure } from '@/components/ui/card';
@@ -13,7 +12,7 @@ import { imports } from '@/locales/imports';
 export function LastImport({ entity, undo }: { entity: ImportEntity; undo(): Promise<void> }): ReactElement | null {
   const t = useText();
   const format = useFormat();
-  const receipt = useLive([entity], (read) => readKept<ImportReceipt>(read.sql, receiptKey(entity)), ['kept']);
+  const receipt = useLive([entity], (read) => read.kept<ImportReceipt>(receiptKey(entity)), ['kept']);
   if (!receipt) return null;
   const { name, at, created, completed } = receipt;
   return (

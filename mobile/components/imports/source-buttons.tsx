@@ -4,10 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useText } from '@/hooks/use-text';
-import { openAppSettings } from '@/lib/app-settings';
-import { readContacts } from '@/lib/contacts';
-import { pickImport } from '@/lib/pick-import';
-import { common } from '@/locales/common';
+import { openAppSettings } from '@/lib/host/app-settings';
+import { readContacts } from '@/lib/contacts/contacts';
+import { pickImport } from '@/lib/files/pick-import';
+import { common } from '@forestry/core/locales/common';
 import { imports } from '@/locales/imports';
 import type { Source } from './use-import';
 

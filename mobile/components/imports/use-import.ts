@@ -1,9 +1,9 @@
 import type { ImportFile } from '@forestry/core/imports/file';
 import { checkSize } from '@forestry/core/imports/remarks';
 import type { Entry, ImportEntity, Plan } from '@forestry/core/imports/subject';
-import { firmOn, runImport, undoImport } from '@forestry/sync/actions/import';
+import { firmOn, runImport, undoImport } from '@forestry/sync/imports/commands';
 import { useState } from 'react';
-import type { PickedImport } from '@/lib/pick-import';
+import type { PickedImport } from '@/lib/files/pick-import';
 import { useEngine, useTimeZone } from '@/stores/session';
 
 export interface Source extends PickedImport {

@@ -1,9 +1,9 @@
 import { ImportFailure, MAX_COLUMNS, MAX_PIECES, type Place, type Remark } from '@forestry/core/imports/remarks';
 import { LIMITS, MB } from '@forestry/core/wire/limits';
-import type { Format } from '@/lib/format';
+import type { Format } from '@forestry/core/locales/format';
 import { importFailures, importRemarks } from '@/locales/import-remarks';
 import { imports } from '@/locales/imports';
-import type { Translate } from '@/locales/phrase';
+import type { Translate } from '@forestry/core/locales/phrase';
 import { explainError } from '@/locales/problems';
 
 export function explainFailure(t: Translate, format: Format, error: unknown): string {

@@ -1,5 +1,5 @@
 import { formatCoordinates } from '@forestry/core/places/lv95';
-import type { Local } from '@forestry/sync/local/reader';
+import type { Local } from '@forestry/sync/records';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RecordRow } from '@/components/records/record-row';

@@ -1,6 +1,6 @@
 import { nearestFirst, type Point } from '@forestry/core/places/distance';
 import { formatCoordinates } from '@forestry/core/places/lv95';
-import { rescuePointTitle, type RescuePoint } from '@forestry/core/projects/rescue-point';
+import { rescuePointTitle, type RescuePoint } from '@forestry/core/emergency/rescue-point';
 import type { Site } from '@forestry/core/projects/site';
 import type { MapTiles } from '@forestry/core/wire/messages';
 import { useNavigation } from '@react-navigation/native';
@@ -13,9 +13,9 @@ import { OUTLINE, RADIUS, SPACE } from '@/constants/tokens';
 import { useRecords } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { themedStyles } from '@/hooks/use-theme';
-import { areaAround, type MapHandle, type MapMarker, type MapViewProps } from '@/lib/map-scene';
+import { areaAround, type MapHandle, type MapMarker, type MapViewProps } from '@/lib/map/map-scene';
 import { map as text } from '@/locales/map';
-import { timber } from '@/locales/timber';
+import { timber } from '@forestry/core/locales/timber';
 import { notify } from '@/stores/notices';
 import { useOwnPosition } from './use-own-position';
 
@@ -60,8 +60,8 @@ export function SiteMap({ MapView, tiles, projectId, sites }: Props): ReactEleme
       <Column grow>
         <MapView ref={map} tiles={tiles} start={start} markers={markers} onLongPress={addSite} />
         <Column style={styles.controls}>
-          <IconButton icon="add" label={t(text.zoomIn)} onPress={() => map.current?.zoomBy(1)} />
-          <IconButton icon="remove" label={t(text.zoomOut)} onPress={() => map.current?.zoomBy(-1)} />
+          <IconButton repeats icon="add" label={t(text.zoomIn)} onPress={() => map.current?.zoomBy(1)} />
+          <IconButton repeats icon="remove" label={t(text.zoomOut)} onPress={() => map.current?.zoomBy(-1)} />
           <IconButton icon="my-location" label={t(text.toMe)} onPress={toMe} />
         </Column>
       </Column>

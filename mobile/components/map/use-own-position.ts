@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { locate, type Position } from '@/lib/location';
+import { locate, type Position } from '@/lib/map/location';
 
 const RENEW_MS = 10_000;
 

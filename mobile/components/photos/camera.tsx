@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { useText } from '@/hooks/use-text';
-import { openAppSettings } from '@/lib/app-settings';
-import { common } from '@/locales/common';
-import { photos } from '@/locales/photos';
+import { openAppSettings } from '@/lib/host/app-settings';
+import { common } from '@forestry/core/locales/common';
+import { photos } from '@forestry/core/locales/photos';
 
 interface CameraProps extends CameraViewProps {
   ref?: Ref<CameraView>;

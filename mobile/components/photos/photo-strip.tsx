@@ -1,7 +1,7 @@
 import { toInstant } from '@forestry/core/calendar/zone';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Thumbnail } from '@/components/documents/thumbnail';
 import { useSaveAfter } from '@/components/form/form';
 import { Button } from '@/components/ui/button';
@@ -11,12 +11,13 @@ import { Sheet } from '@/components/ui/sheet';
 import { attempt } from '@/hooks/use-action';
 import { useFileUri } from '@/hooks/use-file-uri';
 import { useText } from '@/hooks/use-text';
-import { compressPhoto, pickPhotos } from '@/lib/photos';
-import { common } from '@/locales/common';
-import { photos as text } from '@/locales/photos';
+import { compressPhoto, pickPhotos } from '@/lib/files/photos';
+import { common } from '@forestry/core/locales/common';
+import { photos as text } from '@forestry/core/locales/photos';
 import { Complaint } from '@/locales/problems';
 import { useEngine } from '@/stores/session';
 import { CameraSheet } from './camera';
+import { Tap } from '@/components/ui/tap';
 
 export interface Shot {
   /** Its photo record, once there is one. */
@@ -107,9 +108,9 @@ export function PhotoStrip({ shots, max, onAdd, onRemove }: Props): ReactElement
 function SmallPhoto({ shot, label, onPress }: { shot: Shot; label: string; onPress(): void }): ReactElement {
   const uri = useFileUri(shot.remoteKey);
   return (
-    <Pressable role="button" aria-label={label} onPress={onPress} style={({ pressed }) => pressed && styles.pressed}>
+    <Tap role="button" aria-label={label} onPress={onPress} style={({ pressed }) => pressed && styles.pressed}>
       <Thumbnail uri={uri} icon={uri === null ? 'cloud-download' : 'image'} size={styles.small} />
-    </Pressable>
+    </Tap>
   );
 }
 

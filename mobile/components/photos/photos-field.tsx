@@ -1,4 +1,4 @@
-import type { Writer } from '@forestry/sync/local/writer';
+import type { Writer } from '@forestry/sync/records';
 import type { ReactElement } from 'react';
 import { useFormContext, type FieldValues } from 'react-hook-form';
 import { useField } from '@/components/form/form';
@@ -6,7 +6,7 @@ import { Labelled } from '@/components/ui/input';
 import { useRemove } from '@/hooks/use-action';
 import { useRecords } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { photos } from '@/locales/photos';
+import { photos } from '@forestry/core/locales/photos';
 import { PhotoStrip, type Shot } from './photo-strip';
 
 const NEW_PHOTOS = 'newPhotos';

@@ -1,11 +1,11 @@
 import type { Kinds } from '@/components/records/kind';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { map } from '@/locales/map';
 import { projects } from '@/locales/projects';
 
 const { startDate, endDate, outputTarget, outputUnit, budget, m3, h, piece, active, closed } = projects;
 
-export const projectKinds: Kinds = {
+export const projectKinds = {
   project: {
     label: common.project,
     fields: {
@@ -33,4 +33,4 @@ export const projectKinds: Kinds = {
     },
     edit: (navigation, { id }) => navigation.navigate('SiteForm', { id }),
   },
-};
+} satisfies Kinds;

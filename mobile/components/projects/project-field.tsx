@@ -1,12 +1,11 @@
-import type { Filter } from '@forestry/sync/local/query';
-import type { Reader } from '@forestry/sync/local/reader';
+import type { Filter, Reader } from '@forestry/sync/records';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { SelectField } from '@/components/form/fields';
 import type { Option } from '@/components/ui/chips';
 import { useLive } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { projects as text } from '@/locales/projects';
 
 async function readOptions(read: Reader, where: Filter<'project'>['where']): Promise<Option[]> {

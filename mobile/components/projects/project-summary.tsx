@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@forestry/core/calendar/zone';
 import { sumHundredths } from '@forestry/core/numbers/decimal';
 import type { Project } from '@forestry/core/projects/project';
-import { readProjectWork } from '@forestry/sync/actions/project-work';
+import { readProjectWork } from '@forestry/sync/projects/work';
 import type { ReactElement } from 'react';
 import { readProjectVolume } from '@/components/timber/totals';
 import { Badge } from '@/components/ui/badge';

@@ -1,16 +1,16 @@
 import { date, instant } from '@forestry/core/records/fields';
 import { findEntity } from '@forestry/core/records/registry';
 import type { StoredRecord } from '@forestry/core/records/types';
-import type { Reader } from '@forestry/sync/local/reader';
+import type { Reader } from '@forestry/sync/records';
 import type { ReactElement } from 'react';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useLive } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
-import { starterName } from '@/locales/starters';
+import { common } from '@forestry/core/locales/common';
+import { starterName } from '@forestry/core/locales/starters';
 import { sync } from '@/locales/sync';
-import type { Wording } from './kind';
+import type { Wording } from '@forestry/core/locales/wording';
 import { describeRecord, kindOf } from './kinds';
 
 function plainText(entity: string, value: unknown, wording: Wording): string {

@@ -1,14 +1,9 @@
 import type { EntityName, RecordOf } from '@forestry/core/records/types';
 import type { NavigationProp } from '@react-navigation/native';
-import type { Format } from '@/lib/format';
-import type { Phrase, Translate } from '@/locales/phrase';
+import type { Phrase } from '@forestry/core/locales/phrase';
+import type { Wording } from '@forestry/core/locales/wording';
 
 export type Navigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
-
-export interface Wording {
-  t: Translate;
-  format: Format;
-}
 
 /** How a record type reads wherever records of any type are shown: the Sync screen, the conflict sheet, the trash. */
 export interface Kind<R> {

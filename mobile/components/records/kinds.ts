@@ -1,15 +1,22 @@
-import type { StoredRecord } from '@forestry/core/records/types';
+import type { EntityName, StoredRecord } from '@forestry/core/records/types';
 import { addressKinds } from '@/components/addresses/kinds';
 import { documentKinds } from '@/components/documents/kinds';
 import { emergencyKinds } from '@/components/emergency/kinds';
+import { peopleKinds } from '@/components/people/kinds';
 import { projectKinds } from '@/components/projects/kinds';
 import { taskKinds } from '@/components/tasks/kinds';
 import { timberKinds } from '@/components/timber/kinds';
 import { timeKinds } from '@/components/time/kinds';
-import { photos } from '@/locales/photos';
-import type { Kind, Kinds, Wording } from './kind';
+import { photos } from '@forestry/core/locales/photos';
+import type { Kind, Kinds } from './kind';
+import type { Wording } from '@forestry/core/locales/wording';
 
-const KINDS: Kinds = {
+/** Types that no user writes, and that so never stand in the queue, a conflict or the trash. */
+type Unseen = 'company' | 'conflict' | 'documentText' | 'projectTotal' | 'refusedWork';
+
+/** A type that lacks its labels fails the type check here. */
+const KINDS: Required<Pick<Kinds, Exclude<EntityName, Unseen>>> = {
+  ...peopleKinds,
   ...timeKinds,
   ...timberKinds,
   ...projectKinds,

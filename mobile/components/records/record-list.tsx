@@ -1,5 +1,5 @@
 import type { EntityName } from '@forestry/core/records/types';
-import type { SyncState } from '@forestry/sync/local/reader';
+import type { SyncState } from '@forestry/sync/records';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { List } from '@/components/ui/list';

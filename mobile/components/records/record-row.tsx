@@ -1,5 +1,5 @@
 import type { EntityName } from '@forestry/core/records/types';
-import type { SyncState } from '@forestry/sync/local/reader';
+import type { SyncState } from '@forestry/sync/records';
 import type { ReactElement, ReactNode } from 'react';
 import { SyncMark } from '@/components/sync/sync-mark';
 import { Inline } from '@/components/ui/layout';
@@ -22,7 +22,7 @@ export function RecordRow({
   children,
   ...row
 }: Props): ReactElement {
-  const mark = <SyncMark state={syncState} />;
+  const mark = syncState !== 'synced' && <SyncMark state={syncState} />;
   return (
     <Row
       {...row}

@@ -6,10 +6,12 @@ import { Select } from '@/components/ui/select';
 import { useLive, useRecords } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { useFormat, useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
-import { reports } from '@/locales/reports';
+import { common } from '@forestry/core/locales/common';
+import { reports } from '@forestry/core/locales/reports';
 import { useIsManager, useMe } from '@/stores/session';
-import { monthSheet } from './month-sheet';
+import { monthSheet } from '@forestry/core/reports/month-sheet';
+import { readPayrollMonth } from '@forestry/sync/reports/payroll-month';
+import { readNamed } from '@forestry/sync/reports/queries';
 import { ReportView } from './report-view';
 
 /** A worker sees their own month, and a manager anyone's. */
@@ -26,7 +28,10 @@ export function MonthReport({ tabs }: { tabs: ReactNode }): ReactElement {
   const key = JSON.stringify([userId, yearMonth, today, format.locale]);
   const loaded = useLive(
     [key],
-    async (read) => ({ key, report: await monthSheet(read, { t, format }, { userId, yearMonth, today }) }),
+    async (read) => {
+      const month = await readPayrollMonth(read, userId, yearMonth, today);
+      return { key, report: monthSheet({ t, format }, month, await readNamed(read)) };
+    },
     ['outbox'],
   );
   return (

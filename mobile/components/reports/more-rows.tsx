@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/row';
 import { useText } from '@/hooks/use-text';
-import { reports } from '@/locales/reports';
+import { reports } from '@forestry/core/locales/reports';
 
 export function ReportMoreRows(): ReactElement {
   const t = useText();

@@ -1,7 +1,7 @@
-import { plusMonths , yearOf } from '@forestry/core/calendar/dates';
+import { plusMonths, yearOf } from '@forestry/core/calendar/dates';
 import { isDate } from '@forestry/core/records/fields';
 import { monthPeriod, yearPeriod } from '@forestry/core/time/periods';
-import type { Scope } from '@forestry/sync/actions/reports';
+import { readHours, readNamed, readVolumes } from '@forestry/sync/reports/queries';
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DateField, SelectField } from '@/components/form/fields';
@@ -13,15 +13,14 @@ import { Notice } from '@/components/ui/notice';
 import { useLive } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { useFormat, useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
-import { reports } from '@/locales/reports';
+import { common } from '@forestry/core/locales/common';
+import { reports } from '@forestry/core/locales/reports';
 import { useMe } from '@/stores/session';
-import { hoursReport, volumeReport } from './period-reports';
+import { hoursReport, volumeReport, type Scope } from '@forestry/core/reports/period-reports';
 import { ReportView } from './report-view';
 
 type Filter = Omit<Scope, 'timeZone'>;
 
-const REPORTS = { hours: hoursReport, volume: volumeReport };
 const PRESETS = ['thisMonth', 'lastMonth', 'thisYear', 'allTime'] as const;
 
 function presetsOn(today: string): Record<(typeof PRESETS)[number], readonly [string | null, string | null]> {
@@ -39,7 +38,7 @@ const isUsable = ({ from, to }: Filter): boolean =>
   [from, to].every((day) => !day || isDate(day)) && !(from && to && to < from);
 
 /** Hours or volume, for a period and optionally one project. The choice stays when the kind changes. */
-export function PeriodReport({ kind, tabs }: { kind: keyof typeof REPORTS; tabs: ReactNode }): ReactElement {
+export function PeriodReport({ kind, tabs }: { kind: 'hours' | 'volume'; tabs: ReactNode }): ReactElement {
   const t = useText();
   const format = useFormat();
   const me = useMe();
@@ -51,8 +50,15 @@ export function PeriodReport({ kind, tabs }: { kind: keyof typeof REPORTS; tabs:
   const key = JSON.stringify([kind, filter, me.role, format.locale]);
   const loaded = useLive(
     [key],
-    async (read) =>
-      usable && { key, report: await REPORTS[kind](read, { t, format }, { ...filter, timeZone: format.timeZone }, me) },
+    async (read) => {
+      if (!usable) return undefined;
+      const [scope, named] = [{ ...filter, timeZone: format.timeZone }, await readNamed(read)];
+      const report =
+        kind === 'hours'
+          ? hoursReport({ t, format }, scope, await readHours(read, me, scope), named, me)
+          : volumeReport({ t, format }, scope, await readVolumes(read, scope), named);
+      return { key, report };
+    },
     ['timeEntry', 'outbox', 'logStack', 'stem'],
   );
 

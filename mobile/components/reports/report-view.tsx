@@ -7,9 +7,9 @@ import { EmptyState } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useText } from '@/hooks/use-text';
-import { printReport } from '@/lib/print-report';
-import { shareFile } from '@/lib/share';
-import { reports } from '@/locales/reports';
+import { printReport } from '@/lib/print/print-report';
+import { shareFile } from '@/lib/files/share';
+import { reports } from '@forestry/core/locales/reports';
 import { useSession } from '@/stores/session';
 import { linesOf, TableRow } from './report-table';
 

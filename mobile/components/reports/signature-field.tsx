@@ -12,9 +12,9 @@ import { OUTLINE, RADIUS } from '@/constants/tokens';
 import { useFileUri } from '@/hooks/use-file-uri';
 import { useText } from '@/hooks/use-text';
 import { themedStyles } from '@/hooks/use-theme';
-import { SignaturePad } from '@/lib/signature-pad';
-import { common } from '@/locales/common';
-import { reports } from '@/locales/reports';
+import { SignaturePad } from '@/lib/input/signature-pad';
+import { common } from '@forestry/core/locales/common';
+import { reports } from '@forestry/core/locales/reports';
 import { useEngine } from '@/stores/session';
 
 /** Its value is the key of a PNG among the device's files. */

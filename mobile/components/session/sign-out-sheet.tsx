@@ -1,4 +1,4 @@
-import { readUnsaved } from '@forestry/sync/actions/unsaved';
+import { readUnsaved } from '@forestry/sync/queue/unsaved';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';

@@ -1,6 +1,6 @@
 import type { ConflictSide } from '@forestry/core/merge/conflict';
 import { sameValue } from '@forestry/core/records/parse';
-import { keepWinner, restoreLoser, type OpenConflict } from '@forestry/sync/actions/settle';
+import { keepWinner, restoreLoser, type OpenConflict } from '@forestry/sync/queue/settle';
 import type { ReactElement, ReactNode } from 'react';
 import { FieldValues } from '@/components/records/field-values';
 import { Badge } from '@/components/ui/badge';
@@ -10,7 +10,7 @@ import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useRecord } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { explainProblem } from '@/locales/problems';
 import { sync } from '@/locales/sync';
 import { useEngine } from '@/stores/session';

@@ -1,4 +1,4 @@
-import { readBytesLeft } from '@forestry/sync/actions/queue';
+import { readBytesLeft } from '@forestry/sync/queue/queries';
 import type { ReactElement } from 'react';
 import { RescueButton } from '@/components/session/rescue-button';
 import { Button } from '@/components/ui/button';
@@ -10,7 +10,7 @@ import { ProgressBar } from '@/components/ui/progress';
 import { Text } from '@/components/ui/text';
 import { useLive, useOutboxCounts } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
-import { reloadApp } from '@/lib/host';
+import { reloadApp } from '@/lib/host/host';
 import { explainError } from '@/locales/problems';
 import { sync } from '@/locales/sync';
 import { useSession } from '@/stores/session';

@@ -1,5 +1,5 @@
 import type { EntityName } from '@forestry/core/records/types';
-import type { SyncState } from '@forestry/sync/local/reader';
+import type { SyncState } from '@forestry/sync/records';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { useText } from '@/hooks/use-text';

@@ -1,5 +1,5 @@
 import type { RecordRef, StoredRecord } from '@forestry/core/records/types';
-import { flagsOf } from '@forestry/sync/actions/settle';
+import { flagsOf } from '@forestry/sync/queue/settle';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { describeRecord, kindOf } from '@/components/records/kinds';
@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useLive } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { showFlags, useOverlays } from '@/stores/notices';
 import { useMe } from '@/stores/session';
 import { ConflictChoice } from './conflict-choice';

@@ -1,6 +1,6 @@
 import type { EntityName } from '@forestry/core/records/types';
-import { listNewHomes, moveLateWork, saveAsNew } from '@forestry/sync/actions/late-work';
-import type { Queued } from '@forestry/sync/actions/settle';
+import { listNewHomes, moveLateWork, saveAsNew } from '@forestry/sync/queue/late-work';
+import type { Queued } from '@forestry/sync/queue/settle';
 import { useState, type ReactElement } from 'react';
 import { describeRecord } from '@/components/records/kinds';
 import { Button } from '@/components/ui/button';

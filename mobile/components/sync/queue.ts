@@ -1,6 +1,6 @@
-import { readQueue, type Queue } from '@forestry/sync/actions/queue';
+import { readQueue, type Queue } from '@forestry/sync/queue/queries';
 import type { Engine } from '@forestry/sync/engine';
-import type { Phrase } from '@/locales/phrase';
+import type { Phrase } from '@forestry/core/locales/phrase';
 import { sync } from '@/locales/sync';
 
 /** A line of the Sync screen. */

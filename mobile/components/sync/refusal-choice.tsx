@@ -1,4 +1,4 @@
-import { discardChange, isOwnRefusal, sendAgain, type Queued } from '@forestry/sync/actions/settle';
+import { discardChange, isOwnRefusal, sendAgain, type Queued } from '@forestry/sync/queue/settle';
 import { useState, type ReactElement } from 'react';
 import { FieldValues } from '@/components/records/field-values';
 import { Button } from '@/components/ui/button';
@@ -7,8 +7,8 @@ import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
-import type { Translate } from '@/locales/phrase';
+import { common } from '@forestry/core/locales/common';
+import type { Translate } from '@forestry/core/locales/phrase';
 import { explainProblem } from '@/locales/problems';
 import { sync } from '@/locales/sync';
 import { useEngine } from '@/stores/session';

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@forestry/core/calendar/zone';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TONES } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -12,6 +12,7 @@ import { useColors } from '@/hooks/use-theme';
 import { explainError } from '@/locales/problems';
 import { sync } from '@/locales/sync';
 import { useSession } from '@/stores/session';
+import { Tap } from '@/components/ui/tap';
 
 const CLOCK_WARNING_MINUTES = 3;
 /** Online, a change is gone before this is over, and the screen does not jump. */
@@ -62,7 +63,7 @@ export function SyncBanner(): ReactElement | null {
   const calm = offline && parts.length === 1;
   const [fill, color] = TONES[urgent ? 'danger' : calm ? 'neutral' : download && !offline ? 'info' : 'warning'];
   return (
-    <Pressable
+    <Tap
       role="button"
       onPress={() => navigation.navigate('Sync')}
       style={({ pressed }) => [styles.banner, { backgroundColor: colors[fill], opacity: pressed ? 0.8 : 1 }]}
@@ -72,7 +73,7 @@ export function SyncBanner(): ReactElement | null {
         {parts.join(' · ')}
       </Text>
       <Icon name="chevron-right" color={color} size={FONT.xl} />
-    </Pressable>
+    </Tap>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ChecklistItem } from '@forestry/core/tasks/checklist-item';
-import { addSteps, moveStep, readChecklist } from '@forestry/sync/actions/task-checklist';
+import { addSteps, moveStep, readChecklist } from '@forestry/sync/tasks/checklist';
 import { useState, type ReactElement } from 'react';
 import { TextField } from '@/components/form/fields';
 import { Form, FormError, useFormHandle } from '@/components/form/form';
@@ -11,7 +11,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { attempt, useRemove } from '@/hooks/use-action';
 import { useLive } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { tasks } from '@/locales/tasks';
 import { showFlags } from '@/stores/notices';
 import { useEngine } from '@/stores/session';

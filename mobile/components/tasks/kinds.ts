@@ -1,12 +1,12 @@
 import type { Kinds } from '@/components/records/kind';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { repeats } from '@/locales/task-repeats';
 import { templates } from '@/locales/task-templates';
 import { tasks } from '@/locales/tasks';
 
 const { title, notes, dueDate, dueTime, priority, done, doneBy, high, normal, low } = tasks;
 
-export const taskKinds: Kinds = {
+export const taskKinds = {
   task: {
     label: tasks.task,
     fields: {
@@ -44,4 +44,4 @@ export const taskKinds: Kinds = {
     fields: { name: common.name, tasks: tasks.tasks },
     edit: (navigation, { id }) => navigation.navigate('TaskTemplate', { id }),
   },
-};
+} satisfies Kinds;

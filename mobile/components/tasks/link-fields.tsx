@@ -1,5 +1,5 @@
 import type { StoredRecord } from '@forestry/core/records/types';
-import type { Reader } from '@forestry/sync/local/reader';
+import type { Reader } from '@forestry/sync/records';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { SelectField } from '@/components/form/fields';
@@ -7,7 +7,7 @@ import { describeRecord } from '@/components/records/kinds';
 import type { Option } from '@/components/ui/chips';
 import { useLive } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { tasks } from '@/locales/tasks';
 
 /** The newest are offered, so that the form stays quick after years. An older one is linked from its own screen. */

@@ -1,4 +1,4 @@
-import { listOpen } from '@forestry/sync/actions/task-lists';
+import { listOpen } from '@forestry/sync/tasks/queries';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';

@@ -1,5 +1,5 @@
 import { quickDates } from '@forestry/core/tasks/due';
-import { projectOfLink } from '@forestry/sync/actions/linked-project';
+import { projectOfLink } from '@forestry/sync/projects/linked-project';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/ui/button';
@@ -21,7 +21,8 @@ interface Props {
   assigneeId?: string;
 }
 
-type Chosen = Partial<Record<'dueDate' | 'assigneeId' | 'projectId', string>>;
+/** `due` names a chip, such as "today", so that it means the right day after midnight too. */
+type Chosen = Partial<Record<'due' | 'assigneeId' | 'projectId', string>>;
 
 /** A title and Enter. The chips stay as they are, so that a week's work is handed out line by line. */
 export function QuickAdd({ today, link = {}, assigneeId }: Props): ReactElement {
@@ -33,8 +34,13 @@ export function QuickAdd({ today, link = {}, assigneeId }: Props): ReactElement 
   const [chosen, setChosen] = useState<Chosen>({});
   const choose = (field: keyof Chosen, value: string | null): void =>
     setChosen({ ...chosen, [field]: value ?? undefined });
-  const values = { assigneeId, ...link, ...chosen };
   const inProject = !!(link.projectId ?? link.siteId ?? link.stackId);
+  const values = {
+    ...link,
+    assigneeId: 'assigneeId' in chosen ? chosen.assigneeId : assigneeId,
+    projectId: inProject ? link.projectId : chosen.projectId,
+    dueDate: quickDates(today).find(([name]) => name === chosen.due)?.[1],
+  };
 
   async function add(title: string): Promise<void> {
     const { id } = await engine.write(async (writer) =>
@@ -51,12 +57,12 @@ export function QuickAdd({ today, link = {}, assigneeId }: Props): ReactElement 
     <Column gap="sm">
       {line.text ? (
         <Inline wrap gap="xs">
-          {quickDates(today).map(([name, date]) => (
+          {quickDates(today).map(([name]) => (
             <Chip
               key={name}
               label={t(tasks[name])}
-              selected={chosen.dueDate === date}
-              onPress={() => choose('dueDate', chosen.dueDate === date ? null : date)}
+              selected={chosen.due === name}
+              onPress={() => choose('due', chosen.due === name ? null : name)}
             />
           ))}
           <PersonChip value={values.assigneeId} none={t(tasks.nobody)} onChange={(id) => choose('assigneeId', id)} />

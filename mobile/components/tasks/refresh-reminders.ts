@@ -1,8 +1,8 @@
 import { dateIn, DEFAULT_TIME_ZONE } from '@forestry/core/calendar/zone';
 import { planReminders, type PlannedReminder } from '@forestry/core/tasks/reminders';
 import { currentText } from '@/hooks/use-text';
-import { reminders, type Reminder } from '@/lib/reminders';
-import type { Translate } from '@/locales/phrase';
+import { reminders, type Reminder } from '@/lib/reminders/reminders';
+import type { Translate } from '@forestry/core/locales/phrase';
 import { templates } from '@/locales/task-templates';
 import { tasks as text } from '@/locales/tasks';
 import { useSession, type OpenSession } from '@/stores/session';

@@ -1,6 +1,6 @@
 import { RuleError } from '@forestry/core/records/problem';
 import { LIMITS } from '@forestry/core/wire/limits';
-import { saveTemplate, type TemplateSource } from '@forestry/sync/actions/task-templates';
+import { saveTemplate, type TemplateSource } from '@forestry/sync/tasks/templates';
 import type { ReactElement } from 'react';
 import { useText } from '@/hooks/use-text';
 import { Complaint } from '@/locales/problems';

@@ -1,6 +1,6 @@
 import type { Task } from '@forestry/core/tasks/task';
-import { listTasks, type ListedTask } from '@forestry/sync/actions/task-lists';
-import type { Reader } from '@forestry/sync/local/reader';
+import { listTasks, type ListedTask } from '@forestry/sync/tasks/queries';
+import type { Reader } from '@forestry/sync/records';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Row, SectionHeading } from '@/components/ui/row';

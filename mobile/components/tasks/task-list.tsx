@@ -1,4 +1,4 @@
-import type { Filter } from '@forestry/sync/local/query';
+import type { Filter } from '@forestry/sync/records';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { List } from '@/components/ui/list';

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { attempt } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-text';
-import { reminders } from '@/lib/reminders';
+import { reminders } from '@/lib/reminders/reminders';
 import { useEngine, useTimeZone } from '@/stores/session';
 import { refreshReminders } from './refresh-reminders';
 

@@ -1,14 +1,12 @@
 import { dueGroupOf } from '@forestry/core/tasks/due';
-import type { ListedTask } from '@forestry/sync/actions/task-lists';
+import type { ListedTask } from '@forestry/sync/tasks/queries';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import type { GestureResponderEvent } from 'react-native';
 import { RecordRow } from '@/components/records/record-row';
 import { Badge } from '@/components/ui/badge';
 
 import { useFormat, useText } from '@/hooks/use-text';
 import { tasks } from '@/locales/tasks';
-import { isBounce } from './bounce';
 import { Tick } from './tick';
 import { useTaskActions } from './use-task-actions';
 import { dueText, rhythmText } from './wording';
@@ -36,8 +34,8 @@ export function TaskRow({ task, today, without, fresh, highlighted, chosen, onCh
   const [tapped, setTapped] = useState<ListedTask>();
   if (tapped && (tapped.id !== id || tapped.updatedAt !== task.updatedAt)) setTapped(undefined);
 
-  function toggle(event: GestureResponderEvent): void {
-    if (tapped || isBounce(event)) return;
+  function toggle(): void {
+    if (tapped) return;
     setTapped(task);
     void (done ? actions.reopen : actions.finish)([id]).then((succeeded) => succeeded || setTapped(undefined));
   }

@@ -1,16 +1,8 @@
 import { dateIn } from '@forestry/core/calendar/zone';
 import { dueGroupOf } from '@forestry/core/tasks/due';
-import {
-  dueBy,
-  listDone,
-  listGrouped,
-  listOpen,
-  type GroupField,
-  type ListedTask,
-} from '@forestry/sync/actions/task-lists';
-import type { Filter } from '@forestry/sync/local/query';
-import type { Reader } from '@forestry/sync/local/reader';
-import type { Wording } from '@/components/records/kind';
+import { dueBy, listDone, listGrouped, listOpen, type GroupField, type ListedTask } from '@forestry/sync/tasks/queries';
+import type { Filter, Reader } from '@forestry/sync/records';
+import type { Wording } from '@forestry/core/locales/wording';
 import { tasks } from '@/locales/tasks';
 import type { TaskLink } from './task-link';
 

@@ -1,6 +1,6 @@
 import { parseTemplateTask, type TaskTemplate, type TemplateTask } from '@forestry/core/tasks/task-template';
 import { LIMITS } from '@forestry/core/wire/limits';
-import { setTemplateTask } from '@forestry/sync/actions/task-templates';
+import { setTemplateTask } from '@forestry/sync/tasks/templates';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { DateField, TextField } from '@/components/form/fields';
@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/button';
 import { Columns } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { Complaint } from '@/locales/problems';
 import { templates } from '@/locales/task-templates';
 import { tasks } from '@/locales/tasks';

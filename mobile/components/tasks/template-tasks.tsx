@@ -1,7 +1,7 @@
 import { date } from '@forestry/core/records/fields';
 import type { TaskTemplate } from '@forestry/core/tasks/task-template';
 import { LIMITS } from '@forestry/core/wire/limits';
-import { dueDateIn } from '@forestry/sync/actions/task-templates';
+import { dueDateIn } from '@forestry/sync/tasks/templates';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/button';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { Pressable, type GestureResponderEvent } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { FONT, SIZE, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
-import { tapFeedback } from '@/lib/haptics';
+import { tapFeedback } from '@/lib/input/haptics';
+import { Tap } from '@/components/ui/tap';
 
 interface Props {
   label: string;
   checked: boolean;
-  onPress(event: GestureResponderEvent): void;
+  onPress(): void;
   /** A round mark selects. A square one finishes. */
   round?: boolean;
 }
@@ -22,15 +22,16 @@ const ICONS = {
 export function Tick({ label, checked, onPress, round }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable
+    <Tap
       role="checkbox"
       aria-checked={checked}
       aria-label={label}
-      onPress={(event) => (tapFeedback(), onPress(event))}
+      onPress={onPress}
+      onPressIn={tapFeedback}
       style={({ pressed }) => [styles.tick, pressed && styles.pressed]}
     >
       <Icon name={ICONS[round ? 'round' : 'square'][checked ? 1 : 0]} color="primary" size={FONT.xxl} />
-    </Pressable>
+    </Tap>
   );
 }
 

@@ -1,4 +1,4 @@
-import { dueBy, listOpen } from '@forestry/sync/actions/task-lists';
+import { dueBy, listOpen } from '@forestry/sync/tasks/queries';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Row, SectionHeading } from '@/components/ui/row';

@@ -1,9 +1,9 @@
 import { dateIn } from '@forestry/core/calendar/zone';
-import { assignTasks, deleteTasks, postponeTasks } from '@forestry/sync/actions/task-changes';
-import { finishTasks, reopenTasks } from '@forestry/sync/actions/task-finish';
+import { assignTasks, deleteTasks, postponeTasks } from '@forestry/sync/tasks/commands';
+import { finishTasks, reopenTasks } from '@forestry/sync/tasks/finish';
 import { attempt } from '@/hooks/use-action';
 import { useFormat, useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { tasks } from '@/locales/tasks';
 import { notify } from '@/stores/notices';
 import { useEngine } from '@/stores/session';

@@ -1,5 +1,4 @@
-import { countPressing } from '@forestry/sync/actions/task-lists';
-import { readKept } from '@forestry/sync/local/kept';
+import { countPressing } from '@forestry/sync/tasks/queries';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { attempt } from '@/hooks/use-action';
@@ -11,7 +10,7 @@ const SEEN = 'tasks:seenUpTo';
 
 /** The `assignedAt` of the newest task that the user has had in view. */
 const useSeenUpTo = (): string | undefined =>
-  useLive([], async (read) => (await readKept<string>(read.sql, SEEN)) ?? '', ['kept']);
+  useLive([], async (read) => (await read.kept<string>(SEEN)) ?? '', ['kept']);
 
 /** How many of the user's tasks are due or newly assigned. */
 export function useTaskCount(): number {

@@ -2,7 +2,7 @@ import { plusDays } from '@forestry/core/calendar/dates';
 import { choiceOf, furtherParts } from '@forestry/core/tasks/repeat-choice';
 import { WEEKDAYS } from '@forestry/core/tasks/rule';
 import type { Task } from '@forestry/core/tasks/task';
-import type { Wording } from '@/components/records/kind';
+import type { Wording } from '@forestry/core/locales/wording';
 import { repeats } from '@/locales/task-repeats';
 import { tasks } from '@/locales/tasks';
 

@@ -3,10 +3,10 @@ import type { Tone } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useText } from '@/hooks/use-text';
-import { openAppSettings } from '@/lib/app-settings';
-import { HAS_BLUETOOTH, mayUseBluetooth } from '@/lib/caliper';
+import { openAppSettings } from '@/lib/host/app-settings';
+import { HAS_BLUETOOTH, mayUseBluetooth } from '@/lib/caliper/caliper';
 import { caliper } from '@/locales/caliper';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { useCaliper, type Link } from '@/stores/caliper';
 
 const LINK_TONES: Record<Link, Tone> = {

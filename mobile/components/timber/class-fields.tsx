@@ -1,14 +1,14 @@
 import { GRADES } from '@forestry/core/timber/wood-list';
-import type { Local } from '@forestry/sync/local/reader';
+import type { Local } from '@forestry/sync/records';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField, SelectField } from '@/components/form/fields';
 import { Columns } from '@/components/ui/layout';
 import { useRecords } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
-import { starterName } from '@/locales/starters';
-import { timber } from '@/locales/timber';
+import { common } from '@forestry/core/locales/common';
+import { starterName } from '@forestry/core/locales/starters';
+import { timber } from '@forestry/core/locales/timber';
 
 export const CLASS_FIELDS = ['species', 'assortment', 'grade'] as const;
 
@@ -45,6 +45,7 @@ export function ClassFields(): ReactElement {
         <ListedField name="assortment" />
       </Columns>
       <ChoiceField
+        optional
         name="grade"
         label={useText()(timber.grade)}
         options={GRADES.map((grade) => ({ value: grade, label: grade }))}

@@ -1,9 +1,10 @@
 import type { RecordOf } from '@forestry/core/records/types';
 import { STACK_STATUSES } from '@forestry/core/timber/status';
-import type { Kind, Kinds, Wording } from '@/components/records/kind';
-import { common } from '@/locales/common';
-import { starterName } from '@/locales/starters';
-import { timber } from '@/locales/timber';
+import type { Kind, Kinds } from '@/components/records/kind';
+import type { Wording } from '@forestry/core/locales/wording';
+import { common } from '@forestry/core/locales/common';
+import { starterName } from '@forestry/core/locales/starters';
+import { timber } from '@forestry/core/locales/timber';
 import type { NameList } from './class-fields';
 
 const { species, assortment, grade, method, lengthM, widthM, heightsM, diametersCm, conversionFactor, volumeM3 } =
@@ -20,7 +21,7 @@ const listedName = (list: NameList): Kind<RecordOf<NameList>> => ({
   edit: (navigation, { id }) => navigation.navigate('ListedNameForm', { list, id }),
 });
 
-export const timberKinds: Kinds = {
+export const timberKinds = {
   species: listedName('species'),
   assortment: listedName('assortment'),
   woodList: {
@@ -53,4 +54,4 @@ export const timberKinds: Kinds = {
     fields: { ...shared, diametersCm },
     edit: (navigation, { id }) => navigation.navigate('StemForm', { id }),
   },
-};
+} satisfies Kinds;

@@ -4,8 +4,8 @@ import type { Option } from '@/components/ui/chips';
 import { Column, Columns } from '@/components/ui/layout';
 import { Select } from '@/components/ui/select';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
-import { timber } from '@/locales/timber';
+import { common } from '@forestry/core/locales/common';
+import { timber } from '@forestry/core/locales/timber';
 import type { ListFilter } from './totals';
 
 export function ListFilterBar({

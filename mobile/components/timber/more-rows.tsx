@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Row, SectionHeading } from '@/components/ui/row';
 import { useText } from '@/hooks/use-text';
 import { caliper } from '@/locales/caliper';
-import { common } from '@/locales/common';
-import { timber } from '@/locales/timber';
+import { common } from '@forestry/core/locales/common';
+import { timber } from '@forestry/core/locales/timber';
 import { useIsManager } from '@/stores/session';
 
 export function TimberMoreRows(): ReactElement {

@@ -1,14 +1,14 @@
-import type { Local } from '@forestry/sync/local/reader';
+import type { Local } from '@forestry/sync/records';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RecordRow } from '@/components/records/record-row';
 import { Badge } from '@/components/ui/badge';
 import { useRecords } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
-import { photos } from '@/locales/photos';
-import type { Translate } from '@/locales/phrase';
-import { starterName } from '@/locales/starters';
-import { timber } from '@/locales/timber';
+import { photos } from '@forestry/core/locales/photos';
+import type { Translate } from '@forestry/core/locales/phrase';
+import { starterName } from '@forestry/core/locales/starters';
+import { timber } from '@forestry/core/locales/timber';
 
 const classOf = (t: Translate, { species, assortment, grade }: Local<'stem' | 'logStack'>): string =>
   [starterName(t, species), assortment && starterName(t, assortment), grade].filter(Boolean).join(' · ');

@@ -1,6 +1,6 @@
 import { sumHundredths } from '@forestry/core/numbers/decimal';
 import type { StackStatus } from '@forestry/core/timber/status';
-import type { Local, Reader } from '@forestry/sync/local/reader';
+import type { Local, Reader } from '@forestry/sync/records';
 
 export interface Subtotal {
   count: number;

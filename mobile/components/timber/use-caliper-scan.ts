@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { scan, type CaliperDevice } from '@/lib/caliper';
+import { scan, type CaliperDevice } from '@/lib/caliper/caliper';
 
 const SCAN_MS = 30_000;
 

@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { SelectField } from '@/components/form/fields';
 import { useRecords } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { time } from '@/locales/time';
-import { costCentreName } from './wording';
+import { time } from '@forestry/core/locales/time';
+import { costCentreName } from '@forestry/core/time/cost-centre-name';
 
 export function CostCentreField(): ReactElement {
   const t = useText();

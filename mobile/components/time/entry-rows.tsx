@@ -1,15 +1,15 @@
 import { dateIn, MINUTE_MS } from '@forestry/core/calendar/zone';
 import { absenceKindOf } from '@forestry/core/time/day';
 import { isLong, workedMs } from '@forestry/core/time/span';
-import type { Local, Reader } from '@forestry/sync/local/reader';
-import type { Filter } from '@forestry/sync/local/query';
+import type { Local, Reader, Filter } from '@forestry/sync/records';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RecordRow } from '@/components/records/record-row';
 import { Badge } from '@/components/ui/badge';
 import { useRecord } from '@/hooks/use-live';
-import { time } from '@/locales/time';
-import { costCentreName, useWording } from './wording';
+import { time } from '@forestry/core/locales/time';
+import { useWording } from './wording';
+import { costCentreName } from '@forestry/core/time/cost-centre-name';
 
 export interface NamedEntry extends Local<'timeEntry'> {
   projectName: string;

@@ -1,7 +1,7 @@
 import type { DayFigures } from '@forestry/core/time/day';
 import { yearOf } from '@forestry/core/calendar/dates';
-import { carryOver } from '@forestry/sync/actions/time-settings';
-import { readStanding, type Standing } from '@forestry/sync/actions/timesheet';
+import { carryOver } from '@forestry/sync/time/settings';
+import { readStanding, type Standing } from '@forestry/sync/time/timesheet';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card, Figure } from '@/components/ui/card';
@@ -9,7 +9,7 @@ import { Columns } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useLive } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
-import { time } from '@/locales/time';
+import { time } from '@forestry/core/locales/time';
 import { notify } from '@/stores/notices';
 import { useEngine, useIsManager } from '@/stores/session';
 import { absenceTexts, daysText, useWording } from './wording';

@@ -1,12 +1,12 @@
 import type { Kinds } from '@/components/records/kind';
-import { common } from '@/locales/common';
-import { session } from '@/locales/session';
-import { time } from '@/locales/time';
-import { months } from '@/locales/time-months';
-import { office } from '@/locales/time-office';
-import { costCentreName, holidayName } from './wording';
+import { common } from '@forestry/core/locales/common';
+import { time } from '@forestry/core/locales/time';
+import { months } from '@forestry/core/locales/time-months';
+import { office } from '@forestry/core/locales/time-office';
+import { holidayName } from './wording';
+import { costCentreName } from '@forestry/core/time/cost-centre-name';
 
-export const timeKinds: Kinds = {
+export const timeKinds = {
   timeEntry: {
     label: time.entry,
     title: ({ start, end }, { format }) => `${format.dateTime(start)}–${end ? format.time(end) : ''}`,
@@ -64,19 +64,4 @@ export const timeKinds: Kinds = {
     fields: { flexitimeMinutes: office.flexitimeMinutes, holidayDays: office.extraHoliday },
     edit: (navigation, { id, userId }) => navigation.navigate('OpeningBalanceForm', { id, userId }),
   },
-  user: {
-    label: common.person,
-    fields: {
-      name: common.name,
-      email: common.email,
-      role: office.role,
-      weeklyTargetHours: office.weeklyTarget,
-      holidayDaysPerYear: office.holidayDays,
-      startDate: office.startDate,
-      leavingDate: office.leavingDate,
-      active: office.active,
-    },
-    values: { worker: session.worker, manager: session.manager },
-    edit: (navigation, { id }) => navigation.navigate('PersonForm', { id }),
-  },
-};
+} satisfies Kinds;

@@ -1,5 +1,5 @@
 import type { Month } from '@forestry/core/time/month';
-import type { Local } from '@forestry/sync/local/reader';
+import type { Local } from '@forestry/sync/records';
 import type { ReactElement, ReactNode } from 'react';
 import { FieldValues } from '@/components/records/field-values';
 import { HistoryButton } from '@/components/records/history-button';

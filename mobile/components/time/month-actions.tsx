@@ -1,6 +1,6 @@
 import { isLocked, monthIdOf, type MonthState } from '@forestry/core/time/month';
 import type { Timesheet } from '@forestry/core/time/timesheet';
-import { approveMonth, returnMonth, submitMonth } from '@forestry/sync/actions/month';
+import { approveMonth, returnMonth, submitMonth } from '@forestry/sync/time/month';
 import { useState, type ReactElement } from 'react';
 import { TextField } from '@/components/form/fields';
 import { Form, FormError, useFormHandle } from '@/components/form/form';
@@ -11,7 +11,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
-import { months } from '@/locales/time-months';
+import { months } from '@forestry/core/locales/time-months';
 import { useEngine } from '@/stores/session';
 import { FiguresCard } from './figures';
 import { useWording } from './wording';

@@ -1,12 +1,12 @@
 import { isLocked, type Month, type MonthState } from '@forestry/core/time/month';
 import { waitsForFix } from '@forestry/core/time/month-lock';
-import type { Local, Reader } from '@forestry/sync/local/reader';
+import type { Local, Reader } from '@forestry/sync/records';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { Inline } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { useText } from '@/hooks/use-text';
-import { months } from '@/locales/time-months';
+import { months } from '@forestry/core/locales/time-months';
 import { sync } from '@/locales/sync';
 import { useWording } from './wording';
 

@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { Row, SectionHeading } from '@/components/ui/row';
 import { useLive } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { months } from '@/locales/time-months';
-import { office } from '@/locales/time-office';
+import { months } from '@forestry/core/locales/time-months';
+import { office } from '@forestry/core/locales/time-office';
 import { useIsManager, useMe } from '@/stores/session';
-import { PasswordSheet } from './password-sheet';
+import { PasswordSheet } from '@/components/people/password-sheet';
 
 export function TimeMoreRows(): ReactElement {
   const t = useText();

@@ -1,5 +1,5 @@
 import { html, Html } from '@forestry/core/reports/html';
-import { printHtml } from '@/lib/print';
+import { printHtml } from '@/lib/print/print';
 
 export interface QrLabel {
   payload: string;

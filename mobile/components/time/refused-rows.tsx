@@ -1,12 +1,12 @@
 import type { StoredRecord } from '@forestry/core/records/types';
-import { readRefusedWork } from '@forestry/sync/actions/month';
+import { readRefusedWork } from '@forestry/sync/time/month';
 import type { ReactElement } from 'react';
 import { describeRecord } from '@/components/records/kinds';
 import { IconButton } from '@/components/ui/button';
 import { Row, SectionHeading } from '@/components/ui/row';
 import { useLive } from '@/hooks/use-live';
 import { explainProblem } from '@/locales/problems';
-import { months } from '@/locales/time-months';
+import { months } from '@forestry/core/locales/time-months';
 import { useEngine } from '@/stores/session';
 import { useWording } from './wording';
 

@@ -1,4 +1,4 @@
-import { startTimer, type Work } from '@forestry/sync/actions/timer';
+import { startTimer, type Work } from '@forestry/sync/time/timer';
 import type { ReactElement } from 'react';
 import { Form, FormError, useFormHandle } from '@/components/form/form';
 import { ProjectField } from '@/components/projects/project-field';
@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { useText } from '@/hooks/use-text';
-import { time } from '@/locales/time';
+import { time } from '@forestry/core/locales/time';
 import { useEngine } from '@/stores/session';
 import { CostCentreField } from './cost-centre-field';
 import { useLastWork } from './use-timer';

@@ -4,8 +4,8 @@ import { IconButton } from '@/components/ui/button';
 import { Column, Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useText } from '@/hooks/use-text';
-import type { Phrase } from '@/locales/phrase';
-import { time } from '@/locales/time';
+import type { Phrase } from '@forestry/core/locales/phrase';
+import { time } from '@forestry/core/locales/time';
 
 interface Props {
   label: string;
@@ -20,7 +20,7 @@ export function Stepper({ label, detail, steps = [time.earlier, time.later], onS
   const t = useText();
   return (
     <Inline>
-      <IconButton icon="chevron-left" label={t(steps[0])} onPress={() => onStep(-1)} />
+      <IconButton repeats icon="chevron-left" label={t(steps[0])} onPress={() => onStep(-1)} />
       <Column grow>
         <Text variant="strong" style={styles.centred}>
           {label}
@@ -31,7 +31,7 @@ export function Stepper({ label, detail, steps = [time.earlier, time.later], onS
           </Text>
         ) : null}
       </Column>
-      <IconButton icon="chevron-right" label={t(steps[1])} onPress={() => onStep(1)} />
+      <IconButton repeats icon="chevron-right" label={t(steps[1])} onPress={() => onStep(1)} />
     </Inline>
   );
 }

@@ -1,4 +1,4 @@
-import { stopTimer, type Work } from '@forestry/sync/actions/timer';
+import { stopTimer, type Work } from '@forestry/sync/time/timer';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
@@ -7,9 +7,9 @@ import { Text } from '@/components/ui/text';
 import { useRecord } from '@/hooks/use-live';
 import { useNow } from '@/hooks/use-now';
 import { useFormat, useText } from '@/hooks/use-text';
-import { time } from '@/locales/time';
+import { time } from '@forestry/core/locales/time';
 import { useEngine } from '@/stores/session';
-import { costCentreName } from './wording';
+import { costCentreName } from '@forestry/core/time/cost-centre-name';
 
 /** The running timer, or the work that Resume would start. */
 export function TimerCard({

@@ -1,8 +1,8 @@
 import { plusDays } from '@forestry/core/calendar/dates';
 import { instantAt } from '@forestry/core/calendar/zone';
 import { monthIdOf } from '@forestry/core/time/month';
-import { readAbsences } from '@forestry/sync/actions/month';
-import type { Local } from '@forestry/sync/local/reader';
+import { readAbsences } from '@forestry/sync/time/month';
+import type { Local } from '@forestry/sync/records';
 import { useLive } from '@/hooks/use-live';
 import { useTimeZone } from '@/stores/session';
 import { readEntries, type NamedEntry } from './entry-rows';

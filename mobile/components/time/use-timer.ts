@@ -1,6 +1,5 @@
-import type { Work } from '@forestry/sync/actions/timer';
-import { lastChoiceKey, readKept } from '@forestry/sync/local/kept';
-import type { Local } from '@forestry/sync/local/reader';
+import { readLastWork, type Work } from '@forestry/sync/time/timer';
+import type { Local } from '@forestry/sync/records';
 import { useLive, useRecords } from '@/hooks/use-live';
 import { useMe } from '@/stores/session';
 
@@ -10,20 +9,4 @@ export function useRunningEntry(): Local<'timeEntry'> | null | undefined {
   return running && (running[0] ?? null);
 }
 
-/** The project and the cost centre that were used last on this device, each only if it can still be booked on. */
-export function useLastWork(): Partial<Work> | undefined {
-  return useLive(
-    [],
-    async (read) => {
-      const last = async (field: string): Promise<string> =>
-        (await readKept<string>(read.sql, lastChoiceKey(field))) ?? '';
-      const project = await read.get('project', await last('projectId'));
-      const centre = await read.get('costCentre', await last('costCentreId'));
-      return {
-        projectId: project?.status === 'active' && !project.deleted ? project.id : undefined,
-        costCentreId: centre?.active && !centre.deleted ? centre.id : undefined,
-      };
-    },
-    ['timeEntry'],
-  );
-}
+export const useLastWork = (): Partial<Work> | undefined => useLive([], readLastWork, ['timeEntry']);

@@ -1,11 +1,9 @@
-import type { CostCentre } from '@forestry/core/time/cost-centre';
 import { ABSENCE_KINDS, type DayFigures } from '@forestry/core/time/day';
 import type { PublicHoliday } from '@forestry/core/time/public-holiday';
-import type { Wording } from '@/components/records/kind';
+import type { Wording } from '@forestry/core/locales/wording';
 import { useFormat, useText } from '@/hooks/use-text';
-import { LANGUAGES, type Translate } from '@/locales/phrase';
-import { starterName } from '@/locales/starters';
-import { time } from '@/locales/time';
+import { LANGUAGES, type Translate } from '@forestry/core/locales/phrase';
+import { time } from '@forestry/core/locales/time';
 
 export const useWording = (): Wording => ({ t: useText(), format: useFormat() });
 
@@ -23,6 +21,3 @@ export function holidayName(t: Translate, { name, translations }: PublicHoliday)
   // A phrase would read `|` and braces in the name, so it only picks the language.
   return translations?.[t(LANGUAGES) as (typeof LANGUAGES)[number]] ?? name;
 }
-
-export const costCentreName = (t: Translate, centre: CostCentre | null | undefined): string =>
-  centre ? `${centre.code} ${starterName(t, centre.name)}` : '';

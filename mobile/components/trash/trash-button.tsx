@@ -1,4 +1,4 @@
-import type { TrashedEntity } from '@forestry/sync/actions/trash';
+import type { TrashedEntity } from '@forestry/sync/trash/queries';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';

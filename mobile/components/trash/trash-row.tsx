@@ -1,7 +1,7 @@
 import { dateIn } from '@forestry/core/calendar/zone';
 import { trashDaysLeft } from '@forestry/core/records/trash';
 import type { StoredRecord } from '@forestry/core/records/types';
-import type { TrashedEntity } from '@forestry/sync/actions/trash';
+import type { TrashedEntity } from '@forestry/sync/trash/queries';
 import type { ReactElement } from 'react';
 import { describeRecord } from '@/components/records/kinds';
 import { IconButton } from '@/components/ui/button';

@@ -1,14 +1,14 @@
 import { useRef, type ReactElement } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
 import { FONT, hardShadow, OUTLINE, RADIUS, SHADOW_OFFSET, SIZE, SPACE, type Colors } from '@/constants/tokens';
 import { attempt } from '@/hooks/use-action';
 import { useIsLargeText } from '@/hooks/use-text-scale';
 import { themedStyles } from '@/hooks/use-theme';
-import { tapFeedback } from '@/lib/haptics';
+import { tapFeedback } from '@/lib/input/haptics';
 import { Icon, type IconName } from './icon';
+import { Tap, type TapProps } from './tap';
 import { Text } from './text';
 
-interface Props {
+interface Props extends Pick<TapProps, 'repeats'> {
   label: string;
   /** If it fails, the user is told. While it runs, further taps are ignored. */
   onPress(): unknown;
@@ -30,8 +30,7 @@ function PressOnce({
   onPress,
   disabled,
   ...props
-}: Omit<Props, 'icon'> & Pick<PressableProps, 'style' | 'children'>): ReactElement {
-  // A gloved finger often taps twice, which must not save twice.
+}: Omit<Props, 'icon'> & Pick<TapProps, 'style' | 'children'>): ReactElement {
   const busy = useRef(false);
   function press(): void {
     if (busy.current) return;
@@ -39,7 +38,7 @@ function PressOnce({
     tapFeedback();
     void attempt(async () => onPress()).then(() => (busy.current = false));
   }
-  return <Pressable role="button" aria-label={label} disabled={disabled} onPress={press} {...props} />;
+  return <Tap role="button" aria-label={label} disabled={disabled} onPress={press} {...props} />;
 }
 
 /** `primary` is a screen's main action, and `danger` the same in red. `warn` is a quiet one in red, and `inverse` a quiet one on a toast. */

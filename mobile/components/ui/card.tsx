@@ -4,10 +4,10 @@ import { hardShadow, OUTLINE, RADIUS, SHADOW_OFFSET, SPACE } from '@/constants/t
 import { themedStyles } from '@/hooks/use-theme';
 import { Text } from './text';
 
-/** For summaries. `plain` has a thin outline and no shadow, for where there are several. */
+/** For summaries. A screen has one bold card. Further ones are `plain`: sunken, since an outline means "press here". */
 export function Card({ children, plain }: { children: ReactNode; plain?: boolean }): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.card, !plain && styles.bold]}>{children}</View>;
+  return <View style={[styles.card, plain ? styles.plain : styles.bold]}>{children}</View>;
 }
 
 /** A figure under its label. */
@@ -33,13 +33,13 @@ export function Figure({
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: {
-    gap: SPACE.sm,
-    padding: SPACE.md,
-    borderWidth: OUTLINE.thin,
+  card: { gap: SPACE.sm, padding: SPACE.md, borderRadius: RADIUS.card },
+  plain: { backgroundColor: colors.sunken },
+  bold: {
+    marginBottom: SHADOW_OFFSET,
+    borderWidth: OUTLINE.thick,
     borderColor: colors.outline,
-    borderRadius: RADIUS.card,
     backgroundColor: colors.raised,
+    ...hardShadow(colors.outline),
   },
-  bold: { borderWidth: OUTLINE.thick, marginBottom: SHADOW_OFFSET, ...hardShadow(colors.outline) },
 }));

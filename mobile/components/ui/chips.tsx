@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { FONT, OUTLINE, RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
 import { Icon, type IconName } from './icon';
 import { Inline } from './layout';
 import { Text } from './text';
+import { Tap } from './tap';
 
 export interface Option<T = string> {
   value: T;
@@ -27,7 +27,7 @@ export function Chip({ label, selected, onPress, icon, role = 'checkbox' }: Chip
   const color = selected ? 'onPrimary' : 'text';
   const shownIcon = icon ?? (selected ? 'check' : undefined);
   return (
-    <Pressable
+    <Tap
       role={role}
       aria-checked={selected}
       aria-label={label}
@@ -43,7 +43,7 @@ export function Chip({ label, selected, onPress, icon, role = 'checkbox' }: Chip
       <Text variant="strong" color={color} style={styles.label}>
         {label}
       </Text>
-    </Pressable>
+    </Tap>
   );
 }
 
@@ -83,7 +83,7 @@ export function Toggle({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable
+    <Tap
       role="checkbox"
       aria-checked={value}
       aria-label={label}
@@ -92,7 +92,7 @@ export function Toggle({
     >
       <Icon name={value ? 'check-box' : 'check-box-outline-blank'} color="primary" size={FONT.xxl} />
       <Text style={styles.label}>{label}</Text>
-    </Pressable>
+    </Tap>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { OUTLINE, SIZE, SPACE } from '@/constants/tokens';
 import { useIsLargeText } from '@/hooks/use-text-scale';
 import { themedStyles } from '@/hooks/use-theme';
 import { Icon, type IconName } from './icon';
 import { Column, Inline } from './layout';
 import { Text } from './text';
+import { Tap } from './tap';
 
 export interface RowProps {
   title: string;
@@ -76,14 +77,14 @@ export function Row({
     <Inline style={[styles.row, selected && styles.selected]}>
       {before}
       {onPress ? (
-        <Pressable
+        <Tap
           role="button"
           onPress={onPress}
           onLongPress={onLongPress}
           style={({ pressed }) => [main, pressed && styles.pressed]}
         >
           {content}
-        </Pressable>
+        </Tap>
       ) : (
         <View style={main}>{content}</View>
       )}
@@ -127,7 +128,7 @@ const useStyles = themedStyles((colors) => ({
     paddingTop: SPACE.md,
     paddingBottom: SPACE.sm,
     borderBottomWidth: OUTLINE.thin,
-    borderColor: colors.outline,
+    borderColor: colors.text,
     backgroundColor: colors.background,
   },
   headingTitle: { flexGrow: 1, flexShrink: 1 },

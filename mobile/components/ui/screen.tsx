@@ -1,13 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { CONTENT_COLUMN, OUTLINE, RADIUS, SIZE, SPACE, TEXT_SCALE } from '@/constants/tokens';
 import { useText } from '@/hooks/use-text';
 import { themedStyles } from '@/hooks/use-theme';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { useSession } from '@/stores/session';
 import { IconButton } from './button';
 import { FittedText } from './fitted-text';
@@ -15,6 +15,7 @@ import { Column, Inline } from './layout';
 import { EmptyState } from './notice';
 import { useIsPane, useLeave } from './split';
 import { Text } from './text';
+import { Tap } from './tap';
 
 export interface ScreenProps {
   title: string;
@@ -49,7 +50,8 @@ export function Screen({
   const inPane = useIsPane();
   const leave = useLeave();
   const ready = useSession((state) => state.phase === 'ready');
-  const hasBack = !inTabs && !inPane && navigation.canGoBack();
+  // Before the app is ready, only the emergency card lies over another screen.
+  const hasBack = !inTabs && !inPane && (ready || without === 'emergency') && navigation.canGoBack();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Column
@@ -69,7 +71,7 @@ export function Screen({
           </FittedText>
           {actions}
           {!inPane && without !== 'emergency' && (
-            <Pressable
+            <Tap
               role="button"
               aria-label={`${t(common.sos)} ${t(common.emergency)}`}
               onPress={() => navigation.navigate('Emergency')}
@@ -78,7 +80,7 @@ export function Screen({
               <Text variant="heading" color="onDanger" maxScale={TEXT_SCALE.large}>
                 {t(common.sos)}
               </Text>
-            </Pressable>
+            </Tap>
           )}
         </Inline>
         {ready && !inPane && !without && <SyncBanner />}

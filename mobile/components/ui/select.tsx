@@ -1,9 +1,9 @@
 import { fold } from '@forestry/core/search/fold';
 import { useState, type ReactElement } from 'react';
-import { Pressable, type ViewStyle } from 'react-native';
+import { type ViewStyle } from 'react-native';
 import { useText } from '@/hooks/use-text';
 import { useColors } from '@/hooks/use-theme';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import type { Option } from './chips';
 import { Icon } from './icon';
 import { SearchInput, useBoxStyle } from './input';
@@ -13,6 +13,7 @@ import { EmptyState } from './notice';
 import { Row } from './row';
 import { Sheet } from './sheet';
 import { Text } from './text';
+import { Tap } from './tap';
 
 const SEARCH_FROM = 15;
 
@@ -31,7 +32,7 @@ export function SelectBox({ label, shown, placeholder, invalid, onPress }: BoxPr
   const text = shown ?? placeholder ?? t(common.choose);
   const box = { ...useBoxStyle(invalid), flexDirection: 'row', alignItems: 'center' } as ViewStyle;
   return (
-    <Pressable
+    <Tap
       role="button"
       aria-label={`${label}: ${text}`}
       onPress={onPress}
@@ -41,7 +42,7 @@ export function SelectBox({ label, shown, placeholder, invalid, onPress }: BoxPr
         {text}
       </Text>
       <Icon name="arrow-drop-down" color="primary" />
-    </Pressable>
+    </Tap>
   );
 }
 

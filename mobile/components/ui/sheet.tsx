@@ -1,15 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Form, FormContext } from '@/components/form/form';
+import { ErrorBoundary } from '@/components/session/error-boundary';
 import { OUTLINE, RADIUS, SPACE } from '@/constants/tokens';
 import { useText } from '@/hooks/use-text';
 import { themedStyles, useIsWide } from '@/hooks/use-theme';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { IconButton } from './button';
 import { FittedText } from './fitted-text';
 import { Column, Inline } from './layout';
-import { useSheetIsCovered } from './open-sheets';
-import { Toast } from './toast';
+import { useHostedSheet } from './sheet-host';
+import { PaneContext } from './split';
+import { Tap } from './tap';
 
 interface Props {
   title: string;
@@ -20,59 +24,62 @@ interface Props {
   footer?: ReactNode;
 }
 
-/** Rises over the screen for as long as it is rendered. */
-export function Sheet({ title, onClose, children, layout = 'padded', footer }: Props): ReactElement {
+/** Rises over the screen for as long as it is rendered. It is drawn in the host, with its own screen's form and navigation. */
+export function Sheet(props: Props): null {
+  const [navigation, pane, form] = [use(NavigationContext), use(PaneContext), use(FormContext)];
+  const panel = (
+    <ErrorBoundary>
+      <Panel {...props} />
+    </ErrorBoundary>
+  );
+  const content = (
+    <NavigationContext value={navigation}>
+      <PaneContext value={pane}>{form ? <Form handle={form}>{panel}</Form> : panel}</PaneContext>
+    </NavigationContext>
+  );
+  useHostedSheet({ title: props.title, onClose: props.onClose, content });
+  return null;
+}
+
+function Panel({ title, onClose, children, layout = 'padded', footer }: Props): ReactElement {
   const t = useText();
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const wide = useIsWide();
-  const covered = useSheetIsCovered();
   return (
-    <Modal
-      transparent
-      visible
-      onRequestClose={onClose}
-      aria-label={title}
-      aria-hidden={covered}
-      supportedOrientations={['portrait', 'landscape']}
-      statusBarTranslucent
-      navigationBarTranslucent
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
-          style={[
-            styles.sheet,
-            layout === 'fill' && styles.fill,
-            { marginTop: top + SPACE.lg, paddingBottom: bottom, marginLeft: left, marginRight: right },
-          ]}
-        >
-          <Inline style={styles.header}>
-            <FittedText variant="title" role="heading" style={styles.fill}>
-              {title}
-            </FittedText>
-            <IconButton icon="close" label={t(common.close)} onPress={onClose} />
-          </Inline>
-          {layout === 'fill' ? (
-            <Column grow>{children}</Column>
-          ) : (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={layout === 'padded' && styles.padded}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {footer && (
-            <Column padded gap="md">
-              {footer}
-            </Column>
-          )}
-        </View>
-        {!covered && <Toast inSheet />}
-      </KeyboardAvoidingView>
-    </Modal>
+    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
+      <Tap aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <View
+        style={[
+          styles.sheet,
+          layout === 'fill' && styles.fill,
+          { marginTop: top + SPACE.lg, paddingBottom: bottom, marginLeft: left, marginRight: right },
+        ]}
+      >
+        <Inline style={styles.header}>
+          <FittedText variant="title" role="heading" style={styles.fill}>
+            {title}
+          </FittedText>
+          <IconButton icon="close" label={t(common.close)} onPress={onClose} />
+        </Inline>
+        {layout === 'fill' ? (
+          <Column grow>{children}</Column>
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={layout === 'padded' && styles.padded}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && (
+          <Column padded gap="md">
+            {footer}
+          </Column>
+        )}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

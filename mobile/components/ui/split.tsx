@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { OUTLINE, SIZE } from '@/constants/tokens';
 import { useText } from '@/hooks/use-text';
 import { themedStyles, useIsWide } from '@/hooks/use-theme';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { EmptyState } from './notice';
 
-const PaneContext = createContext<(() => void) | undefined>(undefined);
+export const PaneContext = createContext<(() => void) | undefined>(undefined);
 
 export const useIsPane = (): boolean => use(PaneContext) !== undefined;
 
@@ -22,19 +22,22 @@ interface Props {
   detail(id: string): ReactElement;
   /** Goes to the detail's own screen, where there is no room beside the list. */
   navigate(id: string): void;
+  /** For a list that says itself which row is open, since its rows change with the choice. */
+  choice?: [id: string, choose: (id: string | undefined) => void];
 }
 
 /** A list, with its detail beside it on a wide screen. */
-export function Split({ list, detail, navigate }: Props): ReactElement {
+export function Split({ list, detail, navigate, choice }: Props): ReactElement {
   const t = useText();
   const styles = useStyles();
   const wide = useIsWide();
-  const [selectedId, select] = useState<string>();
+  const own = useState<string>();
+  const [selectedId, select] = choice ?? own;
   return (
     <View style={styles.split}>
       <View style={wide ? styles.list : styles.fill}>{wide ? list(select, selectedId) : list(navigate)}</View>
       {wide && (
-        <View key={selectedId} style={[styles.fill, !selectedId && styles.centred]}>
+        <View key={choice ? undefined : selectedId} style={[styles.fill, !selectedId && styles.centred]}>
           <PaneContext value={() => select(undefined)}>
             {selectedId ? detail(selectedId) : <EmptyState icon="list" text={t(common.chooseFromList)} />}
           </PaneContext>

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { CONTENT_COLUMN, OUTLINE, SIZE, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Option } from './chips';
 import { Text } from './text';
+import { Tap } from './tap';
 
-/** The parts of one screen. They take a second line before one is out of sight. */
+/** The parts of one screen. They stay on one line, which scrolls if they do not fit. */
 export function Tabs<T extends string>({
   tabs,
   value,
@@ -17,9 +18,15 @@ export function Tabs<T extends string>({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.bar}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      style={styles.bar}
+      contentContainerStyle={styles.line}
+      showsHorizontalScrollIndicator={false}
+    >
       {tabs.map((tab) => (
-        <Pressable
+        <Tap
           key={tab.value}
           role="tab"
           aria-selected={tab.value === value}
@@ -29,20 +36,21 @@ export function Tabs<T extends string>({
           <Text variant="heading" color={tab.value === value ? 'primary' : 'secondaryText'}>
             {tab.label}
           </Text>
-        </Pressable>
+        </Tap>
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   bar: {
     ...CONTENT_COLUMN,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexGrow: 0,
+    flexShrink: 0,
     borderBottomWidth: OUTLINE.rule,
     borderColor: colors.rule,
   },
+  line: { flexGrow: 1 },
   tab: {
     minHeight: SIZE.touch,
     minWidth: SIZE.mainAction,

@@ -3,17 +3,17 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useText } from '@/hooks/use-text';
-import { common } from '@/locales/common';
+import { common } from '@forestry/core/locales/common';
 import { useOverlays } from '@/stores/notices';
 import { Button } from './button';
 import { Inline } from './layout';
-import { useIsAnySheetOpen } from './open-sheets';
+import { useIsAnySheetOpen } from './sheet-host';
 import { Text } from './text';
 
 const SHOWN_MS = 7000;
 const dismiss = (): void => useOverlays.setState({ notice: undefined });
 
-/** Shows what `notify` said. A sheet covers the app's own, so it brings one with it. */
+/** Shows what `notify` said. A sheet covers the app's own, so the sheets' host has another. */
 export function Toast({ inSheet = false }: { inSheet?: boolean }): ReactElement | null {
   const t = useText();
   const notice = useOverlays((overlays) => overlays.notice);

@@ -1,0 +1,77 @@
+import type { User } from '../people/user';
+import { sumHundredths } from '../numbers/decimal';
+import { isManager } from '../records/permissions';
+import { sumHours, type HoursRow } from './hours';
+import type { Report, Table } from './report';
+import type { Wording } from '../locales/wording';
+import { common } from '../locales/common';
+import { reports } from '../locales/reports';
+import { starterName } from '../locales/starters';
+import { timber } from '../locales/timber';
+import { duration, hundredths } from './amounts';
+import { breakdown, type Dimension, type Measures } from './breakdown';
+import { workNames, type Named } from './work-names';
+
+/** Days of the company's time zone, both included. A missing end leaves the period open. */
+export interface Scope {
+  from?: string | null;
+  to?: string | null;
+  projectId?: string | null;
+  timeZone: string;
+}
+
+export interface VolumeRow {
+  species: string;
+  assortment: string | null;
+  volumeM3: number;
+}
+
+function headOf({ t, format }: Wording, name: string, scope: Scope, named: Named): Omit<Report, 'blocks'> {
+  const project = named.projects.find(({ id }) => id === scope.projectId);
+  return {
+    title: `${name}, ${format.period(scope.from, scope.to).trim() || t(reports.allTime)}`,
+    lines: project ? [`${t(common.project)}: ${project.name}`] : [],
+  };
+}
+
+export function hoursReport(wording: Wording, scope: Scope, rows: HoursRow[], named: Named, me: User): Report<Table> {
+  const { t, format } = wording;
+  const { project, centre } = workNames(t, named);
+  const { title, lines } = headOf(wording, t(reports.hoursTitle), scope, named);
+  const measures: Measures<HoursRow> = {
+    labels: [t(reports.hours), t(reports.cost)],
+    sum(group) {
+      const { minutes, cost } = sumHours(group);
+      return [duration(format, minutes), hundredths(format, cost)];
+    },
+  };
+  return {
+    title,
+    lines: isManager(me) ? lines : [...lines, t(reports.ownHours, { name: me.name })],
+    blocks: [
+      breakdown<HoursRow>(wording, t(reports.byProject), rows, [project], measures),
+      breakdown<HoursRow>(wording, t(reports.byCostCentre), rows, [centre], measures),
+      breakdown<HoursRow>(wording, t(reports.byProjectAndCentre), rows, [project, centre], measures),
+    ],
+  };
+}
+
+export function volumeReport(wording: Wording, scope: Scope, rows: VolumeRow[], named: Named): Report<Table> {
+  const { t, format } = wording;
+  const [species, assortment] = (['species', 'assortment'] as const).map((field) => {
+    const name = (row: VolumeRow): string => starterName(t, row[field] ?? '') || t(reports.noAssortment);
+    return { label: t(timber[field]), key: name, name };
+  }) as [Dimension<VolumeRow>, Dimension<VolumeRow>];
+  const measures: Measures<VolumeRow> = {
+    labels: [t(timber.volumeM3)],
+    sum: (group) => [hundredths(format, sumHundredths(group.map(({ volumeM3 }) => volumeM3)))],
+  };
+  return {
+    ...headOf(wording, t(reports.volumeTitle), scope, named),
+    blocks: [
+      breakdown(wording, t(reports.bySpecies), rows, [species], measures),
+      breakdown(wording, t(reports.byAssortment), rows, [assortment], measures),
+      breakdown(wording, t(reports.bySpeciesAndAssortment), rows, [species, assortment], measures),
+    ],
+  };
+}

@@ -1,0 +1,22 @@
+import { common } from '@forestry/core/locales/common';
+import { office } from '@forestry/core/locales/time-office';
+import type { Kinds } from '@/components/records/kind';
+import { session } from '@/locales/session';
+
+export const peopleKinds = {
+  user: {
+    label: common.person,
+    fields: {
+      name: common.name,
+      email: common.email,
+      role: office.role,
+      weeklyTargetHours: office.weeklyTarget,
+      holidayDaysPerYear: office.holidayDays,
+      startDate: office.startDate,
+      leavingDate: office.leavingDate,
+      active: office.active,
+    },
+    values: { worker: session.worker, manager: session.manager },
+    edit: (navigation, { id }) => navigation.navigate('PersonForm', { id }),
+  },
+} satisfies Kinds;

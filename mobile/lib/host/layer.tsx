@@ -1,0 +1,46 @@
+import { useEffect, useEffectEvent, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+
+export interface CoveredProps {
+  covered: boolean;
+  children: ReactNode;
+}
+
+export interface LayerProps extends CoveredProps {
+  label: string;
+  onClose(): void;
+}
+
+/**
+ * A plain view over the app. It is no `Modal`: on iOS, two of those that close or swap at once leave a layer
+ * that swallows every touch (React Native issues 28343 and 48611).
+ */
+export function Layer({ onClose, covered, children }: LayerProps): ReactElement {
+  const close = useEffectEvent(onClose);
+  // The keyboard belongs to a field underneath. One inside the layer takes the focus after this.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  // Android calls the listener that was added last, which is the top layer's.
+  useEffect(() => {
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => listener.remove();
+  }, []);
+  return (
+    <View aria-modal={!covered} aria-hidden={covered} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
+/** What lies under the layers, where a screen reader may not go. */
+export function UnderLayers({ covered, children }: CoveredProps): ReactElement {
+  return (
+    <View aria-hidden={covered} style={styles.fill}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,12 @@
+import type * as Phone from './print-report';
+
+const bytesOf = async (asset: string): Promise<ArrayBuffer> => (await fetch(asset)).arrayBuffer();
+
+/** A browser can print HTML, but hands no file back. */
+export const printReport: typeof Phone.printReport = async (report) => {
+  const { reportPdf } = await import('./pdf-writers');
+  return reportPdf(report, {
+    regular: await bytesOf(require('@expo-google-fonts/arimo/400Regular/Arimo_400Regular.ttf')),
+    bold: await bytesOf(require('@expo-google-fonts/arimo/700Bold/Arimo_700Bold.ttf')),
+  });
+};

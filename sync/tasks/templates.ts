@@ -1,0 +1,85 @@
+import { daysBetween, plusDays } from '@forestry/core/calendar/dates';
+import { pick } from '@forestry/core/records/parse';
+import { RuleError } from '@forestry/core/records/problem';
+import { partsOf, ruleOf } from '@forestry/core/tasks/rule';
+import { workFields, type Task } from '@forestry/core/tasks/task';
+import type { TaskTemplate, TemplateTask } from '@forestry/core/tasks/task-template';
+import type { Engine } from '../engine';
+import type { Reader } from '../local/reader';
+import { deleteTasks } from './commands';
+import { addSteps } from './checklist';
+import type { Undo } from './finish';
+
+export type TemplateSource = { taskId: string } | { projectId: string };
+
+/** A finished project is the usual model, so finished tasks count. A series counts once: as it is now, at its first date. */
+async function tasksOf(read: Reader, source: TemplateSource): Promise<Task[]> {
+  if ('taskId' in source) return read.list('task', { where: { id: source.taskId } });
+  const where = { done: { in: [false, true] }, projectId: source.projectId };
+  const series = new Map<string, Task>();
+  for (const task of await read.list('task', { where, orderBy: ['rank', 'id'] })) {
+    const first = series.get(task.seriesId ?? task.id) ?? task;
+    series.set(task.seriesId ?? task.id, { ...task, dueDate: first.dueDate });
+  }
+  return [...series.values()];
+}
+
+/** Dates become days from the earliest. People, links and a repeat's last date belong to one job, and are left out. */
+export function saveTemplate(engine: Engine, name: string, source: TemplateSource): Promise<TaskTemplate> {
+  return engine.write(async (writer) => {
+    const models = await tasksOf(writer.read, source);
+    const steps = await writer.read.list('checklistItem', {
+      where: { taskId: { in: models.map(({ id }) => id) } },
+      orderBy: ['position', 'id'],
+    });
+    const [start] = models.flatMap(({ dueDate }) => dueDate ?? []).sort();
+    const tasks = models.map((task): TemplateTask => ({
+      ...pick(task, Object.keys(workFields)),
+      title: task.title,
+      repeat: task.repeat && ruleOf({ ...partsOf(task.repeat), UNTIL: '' }),
+      offsetDays: task.dueDate ? daysBetween(start!, task.dueDate) : null,
+      checklist: steps.filter(({ taskId }) => taskId === task.id).map(({ title }) => title),
+    }));
+    return writer.create('taskTemplate', { name, tasks });
+  });
+}
+
+/**
+ * Replaces a template's task, adds one past the last `index`, or with no `task` takes one out. They stay in the order
+ * of their days. `seen` is the template as it was on the screen.
+ */
+export async function setTemplateTask(
+  engine: Engine,
+  seen: TaskTemplate,
+  index: number,
+  task?: TemplateTask,
+): Promise<Undo> {
+  const dayOf = ({ offsetDays }: TemplateTask): number => offsetDays ?? Number.MAX_SAFE_INTEGER;
+  const tasks = [...seen.tasks.slice(0, index), ...(task ? [task] : []), ...seen.tasks.slice(index + 1)];
+  await engine.update('taskTemplate', seen.id, { tasks: tasks.sort((a, b) => dayOf(a) - dayOf(b)) }, { seen });
+  return () => engine.update('taskTemplate', seen.id, { tasks: seen.tasks });
+}
+
+export interface TemplateUse {
+  startDate: string;
+  projectId?: string | null;
+  assigneeId?: string | null;
+}
+
+export const dueDateIn = ({ offsetDays }: TemplateTask, startDate: string): string | null =>
+  typeof offsetDays === 'number' ? plusDays(startDate, offsetDays) : null;
+
+export function applyTemplate(engine: Engine, template: TaskTemplate, use: TemplateUse): Promise<Undo> {
+  return engine.write(async (writer) => {
+    const { startDate, projectId, assigneeId } = use;
+    if (!startDate) throw new RuleError([{ code: 'required', field: 'startDate' }]);
+    const ids: string[] = [];
+    for (const model of template.tasks) {
+      const dueDate = dueDateIn(model, startDate);
+      const { id } = await writer.create('task', { ...model, dueDate, projectId, assigneeId });
+      await addSteps(writer, id, model.checklist ?? []);
+      ids.push(id);
+    }
+    return () => deleteTasks(engine, ids);
+  });
+}
