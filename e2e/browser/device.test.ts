@@ -51,6 +51,7 @@ test('seven people leave unsent work in one browser, and the first one’s is st
     await app.submitSignIn(email, PASSWORD);
     await addTask(app, email);
     await app.tap(/Sign out/);
+    await app.sees('1 change is not sent');
     await app.tap('Sign out');
   }
   await app.field('Password').waitFor();
@@ -76,9 +77,10 @@ test('a deactivated manager’s data leaves the browser', async () => {
   await app.sees('This account has been deactivated');
   await app.shot('deactivated');
   await app.submitSignIn(firm.worker.email, PASSWORD);
-  await app.button('Start').waitFor();
+  await app.button('Start timer').waitFor();
   await app.tab('More');
   await app.tap(/Sign out/);
+  await app.sees('Signing in again needs signal');
   await app.tap('Sign out');
   await app.submitSignIn(firm.worker.email, 'wrong');
   await app.sees('is wrong');
@@ -105,7 +107,8 @@ test('from a damaged database, unsent work is saved and sent', async () => {
     }`,
   );
   expect(damaged).toContain(true);
-  await app.open('/app/tabs/projects');
+  await app.open();
+  await app.tab('Projects');
   await app.sees('The data on this device is damaged');
   await app.shot('damaged');
   await app.tap('Save what can be read');

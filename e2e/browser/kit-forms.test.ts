@@ -94,10 +94,10 @@ test('31 April and 12,500 are refused, and what is stored stays', async () => {
 test('a choice in one form changes neither Resume nor the day that quick add means', async () => {
   const firm = await browserTimeFirm();
   const phone = await firm.signedInAt('2026-03-10T23:50:00+01:00', firm.worker);
-  await phone.tap('Start');
+  await phone.tap('Start timer');
   await phone.select('Project', 'Rämisgummen');
   await phone.select('Cost centre', '100 Timber harvest');
-  await phone.tap('Start');
+  await phone.tap('Start timer');
   await phone.tap('Stop');
   await phone.tab('Timber');
   await phone.tap('New wood list');

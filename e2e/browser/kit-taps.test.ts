@@ -14,10 +14,10 @@ test('a second tap does not hit what has taken the first control’s place', asy
   const step = create('checklistItem', { taskId: task.recordId, title: 'Chain', position: 1 });
   await firm.push(firm.worker, task, step);
   const phone = await firm.signedIn(firm.worker);
-  await phone.tap('Start');
+  await phone.tap('Start timer');
   await phone.select('Project', 'Bäregg');
   await phone.select('Cost centre', '100 Timber harvest');
-  await phone.tap('Start');
+  await phone.tap('Start timer');
   await phone.tapTwice(phone.button('Stop'));
   await phone.tapTwice(phone.button('Resume'));
   await phone.sees('Running since');
@@ -60,6 +60,7 @@ test('a selection and a pane follow their list', async () => {
   await office.sees('Week 12', '16 March 2026');
   await office.page.getByRole('button', { name: 'Later' }).first().click();
   await office.sees('Week 13', '23 March 2026');
+  await office.button(/Mon.*23/).waitFor();
   await office.shot('week-wide');
 });
 
@@ -80,6 +81,7 @@ test('an address that is cut short, or is not for this person, says so', async (
   await phone.tap('Back');
   await phone.tab('More');
   await phone.tap(/Sign out/);
+  await phone.sees('Signing in again needs signal');
   await phone.tap('Sign out');
   await phone.field('Password').waitFor();
   expect(await phone.button('Back').count()).toBe(0);

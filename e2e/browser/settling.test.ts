@@ -50,7 +50,7 @@ test('after a third edit, the sheet shows what is in force, and Keep leaves it',
   await phone.offline();
   await phone.fill({ Town: 'Langnau' });
   await phone.tap('Save');
-  await phone.button('Start').waitFor();
+  await phone.button('Start timer').waitFor();
   await firm.push(firm.manager, update('address', mill.recordId, { town: 'Signau' }));
   await phone.offline(false);
   await expect.poll(() => firm.stored('conflict')).toHaveLength(1);

@@ -12,9 +12,9 @@ export interface PaceLimits {
 
 const LONGEST_MS = 10_000;
 /** A transfer takes this part of the time for which the link has been holding, since a cut wastes the one under way. */
-const PART_OF_SPELL = 1 / 4;
-/** It takes at least this many round trips. After a gap, the one that is measured includes a handshake. */
-const ROUND_TRIPS = { steady: 4, withGaps: 2 };
+const PART_OF_SPELL = 1 / 5;
+/** With gaps, transfers are shorter. The round trip that is measured after a gap includes a handshake. */
+const AT_LEAST = { steady: { roundTrips: 4, ofShortest: 1 }, withGaps: { roundTrips: 2, ofShortest: 0.85 } };
 const MOST_GROWTH = 16;
 /** For this long after something got through, the link is expected back at any moment. */
 const LIVELY_MS = 120_000;
@@ -66,8 +66,8 @@ export class Pace {
   private get targetMs(): number {
     const spellMs = Math.max(this.lastSpellMs, this.clock.now() - (this.holdsSince ?? Infinity));
     const forSpell = Math.min(spellMs * PART_OF_SPELL, LONGEST_MS);
-    const roundTrips = this.lastSpellMs > 0 ? ROUND_TRIPS.withGaps : ROUND_TRIPS.steady;
-    return Math.max(this.limits.shortestMs, forSpell, roundTrips * (this.roundTripMs ?? 0));
+    const { roundTrips, ofShortest } = this.lastSpellMs > 0 ? AT_LEAST.withGaps : AT_LEAST.steady;
+    return Math.max(ofShortest * this.limits.shortestMs, forSpell, roundTrips * (this.roundTripMs ?? 0));
   }
 
   private passed(bytes: number, ms: number): void {

@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
   place: { bottom: 3 * SIZE.mainAction, alignItems: 'center' },
   toast: { width: '92%', maxWidth: 560 },
   frame: { marginVertical: SPACE.sm },
-  content: { minHeight: SIZE.touch, justifyContent: 'space-between' },
+  content: { minHeight: SIZE.touch, justifyContent: 'space-between', alignContent: 'center' },
 });
