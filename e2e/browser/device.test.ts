@@ -142,7 +142,7 @@ test('a new web build applies on reload', async () => {
     if (isNew && url === '/sw.js')
       body = Buffer.from(String(body).replace(/("?index\.html",\s*"?revision"?:\s*")/, '$1new'));
     else if (isNew && url.startsWith('/index.html'))
-      body = Buffer.from(String(body).replace('<html', '<html data-new'));
+      body = Buffer.from(String(body).replace('<html', '<html data-new').replaceAll('.js"', '.js?new"'));
     const kept = [...reply.headers].filter(([name]) => /^(content-type|cache-control|cross-origin)/.test(name));
     response.writeHead(reply.status, Object.fromEntries(kept)).end(body);
   });

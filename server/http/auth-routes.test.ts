@@ -62,6 +62,14 @@ test('ten failed sign-ins shut that address out for 15 minutes', async () => {
   expect((await signIn(PASSWORD)).statusCode).toBe(200);
 });
 
+test('a new password lifts the lock on signing in', async () => {
+  const { signIn, as, manager, id } = await withAccount();
+  await Promise.all(Array.from({ length: 10 }, () => signIn('wrong')));
+  expect((await signIn(PASSWORD)).statusCode).toBe(429);
+  await as(manager).call('POST', `/users/${id}/password`, { payload: { password: 'another password' } });
+  expect((await signIn('another password')).statusCode).toBe(200);
+});
+
 test('an inactive subscription answers 403 to all but sign-out', async () => {
   const { as, storage, companyId, worker, signIn } = await withAccount();
   await setSubscription(storage, companyId, false);

@@ -1,16 +1,22 @@
 import { common } from '@forestry/core/locales/common';
-import type { ReactElement } from 'react';
-import { useFormContext, type FieldValues } from 'react-hook-form';
+import { use, type ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useText } from '@/hooks/use-text';
+import { FormContext } from './form';
 
 export function DraftNotice({ onDiscard }: { onDiscard(values: FieldValues): Promise<void> }): ReactElement {
   const t = useText();
-  const { getValues } = useFormContext();
+  const { methods, awaited } = use(FormContext)!;
+  async function discard(): Promise<void> {
+    // A file that is still being read is no part of the old draft either.
+    await Promise.all(awaited);
+    await onDiscard(methods.getValues());
+  }
   return (
     <Notice icon="history" text={t(common.draftRestored)}>
-      <Button kind="quiet" label={t(common.discard)} onPress={() => onDiscard(getValues())} />
+      <Button kind="quiet" label={t(common.discard)} onPress={discard} />
     </Notice>
   );
 }

@@ -8,18 +8,27 @@ export const DEFAULT_SERVER: typeof Phone.DEFAULT_SERVER = process.env.EXPO_PUBL
 
 export const reloadApp: typeof Phone.reloadApp = () => location.reload();
 
+/** Their names change with each build. */
+const OWN_SCRIPTS = [...document.querySelectorAll('body > script[src^="/_expo/"]')].map(
+  (script) => `"${script.getAttribute('src')}"`,
+);
+
 /** A new build takes over as soon as the browser has it. A page that nobody has touched yet loads it by itself. */
 function followUpdates(onNews: Phone.Claim['onNews']): void {
   const { serviceWorker } = navigator;
-  let hasBuild = !!serviceWorker.controller;
   let isInUse = false;
   for (const type of ['pointerdown', 'keydown'])
     addEventListener(type, () => (isInUse = true), { capture: true, once: true });
-  serviceWorker.addEventListener('controllerchange', () => {
-    if (hasBuild && isInUse) onNews({ updateIsReady: true });
-    else if (hasBuild) reloadApp();
-    hasBuild = true;
-  });
+  async function compare(): Promise<void> {
+    if (!serviceWorker.controller) return;
+    const keptPage = await (await fetch('/index.html')).text();
+    if (OWN_SCRIPTS.every((name) => keptPage.includes(name))) return;
+    if (isInUse) onNews({ updateIsReady: true });
+    else reloadApp();
+  }
+  serviceWorker.addEventListener('controllerchange', () => compare().catch(console.warn));
+  // The new build may have taken over while this one was starting.
+  compare().catch(console.warn);
   const look = serviceWorker.register('/sw.js').then((registration) => registration.update());
   // With no signal there is nothing to look at.
   look.catch(() => undefined);
