@@ -35,10 +35,15 @@ export class AppPage {
     await control.click({ trial: true });
     const { x, y, width, height } = (await control.boundingBox())!;
     await this.page.evaluate('window.gloves = true');
-    const tap = (): Promise<void> => this.page.mouse.click(x + width / 2, y + height / 2);
-    // The second is not held back until the page has handled the first.
-    await Promise.all([tap(), sleep(200).then(tap)]);
-    await sleep(520);
+    // The events bear their own times, which a busy machine does not stretch.
+    const browser = await this.page.context().newCDPSession(this.page);
+    const first = Date.now() / 1000;
+    for (const timestamp of [first, first + 0.2]) {
+      const spot = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1, timestamp } as const;
+      for (const type of ['mousePressed', 'mouseReleased'] as const)
+        await browser.send('Input.dispatchMouseEvent', { type, ...spot });
+      await sleep(520);
+    }
     await this.page.evaluate('window.gloves = false');
   }
 
