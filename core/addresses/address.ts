@@ -4,6 +4,7 @@ import { defineEntity, links } from '../records/entity';
 import { id, listOf, name, text } from '../records/fields';
 import { crewWrites } from '../records/permissions';
 import type { RecordWith } from '../records/types';
+import { sortNameOf } from './sections';
 
 const ADDRESS_KINDS = ['person', 'organisation'] as const;
 
@@ -21,14 +22,21 @@ const fields = {
   /** A person, unless it says otherwise. */
   kind: z.enum(ADDRESS_KINDS).nullish(),
   name,
+  /** The part of a person's name by which they are sorted. */
+  familyName: text.nullish(),
   organisation: text.nullish(),
+  /** The organisation's own address. `organisation` holds its name. */
+  organisationId: id.nullish(),
   role: text.nullish(),
   phone: text.nullish(),
+  phoneLabel: text.nullish(),
   email: text.nullish(),
+  emailLabel: text.nullish(),
   street: text.nullish(),
   postcode: text.nullish(),
   town: text.nullish(),
   country: text.nullish(),
+  postalLabel: text.nullish(),
   morePhones: listOf(labelled).nullish(),
   moreEmails: listOf(labelled).nullish(),
   moreAddresses: listOf(postalAddress).nullish(),
@@ -52,17 +60,18 @@ declare module '../records/types' {
 }
 
 /** Such as a driver's name. Nearly every address has a Mobile or a Work, so a search for those would tell nothing. */
-const ownLabelsOf = ({ morePhones, moreEmails, moreAddresses }: Address): string[] =>
-  [...(morePhones ?? []), ...(moreEmails ?? []), ...(moreAddresses ?? [])].flatMap(({ label }) =>
-    label && !knownLabel(label) ? label : [],
-  );
+function ownLabelsOf(address: Address): string[] {
+  const further = [...(address.morePhones ?? []), ...(address.moreEmails ?? []), ...(address.moreAddresses ?? [])];
+  const labels = [address.phoneLabel, address.emailLabel, address.postalLabel, ...further.map(({ label }) => label)];
+  return labels.flatMap((label) => (label && !knownLabel(label) ? label : []));
+}
 
 export const address = defineEntity('address', {
   fields,
   incidental: ['distinctFrom', 'mergedIntoId'],
-  refs: { projectId: links('project') },
+  refs: { projectId: links('project'), organisationId: links('address') },
   lookups: ['projectId', 'mergedIntoId'],
-  indexes: [['organisation'], ['categories']],
+  indexes: [['organisation'], ['organisationId'], ['categories']],
   search: (address) => [
     address.name,
     address.organisation,
@@ -75,7 +84,7 @@ export const address = defineEntity('address', {
     ...(address.categories ?? []),
     address.notes,
   ],
-  sortName: (address) => address.name,
+  sortName: sortNameOf,
   complete({ before, after }) {
     if (before?.deleted && !after.deleted && after.mergedIntoId) after.mergedIntoId = null;
   },

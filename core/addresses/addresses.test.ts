@@ -40,6 +40,13 @@ describe('phone numbers', () => {
     ['+41 (0)79 555 01 02', '+41795550102'],
     ['034 555 01 02 (ab 18 Uhr)', '0345550102'],
     ['(034) 555 01 02, int. 14', '0345550102'],
+    ['032 555 40 01 / 02', '0325554001'],
+    ['079 555 50 01 (7-12 Uhr)', '0795555001'],
+    ['7-12 Uhr: 079’555’50’01', '0795555001'],
+    ['+ 41 79 555 82 01', '+41795558201'],
+    ['+41 079 555 82 01 034 555 01 02', '+41795558201'],
+    ['+49 761/555 01 04-12 (8-12)', '+49761555010412'],
+    ['144 / 112', '144'],
     ['144', '144'],
     ['ask Ueli', ''],
   ])('%s dials %s', (number, dialled) => expect(dialString(number)).toBe(dialled));
@@ -67,6 +74,13 @@ describe('duplicates', () => {
     const staff = ['Anna', 'Beat', 'Cla', 'Dora', 'Eva', 'Fritz'].map((name) => ({ name, phone: '034 555 01 00' }));
     expect(findDuplicatePairs(staff)).toEqual([]);
     expect(findDuplicatePairs(staff.slice(0, 2))).toMatchObject([{ reason: 'phone' }]);
+  });
+
+  test('a firm and its employee who share a number are no duplicates, and a merge leaves a person a person', () => {
+    const sawmill = { name: 'Sägerei Müller AG', kind: 'organisation' as const, phone: hans.phone };
+    expect(findDuplicatePairs([sawmill, hans])).toEqual([]);
+    expect(findDuplicatePairs([sawmill, { ...hans, name: 'Sägerei Müller' }])).toHaveLength(1);
+    expect(combineAddresses(hans, sawmill).kind).toBeNull();
   });
 
   test('a pair that was marked as distinct stays off the list', () => {
@@ -101,6 +115,7 @@ describe('combining two addresses', () => {
     expect(combineAddresses(hans, other)).toMatchObject({
       ...hans,
       street: 'Bäregg 2',
+      phoneLabel: 'Natel',
       morePhones: [{ value: '034 555 01 03' }],
       moreAddresses: null,
       notes: 'Hansruedi Müller',

@@ -2,18 +2,38 @@ import type { AddressValues, Labelled, PostalAddress } from './address';
 
 type Some = Partial<AddressValues>;
 
-const withFirst = (first: string | null | undefined, more: readonly Labelled[] | null | undefined): Labelled[] => [
-  ...(first ? [{ value: first }] : []),
-  ...(more ?? []),
-];
+export const POSTAL_PARTS = ['street', 'postcode', 'town', 'country'] as const;
+
+function withMain(
+  { label, value }: { label?: string | null; value?: string | null },
+  more: Some['morePhones'],
+): Labelled[] {
+  if (!value) return more ?? [];
+  return [label ? { label, value } : { value }, ...(more ?? [])];
+}
 
 /** Every number of an address, the main one first. */
-export const phonesOf = (address: Some): Labelled[] => withFirst(address.phone, address.morePhones);
+export const phonesOf = ({ phone, phoneLabel, morePhones }: Some): Labelled[] =>
+  withMain({ label: phoneLabel, value: phone }, morePhones);
 
-export const emailsOf = (address: Some): Labelled[] => withFirst(address.email, address.moreEmails);
+export const emailsOf = ({ email, emailLabel, moreEmails }: Some): Labelled[] =>
+  withMain({ label: emailLabel, value: email }, moreEmails);
 
-export function postalAddressesOf({ street, postcode, town, country, moreAddresses }: Some): PostalAddress[] {
-  return [{ street, postcode, town, country }, ...(moreAddresses ?? [])].filter((at) => postalLines(at).length > 0);
+export const isFax = ({ label }: Labelled): boolean => /fax/i.test(label ?? '');
+
+export const isFilled = (place: PostalAddress): boolean => POSTAL_PARTS.some((part) => place[part]);
+
+export function postalAddressesOf({
+  postalLabel,
+  street,
+  postcode,
+  town,
+  country,
+  moreAddresses,
+}: Some): PostalAddress[] {
+  return [{ label: postalLabel ?? undefined, street, postcode, town, country }, ...(moreAddresses ?? [])].filter(
+    isFilled,
+  );
 }
 
 /** As on an envelope. */

@@ -1,9 +1,8 @@
 import { fold } from '../search/fold';
 import type { AddressValues, Labelled, PostalAddress } from './address';
-import { emailsOf, phonesOf, postalAddressesOf } from './channels';
+import { emailsOf, isFax, phonesOf, POSTAL_PARTS, postalAddressesOf } from './channels';
 import { phoneKey } from './phone';
 
-const POSTAL_PARTS = ['street', 'postcode', 'town', 'country'] as const;
 /** The same whatever the spelling, the punctuation and the order of the words. */
 const plain = (text: string | null | undefined): string =>
   fold(text ?? '')
@@ -18,10 +17,22 @@ function distinct<T>(items: readonly T[], keyOf: (item: T) => string): T[] {
   return items.filter((_, index) => keys.indexOf(keys[index]!) === index);
 }
 
-/** The main value and the further ones. A value with a label stays among the further ones, which alone have labels. */
-function joinChannels(all: Labelled[], keyOf: (value: string) => string): [string | null, Labelled[] | null] {
-  const [first, ...rest] = distinct(all, ({ value }) => keyOf(value) || value);
-  return !first || first.label ? [null, first ? [first, ...rest] : null] : [first.value, orNull(rest)];
+/** Each value once, with every label that it has. */
+function joinChannels(all: Labelled[], keyOf: (value: string) => string): Labelled[] {
+  const identity = ({ value }: Labelled): string => keyOf(value) || value;
+  return distinct(all, identity).map((first) => {
+    const label = joinLabels(all.filter((other) => identity(other) === identity(first)));
+    return label ? { label, value: first.value } : { value: first.value };
+  });
+}
+
+function joinLabels(twins: readonly { label?: string | null }[]): string | undefined {
+  return (
+    distinct(
+      twins.flatMap(({ label }) => label || []),
+      plain,
+    ).join(', ') || undefined
+  );
 }
 
 /** Two postal addresses that contradict each other in no part are one, and fill each other's gaps. */
@@ -31,8 +42,10 @@ function joinPlaces(all: PostalAddress[]): PostalAddress[] {
     const twin = places.find((known) =>
       POSTAL_PARTS.every((part) => !known[part] || !place[part] || plain(known[part]) === plain(place[part])),
     );
-    if (!twin) places.push({ ...place });
-    else for (const part of POSTAL_PARTS) twin[part] ||= place[part];
+    if (twin) {
+      for (const part of POSTAL_PARTS) twin[part] ||= place[part];
+      twin.label = joinLabels([twin, place]);
+    } else places.push({ ...place });
   }
   return places;
 }
@@ -42,23 +55,29 @@ function joinPlaces(all: PostalAddress[]): PostalAddress[] {
  * other value goes into the notes.
  */
 export function combineAddresses(kept: AddressValues, other: AddressValues): AddressValues {
-  const [phone, morePhones] = joinChannels([...phonesOf(kept), ...phonesOf(other)], phoneKey);
-  const [email, moreEmails] = joinChannels([...emailsOf(kept), ...emailsOf(other)], (value) => value.toLowerCase());
-  const places = joinPlaces([...postalAddressesOf(kept), ...postalAddressesOf(other)]);
-  const main = places[0]?.label ? undefined : places.shift();
+  const phones = joinChannels([...phonesOf(kept), ...phonesOf(other)], phoneKey);
+  const phone = phones.find((number) => number.value === kept.phone || !isFax(number));
+  const [email, ...moreEmails] = joinChannels([...emailsOf(kept), ...emailsOf(other)], (value) => value.toLowerCase());
+  const [main, ...places] = joinPlaces([...postalAddressesOf(kept), ...postalAddressesOf(other)]);
   const displaced = (['name', 'organisation', 'role'] as const)
     .filter((field) => kept[field] && plain(kept[field]) !== plain(other[field]))
     .map((field) => other[field]);
   const newNotes = [other.notes, ...displaced].filter((note) => note && !kept.notes?.split('\n').includes(note));
+  const employed = kept.organisationId || displaced.includes(other.organisation) ? kept : other;
   return {
     name: kept.name,
-    kind: kept.kind ?? other.kind ?? null,
+    kind: kept.kind ?? null,
+    familyName: kept.familyName || other.familyName || null,
+    organisationId: employed.organisationId ?? null,
     organisation: kept.organisation || other.organisation || null,
     role: kept.role || other.role || null,
-    phone,
-    morePhones,
-    email,
-    moreEmails,
+    phone: phone?.value ?? null,
+    phoneLabel: phone?.label ?? null,
+    morePhones: orNull(phones.filter((number) => number !== phone)),
+    email: email?.value ?? null,
+    emailLabel: email?.label ?? null,
+    moreEmails: orNull(moreEmails),
+    postalLabel: main?.label ?? null,
     ...Object.fromEntries(POSTAL_PARTS.map((part) => [part, main?.[part] ?? null])),
     moreAddresses: orNull(places),
     categories: orNull(distinct([...(kept.categories ?? []), ...(other.categories ?? [])], plain)),

@@ -1,3 +1,4 @@
+import { getOrInsert } from '../lists/get-or-insert';
 import { fold } from '../search/fold';
 import type { AddressValues } from './address';
 import { emailsOf, phonesOf, postalAddressesOf } from './channels';
@@ -8,6 +9,7 @@ export type Comparable = Partial<AddressValues> & { id?: string };
 /** All that the index reads, for loading many addresses quickly. */
 export const COMPARED_FIELDS = [
   'id',
+  'kind',
   'name',
   'organisation',
   'phone',
@@ -35,10 +37,13 @@ interface Traits {
   phones: string[];
   emails: string[];
   towns: string[];
-  /** Everything that tells two people of one name apart, sorted. */
+  /** Everything that tells two people of one name apart. */
   facts: string[];
 }
-type Entry<A> = Traits & { address: A };
+interface Entry<A> {
+  traits: Traits;
+  address: A;
+}
 
 /** Only so many addresses are kept under one key, so the work for each address has a bound. */
 const BUCKET_SIZE = 20;
@@ -46,89 +51,149 @@ const BUCKET_SIZE = 20;
 const SWITCHBOARD = 4;
 /** Shorter numbers are extensions or public services. */
 const PERSONAL_NUMBER_DIGITS = 7;
+/** The key under which all addresses of a name are kept. */
+const ANY = '';
 
 const wordsOf = (text: string): string[] => fold(text).match(/[^\s.,;:'’"()/-]+/g) ?? [];
-const present = (keys: string[]): string[] => [...new Set(keys)].filter(Boolean);
+const nameKey = (name: string): string => wordsOf(name).sort().join(' ');
+const townKey = (town: string): string => wordsOf(town.replace(/^(CH-)?\d+\s/, '')).join('');
+const streetKey = (street: string): string => wordsOf(street.replace(/str\./i, 'strasse')).join('');
+const present = (keys: string[]): string[] => keys.filter((key, index) => key && keys.indexOf(key) === index);
 const differ = (a: string[], b: string[]): boolean => a.length > 0 && b.length > 0 && !a.some((key) => b.includes(key));
+const exactKey = ({ facts }: Traits): string => `=${[...facts].sort().join('\n')}`;
 
-function traitsOf(address: Comparable): Traits {
-  const places = postalAddressesOf(address);
-  const phones = present(phonesOf(address).map(({ value }) => phoneKey(value)));
-  const emails = present(emailsOf(address).map(({ value }) => value.trim().toLowerCase()));
-  const towns = present(places.map(({ town }) => wordsOf(town?.replace(/^(CH-)?\d+\s/, '') ?? '').join('')));
-  const streets = present(places.map(({ street }) => wordsOf(street?.replace(/str\./i, 'strasse') ?? '').join('')));
-  const name = wordsOf(address.name ?? '').sort();
-  const organisation = wordsOf(address.organisation ?? '').sort();
-  const employer = organisation.join() === name.join() ? [] : present([organisation.join(' ')]);
-  const facts = [phones, emails, towns, streets, employer].flatMap((keys, kind) => keys.map((key) => `${kind}${key}`));
-  return { name: name.join(' '), phones, emails, towns, facts: facts.sort() };
+/** Names, streets and towns come again and again in a book, and folding them is most of the work. */
+function remembering(keyOf: (text: string) => string): (text: string | null | undefined) => string {
+  const keys = new Map<string, string>();
+  return (text) => (text ? getOrInsert(keys, text, () => keyOf(text)) : '');
 }
 
-const exactKey = ({ name, facts }: Traits): string => `=${name}\n${facts.join('\n')}`;
-const factKey = (name: string, fact = ''): string => `n${name}\n${fact}`;
+function put<T>(buckets: Map<string, T[]>, key: string, item: T): void {
+  const bucket = buckets.get(key);
+  if (!bucket) buckets.set(key, [item]);
+  else if (bucket.length < BUCKET_SIZE) bucket.push(item);
+}
 
 /** Finds the addresses that another one repeats, in a time that does not depend on how many there are. */
 export class DuplicateIndex<A extends Comparable> {
-  private readonly buckets = new Map<string, Entry<A>[]>();
-  private readonly entries = new Map<Comparable, Entry<A>>();
+  /** By name, and then by each fact. */
+  private readonly namesakes = new Map<string, Map<string, Entry<A>[]>>();
+  private readonly byPhone = new Map<string, Entry<A>[]>();
+  private readonly byEmail = new Map<string, Entry<A>[]>();
+  private readonly traits = new Map<Comparable, Traits>();
+  private readonly keys = { name: remembering(nameKey), town: remembering(townKey), street: remembering(streetKey) };
 
   constructor(addresses: Iterable<A> = []) {
     for (const address of addresses) this.add(address);
   }
 
   add(address: A): void {
-    const entry = { ...traitsOf(address), address };
-    this.entries.set(address, entry);
-    const keys = [
-      exactKey(entry),
-      ...['', ...entry.facts].map((fact) => factKey(entry.name, fact)),
-      ...entry.phones.filter((phone) => phone.length >= PERSONAL_NUMBER_DIGITS).map((phone) => `p${phone}`),
-      ...entry.emails.map((email) => `e${email}`),
-    ];
-    for (const key of keys) {
-      const bucket = this.buckets.get(key);
-      if (!bucket) this.buckets.set(key, [entry]);
-      else if (bucket.length < BUCKET_SIZE) bucket.push(entry);
-    }
+    const traits = this.traitsOf(address);
+    const entry = { traits, address };
+    const byFact = getOrInsert(this.namesakes, traits.name, () => new Map<string, Entry<A>[]>());
+    put(byFact, ANY, entry);
+    for (const fact of traits.facts) put(byFact, fact, entry);
+    // One that found room under none of its facts must still be recognised when it comes again.
+    if (!this.rarest(traits).includes(entry)) put(byFact, exactKey(traits), entry);
+    for (const phone of traits.phones) if (phone.length >= PERSONAL_NUMBER_DIGITS) put(this.byPhone, phone, entry);
+    for (const email of traits.emails) put(this.byEmail, email, entry);
   }
 
-  /** The closest match, if there is any. */
-  find(candidate: Comparable): Match<A> | undefined {
-    return this.findAll(candidate)[0];
+  /** The closest match, if there is any, among the addresses that `counts` accepts. */
+  find(candidate: Comparable, counts: (address: A) => boolean = () => true): Match<A> | undefined {
+    const accepts = ({ address }: Match<A>): boolean => counts(address) && !areDistinct(candidate, address);
+    const traits = this.traitsOf(candidate);
+    return this.close(traits).find(accepts) ?? this.alike(traits).find(accepts);
   }
 
   /** The closest matches first. Addresses that were marked as distinct, and the candidate itself, are left out. */
   findAll(candidate: Comparable): Match<A>[] {
-    const traits = this.entries.get(candidate) ?? traitsOf(candidate);
-    const matches = new Map<Entry<A>, Match<A>>();
-    const note = (entries: Entry<A>[], verdict: Match<A>['verdict'], reason: Match<A>['reason']): void => {
-      for (const entry of entries) {
-        if (!matches.has(entry) && !areDistinct(candidate, entry.address))
-          matches.set(entry, { verdict, reason, address: entry.address });
-      }
-    };
-    const shared = (key: string): Entry<A>[] => (this.under(key).length > SWITCHBOARD ? [] : this.under(key));
-    const namesakes = traits.name
-      ? [...new Set([...traits.facts, ''].flatMap((fact) => this.under(factKey(traits.name, fact))))]
-      : [];
-    const covering = namesakes.filter(({ facts }) => traits.facts.every((fact) => facts.includes(fact)));
-
-    note([...this.under(exactKey(traits)), ...covering], 'same', 'name');
-    for (const phone of traits.phones) note(shared(`p${phone}`), 'possible', 'phone');
-    for (const email of traits.emails) note(shared(`e${email}`), 'possible', 'email');
-    const alike = namesakes.filter(
-      (other) => !(differ(traits.phones, other.phones) && differ(traits.towns, other.towns)),
+    const traits = this.traitsOf(candidate);
+    return [...this.close(traits), ...this.alike(traits)].filter(
+      ({ address }, index, all) =>
+        !areDistinct(candidate, address) && all.findIndex((match) => match.address === address) === index,
     );
-    note(alike, 'possible', 'name');
-    return [...matches.values()];
   }
 
-  private under(key: string): Entry<A>[] {
-    return this.buckets.get(key) ?? [];
+  /** The addresses with the candidate's name that cover it, or have one of its numbers or e-mails. */
+  findSame(candidate: Comparable): A[] {
+    const traits = this.traitsOf(candidate);
+    const addresses = this.close(traits).map(({ address }) => address);
+    return [...new Set(addresses)].filter((address) => this.traitsOf(address).name === traits.name);
+  }
+
+  private close(traits: Traits): Match<A>[] {
+    const matches: Match<A>[] = [];
+    const rarest = this.rarest(traits);
+    // A full bucket may lack the one that is looked for.
+    const isCrowded = rarest.length === BUCKET_SIZE;
+    const namesakes = isCrowded
+      ? [exactKey(traits), ...traits.facts, ANY].flatMap((key) => this.under(traits, key))
+      : rarest;
+    for (const { address, traits: known } of namesakes) {
+      if (traits.facts.every((fact) => known.facts.includes(fact)))
+        matches.push({ verdict: 'same', reason: 'name', address });
+    }
+    const share = (entries: Entry<A>[] = [], reason: Match<A>['reason']): void => {
+      if (entries.length > SWITCHBOARD) return;
+      for (const { address } of entries) matches.push({ verdict: 'possible', reason, address });
+    };
+    for (const phone of traits.phones) share(this.byPhone.get(phone), 'phone');
+    for (const email of traits.emails) share(this.byEmail.get(email), 'email');
+    return matches;
+  }
+
+  /** Namesakes, unless both their numbers and their towns differ. */
+  private alike(traits: Traits): Match<A>[] {
+    const matches: Match<A>[] = [];
+    for (const fact of [...traits.facts, ANY]) {
+      for (const { address, traits: other } of this.under(traits, fact)) {
+        if (differ(traits.towns, other.towns) && differ(traits.phones, other.phones)) continue;
+        matches.push({ verdict: 'possible', reason: 'name', address });
+      }
+    }
+    return matches;
+  }
+
+  /** The namesakes under the fact that the fewest of them have. Whoever has all the facts is among them. */
+  private rarest(traits: Traits): Entry<A>[] {
+    let fewest = this.under(traits, ANY);
+    for (const fact of traits.facts) {
+      const bucket = this.under(traits, fact);
+      if (bucket.length < fewest.length) fewest = bucket;
+    }
+    return fewest;
+  }
+
+  private under({ name }: Traits, fact: string): Entry<A>[] {
+    return (name && this.namesakes.get(name)?.get(fact)) || [];
+  }
+
+  private traitsOf(address: Comparable): Traits {
+    return getOrInsert(this.traits, address, () => {
+      const places = postalAddressesOf(address);
+      const phones = present(phonesOf(address).map(({ value }) => phoneKey(value)));
+      const emails = present(emailsOf(address).map(({ value }) => value.trim().toLowerCase()));
+      const towns = present(places.map(({ town }) => this.keys.town(town)));
+      const streets = present(places.map(({ street }) => this.keys.street(street)));
+      const name = this.keys.name(address.name);
+      const employer = this.keys.name(address.organisation);
+      const facts = phones.concat(emails, towns, streets, employer && employer !== name ? [`@${employer}`] : []);
+      return { name, phones, emails, towns, facts };
+    });
   }
 }
 
+/** A firm shares its number with its people. "Sägerei Trub" with no kind may still be "Sägerei Trub AG". */
+function isFirmBeside(firm: Comparable, person: Comparable): boolean {
+  const firmWords = (): string[] => wordsOf(firm.name ?? '');
+  const isEmployer = !!person.organisation && nameKey(person.organisation) === nameKey(firm.name ?? '');
+  if (!isEmployer && (firm.kind !== 'organisation' || person.kind === 'organisation')) return false;
+  return wordsOf(person.name ?? '').some((word) => !firmWords().includes(word));
+}
+
 function areDistinct(a: Comparable, b: Comparable): boolean {
+  if (isFirmBeside(a, b) || isFirmBeside(b, a)) return true;
   if (a.id === undefined || b.id === undefined) return false;
   return a.id === b.id || Boolean(a.distinctFrom?.includes(b.id) || b.distinctFrom?.includes(a.id));
 }
@@ -146,7 +211,7 @@ export function findDuplicatePairs<A extends Comparable>(addresses: readonly A[]
   const before = new Set<A>();
   const pairs: DuplicatePair<A>[] = [];
   for (const second of addresses) {
-    const match = index.findAll(second).find(({ address }) => before.has(address));
+    const match = index.find(second, (address) => before.has(address));
     if (match) pairs.push({ first: match.address, second, reason: match.reason });
     before.add(second);
   }

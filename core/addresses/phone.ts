@@ -15,10 +15,42 @@ export function phoneKey(number: string): string {
   return national ? `0041${national}` : digits;
 }
 
-/** What a phone dials: the first number in the text, without its spaces or a remark after it. */
-export function dialString(number: string): string {
-  const first = /\+?\(?\d[\d\s()./'-]*/.exec(number.replace('(0)', ''))?.[0] ?? '';
-  return first.replace(/[^\d+]/g, '');
+const FIGURES = /(?:\+\s*)?\(?\d[\d\s()./'’–-]*/g;
+const GROUP = /(\D*)(\d+)/g;
+const WHOLE_SWISS = /^(?:(?:\+|00)410?|0)[2-9]\d{8}$/;
+const SERVICE = /^1\d{2,3}$/;
+/** A number of another country has no fixed length, but from this one on a slash or a bracket ends it. */
+const WHOLE_LENGTH = 10;
+const SHORTEST_LENGTH = 7;
+
+function endsBefore(number: string, separator: string): boolean {
+  return (
+    WHOLE_SWISS.test(number) || (/[/(\n]/.test(separator) && (number.length >= WHOLE_LENGTH || SERVICE.test(number)))
+  );
+}
+
+/** The numbers in a text, without their separators. `032 555 40 01 / 02` gives `0325554001` and `02`. */
+export function numbersIn(text: string): string[] {
+  const numbers: string[] = [];
+  for (const figures of text.replaceAll('(0)', '').match(FIGURES) ?? []) {
+    let number = figures.startsWith('+') ? '+' : '';
+    for (const [, separator = '', digits] of figures.matchAll(GROUP)) {
+      if (endsBefore(number, separator)) {
+        numbers.push(number);
+        number = '';
+      }
+      number += digits;
+    }
+    numbers.push(number);
+  }
+  return numbers;
+}
+
+/** What a phone dials: the first number in the text, without the hours or the second number beside it. */
+export function dialString(text: string): string {
+  const numbers = numbersIn(text);
+  const first = numbers.find((number) => number.length >= SHORTEST_LENGTH || SERVICE.test(number)) ?? numbers[0] ?? '';
+  return first.replace(/^(\+|00)410/, '$141');
 }
 
 /** A short number is never reformatted, since +41144 reaches nobody. */

@@ -47,7 +47,8 @@ function* unfold(text: string): Generator<[line: number, text: string]> {
     const binary = /^[^:]*base64/i.test(pieces[0]!);
     for (; pieces[0] && at < lines.length && !BOUNDARY.test(lines[at]!); at++) {
       const next = lines[at]!;
-      if (printable && pieces.at(-1)!.trimEnd().endsWith('=')) pieces.push(pieces.pop()!.trimEnd().slice(0, -1), next);
+      const isSoftBreak = printable && pieces.at(-1)!.trimEnd().endsWith('=');
+      if (isSoftBreak) pieces.push(pieces.pop()!.trimEnd().slice(0, -1), next.trimStart());
       else if (next[0] === ' ' || next[0] === '\t') pieces.push(next.slice(1));
       else if (!binary || !BASE64_LINE.test(next)) break;
     }
@@ -102,8 +103,13 @@ export function readComponents(text: string, { kinds, unread }: Wanted, remarks:
       const component: Component = { line, name, properties: [], parts: [] };
       const before = current?.properties.at(-1);
       const isAgent = before?.name === 'AGENT' && !before.raw;
-      if (kinds.includes(name) && !isAgent) open = [components[components.push(component) - 1]!];
-      else if (current && open.length < 3) open.push(current.parts[current.parts.push(component) - 1]!);
+      if (kinds.includes(name) && !isAgent) {
+        components.push(component);
+        open = [component];
+      } else if (current && open.length < 3) {
+        current.parts.push(component);
+        open.push(component);
+      }
     } else if (property.name === 'END') {
       const depth = open.map((component) => component.name).lastIndexOf(name);
       if (depth >= 0) open.splice(depth)[0]!.closed = true;

@@ -1,4 +1,5 @@
 import { ensureString } from 'ensure-string';
+import { withWholeLetters } from './folds';
 import { checkCount, checkPieces, checkSize, ImportFailure, remarkAt, type Remark } from './remarks';
 import type { Firm, ImportEntity, Plan, Sheet, Subject } from './subject';
 import { readCsv } from './tables/csv';
@@ -23,6 +24,8 @@ const NO_TABLE = /(?:\u0000[^\u0000]*){8}|^%PDF-|^\s*<|^\s*[[{]\s*["{]|^BEGIN:V(
 const startsWith = (bytes: Uint8Array, start: readonly number[]): boolean =>
   start.every((byte, index) => bytes[index] === byte);
 
+const textOf = (bytes: Uint8Array): string => withLineFeeds(ensureString(bytes));
+
 async function subjectOf(entity: ImportEntity): Promise<Subject> {
   return entity === 'address'
     ? (await import('./addresses/subject')).addressSubject
@@ -37,9 +40,12 @@ export async function openImport(entity: ImportEntity, bytes: Uint8Array): Promi
   if (startsWith(bytes, ZIP) || startsWith(bytes, OLD_EXCEL)) {
     tables = (await import('./tables/workbook')).readWorkbook(bytes, startsWith(bytes, ZIP));
   } else {
-    const text = withLineFeeds(ensureString(bytes));
-    checkPieces(countLineFeeds(text));
-    if (subject.ownFormat.test(text)) return { subject, text, sheets: [] };
+    const mended = withWholeLetters(bytes);
+    const lines = textOf(mended);
+    checkPieces(countLineFeeds(lines));
+    if (subject.ownFormat.test(lines)) return { subject, text: lines, sheets: [] };
+    // A table has no folds, and keeps its line breaks where they are.
+    const text = mended === bytes ? lines : textOf(bytes);
     if (NO_TABLE.test(text.slice(0, 1000))) throw new ImportFailure(subject.wrongFile);
     tables = [readCsv(text, subject)].filter(({ rows, remarks }) => rows.length + remarks.length > 0);
   }

@@ -28,6 +28,8 @@ export interface Entry extends Place {
   values: Values;
   /** What the file adds to a record that is there already. */
   completion?: { id: string; texts: string[] };
+  /** The record to make if the user says that the known one is a namesake. */
+  asNew?: NewRecord;
 }
 
 export interface Plan {

@@ -1,22 +1,30 @@
 import type { AddressValues } from '../addresses/address';
-import { emailsOf, phonesOf, postalAddressesOf } from '../addresses/channels';
+import { emailsOf, isFilled, phonesOf, postalAddressesOf } from '../addresses/channels';
 import { knownLabel } from './addresses/labels';
 import { escaped, textLine, toContentLines } from './content-lines-export';
 
 const TYPES = { Mobile: 'CELL', Work: 'WORK', Home: 'HOME', Fax: 'FAX', Pager: 'PAGER', Main: 'MAIN' } as const;
 
-/** Phones sort by the family name, which is taken to be the last word. */
-function nameParts({ name, kind }: AddressValues): string {
-  const words = kind === 'organisation' ? [] : name.split(' ');
-  return `N:${escaped(words.pop())};${escaped(words.join(' '))};;;`;
+/** Parameters that other programs pass over, and by which an import makes the very same address again. */
+export const FURTHER = 'X-FURTHER';
+export const GUESSED = 'X-GUESSED';
+
+/** Phones sort by the family name. Where it is not known, it is taken to be the last word. */
+function nameParts({ name, familyName, kind }: AddressValues): string {
+  if (kind === 'organisation') return 'N:;;;;';
+  const isKnown = !!familyName && name.includes(familyName);
+  const family = isKnown ? familyName : name.slice(name.lastIndexOf(' ') + 1);
+  const at = name.lastIndexOf(family);
+  const given = (name.slice(0, at) + name.slice(at + family.length)).replace(/^[\s,]+/, '').trim();
+  return `N${isKnown ? '' : `;${GUESSED}=1`}:${escaped(family)};${escaped(given)};;;`;
 }
 
 function linesOf(address: AddressValues & { id?: string }): string[] {
   let groups = 0;
   /** A label that vCard has no word for goes on a line of its own, as iPhones and Google write and read it. */
-  const labelled = (name: string, label: string | null | undefined, value: string): string[] => {
+  const labelled = (name: string, isMain: boolean, label: string | null | undefined, value: string): string[] => {
     const known = label ? knownLabel(label) : undefined;
-    const line = `${name}${known ? `;TYPE=${TYPES[known]}` : ''}:${value}`;
+    const line = `${name}${known ? `;TYPE=${TYPES[known]}` : ''}${isMain ? '' : `;${FURTHER}=1`}:${value}`;
     if (!label || label === known) return [line];
     const group = `item${++groups}`;
     return [`${group}.${line}`, `${group}.X-ABLabel:${escaped(label)}`];
@@ -31,10 +39,19 @@ function linesOf(address: AddressValues & { id?: string }): string[] {
     ...textLine('ORG', address.organisation || (isOrganisation ? address.name : '')),
     ...(isOrganisation ? ['X-ABShowAs:COMPANY'] : []),
     ...textLine('TITLE', address.role),
-    ...phonesOf(address).flatMap(({ label, value }) => labelled('TEL', label, escaped(value))),
-    ...emailsOf(address).flatMap(({ label, value }) => labelled('EMAIL', label, escaped(value))),
-    ...postalAddressesOf(address).flatMap(({ label, street, town, postcode, country }) =>
-      labelled('ADR', label, ['', '', street, town, '', postcode, country].map(escaped).join(';')),
+    ...phonesOf(address).flatMap(({ label, value }, at) =>
+      labelled('TEL', at === 0 && !!address.phone, label, escaped(value)),
+    ),
+    ...emailsOf(address).flatMap(({ label, value }, at) =>
+      labelled('EMAIL', at === 0 && !!address.email, label, escaped(value)),
+    ),
+    ...postalAddressesOf(address).flatMap(({ label, street, town, postcode, country }, at) =>
+      labelled(
+        'ADR',
+        at === 0 && isFilled(address),
+        label,
+        ['', '', street, town, '', postcode, country].map(escaped).join(';'),
+      ),
     ),
     ...(address.categories?.length ? [`CATEGORIES:${address.categories.map(escaped).join(',')}`] : []),
     ...textLine('NOTE', address.notes),

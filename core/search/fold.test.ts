@@ -44,3 +44,21 @@ test('a text stays found at each keystroke of typing it', () => {
     { seed: 1, numRuns: 1000 },
   );
 });
+
+test.each([
+  ['0795558002', '034 555 80 01 / 079 555 80 02'],
+  ['+41795558002', '034 555 80 01 079 555 80 02'],
+  ['555 81', "079'555'81'01"],
+  ['müller 079 555 81', 'Hans Müller\n+41795558101'],
+  ['0795558101 hans', 'Hans Müller\n079 555 81 01'],
+  ['4711 882', 'Parzelle 4711, Los 882'],
+  ['4711 882', 'Police 4711.882'],
+  ['312 88', 'Los 88, Parzelle 312'],
+  ['"Bäregg"', 'Schlag Bäregg'],
+  ['«Schlag Bäregg».', 'Schlag Bäregg'],
+  ['Bäregg.', 'Bäregg und Trub'],
+  ['CH5604835012345678009', 'IBAN CH56 0483 5012 3456 7800 9'],
+  ['CH56 0483 5012', 'IBAN CH5604835012345678009'],
+  ['8250.75', 'CHF 8’250.75'],
+  ['dorde lukasz', 'Đorđe Łukasz'],
+])('%s finds %s', (query, text) => expect(finds(query, text)).toBe(true));

@@ -1,17 +1,39 @@
-import { swissDigits } from '../addresses/phone';
+import { numbersIn, swissDigits } from '../addresses/phone';
 
-const LIGATURES: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o' };
-const PHONE_IN_TEXT = /\d[\d\u00a0 ()./-]{5,20}\d/g;
-const ONLY_A_NUMBER = /^[+(]*\d[\d\s()./-]*$/;
+/** Letters that Unicode does not split into a plain one and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ŧ: 't',
+  þ: 'th',
+  '‘': "'",
+  '’': "'",
+};
+const NOT_PLAIN = new RegExp(`[\u0300-\u036f${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+const NOT_ASCII = /[\u0080-\uffff]/;
+/** Digits in groups, with the letters that an IBAN starts with. */
+const FIGURES = /(?:\b[a-z]{2}|\+ ?)?\d(?:[\d\u00a0\u202f ()./'–-]*\d)?/g;
+const NUMBER_WORD = /^\+?\d[\d()./'–-]*$/;
+/** Quotation marks, brackets and the marks that end a sentence. */
+const PUNCTUATION = `"'‘’‚“”„«»‹›()[\\].:!?…`;
+const WORD = new RegExp(`[^\\s,;${PUNCTUATION}](?:[^\\s,;]*[^\\s,;${PUNCTUATION}])?`, 'g');
+/** In the search text it stands before each figure that is no part of a phone number. */
+const FIGURE_MARK = '#';
+/** No group of a phone number is so long. */
+const LONG_FIGURE = 4;
 
 /** Lower case, without accents. It is the order of an A to Z list, where Ä goes with A. */
 export function foldName(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’]/g, "'")
-    .replace(/[ßæœø]/g, (letter) => LIGATURES[letter]!);
+  const lower = text.toLowerCase();
+  if (!NOT_ASCII.test(lower)) return lower;
+  return lower.normalize('NFD').replace(NOT_PLAIN, (letter) => PLAIN_LETTERS[letter] ?? '');
 }
 
 /** Sorts names from A to Z, with Ä among the A. */
@@ -20,25 +42,46 @@ export const compareNames = (a: string, b: string): number => (foldName(a) < fol
 /** Also reads ae, oe and ue as umlauts, so that Müller, Mueller and muller are one. */
 export const fold = (text: string): string => foldName(text).replace(/([aou])e+/g, '$1');
 
-/** A Swiss number as its digits, in both the national and the international way. */
-function phoneDigits(text: string): string {
-  const digits = text.replace('(0)', '').replace(/\D/g, '');
-  const national = swissDigits(digits);
-  return national ? `0${national} 0041${national}` : digits;
+const digitsOf = (text: string): string => text.replaceAll('(0)', '').replace(/\D/g, '');
+
+/** Figures without their separators, and then each Swiss number in both its forms, or else each figure by itself. */
+function spellingsOf(figures: string): string[] {
+  const digits = digitsOf(figures);
+  const ungrouped = figures.replace(/[^a-z].*/, '') + digits;
+  const numbers = digits.length < 9 ? [] : [digits, ...numbersIn(figures).map(digitsOf)];
+  const swiss = numbers.flatMap((number) => swissDigits(number) ?? []);
+  if (swiss.length > 0) return [ungrouped, ...swiss.flatMap((national) => [`0${national}`, `0041${national}`])];
+  return [ungrouped, ...figures.split(/\s+/).map((figure) => FIGURE_MARK + digitsOf(figure))];
 }
 
 /** What is stored for search. The spelling with ae, oe and ue is kept too, so that "el" finds Michael. */
 export function searchText(texts: readonly (string | null | undefined)[]): string {
   const plain = foldName(texts.filter(Boolean).join('\n'));
   const respelt = plain.match(/\S+/g)?.filter((word) => /[aou]e/.test(word)) ?? [];
-  return [fold(plain), ...respelt, ...(plain.match(PHONE_IN_TEXT) ?? []).map(phoneDigits)].join('\n');
+  const figures = (plain.match(FIGURES) ?? []).flatMap(spellingsOf);
+  return [fold(plain), ...new Set([...respelt, ...figures])].join('\n');
 }
 
-export const searchWords = (query: string): string[] => query.match(/[^\s,;]+/g) ?? [];
+/** The words of a search, without the quotation marks and full stops around them. */
+export const searchWords = (query: string): string[] => query.match(WORD) ?? [];
 
-/** The pieces that must all occur in a record's search text. Groups of digits are one number: "555 01". */
+/** Figures side by side are one number ("555 01"), or else each is a figure of its own ("4711 882"). */
+function figureTerms(figures: readonly string[]): string[][] {
+  const whole = digitsOf(figures.join(''));
+  return figures.map((figure) => {
+    const digits = digitsOf(figure);
+    const standsAlone = figures.length === 1 || digits.length >= LONG_FIGURE;
+    return [...new Set([whole, standsAlone ? figure : FIGURE_MARK + digits])];
+  });
+}
+
+/** The terms that must all occur in a record's search text, each in one of its spellings. */
 export function searchTerms(query: string): string[][] {
-  const text = query.trim();
-  if (ONLY_A_NUMBER.test(text)) return [[text.replace('(0)', '').replace(/\D/g, ''), text]];
-  return searchWords(fold(text)).map((word) => [word]);
+  const terms: string[][] = [];
+  const figures: string[] = [];
+  for (const word of searchWords(fold(query).replaceAll('(0)', ''))) {
+    if (NUMBER_WORD.test(word)) figures.push(word);
+    else if (!/^[+/–-]$/.test(word)) terms.push(...figureTerms(figures.splice(0)), [word]);
+  }
+  return [...terms, ...figureTerms(figures)];
 }

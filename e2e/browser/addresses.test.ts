@@ -47,7 +47,13 @@ test('a worker adds a haulier, stars, shares and links him, and gets him back fr
   await phone.tap('More actions');
   await phone.tap('Trash');
   await phone.sees('30 days left');
-  await phone.tap('Restore Äbi Ueli');
+  await phone.tap(/^Äbi Ueli/);
+  await phone.sees('Categories');
+  await phone.shot('trash-record');
+  await phone.tap('Close');
+  await phone.check('Choose Äbi Ueli');
+  await phone.shot('trash-chosen');
+  await phone.tap('Restore 1');
   await phone.sees('The trash is empty.');
   await phone.tap('Back');
   await phone.check('Favourites');

@@ -42,6 +42,10 @@ test('addresses are imported offline, with a changed column, exported, and undon
   await phone.button('Import 2').waitFor();
   await phone.check('Already there 1');
   await phone.sees('Gets: Eggiwil');
+  await phone.check('Someone else: import as new');
+  await phone.button('Import 3').waitFor();
+  await phone.shot('import-namesake');
+  await phone.page.getByRole('checkbox', { name: 'Someone else: import as new' }).click();
   await phone.check('Import Res Zaugg');
   await phone.tap('Import 2, complete 1');
   await phone.tap('Back to the list');

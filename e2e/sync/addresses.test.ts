@@ -5,6 +5,7 @@ import {
   readFavouriteIds,
   setFavourite,
 } from '@forestry/sync/addresses/book';
+import { readPeople, settleEmployment } from '@forestry/sync/addresses/employers';
 import { linkContact, readAddressProjects, readProjectContacts, unlinkContact } from '@forestry/sync/addresses/links';
 import { findMergeObstacle, mergeAddresses, readUndoableMerge, undoMerge } from '@forestry/sync/addresses/merge';
 import { resolveAddress } from '@forestry/sync/addresses/successors';
@@ -221,4 +222,31 @@ test('the people of a merged organisation follow it', async () => {
     organisation: 'Sägerei Bärtschi',
     syncState: 'synced',
   });
+});
+
+test('of two firms with one name, each keeps all of its own people when one is renamed', async () => {
+  const { office, phone, settle } = await firm();
+  const [trub, bern] = await Promise.all(
+    ['Trub', 'Bern'].map((town) => office.create('address', { name: 'Holz AG', kind: 'organisation', town })),
+  );
+  for (let n = 0; n < 70; n++)
+    await office.create('address', { name: `P${n}`, organisation: 'Holz AG', organisationId: trub.id });
+  await office.create('address', { name: 'Imported', organisation: 'Holz AG', town: 'Trub' });
+  await office.create('address', { name: 'Regula', organisation: 'Holz AG', organisationId: bern.id });
+  await office.write(async (writer) =>
+    settleEmployment(writer, await writer.update('address', trub.id, { name: 'Holz Trub AG' }), trub),
+  );
+  await settle();
+  const employers = async ({ id }) =>
+    (await readPeople(phone, await phone.get('address', id))).map(({ organisation }) => organisation);
+  expect([await employers(trub), await employers(bern)]).toEqual([Array(71).fill('Holz Trub AG'), ['Holz AG']]);
+});
+
+test('a contact that is added again gains the role, and people sort by their family name', async () => {
+  const { phone, work } = await firm();
+  const { id } = await phone.create('address', { name: 'Ueli Äbi', familyName: 'Äbi' });
+  for (const role of ['Owner', 'Key holder', 'owner', null])
+    await linkContact(phone, { projectId: work.projectId, addressId: id }, role);
+  expect(await contacts(phone, work.projectId)).toContainEqual(['Ueli Äbi', 'Owner, Key holder', false]);
+  expect(await names(phone, {})).toEqual(['Ueli Äbi', 'Sägerei Bärtschi']);
 });

@@ -77,6 +77,28 @@ test('exported addresses come back the same, from vCard and from CSV in each lan
   );
 });
 
+test.each([
+  {
+    name: 'Res von Arx',
+    familyName: 'von Arx',
+    phone: '144',
+    phoneLabel: 'Alp',
+    email: 'a@b',
+    emailLabel: 'Work',
+    town: 'Trub',
+    postalLabel: 'Home',
+  },
+  {
+    name: 'Res',
+    morePhones: [{ label: 'Alp', value: '144' }],
+    moreEmails: [{ label: 'Work', value: 'a@b' }],
+    moreAddresses: [{ label: 'Alp', town: 'Trub' }],
+  },
+])('the labels of $name survive an export', async (values) => {
+  const sheets = fc.sample(language, { seed: 1, numRuns: 20 }).map((headings) => addressesToCsv([values], headings));
+  for (const text of [toVCard([values]), ...sheets]) expect((await preview('address', text)).records).toEqual([values]);
+});
+
 test('exported tasks come back the same, with their checklists', async () => {
   const schedule = fc.constantFrom(
     { done: false },

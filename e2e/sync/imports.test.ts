@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import { openImport, planImport } from '@forestry/core/imports/file';
 import { calendar, todo } from '@forestry/core/imports/testing/preview';
 import { scratchDatabaseUrl, scratchDir } from '@forestry/server/testing/scratch';
+import { mergeAddresses } from '@forestry/sync/addresses/merge';
+import { restoreAll } from '@forestry/sync/trash/commands';
 import { firmOn, runImport, undoImport } from '@forestry/sync/imports/commands';
 import { expect, test } from 'vitest';
 import { bytesOf, firm, refusals, unsent } from '../support/firm';
@@ -56,6 +58,40 @@ test('an undo takes back what was added to a known address, but not a later edit
   await undoImport(phone, 'address');
   const { morePhones, email } = await phone.get('address', sawmill);
   expect([morePhones ?? [], email]).toEqual([[], 'b@example.ch']);
+});
+
+test.each(['imported', 'older'])(
+  'an undo after a merge that kept the %s address leaves the book as before',
+  async (kept) => {
+    const { office, phone, settle, sawmill, work } = await firm();
+    await office.update('project', work.projectId, { customerAddressId: sawmill });
+    const [imported] = (await importOn(office, 'address', OWNERS)).created;
+    await (kept === 'older' ? mergeAddresses(office, sawmill, imported) : mergeAddresses(office, imported, sawmill));
+    await settle();
+    expect(await undoImport(office, 'address')).toBe(0);
+    await settle();
+    const book = await phone.list('address');
+    expect(book.map(({ id, phone }) => [id, phone ?? null])).toEqual([[sawmill, null]]);
+    expect([(await phone.get('project', work.projectId)).customerAddressId, await refusals(office)]).toEqual([
+      sawmill,
+      [],
+    ]);
+  },
+);
+
+test('an undo spares what a colleague has edited or ticked, and the rest is restored at once', async () => {
+  const { office, phone, settle } = await firm();
+  const { created } = await importOn(phone, 'address', `${OWNERS}\nVreni Kläy;Trub;`);
+  await importOn(phone, 'task', `${SERVICE}${calendar(todo('UID:c', 'SUMMARY:Zaun', 'DUE:20270301'))}`);
+  await settle();
+  await office.update('address', created[1], { town: 'Thun' });
+  await office.update('checklistItem', (await office.list('checklistItem'))[0].id, { done: true });
+  await settle();
+  expect([await undoImport(phone, 'address'), await undoImport(phone, 'task')]).toEqual([1, 1]);
+  expect(await names(phone)).toEqual(['Res Zaugg', 'Sägerei Bärtschi']);
+  await restoreAll(phone, 'address', created);
+  await settle();
+  expect(await office.count('address')).toBe(4);
 });
 
 test('the command line previews, imports once, completes on request, and refuses in one line', async () => {

@@ -45,6 +45,12 @@ export const imports = phrases({
   chooseAll: ['Choose all', 'Alle wählen', 'Tout choisir', 'Scegli tutti'],
   take: ['Import {name}', '{name} importieren', 'Importer {name}', 'Importa {name}'],
   adds: ['Gets: {texts}', 'Erhält: {texts}', 'Reçoit : {texts}', 'Riceve: {texts}'],
+  asNew: [
+    'Someone else: import as new',
+    'Jemand anderes: neu importieren',
+    'Quelqu’un d’autre : importer comme nouveau',
+    'Qualcun altro: importa come nuovo',
+  ],
   steps: [
     '{n} checklist item|{n} checklist items',
     '{n} Punkt in der Checkliste|{n} Punkte in der Checkliste',
@@ -90,10 +96,10 @@ export const imports = phrases({
     'L’importazione è annullata. I suoi elementi sono nel cestino.',
   ],
   undoneExcept: [
-    'The import is undone, except for {n} record that is in use.|The import is undone, except for {n} records that are in use.',
-    'Der Import ist zurückgenommen, bis auf {n} Eintrag, der verwendet wird.|Der Import ist zurückgenommen, bis auf {n} Einträge, die verwendet werden.',
-    'L’import est annulé, sauf {n} élément qui est utilisé.|L’import est annulé, sauf {n} éléments qui sont utilisés.',
-    'L’importazione è annullata, tranne {n} elemento in uso.|L’importazione è annullata, tranne {n} elementi in uso.',
+    'The import is undone, except for {n} record that was edited or is in use.|The import is undone, except for {n} records that were edited or are in use.',
+    'Der Import ist zurückgenommen, bis auf {n} Eintrag, der bearbeitet wurde oder verwendet wird.|Der Import ist zurückgenommen, bis auf {n} Einträge, die bearbeitet wurden oder verwendet werden.',
+    'L’import est annulé, sauf {n} élément modifié ou utilisé.|L’import est annulé, sauf {n} éléments modifiés ou utilisés.',
+    'L’importazione è annullata, tranne {n} elemento modificato o in uso.|L’importazione è annullata, tranne {n} elementi modificati o in uso.',
   ],
   exportsList: [
     'The list as it is filtered now: {n} record.|The list as it is filtered now: {n} records.',
@@ -119,6 +125,8 @@ export const columnNames = phrases<
   email: ['E-mail', 'E-Mail', 'E-mail', 'E-mail'],
   street: ['Street', 'Strasse', 'Rue', 'Via'],
   houseNumber: ['House number', 'Hausnummer', 'Numéro de rue', 'Numero civico'],
+  addressLine: ['Address line', 'Adresszusatz', 'Complément d’adresse', 'Complemento indirizzo'],
+  poBox: ['PO box', 'Postfach', 'Case postale', 'Casella postale'],
   postcode: ['Postcode', 'PLZ', 'NPA', 'NPA'],
   town: ['Town', 'Ort', 'Localité', 'Località'],
   country: ['Country', 'Land', 'Pays', 'Paese'],

@@ -22,5 +22,8 @@ export const trash = phrases({
     'Ancora {n} giorno|Ancora {n} giorni',
   ],
   restore: ['Restore {name}', '{name} wiederherstellen', 'Restaurer {name}', 'Ripristina {name}'],
+  restoreIt: ['Restore', 'Wiederherstellen', 'Restaurer', 'Ripristina'],
+  restoreChosen: ['Restore {n}', '{n} wiederherstellen', 'Restaurer {n}', 'Ripristina {n}'],
+  choose: ['Choose {name}', '{name} auswählen', 'Choisir {name}', 'Scegli {name}'],
   restored: ['Restored: {name}', 'Wiederhergestellt: {name}', 'Restauré : {name}', 'Ripristinato: {name}'],
 });

@@ -5,7 +5,6 @@ import { compareNames } from '@forestry/core/search/fold';
 import type { Engine } from '../engine';
 import { columnOf, filterSql, type Query } from '../local/query';
 import type { Local, Reader } from '../local/reader';
-import type { Writer } from '../local/writer';
 import { resolveAddresses } from './successors';
 
 export interface BookFilter {
@@ -75,10 +74,4 @@ export async function findLookalikes(read: Reader, candidate: Comparable): Promi
     for (const address of addresses) found.set(address.id, address);
   }
   return new DuplicateIndex(found.values()).findAll(candidate);
-}
-
-/** People name their organisation in text, so they follow when it gets another name. */
-export async function renameOrganisation(writer: Writer, from: string, to: string): Promise<void> {
-  for (const { id } of await writer.read.pluck('address', ['id'], { where: { organisation: from } }))
-    await writer.update('address', id, { organisation: to });
 }

@@ -1,4 +1,5 @@
-import { compareNames } from '@forestry/core/search/fold';
+import { sortNameOf } from '@forestry/core/addresses/sections';
+import { compareNames, fold } from '@forestry/core/search/fold';
 import type { Engine } from '../engine';
 import type { Local, Reader } from '../local/reader';
 import { readAliases, resolveAddresses } from './successors';
@@ -15,7 +16,7 @@ export interface Involvement {
   customer: boolean;
   /** Those of the links, or else the address's own. */
   role: string;
-  /** There are several if two people linked them offline, or after a merge. */
+  /** There are several for several roles, if two people linked them offline, or after a merge. */
   links: Local<'projectContact'>[];
 }
 
@@ -52,7 +53,7 @@ export async function readProjectContacts(read: Reader, projectId: string): Prom
     ...links.map(tieOf),
   ]);
   return contacts.sort(
-    (a, b) => Number(b.customer) - Number(a.customer) || compareNames(a.address.name, b.address.name),
+    (a, b) => Number(b.customer) - Number(a.customer) || compareNames(sortNameOf(a.address), sortNameOf(b.address)),
   );
 }
 
@@ -67,15 +68,27 @@ export async function readAddressProjects(read: Reader, addressId: string): Prom
   return found.sort((a, b) => closed(a) - closed(b) || compareNames(a.project.name, b.project.name));
 }
 
-async function linksOf(read: Reader, { projectId, addressId }: Pair): Promise<Local<'projectContact'>[]> {
-  return (await readProjectContacts(read, projectId)).find(({ address }) => address.id === addressId)?.links ?? [];
+async function involvementOf(read: Reader, { projectId, addressId }: Pair): Promise<Involvement | undefined> {
+  return (await readProjectContacts(read, projectId)).find(({ address }) => address.id === addressId);
 }
 
-/** Makes an address a contact of a project, or gives it another role there. With no `role` it keeps the one it has. */
+/** Makes an address a contact of a project. One that is there already keeps its roles, and gains this one. */
 export function linkContact(engine: Engine, pair: Pair, role?: string | null): Promise<void> {
   return engine.write(async (writer) => {
-    const [first, ...spare] = await linksOf(writer.read, pair);
-    if (first && role === undefined) return;
+    const known = await involvementOf(writer.read, pair);
+    const isListed = !!known && (known.links.length > 0 || known.address.projectId === pair.projectId);
+    if (isListed && (!role || fold(known.role).split(', ').includes(fold(role.trim())))) return;
+    // A link of its own for each role, so that two people who add one offline both keep theirs.
+    const hasOnlyOwnRole = isListed && known.role && !known.links.some((link) => link.role);
+    if (hasOnlyOwnRole) await writer.create('projectContact', { ...pair, role: known.role });
+    await writer.create('projectContact', { ...pair, role });
+  });
+}
+
+/** Replaces all the roles that a contact has in a project. */
+export function setContactRole(engine: Engine, pair: Pair, role: string | null): Promise<void> {
+  return engine.write(async (writer) => {
+    const [first, ...spare] = (await involvementOf(writer.read, pair))?.links ?? [];
     if (first) await writer.update('projectContact', first.id, { role });
     else await writer.create('projectContact', { ...pair, role });
     for (const { id } of spare) await writer.remove('projectContact', id);
@@ -86,7 +99,7 @@ export function linkContact(engine: Engine, pair: Pair, role?: string | null): P
 export function unlinkContact(engine: Engine, pair: Pair): Promise<() => Promise<void>> {
   const { projectId, addressId } = pair;
   return engine.write(async (writer) => {
-    const links = await linksOf(writer.read, pair);
+    const links = (await involvementOf(writer.read, pair))?.links ?? [];
     const own = (await writer.get('address', addressId))?.projectId === projectId;
     for (const { id } of links) await writer.remove('projectContact', id);
     if (own) await writer.update('address', addressId, { projectId: null });

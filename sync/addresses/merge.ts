@@ -10,6 +10,7 @@ import type { Engine } from '../engine';
 import { readKept } from '../local/kept';
 import type { Reader } from '../local/reader';
 import type { Writer } from '../local/writer';
+import { readPeople } from './employers';
 
 /** One field that a merge changed. */
 interface Step extends RecordRef {
@@ -78,13 +79,16 @@ export function mergeAddresses(engine: Engine, keptId: string, droppedId: string
     if (!kept || !dropped || kept.deleted || dropped.deleted) throw new RuleError([{ code: 'not_found' }]);
     if (keptId === droppedId) throw new RuleError([{ code: 'invalid' }]);
 
+    const people = (await readPeople(writer.read, dropped)).filter(({ id }) => id !== keptId);
     const steps = await change(writer, { entity: 'address', id: keptId }, combineAddresses(kept, dropped));
+    for (const { id } of people)
+      steps.push(
+        ...(await change(writer, { entity: 'address', id }, { organisation: kept.name, organisationId: keptId })),
+      );
     await writer.update('address', droppedId, { mergedIntoId: keptId });
     for (const { entity, field } of [...referrersOf('address', 'uses'), ...referrersOf('address', 'links')])
       steps.push(...(await replaceAll(writer, entity.name, field, droppedId, keptId)));
     await writer.remove('address', droppedId);
-    if (dropped.kind === 'organisation')
-      steps.push(...(await replaceAll(writer, 'address', 'organisation', dropped.name, kept.name)));
 
     const { projectId, role } = dropped;
     const needsLink = projectId && projectId !== kept.projectId;
@@ -96,18 +100,28 @@ export function mergeAddresses(engine: Engine, keptId: string, droppedId: string
 }
 
 /** Parts the two again. A field that has been edited since the merge stays as it is now. */
-export function undoMerge(engine: Engine, { keptId, droppedId, steps, newLinkId }: Merge): Promise<void> {
-  return engine.write(async (writer) => {
-    await writer.update('address', droppedId, { mergedIntoId: null });
-    for (const { entity, id, field, before, after } of [...steps].reverse()) {
-      const record = (await writer.get(entity, id)) as StoredRecord | undefined;
-      if (record && !record.deleted && sameValue(record[field], after))
-        await writer.update(entity, id, { [field]: before });
-    }
-    if (newLinkId && (await writer.get('projectContact', newLinkId))) await writer.remove('projectContact', newLinkId);
-    const others = (await mergesInto(writer.read, keptId)).filter((merge) => merge.droppedId !== droppedId);
-    await writer.keep(mergesKey(keptId), others.length > 0 ? others : undefined);
-  });
+export const undoMerge = (engine: Engine, merge: Merge): Promise<void> => engine.write((writer) => part(writer, merge));
+
+/** Undoes the merges of this device in which one of these addresses took part, the last one first. */
+export async function undoMergesOf(writer: Writer, ids: ReadonlySet<string>): Promise<void> {
+  const query = { deleted: true, where: { mergedIntoId: { not: null } }, orderBy: ['-deletedAt'] } as const;
+  for (const { id, mergedIntoId } of await writer.read.pluck('address', ['id', 'mergedIntoId'], query)) {
+    if (!mergedIntoId || !(ids.has(id) || ids.has(mergedIntoId))) continue;
+    const merge = (await mergesInto(writer.read, mergedIntoId)).find(({ droppedId }) => droppedId === id);
+    if (merge) await part(writer, merge);
+  }
+}
+
+async function part(writer: Writer, { keptId, droppedId, steps, newLinkId }: Merge): Promise<void> {
+  await writer.update('address', droppedId, { mergedIntoId: null });
+  for (const { entity, id, field, before, after } of [...steps].reverse()) {
+    const record = (await writer.get(entity, id)) as StoredRecord | undefined;
+    if (record && !record.deleted && sameValue(record[field], after))
+      await writer.update(entity, id, { [field]: before });
+  }
+  if (newLinkId && (await writer.get('projectContact', newLinkId))) await writer.remove('projectContact', newLinkId);
+  const others = (await mergesInto(writer.read, keptId)).filter((merge) => merge.droppedId !== droppedId);
+  await writer.keep(mergesKey(keptId), others.length > 0 ? others : undefined);
 }
 
 /** The last merge into an address on this device, for as long as the other address is in the trash. */

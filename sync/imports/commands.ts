@@ -5,9 +5,12 @@ import type { Entry, Firm, ImportEntity } from '@forestry/core/imports/subject';
 import { chunksOf } from '@forestry/core/lists/chunks';
 import { pick, sameValue, type Values } from '@forestry/core/records/parse';
 import { RuleError } from '@forestry/core/records/problem';
+import type { StoredRecord } from '@forestry/core/records/types';
+import { undoMergesOf } from '../addresses/merge';
 import type { Engine } from '../engine';
 import type { Reader } from '../local/reader';
 import type { Writer } from '../local/writer';
+import { findWorkedOn, fingerprintOf, type Fingerprints } from './changes-since';
 
 /** What the last import on this device did, so that it can be undone, also after a restart. */
 export interface ImportReceipt {
@@ -15,6 +18,8 @@ export interface ImportReceipt {
   at: string;
   created: string[];
   completed: { id: string; before: Values; after: Values }[];
+  /** Of every record as it was made, a task's steps included. */
+  fingerprints?: Fingerprints;
 }
 
 /** It may wait, to let the screen be drawn. */
@@ -59,7 +64,14 @@ export function runImport(
   progress: Progress = () => undefined,
 ): Promise<ImportReceipt> {
   return engine.write(async (writer) => {
-    const receipt: ImportReceipt = { name, at: toInstant(writer.context.now), created: [], completed: [] };
+    const fingerprints: Fingerprints = {};
+    const receipt: ImportReceipt = {
+      name,
+      at: toInstant(writer.context.now),
+      created: [],
+      completed: [],
+      fingerprints,
+    };
     await inBatches(entries, progress, async (batch) => {
       const parts = batch.flatMap(({ records }) => records.slice(1).map(({ id }) => id));
       await writer.preload('checklistItem', parts);
@@ -71,7 +83,10 @@ export function runImport(
         if (completion) receipt.completed.push(...(await complete(writer, completion.id, values)));
         // It may have come from another device since the preview was made.
         if (!records[0] || (await writer.get(entity, records[0].id))) continue;
-        for (const record of records) await writer.create(record.entity, { ...record.values, id: record.id });
+        for (const record of records) {
+          const made = await writer.create(record.entity, { ...record.values, id: record.id });
+          fingerprints[record.id] = fingerprintOf(record.entity, made as StoredRecord);
+        }
         receipt.created.push(records[0].id);
       }
       // A read stores what has been gathered, so the progress is real.
@@ -101,7 +116,10 @@ function askOnceWhatIsUsed(writer: Writer): void {
   };
 }
 
-/** Moves what the last import made to the trash. Returns how many had to stay, such as a project's customer. */
+/**
+ * Moves what the last import made to the trash, after parting it from the addresses that it was merged with here.
+ * Returns how many stay, because someone has worked on them or they are in use.
+ */
 export async function undoImport(
   engine: Engine,
   entity: ImportEntity,
@@ -111,17 +129,22 @@ export async function undoImport(
   if (!receipt) return 0;
   return engine.write(async (writer) => {
     let kept = 0;
+    await undoMergesOf(writer, new Set(receipt.created));
     askOnceWhatIsUsed(writer);
     await writer.preload(
       'address',
       receipt.completed.map(({ id }) => id),
     );
     for (const completed of [...receipt.completed].reverse()) await uncomplete(writer, completed);
+    const workedOn = await findWorkedOn(writer.read, entity, receipt.created, receipt.fingerprints);
     await inBatches(receipt.created, progress, async (ids) => {
       await writer.preload(entity, ids);
       for (const id of ids) {
         try {
-          if (await writer.get(entity, id)) await writer.remove(entity, id);
+          const record = await writer.get(entity, id);
+          if (!record || record.deleted) continue;
+          if (workedOn.has(id)) kept++;
+          else await writer.remove(entity, id);
         } catch (error) {
           if (!(error instanceof RuleError)) throw error;
           kept++;

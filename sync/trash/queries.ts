@@ -8,7 +8,6 @@ export type TrashedEntity = (typeof TRASHED_ENTITIES)[number];
 interface TrashQuery {
   search?: string;
   now: number;
-  limit: number;
 }
 
 /** Nobody deleted the occurrence that an undone tick took back, and restoring it would double its series. */
@@ -20,15 +19,24 @@ async function withoutTakenBack(read: Reader, query: Query<'task'>): Promise<str
   return deleted.filter(({ previousId }) => !previousId || !reopened.has(previousId)).map(({ id }) => id);
 }
 
+const NEWEST_FIRST = ['-deletedAt', 'id'] as const;
+
 /** What can still be restored, the last to be deleted first. */
+export async function listTrashIds(
+  read: Reader,
+  entity: TrashedEntity,
+  { search, now }: TrashQuery,
+): Promise<string[]> {
+  const query = { deleted: true, where: { deletedAt: { gt: trashStart(now) } }, search, orderBy: NEWEST_FIRST };
+  if (entity === 'task') return withoutTakenBack(read, query);
+  return (await read.pluck(entity, ['id'], query)).map(({ id }) => id);
+}
+
 export async function listTrash(
   read: Reader,
   entity: TrashedEntity,
-  { search, now, limit }: TrashQuery,
+  query: TrashQuery & { limit: number },
 ): Promise<Local<TrashedEntity>[]> {
-  const where = { deletedAt: { gt: trashStart(now) } };
-  const query = { deleted: true, where, search, orderBy: ['-deletedAt', 'id'] } as const;
-  if (entity !== 'task') return read.list(entity, { ...query, limit });
-  const ids = (await withoutTakenBack(read, query)).slice(0, limit);
-  return read.list(entity, { ...query, where: { id: { in: ids } } });
+  const ids = (await listTrashIds(read, entity, query)).slice(0, query.limit);
+  return read.list(entity, { deleted: true, where: { id: { in: ids } }, orderBy: NEWEST_FIRST });
 }

@@ -1,16 +1,16 @@
 import type { AddressValues } from '../../addresses/address';
+import { POSTAL_PARTS } from '../../addresses/channels';
 import { toCsv } from '../csv-export';
 import type { AddressField } from './columns';
 import { GOOGLE_SEPARATOR } from './rows';
 
 /** The headings in the user's language. The import must know them. */
 export type AddressHeadings = Record<
-  Exclude<AddressField, 'firstName' | 'lastName' | 'houseNumber'> | 'address' | 'person',
+  Exclude<AddressField, 'firstName' | 'houseNumber' | 'addressLine' | 'poBox'> | 'address' | 'person',
   string
 >;
 
 type Cell = (address: AddressValues) => string | null | undefined;
-const POSTAL = ['street', 'postcode', 'town', 'country'] as const;
 
 /** Commas read best, but would split a category that has one in its name. */
 function categoriesCell({ categories }: AddressValues): string | undefined {
@@ -29,10 +29,18 @@ export function addressesToCsv(addresses: readonly AddressValues[], headings: Ad
     ...Array(addresses.reduce((most, address) => Math.max(most, address[list]?.length ?? 0), 0)).keys(),
   ];
 
-  plain('name', 'organisation', 'role', 'phone', 'email', ...POSTAL);
+  plain('name', 'organisation', 'role', 'phone', 'email', ...POSTAL_PARTS);
   columns.push([headings.categories, categoriesCell]);
   plain('notes');
   columns.push([headings.kind, ({ kind }) => (kind === 'organisation' ? 'Organisation' : headings.person)]);
+  for (const [heading, field] of [
+    [headings.lastName, 'familyName'],
+    [`${headings.phone} - ${headings.label}`, 'phoneLabel'],
+    [`${headings.email} - ${headings.label}`, 'emailLabel'],
+    [`${headings.address} - ${headings.label}`, 'postalLabel'],
+  ] as const) {
+    if (addresses.some((address) => address[field])) columns.push([heading, (address) => address[field]]);
+  }
   for (const [field, list] of [
     ['phone', 'morePhones'],
     ['email', 'moreEmails'],
@@ -45,10 +53,10 @@ export function addressesToCsv(addresses: readonly AddressValues[], headings: Ad
   }
   for (const at of positions('moreAddresses')) {
     const cell =
-      (part: 'label' | (typeof POSTAL)[number]): Cell =>
+      (part: 'label' | (typeof POSTAL_PARTS)[number]): Cell =>
       (address) =>
         address.moreAddresses?.[at]?.[part];
-    for (const part of POSTAL) columns.push([`${headings[part]} ${at + 2}`, cell(part)]);
+    for (const part of POSTAL_PARTS) columns.push([`${headings[part]} ${at + 2}`, cell(part)]);
     columns.push([`${headings.address} ${at + 2} - ${headings.label}`, cell('label')]);
   }
   return toCsv([columns.map(([heading]) => heading), ...addresses.map((it) => columns.map(([, cell]) => cell(it)))]);

@@ -1,7 +1,7 @@
 import type { AddressValues, Labelled, PostalAddress } from '../../addresses/address';
-import { emailsOf, phonesOf, postalAddressesOf, postalLines } from '../../addresses/channels';
+import { emailsOf, isFax, phonesOf, POSTAL_PARTS, postalAddressesOf, postalLines } from '../../addresses/channels';
 import { phoneKey } from '../../addresses/phone';
-import { keyOf, noteLine } from '../text';
+import { keyOf, noteLine, wordsOf } from '../text';
 
 export interface Additions {
   /** The fields of the known address that change. */
@@ -10,13 +10,12 @@ export interface Additions {
   texts: string[];
 }
 
-const POSTAL = ['street', 'postcode', 'town', 'country'] as const;
 const postalKey = (text: string): string => keyOf(text.replace(/str\./i, 'strasse'));
 
 const covers = (known: PostalAddress, other: PostalAddress): boolean =>
-  POSTAL.every((part) => !other[part] || postalKey(other[part]) === postalKey(known[part] ?? ''));
+  POSTAL_PARTS.every((part) => !other[part] || postalKey(other[part]) === postalKey(known[part] ?? ''));
 const fits = (known: PostalAddress, other: PostalAddress): boolean =>
-  POSTAL.every((part) => !other[part] || !known[part] || postalKey(other[part]) === postalKey(known[part]));
+  POSTAL_PARTS.every((part) => !other[part] || !known[part] || postalKey(other[part]) === postalKey(known[part]));
 
 /** What an imported address says that the known one does not. Nothing that is known is replaced. */
 export function additionsTo(known: AddressValues, incoming: AddressValues): Additions {
@@ -32,8 +31,11 @@ export function additionsTo(known: AddressValues, incoming: AddressValues): Addi
     const have = new Set(allOf(known).map(({ value }) => key(value)));
     for (const added of allOf(incoming).filter(({ value }: Labelled) => !have.has(key(value)))) {
       texts.push(added.value);
-      if (now()[main] || added.label) values[more] = [...(now()[more] ?? []), added];
-      else values[main] = added.value;
+      if (now()[main] || isFax(added)) values[more] = [...(now()[more] ?? []), added];
+      else {
+        values[main] = added.value;
+        if (added.label) values[`${main}Label`] = added.label;
+      }
     }
   }
 
@@ -41,7 +43,7 @@ export function additionsTo(known: AddressValues, incoming: AddressValues): Addi
     if (postalAddressesOf(now()).some((other) => covers(other, place))) continue;
     texts.push(postalLines(place).join(', '));
     if (!fits(now(), place)) values.moreAddresses = [...(now().moreAddresses ?? []), place];
-    else for (const part of POSTAL) if (place[part] && !now()[part]) values[part] = place[part];
+    else for (const part of POSTAL_PARTS) if (place[part] && !now()[part]) values[part] = place[part];
   }
 
   const categories = incoming.categories?.filter((it) => !known.categories?.some((own) => keyOf(own) === keyOf(it)));
@@ -49,6 +51,8 @@ export function additionsTo(known: AddressValues, incoming: AddressValues): Addi
   texts.push(...(categories ?? []));
 
   const lines = incoming.notes?.split('\n') ?? [];
+  if (wordsOf(incoming.name).some((word) => !wordsOf(known.name).includes(word)))
+    lines.push(noteLine('Name', incoming.name));
   for (const [field, label] of [
     ['organisation', 'Organisation'],
     ['role', 'Role'],

@@ -53,6 +53,8 @@ test('a Google cell holds several values', async () => {
     {
       name: 'Ueli',
       phone: '144',
+      phoneLabel: 'Work',
+      postalLabel: 'Alp',
       morePhones: [{ label: 'Work', value: '145' }],
       town: 'Trub',
       moreAddresses: [{ label: 'Alp', town: 'Bern' }],
@@ -63,7 +65,7 @@ test('a Google cell holds several values', async () => {
 
 test('Outlook’s bare "Ort" is no town, and its fillers are no notes', async () => {
   const text = 'Nachname,Ort geschäftlich,Ort,Geburtstag,Priorität,E-Mail 2: Typ\nWeiss,Bern,Büro 4,0.0.00,Normal,SMTP';
-  expect(await records(text)).toEqual([{ name: 'Weiss', town: 'Bern', notes: 'Ort: Büro 4' }]);
+  expect(await records(text)).toEqual([{ name: 'Weiss', town: 'Bern', postalLabel: 'Work', notes: 'Ort: Büro 4' }]);
 });
 
 test('a column with no field, or no heading, goes into the notes', async () => {

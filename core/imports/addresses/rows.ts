@@ -3,8 +3,9 @@ import { remarkAt, type Remark } from '../remarks';
 import type { Sheet } from '../subject';
 import { isFiller } from '../tables/filler';
 import { EXTRA, type Row } from '../tables/table';
-import { headingOf, noteLine } from '../text';
-import { joined, type Card } from './card';
+import { headingOf, noteLine, vocabulary } from '../text';
+import { joined, otherNameNote, poBoxLine, type Card, type Listed } from './card';
+import { isOwnExport, POSTAL } from './columns';
 import { digitsOf, isRounded, withLeadingZero } from './figures';
 import { labelFrom } from './labels';
 import { getOrInsert } from '../../lists/get-or-insert';
@@ -15,6 +16,13 @@ const POSTCODE_AND_TOWN = /^((?:[A-Z]{1,2}-)?\d{4,5}) (\D.*)$/;
 /** Google repeats each postal address in one piece. */
 const FORMATTED = /^address \d+\W+formatted$/i;
 const TOTAL = /^(total|totale|summe|anzahl)\b/i;
+
+const answer = vocabulary({
+  yes: 'ja, yes, oui, sì, true, wahr, vrai, vero, x, 1',
+  no: 'nein, no, non, false, falsch, faux, falso, 0',
+});
+const ORGANISATION = /^(org|firm|compan|untern|entrep|soci|ditta|azienda)/i;
+const BOX_WORD = /case postale|boîte postale|casella postale/i;
 
 const valuesIn = (cell: string): string[] =>
   cell.includes(GOOGLE_SEPARATOR) ? cell.split(GOOGLE_SEPARATOR).map((value) => value.trim()) : [cell];
@@ -30,22 +38,31 @@ function emailsIn(cell: string): string[] {
   return pieces.every((piece) => piece.includes('@')) ? pieces.map((piece) => piece.replace(/^mailto:/i, '')) : [cell];
 }
 
-type Postal = Partial<Record<'label' | 'street' | 'houseNumber' | 'postcode' | 'town' | 'country', string>>;
+/** The cells of one postal address, by field. */
+interface Postal {
+  label?: string;
+  further?: boolean;
+  parts: Record<string, string[]>;
+}
 
-function placeOf({ label, street, houseNumber, postcode, town, country }: Postal): PostalAddress {
+function placeOf({ label, further, parts }: Postal): Listed<PostalAddress> {
+  const { addressLine = [], street: [street, ...lines] = [], houseNumber = [], poBox = [] } = parts;
+  const [postcode, town, country] = [parts.postcode?.join(', '), parts.town?.join(', '), parts.country?.join(', ')];
   const [, code, rest] = (!postcode && POSTCODE_AND_TOWN.exec(town ?? '')) || [];
   return {
     label,
-    street: joined([street, houseNumber], ' '),
+    further,
+    street: joined([...addressLine, [street, ...houseNumber].join(' ').trim(), ...lines, ...poBox], ', '),
     postcode: code ?? (postcode && (digitsOf(postcode) ?? postcode)),
     town: rest ?? town,
     country,
   };
 }
 
-function cardOf({ cells, ...place }: Row, { columns }: Sheet, remarks: Remark[]): Card {
+function cardOf(row: Row, columns: Sheet['columns'], remarks: Remark[]): Card {
+  const { cells, line, sheet } = row;
   const texts: Record<string, string[]> = { name: [], firstName: [], lastName: [], organisation: [], role: [] };
-  const lists = { phone: [] as Labelled[], email: [] as Labelled[] };
+  const lists = { phone: [] as Listed<Labelled>[], email: [] as Listed<Labelled>[] };
   const places = new Map<string, Postal>();
   const labels = new Map<string | undefined, string>();
   const [own, extra, formatted]: [string[], string[], string[]] = [[], [], []];
@@ -56,40 +73,42 @@ function cardOf({ cells, ...place }: Row, { columns }: Sheet, remarks: Remark[])
   );
 
   cells.forEach((cell, index) => {
-    const { field, heading, group, label: headingLabel } = columns[index]!;
+    const { field, heading, group, further, label: headingLabel } = columns[index]!;
     if (!cell) return;
-    const label = labelFrom(labels.get(group) ?? '') || headingLabel;
+    const written = labels.get(group);
+    const label = (written && labelFrom(written)) || headingLabel;
     if (field === 'phone' && isRounded(cell)) {
-      remarks.push(remarkAt(place, 'rounded_number', cell));
+      remarks.push(remarkAt(row, 'rounded_number', cell));
       extra.push(noteLine(heading, cell));
     } else if (field === 'phone' || field === 'email') {
       const values = valuesIn(cell).flatMap(field === 'phone' ? phonesIn : emailsIn);
-      for (const value of values) lists[field].push({ label, value: withLeadingZero(value) });
-    } else if (['street', 'houseNumber', 'postcode', 'town', 'country'].includes(field)) {
+      for (const value of values) lists[field].push({ label, further, value: withLeadingZero(value) });
+    } else if (POSTAL.includes(field)) {
       valuesIn(cell).forEach((value, nth) => {
         const key = `${group?.startsWith('postal') ? group : 'postal '} ${nth}`;
-        const postal = getOrInsert(places, key, () => ({ label }));
-        const part = field as keyof Postal;
-        postal[part] = [postal[part], joined(value.split('\n'), ', ')].filter(Boolean).join(', ');
+        const { parts } = getOrInsert(places, key, (): Postal => ({ label, further, parts: {} }));
+        const text = joined(value.split('\n'), ', ');
+        if (text) (parts[field] ??= []).push(field === 'poBox' ? poBoxLine(text, BOX_WORD.exec(heading)?.[0]) : text);
       });
     } else if (field === 'categories') {
       categories.push(cell.includes(GOOGLE_SEPARATOR) ? valuesIn(cell) : cell.split(/[;,\n]/));
-    } else if (field === 'kind') kind = /^(org|firm|compan)/i.test(cell) ? 'organisation' : undefined;
+    } else if (field === 'kind') kind = ORGANISATION.test(cell) || answer(cell) === 'yes' ? 'organisation' : undefined;
     else if (field === 'notes') own.push(cell);
     else if (field === EXTRA && FORMATTED.test(heading)) formatted.push(noteLine(heading, cell));
     else if (field === EXTRA && !isFiller(heading, cell)) extra.push(noteLine(heading, cell));
     else texts[field]?.push(cell);
   });
 
-  const fromParts = joined([...texts.firstName!, ...texts.lastName!], ' ');
-  const whole = joined(texts.name!, ' ');
-  const name = texts.firstName!.length > 0 && texts.lastName!.length > 0 ? fromParts : whole || fromParts;
-  // A display name that adds a title or a middle name, or a part that the whole name lacks.
-  const other = name === whole ? fromParts : whole;
-  if (other.split(/[\s,]+/).some((word) => !name.includes(word))) extra.unshift(noteLine('Name', other));
+  const { firstName = [], lastName = [] } = texts;
+  // A firm's "Name 2" goes on from its "Name 1".
+  const fromParts = joined(kind === 'organisation' ? [...lastName, ...firstName] : [...firstName, ...lastName], ' ');
+  const whole = joined(texts.name ?? [], ' ');
+  const name = firstName.length > 0 && lastName.length > 0 ? fromParts : whole || fromParts;
   return {
-    ...place,
+    line,
+    sheet,
     name,
+    familyName: lastName.join(' '),
     kind,
     organisation: texts.organisation!.join(', '),
     role: texts.role!.join(', '),
@@ -97,7 +116,12 @@ function cardOf({ cells, ...place }: Row, { columns }: Sheet, remarks: Remark[])
     emails: lists.email,
     places: [...places.values()].map(placeOf),
     categories: categories.flat(),
-    notes: [...own, ...extra, ...(places.size < formatted.length ? formatted : [])],
+    notes: [
+      ...own,
+      ...otherNameNote(name, name === whole ? fromParts : whole),
+      ...extra,
+      ...(places.size < formatted.length ? formatted : []),
+    ],
   };
 }
 
@@ -105,9 +129,21 @@ function cardOf({ cells, ...place }: Row, { columns }: Sheet, remarks: Remark[])
 const isTotal = ({ cells }: Row): boolean =>
   TOTAL.test(cells.find(Boolean)!) && cells.filter((cell) => /[a-z@]|\d.{8}/i.test(cell)).length === 1;
 
+/** Club software has a column "Firma" that only says whether the row is one. */
+function withAnswerColumns({ rows, columns }: Sheet): Sheet['columns'] {
+  return columns.map((column, at) => {
+    const isAnswer = column.field === 'organisation' && rows.every(({ cells }) => !cells[at] || answer(cells[at]));
+    return isAnswer ? { ...column, field: 'kind' } : column;
+  });
+}
+
 export function readAddressRows(sheet: Sheet, remarks: Remark[]): Card[] {
   const last = sheet.rows.at(-1);
   const hasTotal = last && sheet.rows.length > 1 && isTotal(last) && /\d/.test(last.cells.join());
   if (hasTotal) remarks.push(remarkAt(last, 'total_row', joined(last.cells, ' ')));
-  return (hasTotal ? sheet.rows.slice(0, -1) : sheet.rows).map((row) => cardOf(row, sheet, remarks));
+  const columns = withAnswerColumns(sheet);
+  const cards = (hasTotal ? sheet.rows.slice(0, -1) : sheet.rows).map((row) => cardOf(row, columns, remarks));
+  return isOwnExport(columns.map(({ heading }) => heading))
+    ? cards.map((card) => ({ ...card, isSeparate: true }))
+    : cards;
 }

@@ -1,10 +1,9 @@
-import type { AddressValues } from '../../addresses/address';
+import type { Address, AddressValues } from '../../addresses/address';
 import { DuplicateIndex } from '../../addresses/duplicates';
 import { byId, flawOf, idAmong } from '../new-records';
-import { remarkAt, type Place, type Remark } from '../remarks';
+import { remarkAt, type Remark } from '../remarks';
 import type { Content, Entry, Firm, Plan, Subject } from '../subject';
-import { wordsOf } from '../text';
-import { addressOf } from './card';
+import { addressOf, type Card } from './card';
 import { ADDRESS_FIELDS, isAddressHeader, recogniseAddressColumns } from './columns';
 import { additionsTo } from './completion';
 import { readAddressRows } from './rows';
@@ -13,17 +12,73 @@ import { readVCards } from './vcard';
 /** A working copy, which takes what earlier lines of the file add. Only a stored one has an id. */
 type Known = AddressValues & { id?: string };
 
-const nameKey = ({ name }: AddressValues): string => wordsOf(name).sort().join(' ');
+/** A shorter UID, such as `17`, may stand for someone else in another program's file. */
+const UNIQUE_UID_LENGTH = 16;
+/** Left out of an id, so that what release 0.1.0 imported is still known by it. */
+const NOT_IN_ID = { familyName: undefined, phoneLabel: undefined, emailLabel: undefined, postalLabel: undefined };
 
-/** The known addresses that are this one: they cover it, or have its name and one of its numbers or e-mails. */
-function sameAs(index: DuplicateIndex<Known>, values: AddressValues): Known[] {
-  return index
-    .findAll(values)
-    .filter(
-      ({ verdict, reason, address }) =>
-        verdict === 'same' || (reason !== 'name' && nameKey(address) === nameKey(values)),
-    )
-    .map(({ address }) => address);
+/** Decides, card by card, whether it is new, already there, or adds to a known address. */
+class Planner {
+  private readonly stored: Map<string, Address>;
+  private readonly copies: Map<string, Known>;
+  private readonly index: DuplicateIndex<Known>;
+  /** How often each key has come up in the file. */
+  private readonly counts = new Map<string, number>();
+
+  constructor(records: readonly Address[]) {
+    // An address that was merged into another lives on in it.
+    this.stored = byId(records.map((record) => (record.mergedIntoId ? { ...record, deleted: false } : record)));
+    this.copies = byId(records.filter(({ deleted }) => !deleted).map((record) => ({ ...record })));
+    this.index = new DuplicateIndex(this.copies.values());
+  }
+
+  entryOf(card: Card, values: AddressValues): Entry {
+    const entry: Entry = { line: card.line, sheet: card.sheet, title: values.name, values, records: [] };
+    const uidKey = card.uid && `card ${card.uid} ${card.uid.length < UNIQUE_UID_LENGTH ? values.name : ''}`;
+    const uidId = uidKey && this.count(uidKey) === 1 ? idAmong(this.stored, uidKey) : undefined;
+    // The app's own export has each address's id as its UID.
+    const sameCard = uidId && (this.standingFor(card.uid) ?? this.standingFor(uidId));
+    if (sameCard) return this.completing(entry, [sameCard]) ?? entry;
+
+    const contentKey = `address ${JSON.stringify({ ...values, ...NOT_IN_ID })}`;
+    const nth = this.count(contentKey);
+    const isSeparate = card.uid ? uidId !== undefined : card.isSeparate;
+    const contentId = idAmong(this.stored, nth > 1 ? `${contentKey} ${nth}` : contentKey);
+    if (this.stored.has(contentId) || (uidId && this.stored.has(uidId)) || (nth > 1 && !isSeparate)) return entry;
+
+    const record = { entity: 'address', id: uidId ?? contentId, values } as const;
+    const same = this.index.findSame(values).filter((known) => known.id || !isSeparate);
+    const known = this.completing(entry, same);
+    if (!known) {
+      this.index.add(values);
+      return { ...entry, records: [record] };
+    }
+    const distinctFrom = same.flatMap(({ id }) => id ?? []);
+    return { ...known, asNew: { ...record, values: { ...values, distinctFrom } } };
+  }
+
+  /** The entry as one that is already there, if one of these covers it or can take what it adds. */
+  private completing(entry: Entry, candidates: readonly Known[]): Entry | undefined {
+    const matches = candidates.map((known) => ({ known, ...additionsTo(known, entry.values as AddressValues) }));
+    if (matches.some(({ texts }) => texts.length === 0)) return entry;
+    for (const { known, values, texts } of matches) {
+      // Two lines of one file that differ are both kept, for the review of duplicates to show.
+      if (!known.id || flawOf('address', { ...known, ...values }, entry)) continue;
+      Object.assign(known, values);
+      return { ...entry, completion: { id: known.id, texts } };
+    }
+    return undefined;
+  }
+
+  private standingFor(id = ''): Known | undefined {
+    return this.copies.get(this.stored.get(id)?.mergedIntoId ?? id);
+  }
+
+  private count(key: string): number {
+    const count = (this.counts.get(key) ?? 0) + 1;
+    this.counts.set(key, count);
+    return count;
+  }
 }
 
 async function plan(content: Content, firm: Firm): Promise<Plan> {
@@ -32,36 +87,13 @@ async function plan(content: Content, firm: Firm): Promise<Plan> {
     'text' in content
       ? readVCards(content.text, remarks)
       : content.sheets.flatMap((sheet) => readAddressRows(sheet, remarks));
-  const records = await firm.records('address');
-  // An address that was merged into another lives on in it.
-  const stored = byId(records.map((record) => (record.mergedIntoId ? { ...record, deleted: false } : record)));
-  const index = new DuplicateIndex<Known>(records.filter(({ deleted }) => !deleted).map((record) => ({ ...record })));
-  const made = new Set<string>();
-
-  function entryOf(place: Place, values: AddressValues): Entry {
-    const entry: Entry = { ...place, title: values.name, values, records: [] };
-    const id = idAmong(stored, `address ${JSON.stringify(values)}`);
-    if (stored.has(id) || made.has(id)) return entry;
-    const matches = sameAs(index, values).map((known) => ({ known, ...additionsTo(known, values) }));
-    if (matches.some(({ texts }) => texts.length === 0)) return entry;
-    // Two lines of one file that differ are both kept, for the review of duplicates to show.
-    const match = matches.find(({ known, values }) => known.id && !flawOf('address', { ...known, ...values }, place));
-    if (match) {
-      Object.assign(match.known, match.values);
-      return { ...entry, completion: { id: match.known.id!, texts: match.texts } };
-    }
-    made.add(id);
-    index.add(values);
-    return { ...entry, records: [{ entity: 'address', id, values }] };
-  }
-
+  const planner = new Planner(await firm.records('address'));
   const entries: Entry[] = [];
   for (const card of cards) {
-    const place = { line: card.line, sheet: card.sheet };
     const values = addressOf(card);
-    const flaw = values ? flawOf('address', values, place) : remarkAt(place, 'no_name');
+    const flaw = values ? flawOf('address', values, card) : remarkAt(card, 'no_name');
     if (flaw) remarks.push(flaw);
-    else entries.push(entryOf(place, values!));
+    else if (values) entries.push(planner.entryOf(card, values));
   }
   return { entries, remarks };
 }

@@ -13,7 +13,7 @@ test('quoted-printable is read with a bare parameter, in a named character set, 
 test('a card with only a company, an e-mail or the parts of a name is named after it', async () => {
   expect(await first('ORG:Sägerei Trub')).toEqual({ name: 'Sägerei Trub', kind: 'organisation' });
   expect(await first('EMAIL:info@example.ch')).toEqual({ name: 'info@example.ch', email: 'info@example.ch' });
-  expect(await first('N:Müller;Ueli;;;')).toEqual({ name: 'Ueli Müller' });
+  expect(await first('N:Müller;Ueli;;;')).toEqual({ name: 'Ueli Müller', familyName: 'Müller' });
 });
 
 test('a broken line loses that line and not its card', async () => {
@@ -52,6 +52,8 @@ test('labels are kept, a fax is never the main number, and what has no field goe
   expect(card).toEqual({
     name: 'Ueli Müller',
     phone: '+41-79-555-01-02',
+    phoneLabel: 'Mobile',
+    postalLabel: 'Work',
     morePhones: [
       { label: 'Fax', value: '034 555 01 09' },
       { label: 'Alp', value: '034 555 01 03' },

@@ -40,6 +40,8 @@ export interface Column {
   group?: string;
   /** What the heading says about its values: mobile, work, home. */
   label?: string;
+  /** In the app's own export: its value is not the main one, even where there is none. */
+  further?: boolean;
 }
 
 export interface Layout {

@@ -1,4 +1,4 @@
-import { renameOrganisation } from '@forestry/sync/addresses/book';
+import { settleEmployment } from '@forestry/sync/addresses/employers';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AddressFields } from '@/components/addresses/address-fields';
@@ -21,9 +21,7 @@ export function AddressFormScreen({ route }: StaticScreenProps<{ id?: string } |
       defaults={{ kind: 'person' }}
       toValues={(address) => ({ ...address, kind: address.kind ?? 'person' })}
       toInput={toAddressInput}
-      alsoSave={async (writer, { name }) =>
-        before?.kind === 'organisation' && before.name !== name && renameOrganisation(writer, before.name, name)
-      }
+      alsoSave={(writer, saved) => settleEmployment(writer, saved, before)}
       onSaved={id ? undefined : (address) => navigation.dispatch(StackActions.replace('Address', { id: address.id }))}
     >
       <AddressFields onOpenLookalike={id ? undefined : (otherId) => navigation.navigate('Address', { id: otherId })} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField, TextField } from '@/components/form/fields';
 import { Columns } from '@/components/ui/layout';
@@ -15,6 +15,13 @@ const PLAIN = { autoComplete: 'off', autoCorrect: false } as const;
 const WORDS = { ...PLAIN, autoCapitalize: 'words' } as const;
 const PHONE = { ...PLAIN, inputMode: 'tel' } as const;
 const EMAIL = { ...PLAIN, inputMode: 'email', autoCapitalize: 'none' } as const;
+
+/** The label of a main value, which an import or a merge has brought. It stays on show while it is being retyped. */
+function MainLabelField({ name }: { name: 'phoneLabel' | 'emailLabel' | 'postalLabel' }): ReactElement | null {
+  const t = useText();
+  const [isShown] = useState(Boolean(useWatch({ name })));
+  return isShown ? <TextField name={name} label={t(addresses[name])} /> : null;
+}
 
 /** `onOpenLookalike` is for a new address, which warns of those that it may repeat. */
 export function AddressFields({ onOpenLookalike }: { onOpenLookalike?(id: string): void }): ReactElement {
@@ -33,7 +40,9 @@ export function AddressFields({ onOpenLookalike }: { onOpenLookalike?(id: string
     <>
       <ChoiceField name="kind" label={t(addresses.kind)} options={kinds} />
       <TextField name="name" label={t(common.name)} autoFocus={!!onOpenLookalike} {...WORDS} />
+      {isPerson && <TextField name="familyName" label={t(addresses.familyName)} {...WORDS} />}
       <TextField name="phone" label={t(addresses.phone)} {...PHONE} />
+      <MainLabelField name="phoneLabel" />
       {onOpenLookalike && <DuplicateWarning onOpen={onOpenLookalike} />}
       <FurtherField
         name="morePhones"
@@ -42,6 +51,7 @@ export function AddressFields({ onOpenLookalike }: { onOpenLookalike?(id: string
         parts={[{ key: 'value', label: t(addresses.phone), ...PHONE }]}
       />
       <TextField name="email" label={t(common.email)} {...EMAIL} />
+      <MainLabelField name="emailLabel" />
       <FurtherField
         name="moreEmails"
         title={t(common.email)}
@@ -56,6 +66,7 @@ export function AddressFields({ onOpenLookalike }: { onOpenLookalike?(id: string
         <TextField name="town" label={t(addresses.town)} {...WORDS} />
       </Columns>
       <TextField name="country" label={t(addresses.country)} {...WORDS} />
+      <MainLabelField name="postalLabel" />
       <FurtherField
         name="moreAddresses"
         title={t(addresses.postal)}

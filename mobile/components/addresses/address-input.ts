@@ -37,6 +37,8 @@ export function toAddressInput(form: FieldValues, seen?: Address): Input<'addres
     ...values,
     kind: values.kind === 'person' && seen && !seen.kind ? null : values.kind,
     organisation: values.organisation?.trim() || null,
+    phoneLabel: values.phone ? values.phoneLabel : null,
+    emailLabel: values.email ? values.emailLabel : null,
     morePhones: filled(values.morePhones),
     moreEmails: filled(values.moreEmails),
     moreAddresses: orNull(values.moreAddresses?.filter((place) => postalLines(place).length > 0)),

@@ -1,4 +1,4 @@
-import { sectionOf } from '@forestry/core/addresses/sections';
+import { sectionOf, sortNameOf } from '@forestry/core/addresses/sections';
 import { listAddresses, type BookFilter } from '@forestry/sync/addresses/book';
 import type { Local } from '@forestry/sync/records';
 import type { FlashListRef } from '@shopify/flash-list';
@@ -15,7 +15,7 @@ const ROWS_PER_SCREEN = 10;
 function withHeadings(addresses: readonly Local<'address'>[]): Line[] {
   const lines: Line[] = [];
   for (const address of addresses) {
-    const letter = sectionOf(address.name);
+    const letter = sectionOf(sortNameOf(address));
     if (letter !== lines.at(-1)?.letter) lines.push({ id: `|${letter}${lines.length}`, letter });
     lines.push({ id: address.id, letter, address });
   }

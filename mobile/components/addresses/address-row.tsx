@@ -1,5 +1,5 @@
 import type { Address } from '@forestry/core/addresses/address';
-import { phonesOf } from '@forestry/core/addresses/channels';
+import { isFax, phonesOf } from '@forestry/core/addresses/channels';
 import { dialString } from '@forestry/core/addresses/phone';
 import type { Local } from '@forestry/sync/records';
 import type { ReactElement } from 'react';
@@ -14,7 +14,7 @@ import { call } from './reach';
 
 /** The number that one tap calls, which is never a fax. */
 export const mainNumberOf = (address: Address): string | undefined =>
-  phonesOf(address).find(({ label, value }) => dialString(value) && !/fax/i.test(label ?? ''))?.value;
+  phonesOf(address).find((number) => dialString(number.value) && !isFax(number))?.value;
 
 /** What tells two people of one name apart. */
 export const summaryOf = (address: Address): (string | null | undefined | false)[] => [

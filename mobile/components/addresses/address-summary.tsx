@@ -6,6 +6,8 @@ import { Column, Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { FONT } from '@/constants/tokens';
 import { useText } from '@/hooks/use-text';
+import { addresses } from '@/locales/addresses';
+import { common } from '@forestry/core/locales/common';
 import { labelText } from './channel-rows';
 
 type Line = [icon: IconName, text: string | null | undefined, label?: string | null];
@@ -14,7 +16,9 @@ type Line = [icon: IconName, text: string | null | undefined, label?: string | n
 export function AddressSummary({ address }: { address: AddressValues }): ReactElement {
   const t = useText();
   const lines: Line[] = [
-    ['business', [address.role, address.organisation].filter(Boolean).join(' · ')],
+    ['person', address.kind === 'organisation' ? undefined : t(common.person)],
+    ['business', address.kind === 'organisation' ? t(addresses.organisation) : undefined],
+    ['work', [address.role, address.organisation].filter(Boolean).join(' · ')],
     ...phonesOf(address).map(({ value, label }): Line => ['call', value, label]),
     ...emailsOf(address).map(({ value, label }): Line => ['mail', value, label]),
     ...postalAddressesOf(address).map((place): Line => ['place', postalLines(place).join(', '), place.label]),

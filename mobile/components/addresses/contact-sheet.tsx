@@ -1,4 +1,10 @@
-import { linkContact, unlinkContact, type Involvement, type Pair } from '@forestry/sync/addresses/links';
+import {
+  linkContact,
+  setContactRole,
+  unlinkContact,
+  type Involvement,
+  type Pair,
+} from '@forestry/sync/addresses/links';
 import type { ReactElement } from 'react';
 import { TextField } from '@/components/form/fields';
 import { Form, useFormHandle } from '@/components/form/form';
@@ -27,7 +33,7 @@ export function ContactSheet({ ends, current, onClose }: Props): ReactElement {
   const engine = useEngine();
   const initial = { ...ends, role: current?.role || null };
   const handle = useFormHandle(initial, async ({ projectId = '', addressId = '', role }) => {
-    await linkContact(engine, { projectId, addressId }, current ? role : (role ?? undefined));
+    await (current ? setContactRole : linkContact)(engine, { projectId, addressId }, role);
     onClose();
   });
   const removable = current && (current.links.length > 0 || current.address.projectId === current.project.id);

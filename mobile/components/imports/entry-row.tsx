@@ -3,15 +3,13 @@ import { postalLines } from '@forestry/core/addresses/channels';
 import type { Entry } from '@forestry/core/imports/subject';
 import type { Task } from '@forestry/core/tasks/task';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Icon } from '@/components/ui/icon';
+import { Toggle } from '@/components/ui/chips';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { SIZE, SPACE } from '@/constants/tokens';
 import { useFormat, useText } from '@/hooks/use-text';
 import { columnNames, imports } from '@/locales/imports';
+import { TickBox } from './tick-box';
 import { placeText } from './wording';
-import { Tap } from '@/components/ui/tap';
 
 interface Props {
   entry: Entry;
@@ -19,10 +17,12 @@ interface Props {
   /** Absent if importing it would change nothing. */
   chosen?: boolean;
   toggle(): void;
+  /** For an address that may be a namesake of the known one. */
+  setAsNew(asNew: boolean): void;
 }
 
 /** An address or a task as it would be saved. */
-export function EntryRow({ entry, withLine, chosen, toggle }: Props): ReactElement {
+export function EntryRow({ entry, withLine, chosen, toggle, setAsNew }: Props): ReactElement {
   const t = useText();
   const format = useFormat();
   const values: Partial<AddressValues & Task> = entry.values;
@@ -44,15 +44,7 @@ export function EntryRow({ entry, withLine, chosen, toggle }: Props): ReactEleme
       ]}
       before={
         chosen !== undefined && (
-          <Tap
-            role="checkbox"
-            aria-checked={chosen}
-            aria-label={t(imports.take, { name: entry.title })}
-            onPress={toggle}
-            style={({ pressed }) => [styles.box, pressed && styles.pressed]}
-          >
-            <Icon name={chosen ? 'check-box' : 'check-box-outline-blank'} color="primary" />
-          </Tap>
+          <TickBox label={t(imports.take, { name: entry.title })} ticked={chosen} toggle={toggle} />
         )
       }
     >
@@ -62,11 +54,7 @@ export function EntryRow({ entry, withLine, chosen, toggle }: Props): ReactEleme
           {values.notes.replace(/\n+/g, ' · ')}
         </Text>
       ) : null}
+      {entry.asNew && <Toggle label={t(imports.asNew)} value={entry.records.length > 0} onChange={setAsNew} />}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  box: { minWidth: SIZE.touch, alignSelf: 'stretch', justifyContent: 'center', paddingLeft: SPACE.md },
-  pressed: { opacity: 0.6 },
-});

@@ -65,6 +65,9 @@ export function PreviewScreen({ preview, importing }: { preview: Preview; import
   const [chosenPart, setPart] = useState<Part>(plan ? 'new' : 'columns');
   // What is ticked differs from the default only for the entries in `toggled`.
   const [toggled, setToggled] = useState<ReadonlySet<string>>(new Set());
+  const [namesakes, setNamesakes] = useState<ReadonlySet<string>>(new Set());
+  const decided = (entry: Entry): Entry =>
+    entry.asNew && namesakes.has(idOf(entry)) ? { ...entry, records: [entry.asNew], completion: undefined } : entry;
   const parts = partsOf(preview);
   const part = plan ? chosenPart : 'columns';
 
@@ -76,9 +79,14 @@ export function PreviewScreen({ preview, importing }: { preview: Preview; import
     for (const entry of entries) next[byDefault(entry) === on ? 'delete' : 'add'](idOf(entry));
     setToggled(next);
   };
-  const chosen = (plan?.entries ?? []).filter((entry) => changesSomething(entry) && isChosen(entry));
+  const setAsNew = (entry: Entry, asNew: boolean): void => {
+    const others = [...namesakes].filter((id) => id !== idOf(entry));
+    setNamesakes(new Set(asNew ? [...others, idOf(entry)] : others));
+    choose([{ ...entry, completion: asNew ? undefined : entry.completion }], asNew || byDefault(entry));
+  };
+  const chosen = (plan?.entries ?? []).map(decided).filter((entry) => changesSomething(entry) && isChosen(entry));
   const more = chosen.filter(({ completion }) => completion).length;
-  const inPart = parts[part].flatMap((item) => ('entry' in item && changesSomething(item.entry) ? item.entry : []));
+  const inPart = parts[part].flatMap((item) => ('entry' in item ? decided(item.entry) : [])).filter(changesSomething);
   const options = (['new', 'known', 'skipped', 'hints', 'columns'] as const)
     .filter((value) => parts[value].length > 0 || value === part || (value !== 'hints' && value !== 'columns'))
     .map((value) => ({ value, label: t(imports[value], { n: format.number(parts[value].length) }) }));
@@ -109,13 +117,14 @@ export function PreviewScreen({ preview, importing }: { preview: Preview; import
         </Row>
       );
     }
-    const { entry } = item;
+    const entry = decided(item.entry);
     return (
       <EntryRow
         entry={entry}
         withLine={!source.isContacts}
         chosen={changesSomething(entry) ? isChosen(entry) : undefined}
         toggle={() => choose([entry], !isChosen(entry))}
+        setAsNew={(asNew) => setAsNew(item.entry, asNew)}
       />
     );
   };

@@ -2,24 +2,29 @@ import { dateIn } from '@forestry/core/calendar/zone';
 import { trashDaysLeft } from '@forestry/core/records/trash';
 import type { StoredRecord } from '@forestry/core/records/types';
 import type { TrashedEntity } from '@forestry/sync/trash/queries';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { TickBox } from '@/components/imports/tick-box';
+import { FieldValues } from '@/components/records/field-values';
 import { describeRecord } from '@/components/records/kinds';
-import { IconButton } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Row } from '@/components/ui/row';
+import { Sheet } from '@/components/ui/sheet';
 import { useFormat, useText } from '@/hooks/use-text';
 import { trash } from '@/locales/trash';
 import { notify } from '@/stores/notices';
 import { useEngine } from '@/stores/session';
 
-export function TrashRow({
-  entity,
-  record,
-  now,
-}: {
+interface Props {
   entity: TrashedEntity;
   record: StoredRecord;
   now: number;
-}): ReactElement {
+  chosen: boolean;
+  toggle(): void;
+}
+
+/** A deleted record. A tap shows what it holds. */
+export function TrashRow({ entity, record, now, chosen, toggle }: Props): ReactElement {
+  const [openId, setOpenId] = useState<string>();
   const t = useText();
   const format = useFormat();
   const engine = useEngine();
@@ -28,18 +33,33 @@ export function TrashRow({
 
   async function restore(): Promise<void> {
     await engine.restore(entity, record.id);
+    setOpenId(undefined);
     notify(t(trash.restored, { name }));
   }
 
+  const filled = Object.fromEntries(Object.entries(record).filter(([, value]) => value !== null));
   return (
-    <Row
-      title={name}
-      detail={[
-        Boolean(record.mergedIntoId) && t(trash.merged),
-        t(trash.deletedOn, { date: format.date(dateIn(deletedAt, format.timeZone)) }),
-        t(trash.daysLeft, { n: trashDaysLeft(deletedAt, now) }),
-      ]}
-      after={<IconButton icon="restore-from-trash" label={t(trash.restore, { name })} onPress={restore} />}
-    />
+    <>
+      <Row
+        title={name}
+        detail={[
+          Boolean(record.mergedIntoId) && t(trash.merged),
+          t(trash.deletedOn, { date: format.date(dateIn(deletedAt, format.timeZone)) }),
+          t(trash.daysLeft, { n: trashDaysLeft(deletedAt, now) }),
+        ]}
+        before={<TickBox label={t(trash.choose, { name })} ticked={chosen} toggle={toggle} />}
+        onPress={() => setOpenId(record.id)}
+        after={<IconButton icon="restore-from-trash" label={t(trash.restore, { name })} onPress={restore} />}
+      />
+      {openId === record.id && (
+        <Sheet
+          title={name}
+          onClose={() => setOpenId(undefined)}
+          footer={<Button kind="primary" icon="restore-from-trash" label={t(trash.restoreIt)} onPress={restore} />}
+        >
+          <FieldValues entity={entity} values={filled} />
+        </Sheet>
+      )}
+    </>
   );
 }
