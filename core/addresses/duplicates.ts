@@ -60,6 +60,8 @@ const townKey = (town: string): string => wordsOf(town.replace(/^(CH-)?\d+\s/, '
 const streetKey = (street: string): string => wordsOf(street.replace(/str\./i, 'strasse')).join('');
 const present = (keys: string[]): string[] => keys.filter((key, index) => key && keys.indexOf(key) === index);
 const differ = (a: string[], b: string[]): boolean => a.length > 0 && b.length > 0 && !a.some((key) => b.includes(key));
+/** Namesakes may be one, unless both their towns and their numbers differ. */
+const areAlike = (a: Traits, b: Traits): boolean => !(differ(a.towns, b.towns) && differ(a.phones, b.phones));
 const exactKey = ({ facts }: Traits): string => `=${[...facts].sort().join('\n')}`;
 
 /** Names, streets and towns come again and again in a book, and folding them is most of the work. */
@@ -94,16 +96,23 @@ export class DuplicateIndex<A extends Comparable> {
     put(byFact, ANY, entry);
     for (const fact of traits.facts) put(byFact, fact, entry);
     // One that found room under none of its facts must still be recognised when it comes again.
-    if (!this.rarest(traits).includes(entry)) put(byFact, exactKey(traits), entry);
+    const isLeftOut = byFact.get(ANY)?.at(-1) !== entry && !this.rarest(traits).includes(entry);
+    if (isLeftOut) put(byFact, exactKey(traits), entry);
     for (const phone of traits.phones) if (phone.length >= PERSONAL_NUMBER_DIGITS) put(this.byPhone, phone, entry);
     for (const email of traits.emails) put(this.byEmail, email, entry);
   }
 
   /** The closest match, if there is any, among the addresses that `counts` accepts. */
   find(candidate: Comparable, counts: (address: A) => boolean = () => true): Match<A> | undefined {
-    const accepts = ({ address }: Match<A>): boolean => counts(address) && !areDistinct(candidate, address);
     const traits = this.traitsOf(candidate);
-    return this.close(traits).find(accepts) ?? this.alike(traits).find(accepts);
+    const accepts = (address: A): boolean => counts(address) && !areDistinct(candidate, address);
+    const close = this.close(traits).find(({ address }) => accepts(address));
+    if (close) return close;
+    for (const fact of [...traits.facts, ANY]) {
+      const alike = this.under(traits, fact).find((other) => areAlike(traits, other.traits) && accepts(other.address));
+      if (alike) return { verdict: 'possible', reason: 'name', address: alike.address };
+    }
+    return undefined;
   }
 
   /** The closest matches first. Addresses that were marked as distinct, and the candidate itself, are left out. */
@@ -143,23 +152,21 @@ export class DuplicateIndex<A extends Comparable> {
     return matches;
   }
 
-  /** Namesakes, unless both their numbers and their towns differ. */
   private alike(traits: Traits): Match<A>[] {
-    const matches: Match<A>[] = [];
-    for (const fact of [...traits.facts, ANY]) {
-      for (const { address, traits: other } of this.under(traits, fact)) {
-        if (differ(traits.towns, other.towns) && differ(traits.phones, other.phones)) continue;
-        matches.push({ verdict: 'possible', reason: 'name', address });
-      }
-    }
-    return matches;
+    return [...traits.facts, ANY]
+      .flatMap((fact) => this.under(traits, fact))
+      .filter((other) => areAlike(traits, other.traits))
+      .map(({ address }) => ({ verdict: 'possible', reason: 'name', address }));
   }
 
   /** The namesakes under the fact that the fewest of them have. Whoever has all the facts is among them. */
   private rarest(traits: Traits): Entry<A>[] {
-    let fewest = this.under(traits, ANY);
+    const byFact = this.namesakes.get(traits.name);
+    if (!traits.name || !byFact) return [];
+    let fewest = byFact.get(ANY) ?? [];
     for (const fact of traits.facts) {
-      const bucket = this.under(traits, fact);
+      const bucket = byFact.get(fact) ?? [];
+      if (bucket.length <= 1) return bucket;
       if (bucket.length < fewest.length) fewest = bucket;
     }
     return fewest;
@@ -193,7 +200,6 @@ function isFirmBeside(firm: Comparable, person: Comparable): boolean {
 }
 
 function areDistinct(a: Comparable, b: Comparable): boolean {
-  if (isFirmBeside(a, b) || isFirmBeside(b, a)) return true;
   if (a.id === undefined || b.id === undefined) return false;
   return a.id === b.id || Boolean(a.distinctFrom?.includes(b.id) || b.distinctFrom?.includes(a.id));
 }
@@ -211,7 +217,10 @@ export function findDuplicatePairs<A extends Comparable>(addresses: readonly A[]
   const before = new Set<A>();
   const pairs: DuplicatePair<A>[] = [];
   for (const second of addresses) {
-    const match = index.find(second, (address) => before.has(address));
+    const match = index.find(
+      second,
+      (first) => before.has(first) && !isFirmBeside(first, second) && !isFirmBeside(second, first),
+    );
     if (match) pairs.push({ first: match.address, second, reason: match.reason });
     before.add(second);
   }

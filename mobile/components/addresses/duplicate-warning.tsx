@@ -15,14 +15,14 @@ const SHOWN = 3;
 
 /** The form's values as of the last pause in typing. */
 function useCandidate(): Comparable {
-  const [kind, name, phone, email, town] = useWatch<Comparable, ['kind', 'name', 'phone', 'email', 'town']>({
-    name: ['kind', 'name', 'phone', 'email', 'town'],
+  const [name, phone, email, town] = useWatch<Comparable, ['name', 'phone', 'email', 'town']>({
+    name: ['name', 'phone', 'email', 'town'],
   });
   const [candidate, setCandidate] = useState<Comparable>({});
   useEffect(() => {
-    const timer = setTimeout(() => setCandidate({ kind, name, phone, email, town }), PAUSE_MS);
+    const timer = setTimeout(() => setCandidate({ name, phone, email, town }), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [kind, name, phone, email, town]);
+  }, [name, phone, email, town]);
   return candidate;
 }
 
