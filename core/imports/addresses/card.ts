@@ -4,6 +4,7 @@ import { phoneKey } from '../../addresses/phone';
 import { withoutEmpty } from '../new-records';
 import type { Place } from '../remarks';
 import { noteLine, oneLine, wordsOf } from '../text';
+import { digitsOf } from './figures';
 
 /** `further` is from the app's own export, which says which values are not the main ones. */
 export type Listed<T> = T & { further?: boolean };
@@ -34,7 +35,8 @@ export const joined = (parts: readonly (string | null | undefined)[], separator:
 
 /** A bare `12` beside a street would read as a house number. */
 export function poBoxLine(box: string, word = 'Postfach'): string {
-  return /^\d[\d\s]*$/.test(box) ? `${word} ${box}` : box;
+  const number = digitsOf(box);
+  return number ? `${word} ${number}` : box;
 }
 
 /** What a second spelling of the name adds, such as a title or the name behind a nickname. */

@@ -6,6 +6,7 @@ const records = async (content, stored?) => (await preview('address', content, s
 
 test.each([
   ['Name;Business Street;Business Address PO Box\nA;Weg 1;12', 'Weg 1, Postfach 12'],
+  ["Name;Strasse;Postfach\nA;Weg 1;1'200.00", 'Weg 1, Postfach 1200'],
   ['Nom;Rue;Case postale\nA;Rue du Bois 2;7', 'Rue du Bois 2, Case postale 7'],
   ['Name;Strasse;Postfach;Hausnummer;Adresszusatz\nA;Weg;Postfach 3;1;c/o Hof', 'c/o Hof, Weg 1, Postfach 3'],
   ['name;address_street_1;address_street2_1;address_streetno_1;address_city_1\nA;Weg;Haus B;1;Trub', 'Weg 1, Haus B'],
