@@ -19,12 +19,12 @@ function nameParts({ name, familyName, kind }: AddressValues): string {
   return `N${isKnown ? '' : `;${GUESSED}=1`}:${escaped(family)};${escaped(given)};;;`;
 }
 
-function linesOf(address: AddressValues & { id?: string }): string[] {
+function linesOf(address: AddressValues & { id?: string }, marksFurther: boolean): string[] {
   let groups = 0;
   /** A label that vCard has no word for goes on a line of its own, as iPhones and Google write and read it. */
   const labelled = (name: string, isMain: boolean, label: string | null | undefined, value: string): string[] => {
     const known = label ? knownLabel(label) : undefined;
-    const line = `${name}${known ? `;TYPE=${TYPES[known]}` : ''}${isMain ? '' : `;${FURTHER}=1`}:${value}`;
+    const line = `${name}${known ? `;TYPE=${TYPES[known]}` : ''}${isMain || !marksFurther ? '' : `;${FURTHER}=1`}:${value}`;
     if (!label || label === known) return [line];
     const group = `item${++groups}`;
     return [`${group}.${line}`, `${group}.X-ABLabel:${escaped(label)}`];
@@ -61,4 +61,8 @@ function linesOf(address: AddressValues & { id?: string }): string[] {
 
 /** vCard 3.0, which phones and Outlook all read. */
 export const toVCard = (addresses: readonly (AddressValues & { id?: string })[]): string =>
-  toContentLines(addresses.flatMap(linesOf));
+  toContentLines(addresses.flatMap((address) => linesOf(address, true)));
+
+/** A phone's contacts have no main number, e-mail or postal address, so the import is left to choose them. */
+export const contactsToVCard = (contacts: readonly AddressValues[]): string =>
+  toContentLines(contacts.flatMap((contact) => linesOf(contact, false)));

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { preview, vcard } from '../testing/preview';
-import { toVCard } from '../vcard-export';
+import { contactsToVCard, toVCard } from '../vcard-export';
 
 const records = async (content, stored?) => (await preview('address', content, stored)).records;
 
@@ -82,4 +82,9 @@ test('exported namesakes stay apart', async () => {
   const { records: made, stored } = await preview('address', csv);
   expect([made, new Set(stored.map(({ id }) => id)).size]).toEqual([book, 3]);
   expect(await records(csv, { address: stored })).toEqual([]);
+});
+
+test('a phone contact’s first number becomes the main one', async () => {
+  const text = contactsToVCard([{ name: 'Res', morePhones: [{ label: 'Mobile', value: '079 555 01 02' }] }]);
+  expect(await records(text)).toEqual([{ name: 'Res', phone: '079 555 01 02', phoneLabel: 'Mobile' }]);
 });

@@ -1,5 +1,5 @@
 import type { ImportEntity } from '@forestry/core/imports/subject';
-import { toVCard } from '@forestry/core/imports/vcard-export';
+import { contactsToVCard } from '@forestry/core/imports/vcard-export';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -30,7 +30,7 @@ export function SourceButtons({ entity, open, main }: Props): ReactElement {
     const contacts = await readContacts!();
     setDenied(contacts === 'denied');
     if (contacts === 'denied') return;
-    const bytes = new TextEncoder().encode(toVCard(contacts));
+    const bytes = new TextEncoder().encode(contactsToVCard(contacts));
     await open({ name: t(imports.contacts), size: bytes.length, read: async () => bytes, isContacts: true });
   };
   return (
