@@ -142,5 +142,6 @@ function joined({ record: stored }: Row, { entity, record }: HandBack, won: read
     stamps[group] = at;
     if (group === DELETION) after.deletedAt = record.deleted ? toInstant(at) : undefined;
   }
-  return { ...after, stamps, updatedAt: latestOf(stamps), updatedBy: authorOf(record) };
+  // The ledger adds the stored record's own past.
+  return { ...after, past: record.past, stamps, updatedAt: latestOf(stamps), updatedBy: authorOf(record) };
 }

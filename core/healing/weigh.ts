@@ -1,4 +1,4 @@
-import { CREATION, originOf, stampIn, stampsOf } from '../merge/stamps';
+import { CREATION, DELETION, hasReplaced, originOf, stampIn, stampsOf } from '../merge/stamps';
 import type { Origin, Row } from '../merge/store';
 import type { HandBack } from './hand-back';
 
@@ -25,6 +25,16 @@ export function isSameMaking({ record: stored }: Row, { record }: HandBack): boo
   return stored.createdBy === record.createdBy && apartMs <= SAME_MAKING_MS;
 }
 
+/** A server that has gone back twice has lost two histories, and each may hold an edit that the other never knew. */
+function areFromTwoHistories({ record: stored }: Row, { record, proven }: HandBack, group: string): boolean {
+  const [mine, theirs] = [stampsOf(record), stampsOf(stored)];
+  const [at, storedAt] = [mine[group], theirs[group]];
+  const areWhole = proven && !record.partial && !record.erased && mine[CREATION] === theirs[CREATION];
+  if (!areWhole || group === CREATION || group === DELETION) return false;
+  if (at === undefined || storedAt === undefined || at === storedAt) return false;
+  return !hasReplaced(record, storedAt) && !hasReplaced(stored, at);
+}
+
 export function weigh(row: Row, handBack: HandBack, group: string): Weighed {
   const stamps = stampsOf(handBack.record);
   const origin = originOf(row, group);
@@ -32,9 +42,10 @@ export function weigh(row: Row, handBack: HandBack, group: string): Weighed {
   const weighed = { group, at, storedAt, origin };
 
   if (!isNewerWork(origin, handBack)) {
-    // Both values are from one history. What the server writes by itself, such as a timer's end, moves no stamp.
+    // What the server writes by itself, such as a timer's end, moves no stamp.
     const isLaterVersion = handBack.record.version > (origin.was ?? origin.version);
-    return { ...weighed, wins: at > storedAt || (at === storedAt && isLaterVersion), clashes: false };
+    const clashes = areFromTwoHistories(row, handBack, group);
+    return { ...weighed, wins: at > storedAt || (at === storedAt && isLaterVersion), clashes };
   }
   if (isSameMaking(row, handBack)) {
     const editedThen = group !== CREATION && stamps[group] !== undefined;

@@ -15,7 +15,7 @@ import type { Write } from './working-set';
 // prettier-ignore
 const BOOKKEEPING = new Set([
   'id', 'version', 'companyId', 'createdBy', 'createdAt', 'updatedAt', 'updatedBy', 'stamps', 'seal', 'deletedAt',
-  'runningFor', 'photoIds', 'pastRates',
+  'past', 'runningFor', 'photoIds', 'pastRates',
 ]);
 
 function differences(before: Values, after: Values): Values {

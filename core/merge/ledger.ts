@@ -9,7 +9,7 @@ import { TotalChanges } from '../records/totals';
 import type { Actor, EntityName, Input, RecordOf, RecordRef, StoredRecord } from '../records/types';
 import { LIMITS } from '../wire/limits';
 import { conflict, sideOf, type Clash } from './conflict';
-import { CREATION } from './stamps';
+import { CREATION, pastOf } from './stamps';
 import type { Lineage, Row, Store } from './store';
 import { WorkingSet } from './working-set';
 
@@ -153,6 +153,8 @@ export class Ledger implements EffectContext {
   private place(entity: Entity, record: StoredRecord, lineage: Lineage, before: Row | undefined, since: number): void {
     record.version = this.nextVersion;
     if (record.seal) record.seal = undefined;
+    const past = before && !record.erased && pastOf(before.record, record);
+    if (past) record.past = past;
     const audience = this.audienceOf(entity, record, before);
     const moved = before !== undefined && before.audience !== audience;
     const inTrash = record.deleted && !record.erased;

@@ -15,6 +15,22 @@ export const stampIn = (stamps: Stamps, group: string): number => stamps[group] 
 
 export const latestOf = (stamps: Stamps): string => toInstant(Math.max(...Object.values(stamps)));
 
+const PAST_STAMPS = 20;
+
+/** What `after` descends from. Two lost records tell by this whether one follows the other. */
+export function pastOf(before: RecordBase, after: RecordBase): number[] | undefined {
+  const replaced = Object.entries(before.stamps ?? {})
+    .filter(([group, at]) => group !== CREATION && after.stamps?.[group] !== at)
+    .map(([, at]) => at);
+  const past = new Set([...(before.past ?? []), ...(after.past ?? []), ...replaced]);
+  return past.size > 0 ? [...past].sort((a, b) => a - b).slice(-PAST_STAMPS) : undefined;
+}
+
+/** Whether the record once held the edit with that stamp. What is older than it remembers is taken to be its own. */
+export function hasReplaced({ past = [] }: RecordBase, at: number): boolean {
+  return past.includes(at) || (past.length === PAST_STAMPS && at < Math.min(...past));
+}
+
 export const originOf = ({ lineage: { writers } }: Row, group: string): Origin => writers[group] ?? writers[CREATION]!;
 
 /** The fields of a group. Those of the creation are all fields. */

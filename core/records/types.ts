@@ -20,6 +20,8 @@ export type RecordBase = {
   createdAt: string;
   /** Absent until the record is first edited. */
   stamps?: Stamps;
+  /** The stamps of the last edits that have been replaced. */
+  past?: number[];
   /** Who last edited it. Absent until then. */
   updatedBy?: string;
   deleted?: boolean;

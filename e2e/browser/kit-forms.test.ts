@@ -50,6 +50,7 @@ test('a new file takes nothing from an older draft, which stays', async () => {
   await office.select('Project', 'Bäregg');
   await office.check('Managers only');
   await office.tap('Back');
+  await office.page.waitForURL(/\/documents$/);
   await office.chooseFiles('Add files', note('plan.txt'));
   await office.sees('plan.txt');
   await office.tap('Save');

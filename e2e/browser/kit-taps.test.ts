@@ -32,6 +32,7 @@ test('a second tap does not hit what has taken the first control’s place', asy
   await expect.poll(async () => (await firm.stored('task')).map(({ done }) => done).sort()).toEqual([false, true]);
 
   await phone.open('/app/time-month?yearMonth=2026-03');
+  await phone.sees('No time is recorded');
   await phone.tapTwice(phone.button('Earlier'));
   await phone.sees('January 2026');
   await phone.tapTwice(phone.button('Submit month'));

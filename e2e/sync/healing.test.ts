@@ -61,6 +61,27 @@ describe.for(['restore', 'snapshot'])(
       for (const device of [phone, tablet, office]) expect(await unsent(device)).toBe(0);
     });
 
+    test.for([1, 2])(
+      'two edits of one field are a conflict only if they were lost apart: %i losses',
+      async (losses) => {
+        const { server, phone, tablet, office, sawmill, settle, backUp, later } = await firm();
+        const goBack = await backUp(way);
+        later();
+        await phone.update('address', sawmill, { town: 'Trub' });
+        await settle(phone);
+        if (losses === 2) await goBack();
+        await settle(tablet);
+        later();
+        await tablet.update('address', sawmill, { town: 'Eggiwil' });
+        await settle(tablet);
+        later();
+        await goBack();
+        await settle(phone, tablet, office);
+        const lost = (await server.as(server.manager).all('conflict')).map(({ lost }) => lost.values.town);
+        expect([(await office.get('address', sawmill)).town, lost]).toEqual(['Eggiwil', losses === 2 ? ['Trub'] : []]);
+      },
+    );
+
     test('a record that was acknowledged but never pulled comes back, though others have written since', async () => {
       const { server, phone, stem, settle, backUp, later } = await firm();
       const goBack = await backUp(way);
