@@ -53,6 +53,8 @@ const HINTS = {
   rounded_number: 'A spreadsheet has rounded the number {value}. It is kept in the notes',
   unknown_person: 'No single person is called "{value}". The name is kept in the notes',
   unknown_project: 'No single project is called "{value}". The name is kept in the notes',
+  unclear_time: '"{value}" may be a duration, so it is kept in the notes. Write a time of day as 14:30',
+  time_without_date: 'The time {value} has no date. It is kept in the notes',
   unknown_repeat: 'The repeat "{value}" is not supported. It is kept in the notes',
 } as const;
 

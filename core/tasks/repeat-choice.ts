@@ -1,5 +1,6 @@
 import { dateIn } from '../calendar/zone';
-import { partsOf, ruleOf, WEEKDAYS, type Frequency } from './rule';
+import { partsOf, ruleOf, WEEKDAYS, type Frequency, type RuleParts } from './rule';
+import type { Task } from './task';
 
 /** A repeat as the form shows it. */
 export interface RepeatChoice {
@@ -9,8 +10,6 @@ export interface RepeatChoice {
   until: string | null;
   count: number | null;
 }
-
-const CHOSEN_PARTS = ['FREQ', 'INTERVAL', 'UNTIL', 'COUNT', 'WKST', 'BYHOUR', 'BYMINUTE', 'BYSECOND'];
 
 function lastDate(until: string, timeZone: string): string {
   const text = until.replace(/^(....)(..)(..)/, '$1-$2-$3').replace(/T(..)(..)/, 'T$1:$2:');
@@ -28,12 +27,18 @@ export function choiceOf(rule: string, timeZone: string): RepeatChoice {
   };
 }
 
-/** The parts of an imported rule that the form has no control for, such as the last Friday of a month. */
-export function furtherParts(rule: string): string {
-  const parts = partsOf(rule);
-  const isChosen = (name: string): boolean =>
-    CHOSEN_PARTS.includes(name) || (name === 'BYDAY' && parts.FREQ === 'WEEKLY');
-  return ruleOf(Object.fromEntries(Object.entries(parts).filter(([name]) => !isChosen(name))));
+type Schedule = Pick<Task, 'dueDate' | 'repeat'>;
+
+function rhythmOf({ repeat }: Schedule): RuleParts {
+  const parts = repeat ? partsOf(repeat) : {};
+  return { ...parts, BYDAY: parts.BYDAY?.split(',').sort().join(), UNTIL: undefined, COUNT: undefined };
+}
+
+/** Whether an edit starts the schedule anew. A new date or rhythm does, and a new end does not. */
+export function isRescheduled(before: Schedule, after: Schedule): boolean {
+  const [was, is] = [rhythmOf(before), rhythmOf(after)];
+  const rhythmDiffers = Object.keys({ ...was, ...is }).some((part) => was[part] !== is[part]);
+  return rhythmDiffers || (before.dueDate ?? null) !== (after.dueDate ?? null);
 }
 
 /** The rule for a choice. What the form cannot show of the `former` rule stays while the frequency does. */

@@ -1,10 +1,13 @@
 import * as rrule from 'rrule';
-import { yearOf } from '../calendar/dates';
+import { plusDays, plusMonths, yearOf } from '../calendar/dates';
 import { instantAt } from '../calendar/zone';
-import { partsOf, ruleOf, type RuleParts } from './rule';
+import { namesDays, partsOf, ruleOf, withMoreTimes, type RuleParts } from './rule';
 import type { Task } from './task';
 
-type Repeating = Pick<Task, 'repeat' | 'repeatFromCompletion' | 'repeatStart' | 'dueDate' | 'dueTime' | 'countedDate'>;
+type Repeating = Pick<
+  Task,
+  'repeat' | 'repeatFromCompletion' | 'repeatStart' | 'dueDate' | 'dueTime' | 'countedDate' | 'repeatExceptions'
+>;
 
 export interface NextDue {
   date: string;
@@ -22,12 +25,10 @@ const LAST_YEAR = 2099;
 const OLDEST_START_YEARS = 50;
 
 /** The RFC skips a month that lacks the start's day. A depot's check must not be skipped, so it takes the last day. */
-function monthEnd(
-  { FREQ, BYDAY, BYMONTHDAY, BYMONTH, BYYEARDAY, BYWEEKNO }: RuleParts,
-  start: Date,
-): Partial<rrule.Options> {
+function monthEnd(parts: RuleParts, start: Date): Partial<rrule.Options> {
+  const { FREQ, BYMONTH } = parts;
   const day = start.getUTCDate();
-  if (day <= SHORTEST_MONTH || BYDAY || BYMONTHDAY || BYYEARDAY || BYWEEKNO) return {};
+  if (day <= SHORTEST_MONTH || namesDays(parts)) return {};
   const lastOf = { bymonthday: [28, 29, 30, 31].filter((other) => other <= day), bysetpos: -1 };
   if (FREQ === 'MONTHLY') return lastOf;
   return FREQ === 'YEARLY' && !BYMONTH ? { ...lastOf, bymonth: start.getUTCMonth() + 1 } : {};
@@ -71,15 +72,44 @@ function isPast(until: string, date: string, time: string, timeZone: string): bo
   return due.replace(/[-:]/g, '').slice(0, last.length) > last;
 }
 
+/** The first day from `date` on that the rule names: for "weekly on Friday" and a Wednesday, that week's Friday. */
+export function firstDue(rule: string, date: string): string {
+  const parts = partsOf(rule);
+  if (!namesDays(parts) || namesNoDay(parts)) return date;
+  return firstAfter({ ...parts, INTERVAL: '' }, date, plusDays(date, -1)) ?? date;
+}
+
+const latest = (...dates: (string | null | undefined)[]): string =>
+  dates.reduce<string>((last, date) => (date && date > last ? date : last), '');
+
+/** Counting from completion, "every 4 weeks on Friday" must not come round on the Friday after Tuesday's tick. */
+function passedByCompletion(parts: RuleParts, { dueDate }: Repeating, doneOn: string): string {
+  if (!namesDays(parts)) return doneOn;
+  if (Number(parts.INTERVAL ?? 1) === 1 || parts.FREQ === 'DAILY') return latest(doneOn, dueDate);
+  if (parts.FREQ === 'WEEKLY') return plusDays(doneOn, 7);
+  return parts.FREQ === 'MONTHLY' ? `${plusMonths(doneOn.slice(0, 7), 1)}-01` : `${yearOf(doneOn) + 1}-01-01`;
+}
+
 /** When a task that is finished on `doneOn` is next due, if ever. Dates that were missed meanwhile are left out. */
 export function nextDue(task: Repeating, doneOn: string, timeZone: string): NextDue | undefined {
   if (!task.repeat) return undefined;
   const parts = partsOf(task.repeat);
-  if (parts.COUNT === '1' || namesNoDay(parts)) return undefined;
+  if (namesNoDay(parts)) return undefined;
   const start = (!task.repeatFromCompletion && (task.repeatStart ?? task.dueDate)) || undefined;
-  const passed = start ? [start, task.dueDate ?? '', task.countedDate ?? '', doneOn].sort().at(-1)! : doneOn;
-  const date = firstAfter(parts, start ?? doneOn, passed);
-  if (!date || (parts.UNTIL && isPast(parts.UNTIL, date, task.dueTime ?? '00:00', timeZone))) return undefined;
-  const repeat = ruleOf({ ...parts, COUNT: parts.COUNT && String(Number(parts.COUNT) - 1) });
-  return { date, repeat, repeatStart: start };
+  let passed = start ? latest(start, task.dueDate, task.countedDate, doneOn) : doneOn;
+  if (task.repeatFromCompletion) passed = passedByCompletion(parts, task, doneOn);
+
+  let planned: string | undefined = passed;
+  let timesUsed = 0;
+  while ((planned = firstAfter(parts, start ?? doneOn, planned))) {
+    if (parts.UNTIL && isPast(parts.UNTIL, planned, task.dueTime ?? '00:00', timeZone)) return undefined;
+    const exception = task.repeatExceptions?.find(({ date }) => date === planned);
+    const wasBroughtForward = !!exception?.movedTo && exception.movedTo <= passed;
+    if (wasBroughtForward) continue;
+    timesUsed++;
+    if (parts.COUNT && timesUsed >= Number(parts.COUNT)) return undefined;
+    if (exception && !exception.movedTo) continue;
+    return { date: exception?.movedTo ?? planned, repeat: withMoreTimes(task.repeat, -timesUsed), repeatStart: start };
+  }
+  return undefined;
 }

@@ -37,6 +37,16 @@ export const ruleOf = (parts: RuleParts): string =>
     .flatMap(([name, value]) => (value ? `${name}=${value}` : []))
     .join(';');
 
+/** Whether the rule says on which days it falls. Any other takes the day from its start. */
+export const namesDays = ({ BYDAY, BYMONTHDAY, BYYEARDAY, BYWEEKNO }: RuleParts): boolean =>
+  !!(BYDAY || BYMONTHDAY || BYYEARDAY || BYWEEKNO);
+
+/** The rule with that many more times, or fewer. One with no number of times stays as it is. */
+export function withMoreTimes(rule: string, more: number): string {
+  const parts = partsOf(rule);
+  return parts.COUNT ? ruleOf({ ...parts, COUNT: String(Math.min(Number(parts.COUNT) + more, MAX_COUNT)) }) : rule;
+}
+
 /** Whether it is an RRULE that repeats daily or less often. */
 export function isRule(rule: string): boolean {
   const parts = partsOf(rule);

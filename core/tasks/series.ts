@@ -1,10 +1,11 @@
 import { v5 } from 'uuid';
 import { dateIn, toInstant } from '../calendar/zone';
 import type { Change, EffectContext, RuleContext } from '../records/entity';
-import { pick } from '../records/parse';
+import { pick, sameValue } from '../records/parse';
 import type { Input } from '../records/types';
 import { rankOf } from './due';
 import { nextDue } from './repeat';
+import { withMoreTimes } from './rule';
 import type { Task } from './task';
 
 const SUCCESSORS = '6f0c1b0e-5d0a-4b53-9a4e-0f6d2f7a8c31';
@@ -14,6 +15,7 @@ const HANDED_ON: readonly (keyof Task)[] = [
   'dueTime',
   'priority',
   'repeatFromCompletion',
+  'repeatExceptions',
   'projectId',
   'assigneeId',
   'siteId',
@@ -65,7 +67,22 @@ export function planNext(task: Task, context: RuleContext): NextOccurrence | und
   };
 }
 
-/** The occurrence that reopening a task takes back. One on which someone has begun stays. */
+/** A field has a stamp of its own once it is edited. So a later edit of the finished task does not count. */
+function isEdited(next: Task, previous: Task): boolean {
+  const handedOn = { ...previous, repeat: previous.repeat && withMoreTimes(previous.repeat, -1) };
+  const differs = (field: keyof Task): boolean => !sameValue(next[field], handedOn[field]);
+  const hasStamp = (group: string): boolean => next.stamps?.[group] !== undefined;
+  if (!sameValue(next.dueDate, next.countedDate)) return true;
+  if (hasStamp('repeat') && (differs('repeat') || differs('repeatFromCompletion'))) return true;
+  return HANDED_ON.some((field) => hasStamp(field) && differs(field));
+}
+
+function stepTitles({ id }: Task, context: RuleContext): string[] {
+  const steps = [...context.find('checklistItem', 'taskId', id)];
+  return steps.sort((a, b) => a.position - b.position || a.title.localeCompare(b.title)).map(({ title }) => title);
+}
+
+/** The occurrence that reopening a task takes back. One that someone has edited or begun stays. */
 export function findUntouchedNext(task: Task, context: RuleContext): Task | undefined {
   const next = task.repeat ? context.get('task', successorOf(task.id)) : undefined;
   if (!next || next.deleted || next.done) return undefined;
@@ -73,7 +90,8 @@ export function findUntouchedNext(task: Task, context: RuleContext): Task | unde
     context.find('checklistItem', 'taskId', next.id).some(({ done }) => done) ||
     context.has('taskComment', 'taskId', next.id) ||
     context.has('photo', 'ownerId', next.id);
-  return begun ? undefined : next;
+  const edited = isEdited(next, task) || !sameValue(stepTitles(next, context), stepTitles(task, context));
+  return begun || edited ? undefined : next;
 }
 
 /** The app carries a series on by itself, offline too. For a client that only sets `done`, the server does. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { toInstant } from '../calendar/zone';
 import { defineEntity, links, type Change, type RuleContext } from '../records/entity';
-import { date, id, instant, name, text, timeOfDay } from '../records/fields';
+import { date, id, instant, listOf, name, text, timeOfDay } from '../records/fields';
 import { crewWrites } from '../records/permissions';
 import type { RecordWith } from '../records/types';
 import { PRIORITIES, rankOf } from './due';
@@ -21,6 +21,10 @@ export const workFields = {
   repeatFromCompletion: z.boolean().nullish(),
 };
 
+/** A date of a series that is called off, or moved to another. */
+const repeatException = z.object({ date, movedTo: date.nullish() });
+export type RepeatException = z.output<typeof repeatException>;
+
 const fields = {
   ...workFields,
   projectId: id.nullish(),
@@ -34,6 +38,7 @@ const fields = {
   addressId: id.nullish(),
   /** The date from which a fixed schedule runs, so that a short month or a postponement does not shift it. */
   repeatStart: date.nullish(),
+  repeatExceptions: listOf(repeatException).nullish(),
   /** The id of the series' first task, on every later one. */
   seriesId: id.nullish(),
   previousId: id.nullish(),

@@ -4,6 +4,7 @@ import { withoutEmpty } from '@forestry/core/imports/new-records';
 import { tasksToCsv, toICalendar } from '@forestry/core/imports/tasks/task-export';
 import { preview } from '@forestry/core/imports/testing/preview';
 import { toVCard } from '@forestry/core/imports/vcard-export';
+import { nextDue } from '@forestry/core/tasks/repeat';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { columnNames } from '../../mobile/locales/imports';
@@ -102,18 +103,35 @@ test.each([
 test('exported tasks come back the same, with their checklists', async () => {
   const schedule = fc.constantFrom(
     { done: false },
-    { done: true, doneAt: '2027-04-03T12:30:00.000Z', dueDate: '2027-04-03' },
+    { done: true, doneAt: '2027-04-03T12:30:00.000Z', dueDate: '2027-04-03', doneBy: 'r' },
+    { done: false, dueDate: '2027-02-28', repeat: 'FREQ=MONTHLY', repeatStart: '2027-01-31' },
+    {
+      done: false,
+      dueDate: '2027-03-24',
+      dueTime: '00:00',
+      repeat: 'FREQ=WEEKLY',
+      repeatStart: '2027-03-22',
+      repeatExceptions: [{ date: '2027-03-29' }, { date: '2027-04-05', movedTo: '2027-04-06' }],
+    },
     { done: false, dueDate: '2027-03-22', dueTime: '07:00', repeat: 'FREQ=WEEKLY;BYDAY=MO,TU;UNTIL=20271231' },
     { done: false, dueDate: '2027-05-10', repeat: 'FREQ=DAILY;INTERVAL=30', repeatFromCompletion: true },
   );
   const task = some({ title: words }, { notes, priority: fc.constantFrom('high', 'normal', 'low') });
   const checklist = fc.array(some({ title: words, done: fc.boolean() }, {}), { maxLength: 3 });
-  const firm = { user: [{ id: 'u', name: 'Ueli' }], project: [{ id: 'p', name: 'Los 1; Bäregg' }] };
+  const firm = {
+    user: [
+      { id: 'u', name: 'Ueli' },
+      { id: 'r', name: 'Res' },
+    ],
+    project: [{ id: 'p', name: 'Los 1; Bäregg' }],
+  };
   await fc.assert(
     fc.asyncProperty(task, schedule, checklist, language, async (own, when, steps, headings) => {
       const values = { ...own, ...when, assigneeId: 'u', projectId: 'p' };
       const stored = { ...values, id: 't', updatedAt: '2027-01-01T00:00:00.000Z' };
-      const exported = [{ ...stored, steps, assignee: 'Ueli', project: 'Los 1; Bäregg' }];
+      const exported = [
+        { ...stored, steps, assignee: 'Ueli', finisher: when.doneBy && 'Res', project: 'Los 1; Bäregg' },
+      ];
       for (const text of [toICalendar(exported), tasksToCsv(exported, headings, 'Europe/Zurich')]) {
         const [first, ...items] = (await preview('task', text, firm)).records;
         expect([first, items.map(({ title, done }) => ({ title, done }))]).toEqual([values, steps]);
@@ -122,4 +140,20 @@ test('exported tasks come back the same, with their checklists', async () => {
     }),
     { seed: 1 },
   );
+});
+
+test('an occurrence that was brought forward does not come twice, and is due after its start', async () => {
+  const schedule = {
+    repeat: 'FREQ=WEEKLY',
+    repeatStart: '2027-03-05',
+    countedDate: '2027-03-12',
+    dueDate: '2027-03-10',
+  };
+  const exported = [{ ...schedule, id: 't', title: 'Zaun', updatedAt: '2027-01-01T00:00:00.000Z', steps: [] }];
+  const headings = Object.fromEntries(Object.entries(columnNames).map(([key, phrase]) => [key, phrase[1]]));
+  expect(toICalendar(exported)).toContain('DTSTART:20270310T000000\r\nDUE:20270310T235959');
+  for (const text of [toICalendar(exported), tasksToCsv(exported, headings, 'Europe/Zurich')]) {
+    const [task] = (await preview('task', text)).records;
+    expect(nextDue(task, '2027-03-10', 'Europe/Zurich').date).toBe('2027-03-19');
+  }
 });

@@ -1,33 +1,11 @@
 import { assignTasks, deleteTasks, postponeTasks } from '@forestry/sync/tasks/commands';
-import { addSteps, moveStep, readChecklist } from '@forestry/sync/tasks/checklist';
+import { moveStep, readChecklist } from '@forestry/sync/tasks/checklist';
 import { finishTasks, reopenTasks } from '@forestry/sync/tasks/finish';
 import { countPressing, listDone, listGrouped, listOpen } from '@forestry/sync/tasks/queries';
 import { applyTemplate, saveTemplate, setTemplateTask } from '@forestry/sync/tasks/templates';
 import { listTrash } from '@forestry/sync/trash/queries';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import { firm, unsent } from '../support/firm';
-
-const open = (device) => listOpen(device, {}, 100);
-const titles = (records) => records.map(({ title }) => title);
-
-/** The crew on 27 March 2027, with a task and its two steps on every device. */
-async function crewWith(fields) {
-  const crew = await firm();
-  const at = (instant) => crew.later(Date.parse(instant) - crew.office.clock.now());
-  const devices = [crew.office, crew.phone, crew.tablet];
-  const travel = async (instant) => {
-    at(instant);
-    for (const device of devices) await device.signInAgain();
-  };
-  await travel('2027-03-27T08:00Z');
-  const { id } = await crew.office.create('task', { title: 'Depot check', dueDate: '2027-03-27', ...fields });
-  await crew.office.write((writer) => addSteps(writer, id, ['Ropes', ' ', 'First aid']));
-  await crew.settle();
-  async function expectCalm() {
-    for (const device of devices) expect([await device.list('conflict'), await unsent(device)]).toEqual([[], 0]);
-  }
-  return { ...crew, id, travel, devices, expectCalm };
-}
+import { crewWith, open, titles } from '../support/task-crew';
 
 describe.each(['Europe/Zurich', 'America/Los_Angeles', 'Pacific/Kiritimati'])('on devices in %s', (zone) => {
   beforeAll(() => void vi.stubEnv('TZ', zone));

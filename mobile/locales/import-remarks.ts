@@ -157,6 +157,18 @@ export const importRemarks = phrases<RemarkCode>({
     '« {value} » ne désigne pas un seul projet. Le nom est gardé dans les notes.',
     '«{value}» non corrisponde a un solo progetto. Il nome resta nelle note.',
   ],
+  unclear_time: [
+    '“{value}” may be a duration, so it is kept in the notes. Write a time of day as 14:30.',
+    '«{value}» ist vielleicht eine Dauer und kommt in die Notizen. Schreiben Sie eine Uhrzeit wie 14:30.',
+    '« {value} » est peut-être une durée et reste dans les notes. Écrivez une heure comme 14:30.',
+    '«{value}» potrebbe essere una durata e resta nelle note. Scriva un’ora come 14:30.',
+  ],
+  time_without_date: [
+    'The time {value} has no date. It is kept in the notes.',
+    'Zur Uhrzeit {value} fehlt das Datum. Sie kommt in die Notizen.',
+    'L’heure {value} n’a pas de date. Elle est gardée dans les notes.',
+    'L’ora {value} non ha una data. Resta nelle note.',
+  ],
   unknown_repeat: [
     'The repeat “{value}” is not supported. It is kept in the notes.',
     'Die Wiederholung «{value}» wird nicht unterstützt. Sie kommt in die Notizen.',

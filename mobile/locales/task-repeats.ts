@@ -35,6 +35,18 @@ export const repeats = phrases({
   SA: ['Sat', 'Sa', 'sam', 'sab'],
   SU: ['Sun', 'So', 'dim', 'dom'],
   weekdays: ['Weekdays', 'Wochentage', 'Jours de la semaine', 'Giorni della settimana'],
+  fromStart: ['first|no. {n}', 'erster|{n}.', 'premier|{n}e', 'primo|{n}º'],
+  fromEnd: [
+    'last|no. {n} from the end',
+    'letzter|{n}.-letzter',
+    'dernier|{n}e depuis la fin',
+    'ultimo|{n}º dalla fine',
+  ],
+  monthDays: ['day of the month: {list}', 'Tag im Monat: {list}', 'jour du mois : {list}', 'giorno del mese: {list}'],
+  yearDays: ['day of the year: {list}', 'Tag im Jahr: {list}', 'jour de l’année : {list}', 'giorno dell’anno: {list}'],
+  weeks: ['week: {list}', 'Woche: {list}', 'semaine : {list}', 'settimana: {list}'],
+  ofThese: ['of these: {list}', 'davon: {list}', 'parmi eux : {list}', 'tra questi: {list}'],
+  notOn: ['not on {date}', 'nicht am {date}', 'pas le {date}', 'non il {date}'],
   interval: ['Interval', 'Abstand', 'Intervalle', 'Intervallo'],
   fromCompletion: [
     'Count from completion',

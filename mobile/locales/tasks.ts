@@ -28,6 +28,18 @@ export const tasks = phrases({
   site: ['Site', 'Einsatzort', 'Chantier', 'Cantiere'],
   stack: ['Log stack', 'Polter', 'Pile', 'Catasta'],
   address: ['Address', 'Adresse', 'Adresse', 'Indirizzo'],
+  exportsAll: [
+    'Everyone’s tasks, open and finished: {n} task.|Everyone’s tasks, open and finished: {n} tasks.',
+    'Die Aufgaben aller, offene und erledigte: {n} Aufgabe.|Die Aufgaben aller, offene und erledigte: {n} Aufgaben.',
+    'Les tâches de tous, ouvertes et terminées : {n} tâche.|Les tâches de tous, ouvertes et terminées : {n} tâches.',
+    'I compiti di tutti, aperti e completati: {n} compito.|I compiti di tutti, aperti e completati: {n} compiti.',
+  ],
+  exportsParts: [
+    'Checklists are in the file. Comments, photos and documents are not.',
+    'Checklisten sind in der Datei, Kommentare, Fotos und Dokumente nicht.',
+    'Le fichier contient les listes de contrôle, mais ni commentaires, ni photos, ni documents.',
+    'Il file contiene le liste di controllo, ma non commenti, foto e documenti.',
+  ],
   doneBy: ['Finished by', 'Erledigt von', 'Terminée par', 'Completato da'],
   needsDate: [
     'A time needs a date.',

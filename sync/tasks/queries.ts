@@ -8,7 +8,7 @@ import { withAliases } from '../addresses/successors';
 /** A task with what its row shows of other records. */
 export type ListedTask = Local<'task'> & {
   projectName?: string;
-  /** Who finished it, or else who is to do it. */
+  /** Who finished it, or while it is open, who is to do it. */
   personName?: string;
   steps: number;
   stepsDone: number;
@@ -33,7 +33,7 @@ async function namesOf(
 async function listed(read: Reader, tasks: readonly Local<'task'>[]): Promise<ListedTask[]> {
   if (tasks.length === 0) return [];
   const where = { taskId: { in: tasks.map(({ id }) => id) } };
-  const personOf = (task: Local<'task'>): string | null | undefined => task.doneBy ?? task.assigneeId;
+  const personOf = (task: Local<'task'>): string | null | undefined => (task.done ? task.doneBy : task.assigneeId);
   const projectIds = tasks.map(({ projectId }) => projectId);
   const [people, projects, steps, comments] = await Promise.all([
     namesOf(read, 'user', tasks.map(personOf)),

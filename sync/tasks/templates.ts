@@ -1,11 +1,13 @@
 import { daysBetween, plusDays } from '@forestry/core/calendar/dates';
 import { pick } from '@forestry/core/records/parse';
 import { RuleError } from '@forestry/core/records/problem';
-import { partsOf, ruleOf } from '@forestry/core/tasks/rule';
+import { firstDue } from '@forestry/core/tasks/repeat';
+import { partsOf, ruleOf, withMoreTimes } from '@forestry/core/tasks/rule';
 import { workFields, type Task } from '@forestry/core/tasks/task';
 import type { TaskTemplate, TemplateTask } from '@forestry/core/tasks/task-template';
 import type { Engine } from '../engine';
 import type { Reader } from '../local/reader';
+import type { Writer } from '../local/writer';
 import { deleteTasks } from './commands';
 import { addSteps } from './checklist';
 import type { Undo } from './finish';
@@ -24,6 +26,20 @@ async function tasksOf(read: Reader, source: TemplateSource): Promise<Task[]> {
   return [...series.values()];
 }
 
+/** The repeat with no last date, and with all of its times: each occurrence counts only those that are left. */
+async function wholeRepeat(writer: Writer, { repeat, previousId }: Task): Promise<string | undefined> {
+  if (!repeat) return undefined;
+  const earlier = new Set<string>();
+  let id = previousId;
+  while (id && !earlier.has(id)) {
+    const previous = await writer.get('task', id);
+    if (!previous?.repeat || !partsOf(previous.repeat).COUNT) break;
+    earlier.add(id);
+    id = previous.previousId;
+  }
+  return ruleOf({ ...partsOf(withMoreTimes(repeat, earlier.size)), UNTIL: '' });
+}
+
 /** Dates become days from the earliest. People, links and a repeat's last date belong to one job, and are left out. */
 export function saveTemplate(engine: Engine, name: string, source: TemplateSource): Promise<TaskTemplate> {
   return engine.write(async (writer) => {
@@ -33,13 +49,16 @@ export function saveTemplate(engine: Engine, name: string, source: TemplateSourc
       orderBy: ['position', 'id'],
     });
     const [start] = models.flatMap(({ dueDate }) => dueDate ?? []).sort();
-    const tasks = models.map((task): TemplateTask => ({
-      ...pick(task, Object.keys(workFields)),
-      title: task.title,
-      repeat: task.repeat && ruleOf({ ...partsOf(task.repeat), UNTIL: '' }),
-      offsetDays: task.dueDate ? daysBetween(start!, task.dueDate) : null,
-      checklist: steps.filter(({ taskId }) => taskId === task.id).map(({ title }) => title),
-    }));
+    const tasks: TemplateTask[] = [];
+    for (const task of models) {
+      tasks.push({
+        ...pick(task, Object.keys(workFields)),
+        title: task.title,
+        repeat: await wholeRepeat(writer, task),
+        offsetDays: start && task.dueDate ? daysBetween(start, task.dueDate) : null,
+        checklist: steps.filter(({ taskId }) => taskId === task.id).map(({ title }) => title),
+      });
+    }
     return writer.create('taskTemplate', { name, tasks });
   });
 }
@@ -66,8 +85,12 @@ export interface TemplateUse {
   assigneeId?: string | null;
 }
 
-export const dueDateIn = ({ offsetDays }: TemplateTask, startDate: string): string | null =>
-  typeof offsetDays === 'number' ? plusDays(startDate, offsetDays) : null;
+/** A task that repeats, or has a time, needs a date. A repeat begins on the first day that it names. */
+export function dueDateIn({ offsetDays, repeat, dueTime }: TemplateTask, startDate: string): string | null {
+  if (typeof offsetDays !== 'number' && !repeat && !dueTime) return null;
+  const date = plusDays(startDate, offsetDays ?? 0);
+  return repeat ? firstDue(repeat, date) : date;
+}
 
 export function applyTemplate(engine: Engine, template: TaskTemplate, use: TemplateUse): Promise<Undo> {
   return engine.write(async (writer) => {

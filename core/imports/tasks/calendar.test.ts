@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
-import { calendar, preview, todo } from '../testing/preview';
+import { translatorFor } from '../../locales/phrase';
+import { nextDue } from '../../tasks/repeat';
+import { openImport, planImport } from '../file';
+import { bytesOf, calendar, firmWith, preview, todo } from '../testing/preview';
 
 const read = (...parts) => preview('task', calendar(...parts));
 
@@ -17,6 +20,7 @@ test.each([
   [['DUE:20270614T223000'], '2027-06-14', '22:30'],
   [['DUE;TZID=America/Chicago:20270614T170000'], '2027-06-15', '00:00'],
   [['DUE;TZID="GMT Standard Time":20270614T070000'], '2027-06-14', '08:00'],
+  [['DTSTART:20270614T070000'], '2027-06-14', '07:00'],
   [['DTSTART;VALUE=DATE:20270614', 'DURATION:P1W'], '2027-06-21', undefined],
 ])('%s is due on %s at %s', async (lines, date, time) => {
   const [{ dueDate, dueTime }] = (await read(...OUTLOOK_ZONE, todo('SUMMARY:Zaun', ...lines))).records;
@@ -93,4 +97,53 @@ test('weekdays move with the zone, and an hourly repeat is kept in the notes', a
   );
   expect(records).toMatchObject([{ repeat: 'FREQ=WEEKLY;BYDAY=TU,MO' }, { notes: 'Repeat: FREQ=HOURLY' }]);
   expect(remarks).toEqual([[10, 'unknown_repeat']]);
+});
+
+/** The first due dates of an imported series, when each occurrence is finished on its day. */
+async function datesOf(...todos) {
+  let [task] = (await read(...todos)).records;
+  const dates = [task.dueDate];
+  while (dates.length < 4) {
+    const next = nextDue(task, task.dueDate, 'Europe/Zurich');
+    if (!next) break;
+    task = { ...task, ...next, dueDate: next.date };
+    dates.push(next.date);
+  }
+  return dates.map((date) => date.slice(5)).join(' ');
+}
+const span = (start, due = start) => [`DTSTART;VALUE=DATE:2027${start}`, `DUE;VALUE=DATE:2027${due}`];
+const series = (rule, ...lines) => todo('UID:a', 'SUMMARY:Kontrolle', `RRULE:FREQ=${rule}`, ...lines);
+const moved = (from, ...lines) => todo('UID:a', `RECURRENCE-ID;VALUE=DATE:2027${from}`, ...lines);
+
+test.each([
+  ['WEEKLY;BYDAY=TU', span('0504', '0506'), '05-06 05-13 05-20 05-27'],
+  ['WEEKLY;BYDAY=TH', span('0504', '0506'), '05-06 05-13 05-20 05-27'],
+  ['WEEKLY;BYDAY=TU;UNTIL=20270511', span('0504', '0506'), '05-06 05-13'],
+  ['WEEKLY;INTERVAL=2;BYDAY=TU,FR', span('0504', '0507'), '05-07 05-10 05-21 05-24'],
+  ['MONTHLY;BYMONTHDAY=1', span('0501', '0510'), '05-10 06-10 07-10 08-10'],
+  ['MONTHLY;BYMONTHDAY=-1', span('0430', '0503'), '05-03 06-03 07-03 08-03'],
+  ['MONTHLY;BYDAY=1MO', span('0503', '0507'), '05-07 06-11 07-09 08-06'],
+  ['MONTHLY;BYDAY=-1FR', span('0430', '0503'), '05-03 05-31 06-28 08-02'],
+  ['WEEKLY', [...span('0504', '0506'), 'EXDATE;VALUE=DATE:20270511,20270525'], '05-06 05-20 06-03 06-10'],
+  ['WEEKLY;COUNT=3', [...span('0504'), 'EXDATE;VALUE=DATE:20270511'], '05-04 05-18'],
+])('%s with %s is due on %s', async (rule, lines, dates) => {
+  expect(await datesOf(series(rule, ...lines))).toBe(dates);
+});
+
+test.each([
+  ['0504', '0502', '05-02 05-11 05-18'],
+  ['0504', '0506', '05-06 05-11 05-18'],
+  ['0511', '0509', '05-04 05-09 05-18'],
+  ['0518', '0520', '05-04 05-11 05-20'],
+])('the occurrence of %s that is moved to %s is due then, and once', async (from, to, dates) => {
+  expect(await datesOf(series('WEEKLY;COUNT=3', ...span('0504')), moved(from, ...span(to)))).toBe(dates);
+});
+
+test('the labels in the notes are in the user’s language', async () => {
+  const file = await openImport(
+    'task',
+    bytesOf(calendar(todo('SUMMARY:Zaun', 'LOCATION:Trub', ...span('0504', '0506')))),
+  );
+  const { entries } = await planImport(file, { ...firmWith(), t: translatorFor('de') });
+  expect(entries[0].values.notes).toBe('Beginn: 2027-05-04\nOrt: Trub');
 });

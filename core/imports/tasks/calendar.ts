@@ -1,5 +1,8 @@
+import { daysBetween } from '../../calendar/dates';
 import { instantAt, MINUTE_MS, dateIn, timeIn } from '../../calendar/zone';
 import ICAL from 'ical.js';
+import type { Phrase, Translate } from '../../locales/phrase';
+import { taskNotes } from '../../locales/task-notes';
 import {
   parameterOf,
   partsIn,
@@ -11,9 +14,10 @@ import {
 } from '../content-lines';
 import { ImportFailure, remarkAt, type Remark } from '../remarks';
 import { noteLine, oneLine } from '../text';
-import { ruleFor, skipClosed } from './calendar-repeat';
+import { applyDeviations, ruleFor, type Deviation, type Span } from './calendar-repeat';
 import { momentReader, type CalendarMoment, type MomentReader } from './calendar-time';
-import type { Draft } from './draft';
+import type { Draft, Mention } from './draft';
+import { readExceptions } from './exceptions';
 import { OWN } from './task-export';
 import { nest } from './subtasks';
 
@@ -21,12 +25,19 @@ interface Context {
   timeZone: string;
   read: MomentReader;
   remarks: Remark[];
+  t: Translate;
 }
 
 /** Events and journal entries are read only to be named as skipped. */
 const WANTED = { kinds: ['VTODO', 'VEVENT', 'VJOURNAL'], unread: /^(ATTACH|X-(?!FORESTRY-).*)$/ };
 
-const NOTED = { LOCATION: 'Location', URL: 'Website', COMMENT: 'Comment', CONTACT: 'Contact', RESOURCES: 'Resources' };
+const NOTED = {
+  LOCATION: taskNotes.location,
+  URL: taskNotes.website,
+  COMMENT: taskNotes.comment,
+  CONTACT: taskNotes.contact,
+  RESOURCES: taskNotes.resources,
+};
 
 const textIn = (todo: Component, name: string): string => textOf(propertyIn(todo, name));
 const allIn = ({ properties }: Component, name: string): Property[] => properties.filter((it) => it.name === name);
@@ -52,18 +63,100 @@ function afterDuration(start: CalendarMoment, duration: string): CalendarMoment 
   return { date, time: start.time && timeIn(end, 'UTC'), writtenDate: date };
 }
 
-function draftOf(todo: Component, overrides: readonly Component[], context: Context): Draft | undefined {
-  const { timeZone, remarks } = context;
-  const start = momentOf(propertyIn(todo, 'DTSTART'), context);
-  const dated = allIn(todo, 'DUE').find(({ raw }) => raw.trim()) ?? (start && propertyIn(todo, 'DURATION'));
-  const due = dated && (dated.name === 'DUE' ? context.read(dated) : afterDuration(start!, textOf(dated)));
-  if (typeof due === 'string') {
-    return void remarks.push(remarkAt(dated!, due, due === 'bad_date' ? dated!.raw : parameterOf(dated!, 'TZID')));
+/** A to-do with only a start is due then. One that is due at 23:59:59 is due on that day, at no time. */
+function dueOf(
+  todo: Component,
+  start: CalendarMoment | undefined,
+  context: Context,
+): CalendarMoment | Remark | undefined {
+  const written = allIn(todo, 'DUE').find(({ raw }) => raw.trim());
+  if (written) {
+    const due = context.read(written);
+    if (due === 'bad_date') return remarkAt(written, due, written.raw);
+    if (due === 'unknown_zone') return remarkAt(written, due, parameterOf(written, 'TZID'));
+    return due.time === '23:59' && /T235959Z?$/i.test(written.raw.trim()) ? { ...due, time: undefined } : due;
   }
+  const duration = propertyIn(todo, 'DURATION');
+  if (!start || !duration) return start;
+  const due = afterDuration(start, textOf(duration));
+  return due === 'bad_date' ? remarkAt(duration, due, duration.raw) : due;
+}
+
+function deviationsOf(todo: Component, overrides: readonly Component[], span: Span, context: Context): Deviation[] {
+  const deviations: Deviation[] = [];
+  for (const override of overrides) {
+    const occurrence = momentOf(propertyIn(override, 'RECURRENCE-ID'), context);
+    if (!occurrence) continue;
+    const due = momentOf(propertyIn(override, 'DUE'), context);
+    const start = momentOf(propertyIn(override, 'DTSTART'), context) ?? occurrence;
+    const leadDays = due ? daysBetween(span.start.writtenDate, span.due.writtenDate) : 0;
+    const movedByDays = daysBetween(occurrence.writtenDate, (due ?? start).writtenDate) - leadDays;
+    deviations.push(isDone(override) ? { occurrence } : { occurrence, movedByDays });
+  }
+  for (const property of allIn(todo, 'EXDATE')) {
+    for (const raw of property.raw.match(/[^,]{8,}/g) ?? []) {
+      const occurrence = momentOf({ ...property, raw }, context);
+      if (occurrence) deviations.push({ occurrence });
+    }
+  }
+  return deviations;
+}
+
+function addRepeat(
+  draft: Draft,
+  todo: Component,
+  overrides: readonly Component[],
+  span: Span | undefined,
+  context: Context,
+): void {
+  const { timeZone, remarks, t } = context;
+  const rule = propertyIn(todo, 'RRULE');
+  if (!rule) return;
+  draft.repeat = ruleFor(rule.raw, span);
+  if (!draft.repeat) {
+    remarks.push(remarkAt(rule, 'unknown_repeat', rule.raw));
+    draft.extras.push(noteLine(t(taskNotes.repeat), rule.raw));
+  } else if (span) applyDeviations(draft, deviationsOf(todo, overrides, span, context), span, timeZone);
+  for (const override of overrides) {
+    const own = ['SUMMARY', 'DESCRIPTION'].map((name) => textIn(override, name));
+    const changed = own.filter((text) => text && text !== draft.title && !draft.notes.includes(text));
+    const date = momentOf(propertyIn(override, 'RECURRENCE-ID'), context)?.date ?? '';
+    if (changed.length > 0) draft.extras.push(noteLine(date, changed.join(', ')));
+  }
+}
+
+/** The lines for the notes, from what has no field. */
+function extrasOf(todo: Component, span: Span | undefined, { t }: Context): string[] {
+  const lines: string[] = [];
+  const note = (label: Phrase, value: string): void => {
+    if (value) lines.push(noteLine(t(label), value));
+  };
+  if (span) {
+    const { start, due } = span;
+    const startsWithItsDay = start.date === due.date && start.time === '00:00';
+    if (shown(start) !== shown(due) && !startsWithItsDay) note(taskNotes.start, shown(start));
+  }
+  if (/^cancelled$/i.test(textIn(todo, 'STATUS'))) lines.push(t(taskNotes.cancelled));
+  for (const [name, label] of Object.entries(NOTED)) for (const it of allIn(todo, name)) note(label, textOf(it));
+  for (const it of allIn(todo, 'CATEGORIES')) note(taskNotes.categories, partsIn(it, ',').join(', '));
+  return lines;
+}
+
+function draftOf(todo: Component, overrides: readonly Component[], context: Context): Draft | undefined {
+  const { timeZone, remarks, t } = context;
+  const start = momentOf(propertyIn(todo, 'DTSTART'), context);
+  const due = dueOf(todo, start, context);
+  if (due && 'code' in due) {
+    remarks.push(due);
+    return undefined;
+  }
+  const span = due && { start: start ?? due, due };
   const description = textIn(todo, 'DESCRIPTION');
   const completed = momentOf(propertyIn(todo, 'COMPLETED'), context);
   const priority = Number(textIn(todo, 'PRIORITY'));
   const attendee = propertyIn(todo, 'ATTENDEE');
+  const attendeeName = attendee && (parameterOf(attendee, 'CN') ?? attendee.raw.replace(/^mailto:/i, ''));
+  const mention = (label: Phrase, name?: string): Mention | undefined => (name ? { label: t(label), name } : undefined);
   const done = isDone(todo);
   const draft: Draft = {
     line: todo.line,
@@ -74,39 +167,18 @@ function draftOf(todo: Component, overrides: readonly Component[], context: Cont
     dueDate: due?.date,
     dueTime: due?.time,
     priority: priority > 5 ? 'low' : priority === 5 ? 'normal' : priority > 0 ? 'high' : undefined,
-    assignee:
-      textIn(todo, OWN.assignee) ||
-      (attendee && (parameterOf(attendee, 'CN') ?? attendee.raw.replace(/^mailto:/i, ''))),
-    project: textIn(todo, OWN.project),
+    assignee: mention(taskNotes.assignee, textIn(todo, OWN.assignee) || attendeeName),
+    doneBy: mention(taskNotes.doneBy, textIn(todo, OWN.doneBy)),
+    project: mention(taskNotes.project, textIn(todo, OWN.project)),
     repeatFromCompletion: textIn(todo, OWN.fromCompletion) === 'TRUE' || undefined,
     repeatStart: momentOf(propertyIn(todo, OWN.repeatStart), context)?.date,
     notes: [description],
-    extras: [],
+    extras: extrasOf(todo, span, context),
     steps: [],
   };
-  const note = (label: string, value: string): unknown => value && draft.extras.push(noteLine(label, value));
-  if (start && shown(start) !== (due && shown(due))) note('Start', shown(start));
-  if (/^cancelled$/i.test(textIn(todo, 'STATUS'))) note('Status', 'Cancelled');
-  for (const [name, label] of Object.entries(NOTED)) for (const it of allIn(todo, name)) note(label, textOf(it));
-  for (const it of allIn(todo, 'CATEGORIES')) note('Categories', partsIn(it, ',').join(', '));
-
-  const rule = propertyIn(todo, 'RRULE');
-  if (!rule) return draft;
-  draft.repeat = ruleFor(rule.raw, due ?? start);
-  if (!draft.repeat) {
-    remarks.push(remarkAt(rule, 'unknown_repeat', rule.raw));
-    note('Repeat', rule.raw);
-  }
-  const closed = [
-    ...overrides.filter(isDone).flatMap((override) => allIn(override, 'RECURRENCE-ID')),
-    ...allIn(todo, 'EXDATE').flatMap((it) => (it.raw.match(/[^,]{8,}/g) ?? []).map((raw) => ({ ...it, raw }))),
-  ].flatMap((property) => momentOf(property, context) ?? []);
-  if (draft.repeat) skipClosed(draft, closed, start ?? due, timeZone);
-  for (const override of overrides) {
-    const own = ['SUMMARY', 'DESCRIPTION'].map((name) => textIn(override, name));
-    const changed = own.filter((text) => text && text !== draft.title && text !== description);
-    note(momentOf(propertyIn(override, 'RECURRENCE-ID'), context)?.date ?? '', changed.join(', '));
-  }
+  addRepeat(draft, todo, overrides, span, context);
+  const moved = readExceptions(textIn(todo, OWN.moved), timeZone);
+  if (moved) draft.repeatExceptions = [...(draft.repeatExceptions ?? []), ...moved];
   return draft;
 }
 
@@ -114,7 +186,7 @@ const parentUid = (todo: Component): string =>
   textOf(allIn(todo, 'RELATED-TO').find((it) => /^parent$/i.test(parameterOf(it, 'RELTYPE') ?? 'parent')));
 
 /** The to-dos of one or more calendars. */
-export function readCalendar(text: string, timeZone: string, remarks: Remark[]): Draft[] {
+export function readCalendar(text: string, { timeZone, remarks, t }: Omit<Context, 'read'>): Draft[] {
   const components = readComponents(text, WANTED, remarks);
   const todos = components.filter(({ name }) => name === 'VTODO');
   if (todos.length === 0 && !remarks.some(({ code }) => code === 'too_long')) throw new ImportFailure('not_tasks');
@@ -128,12 +200,13 @@ export function readCalendar(text: string, timeZone: string, remarks: Remark[]):
   const mains = todos.filter(
     (todo) => !(propertyIn(todo, 'RECURRENCE-ID') && overrides.get(textIn(todo, 'UID'))?.push(todo)),
   );
-  const context = { timeZone, remarks, read: momentReader(text, timeZone) };
+  const context = { timeZone, remarks, t, read: momentReader(text, timeZone) };
   const drafts = new Map<Draft, string>();
   for (const todo of mains) {
     const own = propertyIn(todo, 'RRULE') && overrides.get(textIn(todo, 'UID'))?.splice(0);
     const draft = draftOf(todo, own ?? [], context);
     if (draft) drafts.set(draft, parentUid(todo));
   }
-  return nest(drafts);
+  const byUid = new Map([...drafts.keys()].map((draft) => [draft.uid, draft]));
+  return nest([...drafts.keys()], (draft) => byUid.get(drafts.get(draft) ?? ''), t);
 }

@@ -1,6 +1,7 @@
 import { isAddressHeader, recogniseAddressColumns } from '../addresses/columns';
 import { EXTRA, mappedCount, type Column } from '../tables/table';
 import { keyOf, vocabulary } from '../text';
+import { programOf } from './programs';
 
 export const TASK_FIELDS = [
   'title',
@@ -8,6 +9,7 @@ export const TASK_FIELDS = [
   'dueTime',
   'done',
   'doneAt',
+  'doneBy',
   'priority',
   'assignee',
   'project',
@@ -15,13 +17,15 @@ export const TASK_FIELDS = [
   'checklist',
   'repeat',
   'repeatFromCompletion',
+  'repeatStart',
+  'repeatExceptions',
 ] as const;
 export type TaskField = (typeof TASK_FIELDS)[number];
 
 /** A `maybe` heading counts only where no column has a clearer one. */
 const meaningOf = vocabulary({
   title: `task, tasks, task name, task title, to do, aufgabe, aufgaben, aufgabenname, pendenz, pendenzen, tâche,
-    tâches, nom de la tâche, à faire, compito, compiti, attività, da fare`,
+    tâches, nom de la tâche, à faire, compito, compiti, attività, da fare, card name, card title`,
   'maybe title': `title, subject, summary, content, what, titel, betreff, was, arbeit, tätigkeit, auftrag, massnahme,
     bezeichnung, titre, objet, sujet, quoi, travail, intitulé, titolo, oggetto, cosa, lavoro`,
   'perhaps title': 'name, nom, nome',
@@ -31,19 +35,25 @@ const meaningOf = vocabulary({
   'maybe dueDate': 'date, when, datum, bis, wann, enddatum, end date, quand, data, quando',
   dueTime: 'time, due time, zeit, uhrzeit, heure, ora, orario',
   done: `done, completed, complete, finished, status, erledigt, fertig, abgeschlossen, stand, fait, faite, terminé,
-    terminée, achevé, statut, état, fatto, fatta, completato, completata, stato`,
+    terminée, achevé, statut, état, fatto, fatta, completato, completata, stato, due complete, is completed`,
   doneAt: `done on, done at, completed on, completed at, date completed, completed date, erledigt am,
-    abgeschlossen am, terminé le, terminée le, fait le, completato il, completata il, fatto il`,
+    abgeschlossen am, terminé le, terminée le, fait le, completato il, completata il, fatto il,
+    completed time, completion date`,
+  doneBy: `done by, finished by, completed by, erledigt von, abgeschlossen von, terminé par, terminée par, fait par,
+    fatto da, completato da`,
   priority: 'priority, prio, priorität, dringlichkeit, wichtigkeit, priorité, priorità',
   assignee: `assignee, assigned to, responsible, owner, who, person, zuständig, zuständige person, zuständigkeit,
     verantwortlich, verantwortlicher, zugewiesen an, wer, mitarbeiter, bearbeiter, responsable, attribué à,
-    assigné à, qui, responsabile, assegnato a, incaricato, chi`,
+    assigné à, qui, responsabile, assegnato a, incaricato, chi, members, assignees`,
   project: 'project, projekt, projet, chantier, progetto, cantiere',
   notes: `notes, note, description, details, comment, comments, remarks, notizen, notiz, beschreibung, bemerkung,
-    bemerkungen, kommentar, remarque, remarques, commentaire, descrizione, osservazioni`,
+    bemerkungen, kommentar, remarque, remarques, commentaire, descrizione, osservazioni,
+    card description`,
   checklist: 'checklist, subtasks, checkliste, unteraufgaben, liste de contrôle, sous-tâches, lista di controllo',
   repeat: 'repeat, recurrence, rrule, wiederholung, répétition, ripetizione',
   repeatFromCompletion: 'from completion, ab erledigung, dès l’achèvement, dal completamento',
+  repeatStart: 'series start, serienbeginn, début de la série, inizio della serie',
+  repeatExceptions: 'series exceptions, serienausnahmen, exceptions de la série, eccezioni della serie',
 });
 
 /** A second column with such a heading goes into the notes. */
@@ -52,6 +62,7 @@ const SINGLE: readonly string[] = [
   'dueDate',
   'dueTime',
   'doneAt',
+  'doneBy',
   'priority',
   'assignee',
   'project',
@@ -72,7 +83,8 @@ export function recogniseTaskColumns(headings: readonly string[]): Column[] {
   // In a list with no other title, the description is the task.
   const description = columns.find(({ heading }) => /^(descri|beschreibung)/i.test(heading));
   if (description && chosen('title') < 0) description.field = 'title';
-  return columns;
+  const program = programOf(headings);
+  return columns.map((column) => ({ ...column, field: program?.fieldOf(column.heading) ?? column.field }));
 }
 
 /** An address list has a "Title" and a price list a "Name", so those need more headings to back them. */

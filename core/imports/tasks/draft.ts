@@ -6,13 +6,28 @@ export interface Step {
   done: boolean;
 }
 
-type Direct = 'dueDate' | 'dueTime' | 'doneAt' | 'priority' | 'repeat' | 'repeatFromCompletion' | 'repeatStart';
+type Direct =
+  | 'dueDate'
+  | 'dueTime'
+  | 'doneAt'
+  | 'priority'
+  | 'repeat'
+  | 'repeatFromCompletion'
+  | 'repeatStart'
+  | 'repeatExceptions';
 
-/** All that a to-do or a row says about a task. People and projects are still names. */
+/** A person or a project as the file names it. If none fits, the name goes into the notes after the label. */
+export interface Mention {
+  label: string;
+  name: string;
+}
+
+/** All that a to-do or a row says about a task. */
 export interface Draft extends Place, Pick<Task, 'title' | 'done' | Direct> {
   uid?: string;
-  assignee?: string;
-  project?: string;
+  assignee?: Mention;
+  doneBy?: Mention;
+  project?: Mention;
   notes: string[];
   /** Lines for the notes, from what has no field. */
   extras: string[];

@@ -65,7 +65,7 @@ test('a list of one column keeps its commas', async () => {
 test('what fits no field, and a name that fits two people, is kept in the notes', async () => {
   const user = ['Ueli Müller', 'Ueli Zaugg'].map((name) => ({ id: name, name }));
   expect(await preview('task', 'Aufgabe;Wer;Status;Maschine\nZaun;Ueli;in Arbeit;Bagger', { user })).toMatchObject({
-    records: [{ done: false, notes: 'Status: in Arbeit\nMaschine: Bagger\nPerson: Ueli' }],
+    records: [{ done: false, notes: 'Status: in Arbeit\nMaschine: Bagger\nWer: Ueli' }],
     remarks: [[2, 'unknown_person']],
   });
 });
@@ -93,4 +93,87 @@ test('a second import adds only the new rows, even after a task was ticked or re
     { ...later, id: 'typed by hand' },
   ];
   expect((await preview('task', `${text}\nSäge;`, { task })).records).toEqual([{ title: 'Säge', done: false }]);
+});
+
+test('two equal rows are two tasks, and a second import adds only a third', async () => {
+  const { stored } = await preview('task', 'Aufgabe\nZaun\nZaun');
+  expect(new Set(stored.map(({ id }) => id)).size).toBe(2);
+  expect((await preview('task', 'Aufgabe\nZaun\nZaun\nZaun', { task: stored })).records).toHaveLength(1);
+});
+
+test('what may be a duration, and a time with no date, go into the notes with a remark', async () => {
+  const text = 'Aufgabe;Fällig;Zeit\na;3.4.27;4h\nb;3.4.27;2.50\nc;3.4.27;10.50\nd;3.4.27;7:30\ne;;8:00';
+  const { records, remarks } = await preview('task', text);
+  expect(records.map(({ dueTime, notes }) => dueTime ?? notes)).toEqual([
+    'Zeit: 4h',
+    'Zeit: 2.50',
+    'Zeit: 10.50',
+    '07:30',
+    'Zeit: 08:00',
+  ]);
+  expect(remarks).toEqual([
+    [2, 'unclear_time'],
+    [3, 'unclear_time'],
+    [4, 'unclear_time'],
+    [6, 'time_without_date'],
+  ]);
+  expect((await preview('task', 'Aufgabe;Fällig;Zeit\na;3.4.27;14.30')).records).toMatchObject([{ dueTime: '14:30' }]);
+});
+
+test.each([
+  ['every 2 weeks', 'FREQ=WEEKLY;INTERVAL=2'],
+  ['Jeden Montag und Freitag', 'FREQ=WEEKLY;BYDAY=MO,FR'],
+  ['tous les 3 mois', 'FREQ=MONTHLY;INTERVAL=3'],
+  ['ogni giovedì', 'FREQ=WEEKLY;BYDAY=TH'],
+  ['every 2nd monday', undefined],
+])('the repeat "%s" is %s', async (words, rule) => {
+  expect((await preview('task', `Aufgabe;Wiederholung\nZaun;${words}`)).records[0].repeat).toBe(rule);
+});
+
+test('Todoist’s sections are no tasks, its indented rows are steps, and its comments are notes', async () => {
+  const rows = [
+    'TYPE,CONTENT,DESCRIPTION,PRIORITY,INDENT,AUTHOR,RESPONSIBLE,DATE,DATE_LANG,DEADLINE',
+    'section,Wald,,,,,,,,',
+    'task,Zaun,Südhang,1,1,Res (7),Ueli (8),2027-04-03,de,',
+    'note,Pfosten fehlen,,,,Res (7),,,,',
+    'task,Draht,,4,2,Res (7),,,de,',
+    'task,Weg,,4,1,Res (7),,every friday,en,',
+    'task,Rapport,,4,1,Res (7),,,de,2027-05-01',
+  ];
+  const { records, stored } = await preview('task', rows.join('\n'), { user: [{ id: 'u', name: 'Ueli' }] });
+  expect(records).toEqual([
+    {
+      title: 'Zaun',
+      done: false,
+      dueDate: '2027-04-03',
+      priority: 'high',
+      assigneeId: 'u',
+      notes: 'Südhang\nPfosten fehlen',
+    },
+    { taskId: stored[0].id, title: 'Draht', done: false, position: 0 },
+    { title: 'Weg', done: false, repeat: 'FREQ=WEEKLY;BYDAY=FR' },
+    { title: 'Rapport', done: false, dueDate: '2027-05-01' },
+  ]);
+});
+
+test('TickTick’s codes, whole days and subtasks are read', async () => {
+  const rows = [
+    'List Name,Title,Content,Due Date,Priority,Status,Is All Day,taskId,parentId',
+    ',Draht,,,0,1,false,3,2',
+    ',Weg,,2027-04-03T05:00:00+0000,0,2,false,1,',
+    ',Zaun,Südhang,2027-04-02T21:00:00+0000,5,0,true,2,',
+  ];
+  const { records, stored } = await preview('task', rows.join('\n'));
+  expect(records).toEqual([
+    { title: 'Weg', done: true, dueDate: '2027-04-03', dueTime: '07:00' },
+    { title: 'Zaun', done: false, dueDate: '2027-04-03', priority: 'high', notes: 'Südhang' },
+    { taskId: stored[1].id, title: 'Draht', done: true, position: 0 },
+  ]);
+});
+
+test('Trello’s headings are known', async () => {
+  const text = 'Card Name,Card Description,Due Date,Due Complete\nZaun,Südhang,2027-04-03T05:00:00.000Z,true';
+  expect((await preview('task', text)).records).toEqual([
+    { title: 'Zaun', notes: 'Südhang', dueDate: '2027-04-03', dueTime: '07:00', done: true },
+  ]);
 });

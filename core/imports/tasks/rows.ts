@@ -1,106 +1,102 @@
-import { instantAt } from '../../calendar/zone';
-import { isRule } from '../../tasks/rule';
-import { checkCount, remarkAt, type Remark, type RemarkCode } from '../remarks';
+import type { Translate } from '../../locales/phrase';
+import { checkCount, remarkAt, type Remark } from '../remarks';
 import type { Sheet } from '../subject';
-import { isFiller } from '../tables/filler';
-import { EXTRA, type Row } from '../tables/table';
-import { provenOrder, readMoment, readTime, type DateOrder } from '../tables/typed-date';
-import { noteLine, oneLine, vocabulary } from '../text';
-import type { Draft, Step } from './draft';
+import type { Column, Row } from '../tables/table';
+import { provenOrder, type DateOrder } from '../tables/typed-date';
+import { keyOf } from '../text';
+import { isBlank, isPlainlyClockTime, keepAsNote, takeCell, type CellContext } from './cells';
+import type { Draft } from './draft';
+import { programOf, type NamedCells, type Program } from './programs';
+import { nest } from './subtasks';
 
-const answerOf = vocabulary({
-  yes: `x, 1, 100, yes, y, true, done, completed, complete, finished, closed, ok, ja, j, wahr, erledigt, fertig,
-    abgeschlossen, oui, vrai, fait, faite, terminé, terminée, achevé, achevée, sì, vero, fatto, fatta, completato,
-    completata, ✓, ✔, ✔️, ☑, ✅, ☒`,
-  no: `0, no, n, false, open, to do, not started, needs action, nein, falsch, offen, pendent, nicht begonnen,
-    nicht erledigt, non, faux, ouvert, ouverte, à faire, non commencée, falso, aperto, aperta, da fare, ☐`,
-});
-const priorityOf = vocabulary({
-  high: 'high, urgent, hoch, dringend, haute, élevée, urgente, alta',
-  normal: 'normal, medium, mittel, normale, moyenne, media',
-  low: 'low, niedrig, tief, gering, basse, faible, bassa',
-});
-const ruleNamed = vocabulary({
-  'FREQ=DAILY': 'daily, täglich, quotidien, chaque jour, giornaliero, ogni giorno',
-  'FREQ=WEEKLY': 'weekly, wöchentlich, hebdomadaire, chaque semaine, settimanale, ogni settimana',
-  'FREQ=MONTHLY': 'monthly, monatlich, mensuel, chaque mois, mensile, ogni mese',
-  'FREQ=MONTHLY;INTERVAL=3': 'quarterly, vierteljährlich, trimestriel, trimestrale',
-  'FREQ=MONTHLY;INTERVAL=6': 'half-yearly, halbjährlich, semestriel, semestrale',
-  'FREQ=YEARLY': 'yearly, annually, jährlich, annuel, chaque année, annuale, ogni anno',
-});
-
-/** What people and Outlook write for "no date". */
-const NO_VALUE = /^([-–—]|none|keine?|ohne|aucune?|nessuna?)$/i;
-
-const UNSET = Object.fromEntries(
-  ['dueDate', 'dueTime', 'doneAt', 'priority', 'repeat', 'repeatFromCompletion'].map((field) => [field, undefined]),
-);
-
-function stepOf(line: string): Step {
-  const [, tick, title] = /^(?:[-*•] )?(?:\[([ x]?)\] ?)?(.*)$/is.exec(line.trim())!;
-  return { title: oneLine(title!), done: tick?.toLowerCase() === 'x' };
-}
-
-interface Context extends Sheet {
+interface Options {
   timeZone: string;
   dateOrder: DateOrder | undefined;
   remarks: Remark[];
+  t: Translate;
 }
 
-/** Returns why the row is left out, if it is. */
-function take(draft: Draft, cell: string, index: number, context: Context): RemarkCode | undefined {
-  const { field, heading } = context.columns[index]!;
-  const { timeZone, dateOrder, remarks } = context;
-  const note = (): undefined => void draft.extras.push(noteLine(heading, cell));
-  if (field === 'title') draft.title = oneLine(`${draft.title} ${cell}`);
-  else if (field === 'notes') draft.notes.push(cell);
-  else if (field === 'checklist') for (const line of cell.match(/.+/g) ?? []) draft.steps.push(stepOf(line));
-  else if (field === EXTRA) return isFiller(heading, cell) ? undefined : note();
-  else if (NO_VALUE.test(cell) || isFiller('', cell)) return undefined;
-  else if (field === 'assignee' || field === 'project') draft[field] = oneLine(cell);
-  else if (field === 'dueDate') {
-    const moment = readMoment(cell, timeZone, dateOrder);
-    if (typeof moment === 'string') return moment;
-    draft.dueDate = moment.date;
-    draft.dueTime ??= moment.time;
-  } else if (field === 'dueTime') {
-    draft.dueTime = readTime(cell);
-    if (!draft.dueTime) return 'bad_time';
-  } else if (field === 'done' && answerOf(cell)) draft.done ||= answerOf(cell) === 'yes';
-  else if (field === 'done' || field === 'doneAt') {
-    const moment = readMoment(cell, timeZone, dateOrder);
-    if (typeof moment === 'string') return field === 'done' && moment === 'bad_date' ? note() : moment;
-    draft.done = true;
-    draft.doneAt = instantAt(moment.date, moment.time ?? '00:00', timeZone);
-  } else if (field === 'priority') return (draft.priority = priorityOf(cell)) ? undefined : note();
-  else if (field === 'repeatFromCompletion') draft.repeatFromCompletion = answerOf(cell) === 'yes' || undefined;
-  else if (field === 'repeat' && answerOf(cell) !== 'no') {
-    const rule = ruleNamed(cell) ?? cell.toUpperCase().replace(/^RRULE:/, '');
-    if (isRule(rule)) return void (draft.repeat = rule);
-    remarks.push(remarkAt(draft, 'unknown_repeat', cell));
-    note();
-  }
-  return undefined;
+interface Context extends Options, CellContext {
+  columns: readonly Column[];
 }
 
-function draftOf({ cells, ...place }: Row, context: Context): Draft[] {
-  // Every field has its place from the start, so that the order of the columns does not change a task's id.
+/** Every field has its place from the start, so that the order of the columns does not change a task's id. */
+const UNSET: Partial<Draft> = {
+  dueDate: undefined,
+  dueTime: undefined,
+  doneAt: undefined,
+  priority: undefined,
+  repeat: undefined,
+  repeatFromCompletion: undefined,
+  repeatStart: undefined,
+  repeatExceptions: undefined,
+};
+
+function draftOf({ cells, ...place }: Row, context: Context): Draft | undefined {
+  const { columns, remarks } = context;
   const draft: Draft = { ...place, title: '', done: false, ...UNSET, notes: [], extras: [], steps: [] };
-  for (const [index, cell] of cells.entries()) {
-    const code = cell && take(draft, cell, index, context);
-    if (code) return (context.remarks.push(remarkAt(place, code, cell)), []);
+  for (const [index, column] of columns.entries()) {
+    const text = cells[index];
+    const failure = text && takeCell(draft, { ...column, text }, context);
+    if (failure) {
+      remarks.push(remarkAt(place, failure, text));
+      return undefined;
+    }
   }
-  return [draft];
+  if (draft.doneBy) draft.done = true;
+  const timeColumn = columns.find(({ field }) => field === 'dueTime');
+  if (timeColumn && draft.dueTime && !draft.dueDate) {
+    keepAsNote(draft, { ...timeColumn, text: draft.dueTime }, { code: 'time_without_date', remarks });
+    draft.dueTime = undefined;
+  }
+  return draft;
+}
+
+/** Under "Zeit" or "Time", `07.30` is a time of day, unless a `4h` or a `2.50` in the column says otherwise. */
+function mayHoldDurations({ rows, columns }: Sheet): boolean {
+  const index = columns.findIndex(({ field, heading }) => field === 'dueTime' && /^(zeit|time)$/.test(keyOf(heading)));
+  const looksLikeClock = (text: string): boolean => isPlainlyClockTime(text) || /^\d\d[.h][0-5]\d$/i.test(text);
+  return rows.some(({ cells }) => !isBlank(cells[index] ?? '') && !looksLikeClock(cells[index] ?? ''));
+}
+
+function readProgramRows(rows: readonly Row[], program: Program, context: Context): Draft[] {
+  const keys = context.columns.map(({ heading }) => keyOf(heading));
+  const drafts: Draft[] = [];
+  const byKey = new Map<string | undefined, Draft | undefined>();
+  /** A parent is the nearest row above with that key, or else one further down. */
+  const parents = new Map<Draft, { above?: Draft; key?: string }>();
+  let last: Draft | undefined;
+  for (const row of rows) {
+    const named: NamedCells = Object.fromEntries(keys.map((key, index) => [key, row.cells[index]]));
+    const kind = program.kindOf(named);
+    if (kind === 'comment' && named.content) last?.notes.push(named.content);
+    if (kind !== 'task') continue;
+    const reworded = program.reword(named, context.timeZone);
+    last = draftOf({ ...row, cells: keys.map((key, index) => reworded[key] ?? row.cells[index] ?? '') }, context);
+    const { own, parent } = program.keysOf(named);
+    if (last) {
+      drafts.push(last);
+      parents.set(last, byKey.has(parent) ? { above: byKey.get(parent) } : { key: parent });
+    }
+    byKey.set(own, last);
+  }
+  return nest(drafts, (draft) => parents.get(draft)?.above ?? byKey.get(parents.get(draft)?.key), context.t);
 }
 
 /** A row whose date cannot be read is left out whole, so that the mended file can be imported again. */
-export function readTaskRows(sheet: Sheet, timeZone: string, order: DateOrder | undefined, remarks: Remark[]): Draft[] {
-  const dated = sheet.columns.flatMap(({ field }, index) => (/^(dueDate|done)/.test(field) ? index : []));
-  const dateOrder = order ?? provenOrder(sheet.rows.flatMap(({ cells }) => dated.map((index) => cells[index] ?? '')));
+export function readTaskRows(sheet: Sheet, options: Options): Draft[] {
+  const { rows, columns } = sheet;
+  const dated = columns.flatMap(({ field }, index) => (/^(dueDate|done|doneAt|repeatStart)$/.test(field) ? index : []));
+  const dates = rows.flatMap(({ cells }) => dated.map((index) => cells[index] ?? ''));
+  const dateOrder = options.dateOrder ?? provenOrder(dates);
+  const context = { ...options, columns, dateOrder, timeMayBeDuration: mayHoldDurations(sheet) };
+  const program = programOf(columns.map(({ heading }) => heading));
+  if (program) return readProgramRows(rows, program, context);
   let steps = 0;
-  return sheet.rows.flatMap((row) => {
-    const drafts = draftOf(row, { ...sheet, timeZone, dateOrder, remarks });
-    checkCount((steps += drafts[0]?.steps.length ?? 0));
-    return drafts;
+  return rows.flatMap((row) => {
+    const draft = draftOf(row, context);
+    steps += draft?.steps.length ?? 0;
+    checkCount(steps);
+    return draft ?? [];
   });
 }

@@ -1,11 +1,12 @@
+import { translatorFor, type Translate } from '../../locales/phrase';
 import type { RecordBase } from '../../records/types';
 import type { Task } from '../../tasks/task';
 import { byId, flawOf, idAmong, idFrom, withoutEmpty } from '../new-records';
-import { checkCount, remarkAt, type Remark } from '../remarks';
+import { checkCount, remarkAt, type Remark, type RemarkCode } from '../remarks';
 import type { Content, Entry, Firm, NewRecord, Plan, Subject } from '../subject';
 import { keyOf, noteLine, wordsOf } from '../text';
 import { isTaskHeader, recogniseTaskColumns, TASK_FIELDS } from './columns';
-import type { Draft } from './draft';
+import type { Draft, Mention } from './draft';
 import { readTaskRows } from './rows';
 
 type Finder = (name: string) => string | undefined;
@@ -32,12 +33,14 @@ function finder<R extends Named>(records: readonly R[], aliases: (record: R) => 
 const contentKey = ({ title = '', dueDate, dueTime, projectId, assigneeId, notes }: Partial<Task>): string =>
   [keyOf(title) || title, dueDate, dueTime, projectId, assigneeId, keyOf(notes ?? '')].join('|');
 
-async function plan(content: Content, firm: Firm): Promise<Plan> {
+/** `t` words the labels of what goes into the notes. A sheet's own headings serve where it has them. */
+async function plan(content: Content, firm: Firm & { t?: Translate }): Promise<Plan> {
   const remarks: Remark[] = [];
+  const options = { timeZone: firm.timeZone, t: firm.t ?? translatorFor('en'), remarks };
   const drafts =
     'text' in content
-      ? (await import('./calendar')).readCalendar(content.text, firm.timeZone, remarks)
-      : content.sheets.flatMap((sheet) => readTaskRows(sheet, firm.timeZone, content.dateOrder, remarks));
+      ? (await import('./calendar')).readCalendar(content.text, options)
+      : content.sheets.flatMap((sheet) => readTaskRows(sheet, { ...options, dateOrder: content.dateOrder }));
   checkCount(drafts.reduce((count, { steps }) => count + 1 + steps.length, 0));
   const findPerson = finder(await firm.records('user'), ({ name, email }) => [...name.split(' '), email ?? '']);
   const findProject = finder(await firm.records('project'), () => []);
@@ -49,30 +52,33 @@ async function plan(content: Content, firm: Firm): Promise<Plan> {
   }
   const made = new Set<string>();
 
-  function valuesOf({
-    line,
-    sheet,
-    uid: _uid,
-    steps: _steps,
-    assignee,
-    project,
-    notes,
-    extras,
-    ...direct
-  }: Draft): Partial<Task> {
+  function valuesOf(draft: Draft): Partial<Task> {
+    const { line, sheet, uid: _uid, steps: _steps, assignee, doneBy, project, notes, extras, ...direct } = draft;
     const lines = [...notes, ...extras];
-    const link = (name: string | undefined, find: Finder, what: 'Person' | 'Project'): string | undefined => {
-      if (!name || find(name)) return name && find(name);
-      lines.push(noteLine(what, name));
-      return void remarks.push(
-        remarkAt({ line, sheet }, what === 'Person' ? 'unknown_person' : 'unknown_project', name),
-      );
-    };
+    function link(mention: Mention | undefined, find: Finder, unknown: RemarkCode): string | undefined {
+      const id = mention && find(mention.name);
+      if (mention && !id) {
+        lines.push(noteLine(mention.label, mention.name));
+        remarks.push(remarkAt({ line, sheet }, unknown, mention.name));
+      }
+      return id;
+    }
     const links = {
-      assigneeId: link(assignee, findPerson, 'Person'),
-      projectId: link(project, findProject, 'Project'),
+      assigneeId: link(assignee, findPerson, 'unknown_person'),
+      projectId: link(project, findProject, 'unknown_project'),
+      doneBy: link(doneBy, findPerson, 'unknown_person'),
     };
     return withoutEmpty({ ...direct, ...links, notes: lines.filter(Boolean).join('\n') });
+  }
+
+  /** Two equal rows are two tasks, whereas two to-dos with one UID are one. */
+  const timesSeen = new Map<string, number>();
+  function identityOf({ uid, title }: Draft, content: unknown): string {
+    if (uid) return `task ${uid} ${title}`;
+    const identity = `task ${JSON.stringify(content)}`;
+    const earlier = timesSeen.get(identity) ?? 0;
+    timesSeen.set(identity, earlier + 1);
+    return earlier === 0 ? identity : `${identity} ${earlier}`;
   }
 
   const entries: Entry[] = [];
@@ -80,8 +86,7 @@ async function plan(content: Content, firm: Firm): Promise<Plan> {
     const place = { line: draft.line, sheet: draft.sheet };
     const values = valuesOf(draft);
     const steps = draft.steps.filter(({ title }) => title);
-    const identity = `task ${draft.uid ? `${draft.uid} ${draft.title}` : JSON.stringify([values, steps])}`;
-    const id = idAmong(stored, identity);
+    const id = idAmong(stored, identityOf(draft, [values, steps]));
     const records: NewRecord[] = [
       { entity: 'task', id, values },
       ...steps.map((step, position): NewRecord => {

@@ -1,4 +1,7 @@
+import { firstDue } from '@forestry/core/tasks/repeat';
+import { isRescheduled } from '@forestry/core/tasks/repeat-choice';
 import type { Task } from '@forestry/core/tasks/task';
+import { projectOfLink } from '@forestry/sync/projects/linked-project';
 import { addSteps } from '@forestry/sync/tasks/checklist';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -18,23 +21,23 @@ import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
 import { Complaint } from '@/locales/problems';
 import { tasks } from '@/locales/tasks';
-import { useTimeZone } from '@/stores/session';
+import { useEngine, useTimeZone } from '@/stores/session';
 
 /** `line` names the quick-add line that the form took over. */
 type Params = (TaskLink & Partial<Record<'id' | 'title' | 'dueDate' | 'assigneeId' | 'line', string>>) | undefined;
 
-function toInput(values: FieldValues, seen: Task | undefined, today: string, timeZone: string): FieldValues {
+function withSchedule(values: FieldValues, seen: Task | undefined, today: string, timeZone: string): FieldValues {
   const { repeat, repeatFromCompletion } = repeatOf(values, timeZone);
-  const dueDate = values.dueDate ?? (repeat && !seen?.repeat ? today : null);
+  const dueDate = values.dueDate ?? (repeat && !seen?.repeat ? firstDue(repeat, today) : null);
   if (values.dueTime && !dueDate) throw new Complaint(tasks.needsDate, 'dueDate');
   const input = { ...values, repeat, dueDate, repeatFromCompletion };
-  // Unlike a postponement, a date or a rule that is changed here starts the schedule anew.
-  const rescheduled = seen && (dueDate !== seen.dueDate || repeat !== seen.repeat);
-  return rescheduled ? { ...input, repeatStart: null, countedDate: null } : input;
+  // Unlike a postponement, a date or a rhythm that is changed here starts the schedule anew.
+  return seen && isRescheduled(seen, input) ? { ...input, repeatStart: null, countedDate: null } : input;
 }
 
 export function TaskFormScreen({ route }: StaticScreenProps<Params>): ReactElement {
   const t = useText();
+  const engine = useEngine();
   const today = useToday();
   const timeZone = useTimeZone();
   const { id, line, ...given } = route.params ?? {};
@@ -46,7 +49,10 @@ export function TaskFormScreen({ route }: StaticScreenProps<Params>): ReactEleme
       title={t(id ? tasks.task : tasks.newTask)}
       defaults={{ ...workValues({}, timeZone), ...given }}
       toValues={(task) => workValues(task, timeZone)}
-      toInput={(values, seen) => toInput(values, seen, today, timeZone)}
+      toInput={async (values, seen) => ({
+        ...withSchedule(values, seen, today, timeZone),
+        projectId: (await projectOfLink(engine, values)) ?? null,
+      })}
       alsoSave={async (writer, task, { steps }) => {
         await addSteps(writer, task.id, steps?.split('\n') ?? []);
         if (line) await writer.keep(lineKey(line), undefined);

@@ -58,6 +58,7 @@ function TasksPane({ params, ...pane }: { params: Params; openId?: string; onOpe
   const filter = filterOf(view, me.id, today);
   const [chosen, setChosen] = useSelection([filter], (read) => readTaskIds(read, filter));
   const { tab, projectId, addressId, siteId, stackId } = view;
+  const narrowed = !!view.search || isFiltered(view);
 
   /** Nothing stays selected that may have left the view. */
   function change(part: Partial<TaskView>): void {
@@ -93,7 +94,11 @@ function TasksPane({ params, ...pane }: { params: Params; openId?: string; onOpe
             onPress={() => navigation.navigate('TaskTemplates')}
           />
           <ImportButton entity="task" />
-          <ExportButton entity="task" load={() => readTasks(engine, view.search || isFiltered(view) ? filter : {})} />
+          <ExportButton
+            entity="task"
+            contents={narrowed ? undefined : tasks.exportsAll}
+            load={() => readTasks(engine, narrowed ? filter : {})}
+          />
           <TrashButton entity="task" />
         </>
       )}

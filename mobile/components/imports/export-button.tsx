@@ -1,5 +1,6 @@
 import { dateIn } from '@forestry/core/calendar/zone';
 import type { ImportEntity } from '@forestry/core/imports/subject';
+import type { Phrase } from '@forestry/core/locales/phrase';
 import type { RecordOf } from '@forestry/core/records/types';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
@@ -8,16 +9,22 @@ import { Text } from '@/components/ui/text';
 import { useText } from '@/hooks/use-text';
 import { shareFile } from '@/lib/files/share';
 import { imports } from '@/locales/imports';
+import { tasks } from '@/locales/tasks';
 import { useEngine, useTimeZone } from '@/stores/session';
 import { addressFile, taskFile, type ExportFormat } from './export-files';
 
 interface Props<E extends ImportEntity> {
   entity: E;
-  /** The whole list, as it is filtered now. */
+  /** Says what `load` gives, if that is not the list as it is filtered now. It takes the number `n`. */
+  contents?: Phrase;
   load(): Promise<RecordOf<E>[]>;
 }
 
-export function ExportButton<E extends ImportEntity>({ entity, load }: Props<E>): ReactElement {
+export function ExportButton<E extends ImportEntity>({
+  entity,
+  contents = imports.exportsList,
+  load,
+}: Props<E>): ReactElement {
   const t = useText();
   const engine = useEngine();
   const timeZone = useTimeZone();
@@ -36,7 +43,8 @@ export function ExportButton<E extends ImportEntity>({ entity, load }: Props<E>)
       <Button icon="file-download" label={t(imports.export)} onPress={async () => setRecords(await load())} />
       {records && (
         <Sheet title={t(imports.export)} onClose={() => setRecords(undefined)}>
-          <Text>{t(imports.exportsList, { n: records.length })}</Text>
+          <Text>{t(contents, { n: records.length })}</Text>
+          {entity === 'task' && <Text variant="detail">{t(tasks.exportsParts)}</Text>}
           <Button icon="table-chart" label={t(imports.csv)} disabled={none} onPress={() => share('csv')} />
           <Button
             icon={entity === 'address' ? 'contact-page' : 'event'}

@@ -35,6 +35,7 @@ async function withNamesAndSteps(read: Reader, tasks: Task[]): Promise<ExportedT
   return tasks.map((task) => ({
     ...task,
     assignee: people.get(task.assigneeId),
+    finisher: people.get(task.doneBy),
     project: projects.get(task.projectId),
     steps: steps.get(task.id)!,
   }));

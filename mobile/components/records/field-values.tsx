@@ -20,6 +20,8 @@ function plainText(entity: string, value: unknown, wording: Wording): string {
   if (typeof value === 'string') {
     const words = kindOf(entity)?.values ?? {};
     if (Object.hasOwn(words, value)) return t(words[value]!);
+    const worded = kindOf(entity)?.wordsFor?.(value, wording);
+    if (worded) return worded;
     if (instant.safeParse(value).success) return format.dateTime(value);
     return date.safeParse(value).success ? format.date(value) : starterName(t, value);
   }

@@ -13,6 +13,8 @@ export interface Kind<R> {
   fields: { [F in keyof R]?: Phrase };
   /** The words for values that are codes, such as a status. */
   values?: Record<string, Phrase>;
+  /** The words for a text that is a code with no fixed list, such as a repeat's rule. */
+  wordsFor?(text: string, wording: Wording): string | undefined;
   /** Goes to the form in which it can be fixed. */
   edit?(navigation: Navigation, record: R): void;
 }

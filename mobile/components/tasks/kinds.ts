@@ -1,10 +1,16 @@
+import type { Wording } from '@forestry/core/locales/wording';
+import { isRule } from '@forestry/core/tasks/rule';
 import type { Kinds } from '@/components/records/kind';
 import { common } from '@forestry/core/locales/common';
 import { repeats } from '@/locales/task-repeats';
 import { templates } from '@/locales/task-templates';
 import { tasks } from '@/locales/tasks';
+import { repeatText } from './wording';
 
 const { title, notes, dueDate, dueTime, priority, done, doneBy, high, normal, low } = tasks;
+
+const wordsFor = (text: string, wording: Wording): string | undefined =>
+  isRule(text) ? repeatText(text, wording) : undefined;
 
 export const taskKinds = {
   task: {
@@ -26,6 +32,7 @@ export const taskKinds = {
       repeatFromCompletion: repeats.fromCompletion,
     },
     values: { high, normal, low },
+    wordsFor,
     edit: (navigation, { id }) => navigation.navigate('TaskForm', { id }),
   },
   checklistItem: {
@@ -42,6 +49,7 @@ export const taskKinds = {
   taskTemplate: {
     label: templates.template,
     fields: { name: common.name, tasks: tasks.tasks },
+    wordsFor,
     edit: (navigation, { id }) => navigation.navigate('TaskTemplate', { id }),
   },
 } satisfies Kinds;

@@ -58,7 +58,7 @@ export function TaskFacts({ task }: { task: Task }): ReactElement {
       <Row
         icon="event"
         title={dueText(task, today, wording) ?? t(tasks.undated)}
-        detail={repeat ? repeatText(repeat, !!task.repeatFromCompletion, wording) : t(tasks.dueDate)}
+        detail={repeat ? repeatText(repeat, wording, task) : t(tasks.dueDate)}
         onPress={done ? undefined : () => setSheet('postpone')}
       />
       <Row
