@@ -137,3 +137,59 @@ test('a foreman hands out work line by line, changes several at once, and reuses
   await app.seesNo('Mark trees');
   await app.sees('Close the path');
 });
+
+test('the form keeps a month-end series, dates a repeat by its weekday, and words an imported rule', async () => {
+  const firm = await browserFirm();
+  const monthEnd = { dueDate: '2031-02-28', repeatStart: '2031-01-31', repeat: 'FREQ=MONTHLY' };
+  const lastFriday = {
+    dueDate: '2031-01-31',
+    repeat: 'FREQ=MONTHLY;BYDAY=-1FR',
+    repeatExceptions: [{ date: '2031-02-28' }],
+  };
+  const project = create('project', { name: 'Bäregg' });
+  const list = create('woodList', { name: 'Los 1', projectId: project.recordId });
+  const stack = create('logStack', {
+    woodListId: list.recordId,
+    method: 'estimate',
+    species: 'spruce',
+    assortment: 'sawlog',
+    grade: 'B',
+    volumeM3: 12,
+  });
+  await firm.push(
+    firm.manager,
+    project,
+    list,
+    stack,
+    create('task', { title: 'Fuel', ...monthEnd }),
+    create('task', { title: 'Wages', ...lastFriday }),
+  );
+  const app = await firm.signedIn(firm.manager);
+  const stored = async (title) => (await firm.stored('task')).find((task) => task.title === title);
+  await openTasks(app, 'All');
+  await app.tap(/Wages/);
+  await app.sees(/Monthly · Fri \(last\) · not on/);
+  await app.shot('task-imported-rule');
+  await app.tap('Back');
+
+  await app.tap(/Fuel/);
+  await app.tap('Edit');
+  await app.fill({ 'Last date': '2031-12-31' });
+  await app.tap('Save');
+  await expect.poll(() => stored('Fuel')).toMatchObject({ ...monthEnd, repeat: 'FREQ=MONTHLY;UNTIL=20311231' });
+  await app.tap('Back');
+
+  await app.tap('New task with details');
+  await app.fill({ Title: 'Report' });
+  await app.check('Weekly');
+  await app.check('Fri');
+  await app.select('Log stack', /Los 1/);
+  await app.tap('Save');
+  await expect.poll(() => stored('Report')).toMatchObject({ projectId: project.recordId });
+  expect(new Date((await stored('Report')).dueDate).getUTCDay()).toBe(5);
+
+  await app.tap('More actions');
+  await app.tap('Export');
+  await app.sees('Everyone’s tasks, open and finished: 3 tasks.');
+  await app.shot('task-export');
+});
