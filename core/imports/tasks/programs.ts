@@ -29,8 +29,8 @@ const todoist: Program = {
     [IGNORE]: 'type, indent, author, date_lang, timezone, deadline_lang, is_collapsed',
   }),
   kindOf({ type = '' }) {
-    if (keyOf(type) === 'task') return 'task';
-    return keyOf(type) === 'note' ? 'comment' : 'other';
+    if (['meta', 'section'].includes(keyOf(type))) return 'other';
+    return keyOf(type) === 'note' ? 'comment' : 'task';
   },
   reword: ({ priority = '', responsible, date, deadline }) => ({
     priority: { 1: 'high', 2: 'high', 3: 'normal', 4: '' }[priority] ?? priority,

@@ -138,7 +138,7 @@ test('Todoist’s sections are no tasks, its indented rows are steps, and its co
     'note,Pfosten fehlen,,,,Res (7),,,,',
     'task,Draht,,4,2,Res (7),,,de,',
     'task,Weg,,4,1,Res (7),,every friday,en,',
-    'task,Rapport,,4,1,Res (7),,,de,2027-05-01',
+    ',Rapport,,4,1,Res (7),,,de,2027-05-01',
   ];
   const { records, stored } = await preview('task', rows.join('\n'), { user: [{ id: 'u', name: 'Ueli' }] });
   expect(records).toEqual([
