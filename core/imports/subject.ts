@@ -1,3 +1,4 @@
+import type { Translate } from '../locales/phrase';
 import type { Values } from '../records/parse';
 import type { EntityName, RecordOf } from '../records/types';
 import type { FailureCode, Place, Remark } from './remarks';
@@ -9,6 +10,8 @@ export type ImportEntity = 'address' | 'task';
 /** The company that a file is imported into: a device's database, or the server's. */
 export interface Firm {
   timeZone: string;
+  /** For the labels of what goes into a record's notes. */
+  t?: Translate;
   /** With the deleted ones. */
   records<E extends EntityName>(entity: E): Promise<readonly RecordOf<E>[]>;
 }

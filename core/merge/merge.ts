@@ -118,7 +118,8 @@ class Merging {
     if (result.wins) this.win(result, back);
     else merged.loses = true;
 
-    const meansToBringBack = edit.undeletes || edit.op === 'create';
+    // The app makes a record only if it holds none with that id, so it knew of no delete.
+    const meansToBringBack = edit.undeletes || (edit.op === 'create' && edit.author.device === undefined);
     const knowinglyBroughtBack = result.wins && (meansToBringBack ? result.known : result.follows);
     if (knowinglyBroughtBack) return;
     const mine = sideOf({ ...edit.values, ...back }, edit.author.user, result.at);

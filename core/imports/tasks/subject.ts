@@ -1,4 +1,4 @@
-import { translatorFor, type Translate } from '../../locales/phrase';
+import { translatorFor } from '../../locales/phrase';
 import type { RecordBase } from '../../records/types';
 import type { Task } from '../../tasks/task';
 import { byId, flawOf, idAmong, idFrom, withoutEmpty } from '../new-records';
@@ -34,7 +34,7 @@ const contentKey = ({ title = '', dueDate, dueTime, projectId, assigneeId, notes
   [keyOf(title) || title, dueDate, dueTime, projectId, assigneeId, keyOf(notes ?? '')].join('|');
 
 /** `t` words the labels of what goes into the notes. A sheet's own headings serve where it has them. */
-async function plan(content: Content, firm: Firm & { t?: Translate }): Promise<Plan> {
+async function plan(content: Content, firm: Firm): Promise<Plan> {
   const remarks: Remark[] = [];
   const options = { timeZone: firm.timeZone, t: firm.t ?? translatorFor('en'), remarks };
   const drafts =

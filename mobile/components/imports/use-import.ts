@@ -3,6 +3,7 @@ import { checkSize } from '@forestry/core/imports/remarks';
 import type { Entry, ImportEntity, Plan } from '@forestry/core/imports/subject';
 import { firmOn, runImport, undoImport } from '@forestry/sync/imports/commands';
 import { useState } from 'react';
+import { currentText } from '@/hooks/use-text';
 import type { PickedImport } from '@/lib/files/pick-import';
 import { useEngine, useTimeZone } from '@/stores/session';
 
@@ -57,7 +58,7 @@ export function useImport(entity: ImportEntity): Importing {
   const compare = (source: Source, file: ImportFile, before?: Preview): Promise<void> =>
     perform(file.sheets.length > 0 ? { source, file } : undefined, async () => {
       await show({ step: 'comparing' }, before && { ...before, file });
-      const plan = await (await loadReader()).planImport(file, firmOn(engine, timeZone));
+      const plan = await (await loadReader()).planImport(file, { ...firmOn(engine, timeZone), t: currentText() });
       return { preview: { source, file, plan } };
     });
 
