@@ -9,8 +9,8 @@ import {
 } from '../content-lines';
 import type { Remark } from '../remarks';
 import { headingOf, noteLine } from '../text';
-import { FURTHER, GUESSED } from '../vcard-export';
-import { joined, otherNameNote, poBoxLine, type Card } from './card';
+import { MAIN_VALUES } from '../vcard-export';
+import { joined, otherNameNote, poBoxLine, type Card, type Listed } from './card';
 import { knownLabel, labelFrom } from './labels';
 
 /** What only the exporting program needs, pictures and keys, and what repeats another line. */
@@ -68,21 +68,20 @@ function take(reading: Reading, property: Property, ownLabel: string | undefined
   const text = textOf(property);
   const label = ownLabel ?? typeLabel(property);
   const note = (heading: string, value?: string): unknown => value && card.notes.push(noteLine(heading, value));
-  const further = property.parameters.has(FURTHER);
-  if (!text) return;
+  if (!text || name === MAIN_VALUES) return;
   if (name === 'UID') card.uid = bareUid(text);
   else if (name === 'FN' && !card.name) card.name = text;
   else if (name === 'N') {
     const [family, given, middle] = partsIn(property, ';');
     reading.givenAndFamily = joined([given, middle, family], ' ');
-    if (!property.parameters.has(GUESSED)) card.familyName = family;
+    card.familyName = family;
   } else if (name === 'ORG' && !card.organisation) {
     const [organisation = '', ...units] = partsIn(property, ';');
     card.organisation = organisation;
     note('Department', joined(units, ', '));
   } else if (name === 'TITLE' && !card.role) card.role = text;
-  else if (name === 'TEL') card.phones.push({ label, further, value: text.replace(/^tel:/i, '') });
-  else if (name === 'EMAIL') card.emails.push({ label, further, value: text.replace(/^mailto:/i, '') });
+  else if (name === 'TEL') card.phones.push({ label, value: text.replace(/^tel:/i, '') });
+  else if (name === 'EMAIL') card.emails.push({ label, value: text.replace(/^mailto:/i, '') });
   else if (name === 'ADR') {
     const [box = '', extended, street, town, region, postcode, country] = partsIn(property, ';').map((part) =>
       joined(part.split('\n'), ', '),
@@ -90,7 +89,6 @@ function take(reading: Reading, property: Property, ownLabel: string | undefined
     const whole = street || town || extended ? undefined : parameterOf(property, 'LABEL')?.replace(/\\n|\^n/g, ', ');
     card.places.push({
       label,
-      further,
       street: joined([extended, street, poBoxLine(box), whole], ', '),
       postcode,
       town,
@@ -117,6 +115,20 @@ function take(reading: Reading, property: Property, ownLabel: string | undefined
 
 const isLabel = ({ name }: Property): boolean => name === 'X-ABLABEL';
 
+/** The app's own export says which of a card's values are the main ones. */
+function withMainValues(card: Card, property: Property): Card {
+  const main = partsIn(property, ',');
+  const marked = <T>(values: readonly T[], field: string): Listed<T>[] =>
+    values.map((value, at) => ({ ...value, further: at > 0 || !main.includes(field) }));
+  return {
+    ...card,
+    familyName: main.includes('familyName') ? card.familyName : undefined,
+    phones: marked(card.phones, 'phone'),
+    emails: marked(card.emails, 'email'),
+    places: marked(card.places, 'postal'),
+  };
+}
+
 function cardOf({ line, properties, parts }: Component): Card {
   const lists = { phones: [], emails: [], places: [], categories: [], notes: [] };
   const card: Card = { line, name: '', organisation: '', role: '', ...lists };
@@ -131,7 +143,8 @@ function cardOf({ line, properties, parts }: Component): Card {
     card.notes.push(noteLine('Agent', textOf(property)));
   const name = card.name || reading.givenAndFamily;
   const notes = [...reading.own, ...otherNameNote(name, reading.givenAndFamily), ...card.notes];
-  return { ...card, name, notes, isSeparate: card.uid !== undefined };
+  const mainValues = properties.find((property) => property.name === MAIN_VALUES);
+  return { ...(mainValues ? withMainValues(card, mainValues) : card), name, notes };
 }
 
 const isGroup = ({ properties }: Component): boolean =>
