@@ -6,6 +6,11 @@ import { browserFirm } from '../support/browser-firm';
 import { launchProfile } from '../support/chromium';
 import { faxPdf, named, pdfOf, sidewaysJpeg } from '../support/papers';
 
+const CAMERA = {
+  permissions: ['camera'],
+  args: ['--use-fake-ui-for-media-stream', '--use-fake-device-for-media-stream'],
+};
+
 const widthOf = async (element) => Math.round((await element.boundingBox()).width);
 const brightnessOf = async (element) => (await sharp(await element.screenshot()).stats()).channels[0].mean / 255;
 
@@ -73,6 +78,54 @@ test('with no connection, each kind of file is shown or says what to do', async 
   expect(download.suggestedFilename()).toBe('page.html');
   expect(readFileSync(await download.path(), 'utf8')).toContain('<h1>Injected</h1>');
   expect([await phone.text('Injected').count(), await phone.page.title()]).toEqual([0, 'Forestry Time Timber']);
+});
+
+test('a match is marked in a browser that cannot iterate a stream, as Safari cannot', async () => {
+  const firm = await browserFirm();
+  const phone = await firm.signedIn(firm.worker);
+  await phone.page.addInitScript('delete ReadableStream.prototype[Symbol.asyncIterator]');
+  await phone.tab('More');
+  await phone.tap('Documents');
+  await phone.chooseFiles('Add files', [
+    named('Schutzwald.pdf', await pdfOf(['Erste Seite', 'Im Schutzwald'])),
+    named('Plan.pdf', await pdfOf(['Plan'])),
+  ]);
+  await phone.sees('Plan.pdf ·');
+  await phone.tap('Save');
+  await phone.sees('Plan.pdf');
+  await phone.fill({ Search: 'schutzwald' });
+  await phone.seesNo('Plan.pdf');
+  await phone.tap(/^Schutzwald.pdf/);
+  await phone.page.frameLocator('iframe').locator('.highlight', { hasText: 'Schutzwald' }).waitFor();
+});
+
+test('a transparent picture is scanned as a white page, and a manager removes that version later', async () => {
+  const firm = await browserFirm();
+  const office = await firm.signedIn(firm.manager, CAMERA);
+  await office.tab('More');
+  await office.tap('Documents');
+  await office.tap('Scan');
+  await office.tap('Close');
+  const clear = sharp({ create: { width: 600, height: 400, channels: 4, background: '#0000' } });
+  await office.chooseFiles('Library', [named('plan.png', await clear.png().toBuffer(), 'image/png')]);
+  await office.sees('Page 1');
+  await office.tap('Make PDF');
+  await office.fill({ Title: 'Skizze' });
+  await office.tap('Save');
+  await office.tap(/^Skizze/);
+  await office.sees('1 / 1');
+  const scanned = office.page.frameLocator('iframe').locator('.page[data-loaded]:not(.loading)');
+  expect(await brightnessOf(scanned)).toBeGreaterThan(0.95);
+
+  await office.tap('Versions');
+  await office.chooseFiles('Replace file', [named('Plan.pdf', await pdfOf(['Plan']))]);
+  await office.tap(/^Version 1/);
+  await office.sees('Restore');
+  await office.shot('documents-version');
+  await office.tap('Delete');
+  await office.seesNo('Version 2');
+  await office.tap('Undo');
+  await office.sees('Version 2');
 });
 
 test('the page that phones get works through a text-only bridge, and zooms by a pinch', async () => {

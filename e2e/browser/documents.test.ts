@@ -126,6 +126,9 @@ test('a scan is put in order, survives a restart, and reaches the office as one 
     [true, 0],
     [false, 90],
   ]);
+  await phone.tap(/^Lieferschein 4711/);
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Share')]);
+  expect(download.suggestedFilename()).toBe('Lieferschein 4711.pdf');
 });
 
 test('an empty, an oversized and a repeated file are explained, and a photo is stored upright', async () => {

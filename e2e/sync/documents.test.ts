@@ -1,31 +1,14 @@
 import { documentTextId } from '@forestry/core/documents/document-text';
 import { writeCompany } from '@forestry/server/sync/write';
 import { create, update } from '@forestry/server/testing/test-server';
-import { listDocuments, listVersions } from '@forestry/sync/documents/queries';
-import { addDocument, replaceFile } from '@forestry/sync/documents/commands';
+import { listDocuments } from '@forestry/sync/documents/queries';
+import { replaceFile } from '@forestry/sync/documents/commands';
 import { expect, test } from 'vitest';
-import { bytesOf, firm, refusals } from '../support/firm';
-
-const fileOn = async (device, fileName) => ({
-  fileKey: await device.files.add(bytesOf(fileName)),
-  mime: 'application/pdf',
-  fileName,
-  size: bytesOf(fileName).length,
-});
-
-async function file(device, title, more = {}) {
-  const input = { ...(await fileOn(device, title)), title, ...more };
-  return device.write((writer) => addDocument(writer, input));
-}
-
-async function replace(device, { id }, fileName) {
-  const next = await fileOn(device, fileName);
-  await device.write((writer) => replaceFile(writer, id, next));
-}
+import { file, history, replace } from '../support/documents';
+import { firm, refusals } from '../support/firm';
 
 const list = (device, query = {}) => listDocuments(device, { today: '2027-03-10', limit: 40, ...query });
 const titles = async (device, query) => (await list(device, query)).map(({ title }) => title);
-const history = async (device, { id }) => listVersions(device, await device.get('document', id));
 
 test('a name is stored in NFC, and is the same on a second device', async () => {
   const { phone, office, settle } = await firm();
@@ -120,7 +103,8 @@ test('the words of a search may be in the title, the notes and the current file'
   const note = await file(office, 'Lieferschein', { notes: 'Abfuhr am Montag' });
   await file(office, 'Lieferschein Buche');
   await settle();
-  const text = '28 m³ Fichte [B] und 01 m³ Fichte für Müller, Tel. 034 555 01 01';
+  const text =
+    '28 m³ Fichte [B] und 01 m³ Fichte für Müller, Tel. 034 555 01 01, CH56 0483 5012 3456 7800 9 für 2’480.50';
   const found = { documentId: note.id, fileKey: note.fileKey, state: 'read', text, size: 1 };
   await writeCompany(server.storage, { company: server.company, actor: server.manager }, (ledger) =>
     ledger.run(() => ledger.put('documentText', documentTextId(note.id), found)),
@@ -129,7 +113,8 @@ test('the words of a search may be in the title, the notes and the current file'
   expect(await list(phone, { search: 'liefer MUELLER montag' })).toMatchObject([
     { id: note.id, findings: { state: 'read' } },
   ]);
-  for (const search of ['[b]', '+41 34 555 01 01']) expect(await titles(phone, { search })).toEqual(['Lieferschein']);
+  for (const search of ['[b]', '+41 34 555 01 01', 'CH5604835012345678009', '2480.50'])
+    expect(await titles(phone, { search })).toEqual(['Lieferschein']);
   for (const search of ['fichte buche', 'f*e', 'f?chte', '[f]ichte', 'x'.repeat(60_000)])
     expect(await titles(phone, { search })).toEqual([]);
   await replace(phone, note, 'Neu.pdf');

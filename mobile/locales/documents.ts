@@ -194,6 +194,12 @@ export const documents = phrases({
     'Remplacé. Le fichier précédent est conservé comme version.',
     'Sostituito. Il file precedente resta come versione.',
   ],
+  signedIsFinal: [
+    'Only a manager can replace a signed report.',
+    'Nur die Leitung kann ein unterschriebenes Protokoll ersetzen.',
+    'Seul un responsable peut remplacer un procès-verbal signé.',
+    'Solo un responsabile può sostituire un verbale firmato.',
+  ],
   sameFile: [
     'That is the current file already.',
     'Das ist bereits die aktuelle Datei.',

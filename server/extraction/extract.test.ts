@@ -1,5 +1,10 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
+import { utils, write } from '@e965/xlsx';
+import { documentTextId } from '@forestry/core/documents/document-text';
+import { strToU8, zipSync } from 'fflate';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { writeCompany } from '../sync/write';
 import { readFiles } from '../testing/read-files';
 import { photoOf, scanPdf, textPdf } from '../testing/sample-files';
 import { create, testServer, update } from '../testing/test-server';
@@ -61,6 +66,59 @@ test('a scan on its side and a photo on its head are read in three languages', {
   const ids = [await file(await scanPdf(await photoOf(NOTE, 90))), await file(await photoOf(NOTE, 180))];
   await readFiles(storage);
   for (const id of ids) expect((await textOf(id)).text).toMatch(/Sägerei.*forêt.*legname/);
+});
+
+test('what is filled into a form is read, and so is a scan above a footer', { timeout: 400_000 }, async () => {
+  const { storage, file, textOf } = await office();
+  const form = await PDFDocument.load(await textPdf(['Waldort']));
+  const field = form.getForm().createTextField('place');
+  field.setText('Eggwald');
+  field.addToPage(form.getPage(0));
+  const signed = await PDFDocument.load(await scanPdf(await photoOf(NOTE)));
+  signed.getPage(0).drawText('Elektronisch signiert durch das Amt.\n'.repeat(5), { x: 50, y: 200 });
+  const [formId, signedId] = [await file(Buffer.from(await form.save())), await file(Buffer.from(await signed.save()))];
+  await readFiles(storage);
+  expect((await textOf(formId)).text).toBe('Waldort Eggwald');
+  expect((await textOf(signedId)).text).toMatch(/signiert.*Sägerei/);
+});
+
+function docxOf(words, more = {}) {
+  const namespace = 'http://schemas.openxmlformats.org/wordprocessingml/2006/main';
+  const xml = `<w:document xmlns:w="${namespace}"><w:body><w:p><w:r><w:t>${words}</w:t></w:r></w:p></w:body></w:document>`;
+  return Buffer.from(zipSync({ 'word/document.xml': strToU8(xml), ...more }, { level: 1 }));
+}
+
+test('a Word file is read, unless it unpacks to over 100 MB', async () => {
+  const { storage, file, textOf } = await office();
+  const contract = await file(docxOf('Vertrag mit der Sägerei'));
+  const bomb = await file(docxOf('Vertrag', { 'word/media/zeros': new Uint8Array(110 * 2 ** 20) }));
+  await readFiles(storage);
+  expect((await textOf(contract)).text).toBe('Vertrag mit der Sägerei');
+  expect((await textOf(bomb)).state).toBe('unreadable');
+});
+
+test('a file in which an earlier release found nothing is tried once more', async () => {
+  const { storage, company, manager, file, textOf } = await office();
+  const ids = [await file(docxOf('Vertrag')), await file('no text')];
+  await readFiles(storage);
+  const asIn010 = { state: 'unreadable', text: '', edition: undefined } as const;
+  await writeCompany(storage, { company, actor: manager }, (ledger) =>
+    ledger.run(() => ids.forEach((id) => ledger.put('documentText', documentTextId(id), asIn010))),
+  );
+  await readFiles(storage);
+  expect((await textOf(ids[0])).text).toBe('Vertrag');
+  const { version } = await textOf(ids[1]);
+  await readFiles(storage);
+  expect((await textOf(ids[1])).version).toBe(version);
+});
+
+test.each(['xlsx', 'xls', 'ods'] as const)('every sheet of an %s file is read', async (bookType) => {
+  const { storage, file, textOf } = await office();
+  const book = utils.book_new(utils.aoa_to_sheet([['Lärche', { t: 'n', v: 12480.5, z: '#,##0.00' }]]));
+  utils.book_append_sheet(book, utils.aoa_to_sheet([['Abfuhr', { t: 'n', v: 46447, z: 'm/d/yy' }]]));
+  const id = await file(write(book, { bookType, type: 'buffer' }));
+  await readFiles(storage);
+  expect((await textOf(id)).text).toMatch(/^Lärche 12'?480.50? Abfuhr 01.03.2027$/);
 });
 
 test('a broken PDF and an HTML page stay good documents, marked as not searchable', async () => {

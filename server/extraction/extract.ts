@@ -6,7 +6,7 @@ import type { Storage } from '../storage/storage';
 import { serverActor, type Caller } from '../sync/caller';
 import { writeCompany } from '../sync/write';
 import { formatOf } from './format';
-import { LEASE_MS, type ExtractionQueue, type Job, type Pass } from './queue';
+import { LEASE_MS, READER_EDITION, type ExtractionQueue, type Job, type Pass } from './queue';
 import { readInChild, type ReadOptions } from './read-in-child';
 
 type Found = Pick<DocumentText, 'text' | 'thumbnailKey' | 'pages' | 'size'>;
@@ -58,7 +58,16 @@ function save(storage: Storage, queue: ExtractionQueue, job: Job, found: Found |
     await queue.remove(job, transaction);
     if (!current || !found) return;
     const { text, thumbnailKey, pages, size } = found;
-    const values = { documentId, fileKey, text, thumbnailKey, pages, size };
+    const values = {
+      documentId,
+      fileKey,
+      text,
+      thumbnailKey,
+      pages,
+      size,
+      edition: READER_EDITION,
+      superseded: undefined,
+    };
     const state = text ? 'read' : 'unreadable';
     await ledger.run(() => ledger.put('documentText', documentTextId(documentId), { ...values, state }));
   });

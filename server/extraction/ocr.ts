@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 import Tesseract from 'tesseract.js';
+import { mended } from './page-text';
 
 const LANGUAGES = ['deu', 'fra', 'ita'];
 /** The long side of a page: A4 at about 220 dpi. */
@@ -57,7 +58,7 @@ export class Ocr {
     const sample = await this.readBestTurn(await sharp(data).extract(middle).toBuffer(), TURNS);
     const sure = sample.page.confidence >= SURE && sureWords(sample.page).length > 20;
     const { page } = await this.readBestTurn(data, sure ? [sample.turn] : TURNS);
-    return page.confidence >= LEGIBLE && sureWords(page) ? page.text : sureWords(page);
+    return page.confidence >= LEGIBLE && sureWords(page) ? mended(page.text) : sureWords(page);
   }
 
   private async readBestTurn(png: Buffer, turns: readonly number[]): Promise<{ turn: number; page: Tesseract.Page }> {

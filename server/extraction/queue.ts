@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Document } from '@forestry/core/documents/document';
+import type { DocumentText } from '@forestry/core/documents/document-text';
 import { sql, type RawBuilder } from 'kysely';
 import type { Storage } from '../storage/storage';
 import type { Db, Tables } from '../storage/tables';
@@ -9,7 +10,24 @@ export type Pass = Job['pass'];
 
 /** A server that has not renewed its hold on a job for this long is taken to be gone. */
 export const LEASE_MS = 30_000;
+/** Raise it when the server learns to read more kinds of file. */
+export const READER_EDITION = 1;
 const DOCUMENTS_AT_ONCE = 200;
+/** A record with no text is smaller than this, so the long ones need not be loaded. */
+const EMPTY_RESULT_BYTES = 2000;
+
+interface DocumentRow {
+  version: number;
+  body: string;
+  read_key: string | null;
+  short_result: string | null;
+}
+
+function deservesAnotherTry({ short_result }: DocumentRow): boolean {
+  if (!short_result) return false;
+  const { state, edition }: DocumentText = JSON.parse(short_result);
+  return state === 'unreadable' && (edition ?? 0) < READER_EDITION;
+}
 
 const rowOf = ({ company, document_id, key }: Job): RawBuilder<boolean> =>
   sql`company = ${company} and document_id = ${document_id} and key = ${key}`;
@@ -77,18 +95,22 @@ export class ExtractionQueue {
   /** Returns the version up to which it has looked. */
   private async addBetween(company: number, after: number, top: number): Promise<number> {
     const { db, now } = this.storage;
-    const { rows } = await sql<{ version: number; body: string; read_key: string | null }>`
+    const { rows } = await sql<DocumentRow>`
       select d.version, d.body, (
         select t.key2 from records t where t.company = d.company and t.entity = 'documentText' and t.key1 = d.id
-      ) as read_key
+      ) as read_key, (
+        select t.body from records t where t.company = d.company and t.entity = 'documentText' and t.key1 = d.id
+          and octet_length(t.body) < ${EMPTY_RESULT_BYTES}
+      ) as short_result
       from records d
       where d.company = ${company} and d.version > ${after} and d.version <= ${top}
         and d.entity = 'document' and d.deleted = 0
       order by d.version limit ${DOCUMENTS_AT_ONCE}`.execute(db);
-    const jobs = rows.flatMap(({ body, read_key }): Tables['extractions'][] => {
-      const { id, fileKey }: Document = JSON.parse(body);
+    const jobs = rows.flatMap((row): Tables['extractions'][] => {
+      const { id, fileKey }: Document = JSON.parse(row.body);
       const job = { company, document_id: id, key: fileKey, attempts: 0, due_at: now() };
-      return fileKey === read_key ? [] : [{ ...job, pass: 'text' }];
+      const isRead = fileKey === row.read_key && !deservesAnotherTry(row);
+      return isRead ? [] : [{ ...job, pass: 'text' }];
     });
     if (jobs.length > 0) {
       await db

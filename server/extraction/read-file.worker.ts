@@ -2,6 +2,7 @@ import { Worker } from 'node:worker_threads';
 import type { Report, Task } from './messages';
 import { Ocr } from './ocr';
 import { readImage } from './read-image';
+import { readOldOffice, readZippedOffice } from './read-office';
 import { readPdf } from './read-pdf';
 
 /**
@@ -21,5 +22,11 @@ process.once('disconnect', () => process.exit());
 await report({ started: true });
 new Worker(WATCHDOG, { eval: true, execArgv: [], workerData: { limit: memoryBytes, parent: process.ppid } });
 const ocr = new Ocr(scratch);
-await (format === 'image' ? readImage(path, ocr, report) : readPdf(path, pass === 'ocr' ? ocr : undefined, report));
+const readers = {
+  image: () => readImage(path, ocr, report),
+  pdf: () => readPdf(path, pass === 'ocr' ? ocr : undefined, report),
+  zip: () => readZippedOffice(path, report),
+  oldOffice: () => readOldOffice(path, report),
+};
+await readers[format]();
 process.exit();

@@ -7,12 +7,15 @@ import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import sharp, { type Sharp } from 'sharp';
 import type { Report } from './messages';
 import { OCR_PIXELS, type Ocr } from './ocr';
+import { enteredText, isNonsense, mended, printedText } from './page-text';
 import { THUMBNAIL_PIXELS, thumbnailOf } from './thumbnail';
 
 const ASSETS = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 /** A scanner may stamp a line of real text on a page that is otherwise a picture. */
 const STAMP_LENGTH = 100;
-const PICTURE_OPS: readonly number[] = [OPS.paintImageXObject, OPS.paintImageMaskXObject];
+/** A signing service or a portal adds a paragraph. The picture must then be as large as a scan, and no mere logo. */
+const FOOTER_LENGTH = 1000;
+const SCAN_PIXELS = 500_000;
 
 async function open(path: string): Promise<PDFDocumentProxy> {
   const { buffer, byteOffset, length } = await readFile(path);
@@ -35,17 +38,23 @@ async function draw(page: PDFPageProxy, longSide: number): Promise<Sharp> {
   return sharp(canvas.getContext('2d').getImageData(0, 0, width, height).data, { raw: { width, height, channels: 4 } });
 }
 
-async function textOf(page: PDFPageProxy): Promise<string> {
-  const { items } = await page.getTextContent();
-  return items
-    .map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : ''))
-    .join('')
-    .trim();
+async function picturePixels(page: PDFPageProxy): Promise<number> {
+  const { fnArray, argsArray } = await page.getOperatorList();
+  let pixels = 0;
+  for (const [index, op] of fnArray.entries()) {
+    const args = argsArray[index];
+    if (op === OPS.paintImageXObject) pixels += args[1] * args[2];
+    if (op === OPS.paintImageMaskXObject) pixels += args[0].width * args[0].height;
+  }
+  return pixels;
 }
 
-async function isScan(page: PDFPageProxy, text: string): Promise<boolean> {
-  if (text.length === 0 || text.length > STAMP_LENGTH) return text.length === 0;
-  return (await page.getOperatorList()).fnArray.some((op) => PICTURE_OPS.includes(op));
+/** Whether the page shows words that its text lacks. */
+async function needsOcr(page: PDFPageProxy, text: string): Promise<boolean> {
+  if (text.length === 0 || isNonsense(text)) return true;
+  if (text.length > FOOTER_LENGTH) return false;
+  const pixels = await picturePixels(page);
+  return text.length > STAMP_LENGTH ? pixels >= SCAN_PIXELS : pixels > 0;
 }
 
 /** The real text comes first, then the thumbnail, then the scans: what is cheapest is safest from the limits. */
@@ -53,11 +62,15 @@ export async function readPdf(path: string, ocr: Ocr | undefined, report: Report
   const pdf = await open(path);
   await report({ pages: pdf.numPages });
   const scans: PDFPageProxy[] = [];
+  // Nonsense comes last, or that of a long file would fill the cap before OCR has added a word.
+  const doubtful: string[] = [];
   for (let number = 1; number <= pdf.numPages; number++) {
     const page = await pdf.getPage(number);
-    const text = await textOf(page);
-    await report({ text });
-    if (await isScan(page, text)) scans.push(page);
+    const text = await printedText(page);
+    if (isNonsense(text)) doubtful.push(text);
+    else await report({ text: mended(text) });
+    await report({ text: await enteredText(page) });
+    if (await needsOcr(page, text)) scans.push(page);
     if (scans.length > 0 && !ocr) return report({ needsOcr: true });
     page.cleanup();
   }
@@ -66,4 +79,5 @@ export async function readPdf(path: string, ocr: Ocr | undefined, report: Report
     await report({ text: await ocr!.read(await draw(page, OCR_PIXELS)) });
     page.cleanup();
   }
+  for (const text of doubtful) await report({ text });
 }

@@ -17,11 +17,12 @@ export async function replaceFile(writer: Writer, documentId: string, file: Docu
   const document = await writer.get('document', documentId);
   if (!document) throw new RuleError([{ code: 'not_found' }]);
   if (document.fileKey === file.fileKey) return;
+  const version = { documentId, managersOnly: document.managersOnly };
   if ((await writer.read.count('documentVersion', { where: { documentId, fileKey: document.fileKey } })) === 0) {
     const id = keptVersionId(documentId, document.fileKey);
-    await writer.create('documentVersion', { id, documentId, ...fileOf(document), original: true });
+    await writer.create('documentVersion', { id, ...version, ...fileOf(document), original: true });
   }
-  await writer.create('documentVersion', { documentId, ...fileOf(file) });
+  await writer.create('documentVersion', { ...version, ...fileOf(file) });
   await writer.update('document', documentId, {
     ...fileOf(file),
     fileName: file.fileName ?? null,

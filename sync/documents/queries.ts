@@ -91,7 +91,8 @@ export async function listDocuments(read: Reader, query: DocumentQuery): Promise
   });
 }
 
-export interface HistoryEntry extends DocumentFile, Pick<DocumentVersion, 'id' | 'createdBy' | 'createdAt'> {
+export interface HistoryEntry
+  extends DocumentFile, Pick<DocumentVersion, 'id' | 'createdBy' | 'createdAt' | 'managersOnly'> {
   number: number;
   current: boolean;
 }
@@ -107,7 +108,8 @@ export async function listVersions(read: Reader, document: Local<'document'>): P
     ...stored.filter(({ original }) => original).map((version) => ({ ...version, createdBy, createdAt })),
     ...stored.filter(({ original }) => !original),
   ];
-  const all = versions.length > 0 ? versions : [{ ...fileOf(document), id, createdBy, createdAt }];
+  const hasCurrent = versions.some(({ fileKey }) => fileKey === document.fileKey);
+  const all = hasCurrent ? versions : [...versions, { ...fileOf(document), id, createdBy, createdAt }];
   const currentIndex = all.map(({ fileKey }) => fileKey).lastIndexOf(document.fileKey);
   return all.map((version, index) => ({ ...version, number: index + 1, current: index === currentIndex })).reverse();
 }

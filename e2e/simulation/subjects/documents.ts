@@ -5,6 +5,10 @@ async function replace({ engine, id, file }) {
   await engine.write((writer) => replaceFile(writer, documentId, { fileKey, mime: 'application/pdf' }));
 }
 
+async function removeVersion({ engine, id }) {
+  await engine.remove('documentVersion', await id('documentVersion'));
+}
+
 export const documents = {
   documentType: { make: ({ word }) => ({ name: word() }) },
   document: {
@@ -17,5 +21,5 @@ export const documents = {
       (_hand, { managersOnly }) => ({ managersOnly: !managersOnly }),
     ],
   },
-  documentVersion: { acts: [replace] },
+  documentVersion: { acts: [replace, removeVersion] },
 };

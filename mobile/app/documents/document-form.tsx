@@ -27,7 +27,13 @@ function documentsOf({ files = [], pages = [], ...shared }: FieldValues): Input<
   if (pages.length > 0) throw new Complaint(documents.scanUnfinished);
   const wanted = (files as StagedFile[]).filter(({ filedAs, again }) => !filedAs || again);
   if (wanted.length === 0) throw new Complaint(files.length > 0 ? documents.onlyDuplicates : documents.noFile);
-  return wanted.map((file) => ({ ...shared, ...fileOf(file), title: file.title.trim() || file.fileName }));
+  return wanted.map((file) => ({
+    ...shared,
+    ...fileOf(file),
+    // A scan has no name of its own, so it is shared under whatever title it has by then.
+    fileName: file.scanned ? undefined : file.fileName,
+    title: file.title.trim() || file.fileName,
+  }));
 }
 
 export function DocumentFormScreen({

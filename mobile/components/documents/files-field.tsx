@@ -1,4 +1,5 @@
 import type { DocumentFile } from '@forestry/core/documents/file-fields';
+import { sharedName } from '@forestry/core/documents/file-type';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useField, useSaveAfter, useSubmit } from '@/components/form/form';
@@ -25,6 +26,7 @@ export interface StagedFile extends DocumentFile {
   /** The title of a document that has the same file. */
   filedAs?: string;
   again?: boolean;
+  scanned?: boolean;
 }
 
 /** The form's `files` and the `pages` of a scan in progress. Both are part of its draft, and so survive a killed app. */
@@ -45,7 +47,7 @@ export function FilesField(): ReactElement {
   const setScanning = (scan: boolean): void => useIncoming.setState({ scan });
 
   /** Resolves to whether the file is new to the firm. */
-  async function stage(file: DocumentFile, title: string): Promise<boolean> {
+  async function stage(file: Omit<StagedFile, 'title'>, title: string): Promise<boolean> {
     const [twin] = await engine.list('document', { where: { fileKey: file.fileKey }, limit: 1 });
     if (current().some(({ fileKey }) => fileKey === file.fileKey)) throw new Complaint(documents.chosenTwice);
     files.onChange([...current(), { ...file, title, filedAs: twin?.title }]);
@@ -90,7 +92,7 @@ export function FilesField(): ReactElement {
 
   async function finishScan(pdf: Uint8Array, pageCount: number): Promise<void> {
     const title = t(documents.scanTitle, { date: format.dateTime(engine.device.clock.now()) });
-    await stage(await storeFile(engine, `${title}.pdf`, pdf), title);
+    await stage({ ...(await storeFile(engine, `${title}.pdf`, pdf)), scanned: true }, title);
     pages.onChange(getValues('pages').slice(pageCount));
     setScanning(false);
   }
@@ -145,9 +147,10 @@ function StagedRow({ file, onChange, onRemove }: RowProps): ReactElement {
   const t = useText();
   const format = useFormat();
   const submit = useSubmit();
+  const name = sharedName(file.scanned && file.title ? { ...file, fileName: undefined } : file);
   return (
     <Column gap="xs">
-      <Labelled label={t(documents.title)} hint={`${file.fileName} · ${format.bytes(file.size!)}`}>
+      <Labelled label={t(documents.title)} hint={`${name} · ${format.bytes(file.size!)}`}>
         <Inline gap="xs">
           <Column grow>
             <Input
@@ -157,7 +160,7 @@ function StagedRow({ file, onChange, onRemove }: RowProps): ReactElement {
               onSubmitEditing={submit}
             />
           </Column>
-          <IconButton icon="close" label={t(common.remove, { name: file.fileName! })} onPress={onRemove} />
+          <IconButton icon="close" label={t(common.remove, { name })} onPress={onRemove} />
         </Inline>
       </Labelled>
       {file.filedAs && (

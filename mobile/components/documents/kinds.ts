@@ -26,7 +26,7 @@ export const documentKinds = {
   documentVersion: {
     label: documents.documentVersion,
     title: (version) => version.fileName ?? '',
-    fields: { documentId: documents.document, fileName: documents.file },
+    fields: { documentId: documents.document, fileName: documents.file, managersOnly: documents.managersOnly },
   },
   documentType: { label: documents.documentType, fields: { name: common.name } },
 } satisfies Kinds;

@@ -8,14 +8,15 @@ import { Button } from '@/components/ui/button';
 import { Column, Columns } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
-import { attempt } from '@/hooks/use-action';
+import { attempt, useRemove } from '@/hooks/use-action';
 import { useLive, useLookup } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
 import { pickFiles } from '@/lib/files/pick-files';
 import { common } from '@forestry/core/locales/common';
 import { documents } from '@/locales/documents';
 import { notify } from '@/stores/notices';
-import { useEngine } from '@/stores/session';
+import { useEngine, useIsManager } from '@/stores/session';
+import { Fact } from './file-status';
 import { FileView } from './file-view';
 import { takeIn } from './intake';
 import { shareDocument } from './share-document';
@@ -24,10 +25,14 @@ export function VersionHistory({ document }: { document: Local<'document'> }): R
   const t = useText();
   const format = useFormat();
   const engine = useEngine();
+  const isManager = useIsManager();
+  const remove = useRemove();
+  const mayReplace = isManager || document.kind !== 'acceptance';
   const people = useLookup('user');
   const versions = useLive([document.id, document.fileKey], (read) => listVersions(read, document));
   const [openId, open] = useState<string>();
   const opened = versions?.find(({ id }) => id === openId);
+  const isEarlier = opened?.fileKey !== document.fileKey;
 
   async function makeCurrent(file: DocumentFile): Promise<void> {
     await engine.write((writer) => replaceFile(writer, document.id, file));
@@ -38,20 +43,33 @@ export function VersionHistory({ document }: { document: Local<'document'> }): R
     const [picked] = await pickFiles(false);
     if (picked) await makeCurrent(await takeIn(engine, picked));
   }
+  async function removeVersion(id: string): Promise<void> {
+    if (await remove('documentVersion', id)) open(undefined);
+  }
 
   return (
     <>
-      {versions?.map(({ id, number, current, createdBy, createdAt, fileName, size }) => (
+      {versions?.map(({ id, number, current, createdBy, createdAt, fileName, size, managersOnly }) => (
         <Row
           key={id}
           title={t(documents.version, { n: number })}
-          detail={[people.get(createdBy)?.name, format.dateTime(createdAt), fileName, !!size && format.bytes(size)]}
+          detail={[
+            people.get(createdBy)?.name,
+            format.dateTime(createdAt),
+            fileName,
+            !!size && format.bytes(size),
+            !!managersOnly && t(documents.managersOnly),
+          ]}
           mark={current && <Badge tone="success" icon="check" label={t(documents.current)} />}
           onPress={() => open(id)}
         />
       ))}
       <Column padded>
-        <Button icon="upload-file" label={t(documents.replace)} onPress={() => void attempt(replace)} />
+        {mayReplace ? (
+          <Button icon="upload-file" label={t(documents.replace)} onPress={() => void attempt(replace)} />
+        ) : (
+          <Fact icon="lock" text={t(documents.signedIsFinal)} />
+        )}
       </Column>
       {opened && (
         <Sheet
@@ -65,8 +83,11 @@ export function VersionHistory({ document }: { document: Local<'document'> }): R
                 label={t(documents.share)}
                 onPress={() => shareDocument(engine, { ...opened, title: document.title })}
               />
-              {opened.fileKey !== document.fileKey && (
+              {isEarlier && mayReplace && (
                 <Button icon="restore" label={t(common.restore)} onPress={() => makeCurrent(opened)} />
+              )}
+              {isEarlier && isManager && (
+                <Button kind="warn" icon="delete" label={t(common.delete)} onPress={() => removeVersion(opened.id)} />
               )}
             </Columns>
           }

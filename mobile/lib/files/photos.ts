@@ -1,9 +1,12 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { readUri } from './file-store';
 
 const MAX_PIXELS = 2_000_000;
 const JPEG_QUALITY = 0.8;
+
+const shrink = (pixels: number, scale: number): number => Math.max(1, Math.round(pixels * Math.min(1, scale)));
 
 /** A picture as an upright JPEG of about `maxPixels` at most. Loading it applies its EXIF rotation. */
 export async function compressPhoto(uri: string, maxPixels = MAX_PIXELS): Promise<Uint8Array> {
@@ -13,7 +16,15 @@ export async function compressPhoto(uri: string, maxPixels = MAX_PIXELS): Promis
     let image = await context.renderAsync();
     held.push(image);
     const scale = Math.sqrt(maxPixels / (image.width * image.height));
-    if (scale < 1) held.push((image = await context.resize({ width: Math.round(image.width * scale) }).renderAsync()));
+    const size = { width: shrink(image.width, scale), height: shrink(image.height, scale) };
+    // JPEG has no transparency, and a browser fills it with black. Phones have no `extent`.
+    const needsWhite = Platform.OS === 'web';
+    if (scale < 1) context.resize(size);
+    if (needsWhite) context.extent({ ...size, backgroundColor: 'white' });
+    if (scale < 1 || needsWhite) {
+      image = await context.renderAsync();
+      held.push(image);
+    }
     return await readUri((await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri);
   } finally {
     // The full-size picture takes 50 MB or more, and a series of photos would outrun the garbage collector.

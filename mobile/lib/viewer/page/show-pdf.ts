@@ -1,5 +1,6 @@
 // The worker starts while the rest loads. The library comes before its viewer, which finds it in a global.
 import { worker } from './worker';
+import './iterable-streams';
 import {
   AnnotationMode,
   getDocument,
