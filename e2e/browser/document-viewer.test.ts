@@ -113,11 +113,11 @@ test('a transparent picture is scanned as a white page, and a manager removes th
   await office.fill({ Title: 'Skizze' });
   await office.tap('Save');
   await office.tap(/^Skizze/);
-  await office.sees('1 / 1');
-  const scanned = office.page.frameLocator('iframe').locator('.page[data-loaded]:not(.loading)');
+  const scanned = office.page.frameLocator('iframe').locator('.page');
+  await scanned.locator('.endOfContent').waitFor({ state: 'attached' });
   expect(await brightnessOf(scanned)).toBeGreaterThan(0.95);
 
-  await office.tap('Versions');
+  await office.tab('Versions');
   await office.chooseFiles('Replace file', [named('Plan.pdf', await pdfOf(['Plan']))]);
   await office.tap(/^Version 1/);
   await office.sees('Restore');

@@ -1,9 +1,5 @@
 import { Worker } from 'node:worker_threads';
 import type { Report, Task } from './messages';
-import { Ocr } from './ocr';
-import { readImage } from './read-image';
-import { readOldOffice, readZippedOffice } from './read-office';
-import { readPdf } from './read-pdf';
 
 /**
  * Ends this process when it takes too much memory, or when the server is gone. It is a thread, since a file can keep
@@ -18,15 +14,25 @@ const WATCHDOG = `
 const { path, format, pass, scratch, memoryBytes }: Task = JSON.parse(process.argv[2]!);
 const report: Report = (finding) => new Promise((resolve) => process.send!(finding, () => resolve()));
 
+/** Loads only the libraries of this file's format, which takes longer than reading most files. */
+async function loadReader(): Promise<() => Promise<void>> {
+  if (format === 'zip' || format === 'oldOffice') {
+    const { readOldOffice, readZippedOffice } = await import('./read-office');
+    return () => (format === 'zip' ? readZippedOffice(path, report) : readOldOffice(path, report));
+  }
+  const { Ocr } = await import('./ocr');
+  const ocr = new Ocr(scratch);
+  if (format === 'image') {
+    const { readImage } = await import('./read-image');
+    return () => readImage(path, ocr, report);
+  }
+  const { readPdf } = await import('./read-pdf');
+  return () => readPdf(path, pass === 'ocr' ? ocr : undefined, report);
+}
+
 process.once('disconnect', () => process.exit());
+const read = await loadReader();
 await report({ started: true });
 new Worker(WATCHDOG, { eval: true, execArgv: [], workerData: { limit: memoryBytes, parent: process.ppid } });
-const ocr = new Ocr(scratch);
-const readers = {
-  image: () => readImage(path, ocr, report),
-  pdf: () => readPdf(path, pass === 'ocr' ? ocr : undefined, report),
-  zip: () => readZippedOffice(path, report),
-  oldOffice: () => readOldOffice(path, report),
-};
-await readers[format]();
+await read();
 process.exit();
