@@ -119,6 +119,7 @@ test('a transparent picture is scanned as a white page, and a manager removes th
 
   await office.tab('Versions');
   await office.chooseFiles('Replace file', [named('Plan.pdf', await pdfOf(['Plan']))]);
+  await office.sees('Version 2');
   await office.tap(/^Version 1/);
   await office.sees('Restore');
   await office.shot('documents-version');
