@@ -3,7 +3,9 @@ import { registerRootComponent } from 'expo';
 import { Root } from '@/app/root';
 import { refreshReminders } from '@/components/tasks/refresh-reminders';
 import { defineBackgroundSync } from '@/lib/sync/background-sync';
+import { noteBackgroundSync, startDeviceLog } from '@/stores/device-log';
 import { syncInBackground } from '@/stores/session-actions';
 
-defineBackgroundSync(() => syncInBackground().finally(refreshReminders));
+startDeviceLog();
+defineBackgroundSync(() => syncInBackground().then(noteBackgroundSync).finally(refreshReminders));
 registerRootComponent(Root);

@@ -1,4 +1,5 @@
-import { deepEqual } from 'node:assert/strict';
+import { deepEqual, match, ok } from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT, run } from './setup.mjs';
@@ -38,8 +39,26 @@ deepEqual(asked, IN_USE.split(/\s+/), 'Android must ask for the permissions in u
 // The development client takes its own reason, for the local network, out of a release build.
 const project = join(cwd, 'ios/ForestryTimeTimber');
 const REASON = /(NS(?!LocalNetwork)\w+UsageDescription)/g;
-const reasons = found(read(project, 'Info.plist'), REASON);
+const plist = read(project, 'Info.plist');
+const reasons = found(plist, REASON);
 for (const file of readdirSync(join(cwd, 'locales/permissions'))) {
   const translated = found(read(project, 'Supporting', file.replace('.json', '.lproj'), 'InfoPlist.strings'), REASON);
   deepEqual(reasons, translated, `iOS must ask for the permissions that ${file} gives reasons for, and no others`);
+}
+
+// Without a scene, an app built with Xcode 27 stops at launch.
+match(plist, /<key>UIApplicationSceneManifest<\/key>[^]*EXExpoAppSceneDelegate/, 'iOS needs a scene manifest');
+match(read(project, 'AppDelegate.swift'), /ExpoReactNativeFactoryProvider/, 'The scene must be able to start the app');
+ok(reasons.includes('NSMotionUsageDescription'), 'The store wants a reason for CoreMotion, which expo-location links');
+ok(reasons.includes('NSPhotoLibraryAddUsageDescription'), 'Save Image in the share sheet needs a reason');
+match(plist, /<key>ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/, 'The store asks about encryption');
+
+// Back reaches a sheet only through `BackHandler`, and the keyboard's top is measured for a window that resizes.
+match(manifests, /android:enableOnBackInvokedCallback="false"/, 'Predictive back must be off');
+match(manifests, /android:windowSoftInputMode="adjustResize"/, 'The window must resize for the keyboard');
+
+for (const platform of ['apple', 'android']) {
+  const args = ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'];
+  const linked = execFileSync('npx', args, { cwd, encoding: 'utf8', shell: process.platform === 'win32' });
+  match(linked, /DiskModule/, `The app's own native module must be linked on ${platform}`);
 }

@@ -1,3 +1,4 @@
+import { accuracyM } from '../places/accuracy';
 import { defineEntity } from '../records/entity';
 import { latitude, longitude, text } from '../records/fields';
 import { managersOnly } from '../records/permissions';
@@ -8,6 +9,7 @@ const fields = {
   name: text.nullish(),
   lat: latitude,
   lon: longitude,
+  accuracyM,
   accessNote: text.nullish(),
 };
 
@@ -23,7 +25,7 @@ export const rescuePointTitle = ({ code, name }: Pick<RescuePoint, 'code' | 'nam
 
 export const rescuePoint = defineEntity('rescuePoint', {
   fields,
-  together: [['lat', 'lon']],
+  together: [['lat', 'lon', 'accuracyM']],
   essential: true,
   sortName: rescuePointTitle,
   permit: managersOnly,

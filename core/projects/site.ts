@@ -1,9 +1,10 @@
+import { accuracyM } from '../places/accuracy';
 import { defineEntity, uses } from '../records/entity';
 import { id, latitude, longitude, name, text } from '../records/fields';
 import { crewWrites } from '../records/permissions';
 import type { RecordWith } from '../records/types';
 
-const fields = { projectId: id, name, lat: latitude, lon: longitude, note: text.nullish() };
+const fields = { projectId: id, name, lat: latitude, lon: longitude, accuracyM, note: text.nullish() };
 
 export type Site = RecordWith<typeof fields>;
 declare module '../records/types' {
@@ -14,7 +15,7 @@ declare module '../records/types' {
 
 export const site = defineEntity('site', {
   fields,
-  together: [['lat', 'lon']],
+  together: [['lat', 'lon', 'accuracyM']],
   refs: { projectId: uses('project') },
   lookups: ['projectId'],
   essential: true,

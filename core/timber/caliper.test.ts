@@ -65,3 +65,12 @@ test('the readings are the same wherever the pieces break, with CR, LF or both',
   });
   fc.assert(property, { seed: 1 });
 });
+
+test('lines with no diameter are reported, and two channels do not mix', () => {
+  const unread = [];
+  const stream = new CaliperStream((text) => unread.push(text));
+  stream.take('$PHGF,DIA,M,', 0, 'uart');
+  stream.take('D 0275\r\n', 0, 'haglof');
+  expect(diameters(stream.take('320,*29\r\n', 0, 'uart'))).toEqual([32]);
+  expect(unread).toEqual(['D 0275']);
+});

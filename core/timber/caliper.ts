@@ -20,16 +20,25 @@ export function diameterIn(line: string): number | undefined {
 
 /** Turns the pieces of text that one connection delivers into readings, without the repeats. */
 export class CaliperStream {
-  private unfinished = '';
+  /** The line that each of the device's channels has begun. */
+  private readonly unfinished = new Map<string, string>();
   private last?: { diameterCm: number; at: number };
 
-  take(piece: string, now: number): Reading[] {
-    const lines = (this.unfinished + piece).split(/[\r\n]/);
-    this.unfinished = lines.pop()!.slice(-MAX_LINE_LENGTH);
+  /** `onUnread` gets each line that holds no diameter. */
+  constructor(private readonly onUnread?: (line: string) => void) {}
+
+  take(piece: string, now: number, channel = ''): Reading[] {
+    const lines = ((this.unfinished.get(channel) ?? '') + piece).split(/[\r\n]/);
+    const begun = lines.pop() ?? '';
+    if (begun.length > MAX_LINE_LENGTH) this.onUnread?.(begun.slice(-MAX_LINE_LENGTH));
+    this.unfinished.set(channel, begun.slice(-MAX_LINE_LENGTH));
     const readings: Reading[] = [];
     for (const line of lines) {
       const diameterCm = diameterIn(line);
-      if (diameterCm === undefined) continue;
+      if (diameterCm === undefined) {
+        if (line) this.onUnread?.(line.slice(-MAX_LINE_LENGTH));
+        continue;
+      }
       // A repeat starts the second again, so a button that is held down gives one reading.
       const repeated = this.last?.diameterCm === diameterCm && now - this.last.at <= REPEAT_MS;
       this.last = { diameterCm, at: now };

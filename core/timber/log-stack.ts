@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { roundedProduct } from '../numbers/decimal';
+import { accuracyM } from '../places/accuracy';
 import { defineEntity, uses, type Change } from '../records/entity';
 import { latitude, listOf, longitude } from '../records/fields';
 import { crewWrites } from '../records/permissions';
@@ -21,6 +22,7 @@ const fields = {
   volumeM3: z.number().nullish(),
   lat: latitude.nullish(),
   lon: longitude.nullish(),
+  accuracyM,
   status: z.enum(STACK_STATUSES).default('new'),
 };
 
@@ -66,7 +68,7 @@ export const logStack = defineEntity('logStack', {
   fields,
   together: [
     ['method', 'lengthM', 'widthM', 'heightsM', 'conversionFactor', 'volumeM3'],
-    ['lat', 'lon'],
+    ['lat', 'lon', 'accuracyM'],
   ],
   stepwise: ['status'],
   refs: { woodListId: uses('woodList') },

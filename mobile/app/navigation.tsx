@@ -21,6 +21,7 @@ import { documentRoutes } from './documents/routes';
 import { EmergencyScreen } from './emergency/emergency';
 import { importRoutes } from './imports/routes';
 import { emergencyRoutes } from './emergency/routes';
+import { CheckScreen } from './more/check';
 import { SettingsScreen } from './more/settings';
 import { peopleRoutes } from './people/routes';
 import { projectRoutes } from './projects/routes';
@@ -62,6 +63,7 @@ const RootStack = createNativeStackNavigator({
         Tabs,
         Sync: SyncScreen,
         Settings: SettingsScreen,
+        Check: CheckScreen,
         ...timeRoutes,
         ...peopleRoutes,
         ...timberRoutes,

@@ -6,6 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/session/error-boundary';
+import { StayAwake } from '@/components/session/stay-awake';
 import { Toast } from '@/components/ui/toast';
 import { THEMES } from '@/constants/themes';
 import { useLanguage } from '@/hooks/use-text';
@@ -30,7 +31,10 @@ export function Root(): ReactElement {
     <GestureRoot>
       <SafeAreaProvider>
         <PaperProvider theme={paper}>
-          <ErrorBoundary>{started && <Navigation theme={navigation} />}</ErrorBoundary>
+          <ErrorBoundary>
+            {started && <Navigation theme={navigation} />}
+            <StayAwake />
+          </ErrorBoundary>
           <Toast />
           <StatusBar style="auto" />
         </PaperProvider>

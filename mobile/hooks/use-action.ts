@@ -1,6 +1,7 @@
 import type { EntityName } from '@forestry/core/records/types';
 import { common } from '@forestry/core/locales/common';
 import { explainError } from '@/locales/problems';
+import { noteError } from '@/stores/device-log';
 import { notify } from '@/stores/notices';
 import { useEngine } from '@/stores/session';
 import { currentText } from './use-text';
@@ -11,6 +12,7 @@ export async function attempt(action: () => Promise<unknown>): Promise<boolean> 
     await action();
     return true;
   } catch (error) {
+    noteError(error);
     notify(explainError(currentText(), error));
     return false;
   }

@@ -92,4 +92,17 @@ export const caliper = phrases({
     'Bille {n} enregistrée : Ø {diameter} cm, {volume}',
     'Tronco {n} salvato: Ø {diameter} cm, {volume}',
   ],
+  unconfirmed: [
+    'No caliper model has been confirmed with this app yet. Keyboard mode is the sure way: pair the caliper as a keyboard in the phone’s settings, and it types the diameters.',
+    'Noch ist kein Kluppenmodell mit dieser App bestätigt. Sicher geht es im Tastaturmodus: Koppeln Sie die Kluppe in den Einstellungen des Telefons als Tastatur, dann tippt sie die Durchmesser ein.',
+    'Aucun modèle de compas n’est encore confirmé avec cette application. Le mode clavier est la voie sûre : associez le compas comme clavier dans les réglages du téléphone, et il saisit les diamètres.',
+    'Nessun modello di cavalletto è ancora confermato con questa app. La modalità tastiera è la via sicura: associ il cavalletto come tastiera nelle impostazioni del telefono e digiterà i diametri.',
+  ],
+  unread: [
+    'Lines with no diameter that the app can read',
+    'Zeilen ohne lesbaren Durchmesser',
+    'Lignes sans diamètre lisible',
+    'Righe senza un diametro leggibile',
+  ],
+  shareUnread: ['Share these lines', 'Zeilen teilen', 'Partager ces lignes', 'Condividi le righe'],
 });

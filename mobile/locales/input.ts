@@ -26,6 +26,30 @@ export const input = phrases({
     'MN95, MN03, ou latitude et longitude.',
     'MN95, MN03, o latitudine e longitudine.',
   ],
+  refining: [
+    '{within} so far, and improving … You can save at any time.',
+    'Bisher {within}, wird genauer … Sie können jederzeit speichern.',
+    '{within} pour l’instant, en cours d’affinage … Vous pouvez enregistrer à tout moment.',
+    'Finora {within}, in miglioramento … Può salvare in qualsiasi momento.',
+  ],
+  roughFix: [
+    'Only a rough position: {within}. Try again under open sky, with precise location allowed.',
+    'Nur eine ungefähre Position: {within}. Versuchen Sie es unter freiem Himmel und erlauben Sie den genauen Standort.',
+    'Position approximative : {within}. Réessayez à ciel ouvert, en autorisant la position exacte.',
+    'Posizione solo approssimativa: {within}. Riprovi a cielo aperto, consentendo la posizione esatta.',
+  ],
+  signatureOutdated: [
+    'The report has changed since it was signed. Have it signed again.',
+    'Das Protokoll wurde nach dem Unterschreiben geändert. Lassen Sie es neu unterschreiben.',
+    'Le procès-verbal a changé depuis la signature. Faites-le signer à nouveau.',
+    'Il verbale è cambiato dopo la firma. Lo faccia firmare di nuovo.',
+  ],
+  signWithFinger: [
+    'Sign inside the frame.',
+    'Unterschreiben Sie im Rahmen.',
+    'Signez dans le cadre.',
+    'Firmi nel riquadro.',
+  ],
   unreadable: [
     'Enter two coordinates, such as 2 632 000 / 1 192 000 or 46.8835, 7.8612.',
     'Geben Sie zwei Koordinaten ein, etwa 2 632 000 / 1 192 000 oder 46.8835, 7.8612.',

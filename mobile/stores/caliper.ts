@@ -6,6 +6,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { connect, mayUseBluetooth, watchRadio, type CaliperDevice, type Radio } from '@/lib/caliper/caliper';
 
 const RETRY_MS = 2000;
+const UNREAD_LINES = 10;
 
 export type Link = 'unpaired' | 'connecting' | 'connected' | 'lost' | 'noCaliper';
 
@@ -15,10 +16,12 @@ interface CaliperState {
   autoNext: boolean;
   radio: Radio;
   link: Link;
+  /** The last lines that held no diameter, for the owner of an unknown model to report. */
+  unread: string[];
 }
 
 export const useCaliper = create<CaliperState>()(
-  persist((): CaliperState => ({ paired: null, autoNext: false, radio: 'starting', link: 'unpaired' }), {
+  persist((): CaliperState => ({ paired: null, autoNext: false, radio: 'starting', link: 'unpaired', unread: [] }), {
     name: 'caliper',
     storage: createJSONStorage(() => AsyncStorage),
     partialize: ({ paired, autoNext }) => ({ paired, autoNext }),
@@ -31,6 +34,11 @@ let screensWaiting = 0;
 let dialling = false;
 let retry: ReturnType<typeof setTimeout> | undefined;
 let hangUp: (() => Promise<void>) | undefined;
+
+function noteUnread(line: string): void {
+  const legible = line.replace(/[^ -~]/g, (letter) => `<${letter.charCodeAt(0).toString(16).padStart(2, '0')}>`);
+  set({ unread: [...useCaliper.getState().unread, legible].slice(-UNREAD_LINES) });
+}
 
 function onLost(): void {
   hangUp = undefined;
@@ -45,9 +53,9 @@ async function dial(): Promise<void> {
   clearTimeout(retry);
   dialling = true;
   if (link !== 'lost') set({ link: 'connecting' });
-  const stream = new CaliperStream();
-  const onText = (piece: string): void => {
-    for (const reading of stream.take(piece, Date.now())) for (const listener of listeners) listener(reading);
+  const stream = new CaliperStream(noteUnread);
+  const onText = (piece: string, service: string): void => {
+    for (const reading of stream.take(piece, Date.now(), service)) for (const listener of listeners) listener(reading);
   };
   const outcome = await connect(paired.id, { onText, onLost }).catch(() => 'unreachable' as const);
   dialling = false;
@@ -92,7 +100,7 @@ export function seekCaliper(): () => void {
 export async function pairCaliper(paired: CaliperDevice | null): Promise<void> {
   const previous = hangUp;
   hangUp = undefined;
-  set({ paired, link: paired ? 'connecting' : 'unpaired' });
+  set({ paired, link: paired ? 'connecting' : 'unpaired', unread: [] });
   await previous?.();
   void dial();
 }

@@ -49,6 +49,23 @@ jest.mock('expo-crypto', () => {
   };
 });
 
+jest.mock('@/lib/files/disk', () => {
+  const { createHash } = jest.requireActual('node:crypto');
+  const { File } = jest.requireActual('expo-file-system');
+  const sha256 = async (uri) => createHash('sha256').update(new File(uri).bytesSync()).digest('hex');
+  return { disk: { flush: jest.fn(async () => undefined), sha256: jest.fn(sha256) } };
+});
+
+// `awakeTags` holds the reasons for which the screen stays on.
+jest.mock('expo-keep-awake', () => {
+  const awakeTags = new Set();
+  return {
+    awakeTags,
+    activateKeepAwakeAsync: async (tag) => void awakeTags.add(tag),
+    deactivateKeepAwake: async (tag) => void awakeTags.delete(tag),
+  };
+});
+
 jest.mock('expo-sqlite', () => {
   const Sqlite = jest.requireActual('better-sqlite3');
   return {

@@ -12,6 +12,8 @@ export const centre = {
   listeners: new Set(),
 };
 
+const receivers = new Set();
+
 /** Android reports "denied" before it has asked, and lets the app ask again after a refusal. */
 export const getPermissionsAsync = async () => ({
   status: Platform.OS === 'android' && centre.status === 'undetermined' ? 'denied' : centre.status,
@@ -22,7 +24,10 @@ export const requestPermissionsAsync = jest.fn(() => ((centre.status = centre.an
 export const setNotificationChannelAsync = async () => null;
 export const setNotificationHandler = () => undefined;
 export const getAllScheduledNotificationsAsync = async () => [...centre.pending.values()];
-export const scheduleNotificationAsync = jest.fn(async (request) => centre.pending.set(request.identifier, request));
+export const scheduleNotificationAsync = jest.fn(async (request) => {
+  if (request.trigger.seconds === undefined) return void centre.pending.set(request.identifier, request);
+  setTimeout(() => receivers.forEach((receiver) => receiver({ request })), request.trigger.seconds * 1000);
+});
 export const cancelScheduledNotificationAsync = async (identifier) => centre.pending.delete(identifier);
 export const getLastNotificationResponse = () => centre.last;
 export const clearLastNotificationResponse = () => (centre.last = null);
@@ -30,4 +35,9 @@ export const clearLastNotificationResponse = () => (centre.last = null);
 export function addNotificationResponseReceivedListener(listener) {
   centre.listeners.add(listener);
   return { remove: () => centre.listeners.delete(listener) };
+}
+
+export function addNotificationReceivedListener(receiver) {
+  receivers.add(receiver);
+  return { remove: () => receivers.delete(receiver) };
 }

@@ -1,7 +1,8 @@
 import { DeviceEventEmitter } from 'react-native';
 
 const UART = '6e400001-b5a3-f393-e0a9-e50e24dcca9e';
-const NOTIFY = '6e400003-b5a3-f393-e0a9-e50e24dcca9e';
+const HAGLOF = '9e000000-f685-4ea5-b58a-85287cb04965';
+const NOTIFIES = { [UART]: '6e400003-b5a3-f393-e0a9-e50e24dcca9e', [HAGLOF]: '9e010000-f685-4ea5-b58a-85287cb04965' };
 const CALIPER = { id: 'C4:64:E3:00:00:01', name: 'DPII 4711', services: [UART] };
 const HEADSET = { id: 'C4:64:E3:00:00:02', name: 'Headset', services: ['0000180f-0000-1000-8000-00805f9b34fb'] };
 const NAMELESS = { id: 'C4:64:E3:00:00:03', name: null, services: [] };
@@ -60,7 +61,7 @@ export const nativeBluetooth = {
   servicesForDevice: async (id) => DEVICES.find((device) => device.id === id).services.map((uuid) => ({ uuid })),
   monitorCharacteristicForDevice: (id, service, characteristic, transactionId) =>
     new Promise((_resolve, reject) => {
-      if (id !== connectedId || service !== UART || characteristic !== NOTIFY) reject(failure(NO_CHARACTERISTIC));
+      if (id !== connectedId || characteristic !== NOTIFIES[service]) reject(failure(NO_CHARACTERISTIC));
       else monitor = { transactionId, reject };
     }),
   cancelTransaction: async (transactionId) => void (monitor?.transactionId === transactionId && endMonitor(CANCELLED)),
@@ -81,6 +82,9 @@ export const caliper = {
     const body = `PHGF,DIA,M,${cm * 10},`;
     const checksum = Buffer.from(body).reduce((sum, byte) => sum ^ byte);
     caliper.send(`$${body}*${checksum.toString(16).padStart(2, '0')}`);
+  },
+  offer(service: 'uart' | 'haglof') {
+    CALIPER.services = [service === 'uart' ? UART : HAGLOF];
   },
   setReachable(value) {
     reachable = value;

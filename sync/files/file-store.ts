@@ -2,8 +2,10 @@
 export interface FileStore {
   /** The SHA-256 of the bytes in hex, which is their key here and on the server. */
   digest(bytes: Uint8Array): Promise<string>;
-  /** Resolves once the file is whole on disk. */
+  /** Resolves once the file is whole on disk, where a power cut would leave it. */
   write(key: string, bytes: Uint8Array): Promise<void>;
+  /** The same for the file at an address that a picker gave. A phone does not load it. */
+  copyIn(key: string, uri: string): Promise<void>;
   has(key: string): Promise<boolean>;
   read(key: string): Promise<Uint8Array>;
   sizeOf(key: string): Promise<number>;

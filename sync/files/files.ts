@@ -21,8 +21,11 @@ export interface LocalFile {
   sent: number;
 }
 
+/** A file on its way in: its SHA-256, and its bytes or the address that a picker gave. */
+export type HashedFile = { key: string; size: number } & ({ bytes: Uint8Array } | { uri: string });
+
 /** A larger file waits for the smaller ones. */
-const LARGE_BYTES = 5 * MB;
+export const LARGE_BYTES = 5 * MB;
 
 /** How long a draft stays that no form holds. */
 const DRAFT_DAYS = 1;
@@ -39,11 +42,16 @@ export class Files {
 
   /** Takes a file into the app's own folder, and returns its key. It is uploaded once a saved record names that. */
   async add(bytes: Uint8Array): Promise<string> {
-    const problem = findSizeProblem(bytes.length);
-    if (problem) throw new RuleError([problem]);
     const key = await this.device.fileStore.digest(bytes);
-    await this.store(key, bytes, 'draft', this.device.clock.now()).catch(explainFailure);
+    await this.addHashed({ key, size: bytes.length, bytes });
     return key;
+  }
+
+  /** The same for a file whose key is known already. */
+  async addHashed(file: HashedFile): Promise<void> {
+    const problem = findSizeProblem(file.size);
+    if (problem) throw new RuleError([problem]);
+    await this.store(file, 'draft', this.device.clock.now()).catch(explainFailure);
   }
 
   async get(key: string): Promise<LocalFile | undefined> {
@@ -106,7 +114,7 @@ export class Files {
     try {
       const mayGoOn = (): boolean => asked.has(key) || device.mayMoveFiles();
       const bytes = await downloadInPieces(device, key, { signal, mayGoOn });
-      await this.store(key, bytes, 'stored', asked.has(key) ? clock.now() : 0);
+      await this.store({ key, size: bytes.length, bytes }, 'stored', asked.has(key) ? clock.now() : 0);
       await dropPieces(device, key);
       this.noteLacking(key, false);
     } catch (error) {
@@ -132,15 +140,16 @@ export class Files {
       .catch(() => undefined);
   }
 
-  private async store(key: string, bytes: Uint8Array, state: FileState, usedAt: number): Promise<void> {
+  private async store(file: HashedFile, state: FileState, usedAt: number): Promise<void> {
     const { database, fileStore } = this.device;
-    await fileStore.write(key, bytes);
+    const { key, size } = file;
+    await ('bytes' in file ? fileStore.write(key, file.bytes) : fileStore.copyIn(key, file.uri));
     await database.write(async (transaction) => {
       // A file that is picked again is a draft again, so that no sweep takes it before its record is saved.
       await transaction.run(
         `INSERT INTO files (key, size, state, used_at) VALUES (?, ?, ?, ?) ON CONFLICT DO UPDATE
          SET used_at = excluded.used_at, state = CASE state WHEN 'waiting' THEN state ELSE excluded.state END`,
-        [key, bytes.length, state, usedAt],
+        [key, size, state, usedAt],
       );
       transaction.touch('files');
     });

@@ -1,12 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
+import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { StorageSettings } from '@/components/documents/storage-settings';
+import { Button } from '@/components/ui/button';
 import { Choice, Toggle } from '@/components/ui/chips';
 import { Labelled } from '@/components/ui/input';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useText } from '@/hooks/use-text';
 import { LANGUAGES } from '@forestry/core/locales/phrase';
+import { PRIVACY_URL } from '@/lib/host/host';
+import { check } from '@/locales/check';
 import { session } from '@/locales/session';
 import { changeSettings, useSettings } from '@/stores/settings';
 
@@ -14,6 +19,7 @@ const LANGUAGE_NAMES = { en: 'English', de: 'Deutsch', fr: 'Français', it: 'Ita
 
 export function SettingsScreen(): ReactElement {
   const t = useText();
+  const navigation = useNavigation();
   const { language, filesOnWifiOnly, server } = useSettings();
   const languages = [
     { value: null, label: t(session.deviceLanguage) },
@@ -35,6 +41,10 @@ export function SettingsScreen(): ReactElement {
         onChange={(value) => changeSettings({ filesOnWifiOnly: value })}
       />
       <StorageSettings />
+      <Button icon="checklist" label={t(check.title)} onPress={() => navigation.navigate('Check')} />
+      {PRIVACY_URL ? (
+        <Button icon="privacy-tip" label={t(check.privacy)} onPress={() => PRIVACY_URL && openURL(PRIVACY_URL)} />
+      ) : null}
       <Labelled label={t(session.server)}>
         <Text>{server}</Text>
       </Labelled>

@@ -24,6 +24,14 @@ import { common } from '@forestry/core/locales/common';
 import { reports } from '@forestry/core/locales/reports';
 import { useEngine, useMe, useSession } from '@/stores/session';
 
+const photoKeysOf = (values: FieldValues): unknown[] => newPhotosOf(values).map(({ remoteKey }) => remoteKey);
+
+/** All that the PDF will say above the signature. */
+function statementOf(values: FieldValues): string {
+  const texts = [values.date, values.customer, values.contractor, values.findings].map((text) => text?.trim() ?? '');
+  return JSON.stringify([...texts, ...photoKeysOf(values)]);
+}
+
 export function AcceptanceFormScreen({ route }: StaticScreenProps<{ projectId: string }>): ReactElement {
   const t = useText();
   const project = useRecord('project', route.params.projectId);
@@ -57,7 +65,7 @@ function OpenForm({
   const engine = useEngine();
   const leave = useLeave();
   const handle = useFormHandle(draft.values, async (values) => {
-    const acceptance = parseAcceptance({ ...values, photoKeys: newPhotosOf(values).map(({ remoteKey }) => remoteKey) });
+    const acceptance = parseAcceptance({ ...values, photoKeys: photoKeysOf(values) });
     const pdf = await printReport(
       await acceptanceReport({ t, format }, engine.device.fileStore, project.name, acceptance),
     );
@@ -86,7 +94,12 @@ function OpenForm({
         <TextField name="contractor" label={t(reports.contractor)} onSubmitEditing={undefined} />
         <TextField name="findings" label={t(reports.findings)} multiline />
         <PhotosField ownerId={undefined} max={MAX_ACCEPTANCE_PHOTOS} />
-        <SignatureField name="signatureKey" label={t(reports.signature)} hint={t(reports.finalOnceSaved)} />
+        <SignatureField
+          name="signatureKey"
+          label={t(reports.signature)}
+          hint={t(reports.finalOnceSaved)}
+          statementOf={statementOf}
+        />
       </Screen>
     </Form>
   );

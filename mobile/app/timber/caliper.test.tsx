@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { awakeTags } from 'expo-keep-awake';
 import { PermissionsAndroid } from 'react-native';
 import { pairCaliper, setAutoNext } from '@/stores/caliper';
 import { openApp, PATIENT } from '@/testing/open-app';
@@ -21,6 +22,7 @@ beforeEach(async () => {
   jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
   caliper.setRadio('PoweredOn');
   caliper.setReachable(true);
+  caliper.offer('uart');
   setAutoNext(false);
   await pairCaliper(null);
 });
@@ -49,8 +51,10 @@ test('acceptance check 6: with the caliper paired and the stem form open, a read
   const { stored } = await pairedStemForm();
   await happens(() => caliper.send('$PHGF,DIA,M,320,*29'));
   expect(diameters()).toEqual(['32', '']);
+  expect(awakeTags.size).toBe(1);
   await tap('Save');
   await stored([{ diametersCm: [32], volumeM3: 0.36, source: 'caliper' }]);
+  await waitFor(() => expect(awakeTags.size).toBe(0), PATIENT);
   expect(caliper.scanning).toBe(false);
   expect(await AsyncStorage.getItem('caliper')).toContain('DPII 4711');
 });
@@ -100,4 +104,16 @@ test('denied Bluetooth is explained, and nothing is scanned', async () => {
   await sees(/may not use Bluetooth/);
   await sees('Open settings');
   expect(caliper.scanning).toBe(false);
+});
+
+test('a caliper with Haglöf’s own service is read, and its other lines are shown', async () => {
+  caliper.offer('haglof');
+  await (await openApp()).go('Caliper');
+  await sees(/No caliper model has been confirmed/);
+  await tap('DPII 4711');
+  await sees('Connected to DPII 4711');
+  await happens(() => caliper.measure(27.5));
+  await sees('27.5 cm');
+  await happens(() => caliper.send('\x02D 0275'));
+  await sees('<02>D 0275');
 });

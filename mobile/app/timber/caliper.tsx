@@ -7,8 +7,12 @@ import { Column } from '@/components/ui/layout';
 import { EmptyState } from '@/components/ui/notice';
 import { Row, SectionHeading } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import { attempt } from '@/hooks/use-action';
 import { useFormat, useText } from '@/hooks/use-text';
+import { HAS_BLUETOOTH } from '@/lib/caliper/caliper';
+import { shareFile } from '@/lib/files/share';
+import { useAwake } from '@/lib/host/keep-awake';
 import { caliper } from '@/locales/caliper';
 import { onReading, pairCaliper, seekCaliper, useCaliper } from '@/stores/caliper';
 
@@ -18,6 +22,7 @@ export function CaliperScreen(): ReactElement {
   const choosing = radio === 'on' && !paired;
   const { found, running, error, restart } = useCaliperScan(choosing);
   useEffect(() => seekCaliper(), []);
+  useAwake(!!paired);
   const hint = error ? caliper.scanFailed : running ? caliper.scanning : found.length === 0 && caliper.noneFound;
   const forget = (): Promise<void> => pairCaliper(null).then(restart);
   return (
@@ -37,6 +42,8 @@ export function CaliperScreen(): ReactElement {
       <Column padded gap="md">
         <CaliperState />
         {paired && <LastReading />}
+        {paired && <UnreadLines name={paired.name} />}
+        {HAS_BLUETOOTH && <Text variant="detail">{t(caliper.unconfirmed)}</Text>}
       </Column>
       {choosing && (
         <>
@@ -70,5 +77,23 @@ function LastReading(): ReactElement {
         value={diameterCm === undefined ? '–' : `${format.number(diameterCm)} cm`}
       />
     </Card>
+  );
+}
+
+/** What an unknown model sends, so that its owner can report it. */
+function UnreadLines({ name }: { name: string }): ReactElement | null {
+  const t = useText();
+  const lines = useCaliper(({ unread }) => unread).join('\n');
+  if (!lines) return null;
+  return (
+    <Column gap="sm">
+      <Text variant="strong">{t(caliper.unread)}</Text>
+      <Text variant="detail">{lines}</Text>
+      <Button
+        icon="share"
+        label={t(caliper.shareUnread)}
+        onPress={() => shareFile('caliper.txt', 'text/plain', [`${name}\n${lines}\n`])}
+      />
+    </Column>
   );
 }

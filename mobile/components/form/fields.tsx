@@ -4,7 +4,7 @@ import { Choice, Toggle, type Option } from '@/components/ui/chips';
 import { Input, Labelled, useBoxStyle, type InputProps } from '@/components/ui/input';
 import { Column, Inline } from '@/components/ui/layout';
 import { Select, type SelectProps } from '@/components/ui/select';
-import { useFormat, useText } from '@/hooks/use-text';
+import { useFormat, useLanguage, useText } from '@/hooks/use-text';
 import { DateInput } from '@/lib/input/date-input';
 import { common } from '@forestry/core/locales/common';
 import { input } from '@/locales/input';
@@ -82,6 +82,7 @@ export function DateField({
 }: FieldProps & { mode?: 'date' | 'time'; optional?: boolean }): ReactElement {
   const t = useText();
   const format = useFormat();
+  const language = useLanguage();
   const { value = null, onChange, error } = useField<string>(name);
   const [unreadable, setUnreadable] = useState(false);
   useUnreadable(name, unreadable ? t(mode === 'date' ? input.noSuchDate : input.noSuchTime) : undefined);
@@ -110,6 +111,7 @@ export function DateField({
             shown={shown}
             onChange={change}
             onUnreadable={() => setUnreadable(true)}
+            language={language}
             texts={texts}
             style={style}
           />

@@ -1,4 +1,5 @@
 import { timber } from '@forestry/core/locales/timber';
+import { isRough } from '@forestry/core/places/accuracy';
 import type { Point } from '@forestry/core/places/distance';
 import { formatLatLon, formatLv95 } from '@forestry/core/places/lv95';
 import { readPlace } from '@forestry/core/places/typed-place';
@@ -6,23 +7,25 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Input, Labelled } from '@/components/ui/input';
 import { Column } from '@/components/ui/layout';
-import { useText } from '@/hooks/use-text';
-import { locate } from '@/lib/map/location';
+import { useFormat, useText } from '@/hooks/use-text';
+import { locate, refine, type Position } from '@/lib/map/location';
 import { input } from '@/locales/input';
 import { useField, usePrefill, useSubmit, useUnreadable } from './form';
 
 type Search = 'automatic' | 'asked' | 'denied' | 'unavailable';
 
 /**
- * The form's `lat` and `lon`, typed in any notation or found by GPS.
+ * The form's `lat` and `lon`, typed in any notation or found by GPS, which also gives `accuracyM`.
  * With `automatic`, the position is looked for as the form opens. Saving never waits for it.
  */
 export function PlaceField({ automatic }: { automatic?: boolean }): ReactElement {
   const t = useText();
+  const format = useFormat();
   const submit = useSubmit();
   const prefill = usePrefill();
   const { attach, ...lat } = useField<number>('lat');
   const lon = useField<number>('lon');
+  const accuracy = useField<number>('accuracyM');
   const typed = useField<string>('typedPlace');
   const point = typeof lat.value === 'number' && typeof lon.value === 'number' && { lat: lat.value, lon: lon.value };
   const [search, setSearch] = useState<Search | undefined>(
@@ -32,38 +35,53 @@ export function PlaceField({ automatic }: { automatic?: boolean }): ReactElement
   const problem = typed.value?.trim() ? readPlace(typed.value).problem : undefined;
   useUnreadable('lat', problem && t(input[problem]));
 
-  function setPlace(text: string | null, place: Point | undefined): void {
-    setSearch(undefined);
+  function setPlace(text: string | null, place: Point | undefined, accuracyM: number | null): void {
     typed.onChange(text);
     lat.onChange(place?.lat ?? null);
     lon.onChange(place?.lon ?? null);
+    accuracy.onChange(accuracyM);
   }
-  const onFound = useEffectEvent((position: Awaited<ReturnType<typeof locate>>) => {
-    if (typeof position === 'string') return setSearch(position);
-    if (search === 'asked') return setPlace(null, position);
-    prefill('lat', position.lat);
-    prefill('lon', position.lon);
+  function type(text: string): void {
     setSearch(undefined);
+    setPlace(text, readPlace(text).point, null);
+  }
+  const onFix = useEffectEvent((position: Position) => {
+    if (search === 'asked') return setPlace(null, position, position.accuracyM);
+    for (const [name, value] of Object.entries(position)) prefill(name, value);
   });
   useEffect(() => {
-    let wanted = searching;
-    if (wanted) void locate().then((position) => wanted && onFound(position));
-    return () => void (wanted = false);
+    if (!searching) return;
+    const cancel = new AbortController();
+    const { signal } = cancel;
+    void locate().then(async (first) => {
+      if (signal.aborted) return;
+      if (typeof first === 'string') return setSearch(first);
+      onFix(first);
+      await refine(first, (better) => onFix(better), signal);
+      if (!signal.aborted) setSearch(undefined);
+    });
+    return () => cancel.abort();
   }, [searching]);
 
   const grid = point ? formatLv95(point) : undefined;
   const degrees = point ? formatLatLon(point) : '';
-  const understood = typed.value && grid ? `LV95 ${grid} · ${degrees}` : degrees;
-  const hint = search ? t(timber[searching ? 'locating' : search]) : understood || t(input.placeHint);
+  const within = point && accuracy.value ? `±${format.number(accuracy.value, 0)}\u00a0m` : '';
+  const understood = [typed.value && grid && `LV95 ${grid}`, degrees, within].filter(Boolean).join(' · ');
+  const isRoughFix = isRough(accuracy.value);
+  function hintOf(): string {
+    if (searching) return isRoughFix ? t(input.refining, { within }) : t(timber.locating);
+    if (search) return t(timber[search]);
+    return isRoughFix ? t(input.roughFix, { within }) : understood || t(input.placeHint);
+  }
   const error = lat.error ?? lon.error;
   return (
     <Column gap="sm">
-      <Labelled label={t(input.coordinates)} hint={hint} error={error}>
+      <Labelled label={t(input.coordinates)} hint={hintOf()} error={error}>
         <Input
           ref={attach}
           label={t(input.coordinates)}
           value={typed.value ?? grid ?? degrees}
-          onChangeText={(text) => setPlace(text, readPlace(text).point)}
+          onChangeText={type}
           onSubmitEditing={submit}
           invalid={!!error}
           autoCorrect={false}

@@ -1,11 +1,12 @@
 import { CameraView, useCameraPermissions, type CameraViewProps } from 'expo-camera';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { AppState, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { useText } from '@/hooks/use-text';
 import { openAppSettings } from '@/lib/host/app-settings';
+import { raiseResolution } from '@/lib/input/camera-resolution';
 import { common } from '@forestry/core/locales/common';
 import { photos } from '@forestry/core/locales/photos';
 
@@ -36,14 +37,23 @@ export function Camera({ denied, ...props }: CameraProps): ReactElement | null {
 const WARM_UP = { tries: 100, pauseMs: 50 };
 
 /** In a browser the camera calls itself ready before it has a picture, so an early tap waits for one. */
-async function takePicture(camera: CameraView, tries = WARM_UP.tries): Promise<string> {
+export async function takePicture(camera: CameraView, tries = WARM_UP.tries): Promise<string> {
   try {
-    return (await camera.takePictureAsync()).uri;
+    return (await camera.takePictureAsync({ imageType: 'jpg' })).uri;
   } catch (error) {
     if (tries === 0 || (error as { code?: string }).code !== 'ERR_CAMERA_NOT_READY') throw error;
     await new Promise((resolve) => setTimeout(resolve, WARM_UP.pauseMs));
     return takePicture(camera, tries - 1);
   }
+}
+
+const SENSOR_RATIO = 4 / 3;
+
+/** The largest preview with the sensor's shape that fits the room. iOS crops a photo to the shape of its preview. */
+function previewIn(room: { width: number; height: number }, isSideways: boolean): ViewStyle {
+  const ratio = isSideways ? SENSOR_RATIO : 1 / SENSOR_RATIO;
+  const width = Math.min(room.width, room.height * ratio);
+  return { width, height: width / ratio };
 }
 
 /** Takes photos until its owner stops rendering it. */
@@ -61,6 +71,9 @@ export function CameraSheet({
 }): ReactElement {
   const t = useText();
   const camera = useRef<CameraView>(null);
+  const frame = useRef<View>(null);
+  const window = useWindowDimensions();
+  const [room, setRoom] = useState({ width: 0, height: 0 });
   const [ready, setReady] = useState(false);
   const take = async (): Promise<void> => onPhoto(await takePicture(camera.current!));
   return (
@@ -77,9 +90,18 @@ export function CameraSheet({
         )
       }
     >
-      <Camera ref={camera} onCameraReady={() => setReady(true)} />
+      <View ref={frame} style={styles.frame} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+        <Camera
+          ref={camera}
+          style={previewIn(room, window.width > window.height)}
+          onCameraReady={() => void raiseResolution(frame.current).then(() => setReady(true))}
+        />
+      </View>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ picture: { flex: 1 } });
+const styles = StyleSheet.create({
+  picture: { flex: 1 },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,13 +1,15 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
+import { useWatch, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import type { FieldProps } from '@/components/form/fields';
-import { useField } from '@/components/form/form';
+import { useField, useUnreadable } from '@/components/form/form';
 import { Button } from '@/components/ui/button';
 import { Labelled } from '@/components/ui/input';
 import { Column } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { OUTLINE, RADIUS } from '@/constants/tokens';
 import { useFileUri } from '@/hooks/use-file-uri';
 import { useText } from '@/hooks/use-text';
@@ -15,24 +17,37 @@ import { themedStyles } from '@/hooks/use-theme';
 import { SignaturePad } from '@/lib/input/signature-pad';
 import { common } from '@forestry/core/locales/common';
 import { reports } from '@forestry/core/locales/reports';
+import { input } from '@/locales/input';
 import { useEngine } from '@/stores/session';
 
-/** Its value is the key of a PNG among the device's files. */
-export function SignatureField({ name, label, hint }: FieldProps): ReactElement {
+interface Props extends FieldProps {
+  /** What the signature vouches for, as text. Once that changes, the signature no longer counts. */
+  statementOf(values: FieldValues): string;
+}
+
+/** Its value is the key of a PNG among the device's files. The form's `signedStatement` keeps what was signed. */
+export function SignatureField({ name, label, hint, statementOf }: Props): ReactElement {
   const t = useText();
   const styles = useStyles();
   const engine = useEngine();
   const { value, onChange, error } = useField<string>(name);
+  const signed = useField<string>('signedStatement');
+  const statement = statementOf(useWatch());
+  const isOutdated = !!value && signed.value !== statement;
+  useUnreadable(name, isOutdated ? t(input.signatureOutdated) : undefined);
   const uri = useFileUri(value);
   const [signing, setSigning] = useState(false);
 
   async function keep(dataUrl: string): Promise<void> {
     onChange(await engine.files.add(fromBase64(dataUrl.split(',')[1]!)));
+    signed.onChange(statement);
     setSigning(false);
   }
   return (
-    <Labelled label={label} error={error} hint={hint}>
-      {uri ? <Image source={{ uri }} accessibilityLabel={label} contentFit="contain" style={styles.preview} /> : null}
+    <Labelled label={label} error={isOutdated ? t(input.signatureOutdated) : error} hint={hint}>
+      {uri && !isOutdated ? (
+        <Image source={{ uri }} accessibilityLabel={label} contentFit="contain" style={styles.preview} />
+      ) : null}
       <Button icon="draw" label={t(value ? reports.signAgain : reports.sign)} onPress={() => setSigning(true)} />
       {signing && <SignatureSheet label={label} onSigned={keep} onClose={() => setSigning(false)} />}
     </Labelled>
@@ -45,7 +60,7 @@ interface SheetProps {
   onClose(): void;
 }
 
-/** The pad is in the sheet's footer, where a stroke cannot be taken for scrolling. */
+/** The sheet does not scroll, so that no stroke is taken for scrolling. */
 function SignatureSheet({ label, onSigned, onClose }: SheetProps): ReactElement {
   const t = useText();
   const styles = useStyles();
@@ -53,24 +68,36 @@ function SignatureSheet({ label, onSigned, onClose }: SheetProps): ReactElement 
   return (
     <Sheet
       title={label}
-      layout="rows"
+      layout="fixed"
       onClose={onClose}
       footer={
-        <Column gap="sm">
-          <View style={styles.pad}>
-            <SignaturePad key={round} label={label} onDrawn={(dataUrl) => set({ round, drawn: dataUrl })} />
-          </View>
+        <>
           <Button kind="quiet" label={t(reports.startOver)} onPress={() => set({ round: round + 1 })} />
-          <Button kind="primary" icon="check" label={t(common.ok)} disabled={!drawn} onPress={() => onSigned(drawn!)} />
-        </Column>
+          <Button
+            kind="primary"
+            icon="check"
+            label={t(common.ok)}
+            disabled={!drawn}
+            onPress={() => drawn && onSigned(drawn)}
+          />
+        </>
       }
     >
-      {null}
+      <Column padded gap="xs" style={styles.shrinks}>
+        <View style={[styles.pad, styles.shrinks]}>
+          <SignaturePad key={round} label={label} onDrawn={(dataUrl) => set({ round, drawn: dataUrl })} />
+        </View>
+        <Text variant="detail">{t(input.signWithFinger)}</Text>
+      </Column>
     </Sheet>
   );
 }
 
 const useStyles = themedStyles((colors) => {
   const frame = { borderWidth: OUTLINE.thin, borderColor: colors.outline, borderRadius: RADIUS.control };
-  return { pad: { ...frame, height: 200 }, preview: { ...frame, height: 120, backgroundColor: 'white' } };
+  return {
+    shrinks: { flexShrink: 1 },
+    pad: { ...frame, height: 200 },
+    preview: { ...frame, height: 120, backgroundColor: 'white' },
+  };
 });

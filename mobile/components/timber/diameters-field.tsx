@@ -7,6 +7,7 @@ import { useField, useSubmit } from '@/components/form/form';
 import { filled, NumberListField, type Typed } from '@/components/form/number-fields';
 import { Button } from '@/components/ui/button';
 import { useFormat, useText } from '@/hooks/use-text';
+import { useAwake } from '@/lib/host/keep-awake';
 import { tapFeedback } from '@/lib/input/haptics';
 import { caliper } from '@/locales/caliper';
 import { timber } from '@forestry/core/locales/timber';
@@ -43,6 +44,8 @@ export function DiametersField({ autoNext }: { autoNext: boolean }): ReactElemen
     return onReading((reading) => void inTurn(() => take(reading)));
   }, [focused]);
   useEffect(() => (isPaired ? seekCaliper() : undefined), [isPaired]);
+  // A caliper's readings are no touches, so the screen would lock between two stems.
+  useAwake(focused && (isPaired || autoNext));
 
   return (
     <>

@@ -1,15 +1,18 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { CONTENT_COLUMN, OUTLINE, RADIUS, SIZE, SPACE, TEXT_SCALE } from '@/constants/tokens';
+import { useIsLow } from '@/hooks/use-is-low';
 import { useText } from '@/hooks/use-text';
 import { themedStyles } from '@/hooks/use-theme';
+import { useIsKeyboardOpen } from '@/lib/input/keyboard';
 import { common } from '@forestry/core/locales/common';
 import { useSession } from '@/stores/session';
 import { IconButton } from './button';
+import { FieldScroll } from './field-scroll';
 import { FittedText } from './fitted-text';
 import { Column, Inline } from './layout';
 import { EmptyState } from './notice';
@@ -49,6 +52,9 @@ export function Screen({
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
   const inPane = useIsPane();
   const leave = useLeave();
+  const isTyping = useIsKeyboardOpen();
+  // Held sideways, a phone has room above its keyboard for a field and the main action, and no more.
+  const isCramped = useIsLow() && isTyping;
   const ready = useSession((state) => state.phase === 'ready');
   // Before the app is ready, only the emergency card lies over another screen.
   const hasBack = !inTabs && !inPane && (ready || without === 'emergency') && navigation.canGoBack();
@@ -56,9 +62,14 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Column
         grow
-        style={{ paddingTop: top, paddingBottom: inTabs ? 0 : bottom, paddingLeft: left, paddingRight: right }}
+        style={{
+          paddingTop: top,
+          paddingBottom: inTabs || isTyping ? 0 : bottom,
+          paddingLeft: left,
+          paddingRight: right,
+        }}
       >
-        <Inline gap="xs" style={styles.header}>
+        <Inline gap="xs" style={[styles.header, isCramped && styles.hidden]}>
           {hasBack && <IconButton icon="arrow-back" label={t(common.back)} onPress={leave} />}
           <FittedText
             variant={typedTitle ? 'name' : 'title'}
@@ -83,17 +94,11 @@ export function Screen({
             </Tap>
           )}
         </Inline>
-        {ready && !inPane && !without && <SyncBanner />}
+        {ready && !inPane && !without && !isCramped && <SyncBanner />}
         {layout === 'fill' ? (
           <Column grow>{children}</Column>
         ) : (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, layout === 'padded' && styles.padded]}
-          >
-            {children}
-          </ScrollView>
+          <FieldScroll contentStyle={[styles.content, layout === 'padded' && styles.padded]}>{children}</FieldScroll>
         )}
         {footer && (
           <View style={styles.footer}>
@@ -132,6 +137,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.danger,
   },
+  hidden: { display: 'none' },
   pressed: { opacity: 0.7 },
   content: CONTENT_COLUMN,
   padded: { padding: SPACE.md, gap: SPACE.md },

@@ -1,14 +1,17 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Form, FormContext } from '@/components/form/form';
 import { ErrorBoundary } from '@/components/session/error-boundary';
 import { OUTLINE, RADIUS, SPACE } from '@/constants/tokens';
+import { useIsLow } from '@/hooks/use-is-low';
 import { useText } from '@/hooks/use-text';
 import { themedStyles, useIsWide } from '@/hooks/use-theme';
+import { useIsKeyboardOpen } from '@/lib/input/keyboard';
 import { common } from '@forestry/core/locales/common';
 import { IconButton } from './button';
+import { FieldScroll } from './field-scroll';
 import { FittedText } from './fitted-text';
 import { Column, Inline } from './layout';
 import { useHostedSheet } from './sheet-host';
@@ -19,8 +22,9 @@ interface Props {
   title: string;
   onClose(): void;
   children: ReactNode;
-  /** `padded` and `rows` scroll. `fill` takes the whole height, for a list or a picture of its own. */
-  layout?: 'padded' | 'rows' | 'fill';
+  /** `padded` and `rows` scroll. `fill` takes the whole height, for a list or a picture of its own. `fixed` does neither. */
+  layout?: 'padded' | 'rows' | 'fill' | 'fixed';
+  /** On a phone that is held sideways, it stands beside the content. */
   footer?: ReactNode;
 }
 
@@ -46,38 +50,43 @@ function Panel({ title, onClose, children, layout = 'padded', footer }: Props): 
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const wide = useIsWide();
+  const isLow = useIsLow();
+  const isTyping = useIsKeyboardOpen();
+  const isBeside = isLow && !!footer;
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, wide && styles.centred, { paddingLeft: left, paddingRight: right }]}
+    >
       <Tap aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <View
         style={[
           styles.sheet,
           layout === 'fill' && styles.fill,
-          { marginTop: top + SPACE.lg, paddingBottom: bottom, marginLeft: left, marginRight: right },
+          isBeside && styles.broad,
+          { marginTop: top + (isLow ? SPACE.xs : SPACE.lg), paddingBottom: isTyping ? 0 : bottom },
         ]}
       >
-        <Inline style={styles.header}>
+        <Inline style={[styles.header, isLow && isTyping && styles.hidden]}>
           <FittedText variant="title" role="heading" style={styles.fill}>
             {title}
           </FittedText>
           <IconButton icon="close" label={t(common.close)} onPress={onClose} />
         </Inline>
-        {layout === 'fill' ? (
-          <Column grow>{children}</Column>
-        ) : (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={layout === 'padded' && styles.padded}
-          >
-            {children}
-          </ScrollView>
-        )}
-        {footer && (
-          <Column padded gap="md">
-            {footer}
-          </Column>
-        )}
+        <View style={[styles.body, layout === 'fill' && styles.fill, isBeside && styles.beside]}>
+          <View style={[styles.body, (layout === 'fill' || isBeside) && styles.fill]}>
+            {layout === 'fill' || layout === 'fixed' ? (
+              children
+            ) : (
+              <FieldScroll contentStyle={layout === 'padded' && styles.padded}>{children}</FieldScroll>
+            )}
+          </View>
+          {footer && (
+            <Column padded gap="md" style={isBeside && styles.aside}>
+              {footer}
+            </Column>
+          )}
+        </View>
       </View>
     </KeyboardAvoidingView>
   );
@@ -95,7 +104,12 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.background,
   },
+  broad: { maxWidth: 840 },
   fill: { flex: 1 },
+  body: { flexShrink: 1, minWidth: 0 },
+  beside: { flexDirection: 'row' },
+  aside: { width: '36%', justifyContent: 'flex-end' },
+  hidden: { display: 'none' },
   header: {
     paddingLeft: SPACE.md,
     paddingVertical: SPACE.xs,

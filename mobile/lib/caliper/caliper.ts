@@ -2,9 +2,11 @@ import { fromBase64 } from '@exodus/bytes/base64.js';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager, State } from 'react-native-ble-plx';
 
-/** Nordic UART, over which the BLE calipers send their lines. */
-const UART_SERVICE = '6e400001-b5a3-f393-e0a9-e50e24dcca9e';
-const UART_NOTIFY = '6e400003-b5a3-f393-e0a9-e50e24dcca9e';
+/** Where a caliper may send its lines: Nordic UART, and Haglöf's own service. */
+const CHANNELS = [
+  { service: '6e400001-b5a3-f393-e0a9-e50e24dcca9e', notifies: '6e400003-b5a3-f393-e0a9-e50e24dcca9e' },
+  { service: '9e000000-f685-4ea5-b58a-85287cb04965', notifies: '9e010000-f685-4ea5-b58a-85287cb04965' },
+];
 const CONNECT_TIMEOUT_MS = 15_000;
 const ANDROID_12 = 31;
 
@@ -16,7 +18,8 @@ export interface CaliperDevice {
 }
 
 export interface LinkEvents {
-  onText(piece: string): void;
+  /** A device with both services may send on both, so each piece names its own. */
+  onText(piece: string, service: string): void;
   onLost(): void;
 }
 
@@ -55,7 +58,8 @@ export function scan(onFound: (device: CaliperDevice) => void, onError: (error: 
   bluetooth()
     .startDeviceScan(null, null, (error, device) => {
       if (!device) return error && onError(error);
-      const name = device.localName ?? device.name ?? (device.serviceUUIDs?.includes(UART_SERVICE) ? device.id : null);
+      const isCaliper = CHANNELS.some(({ service }) => device.serviceUUIDs?.includes(service));
+      const name = device.localName ?? device.name ?? (isCaliper ? device.id : null);
       if (name) onFound({ id: device.id, name });
     })
     .catch(onError);
@@ -67,23 +71,30 @@ export async function connect(id: string, { onText, onLost }: LinkEvents): Promi
   const manager = bluetooth();
   // The library rejects this if the connection has gone already, which is the wanted outcome.
   const disconnect = (): Promise<unknown> => manager.cancelDeviceConnection(id).catch(() => undefined);
+  let channels: typeof CHANNELS;
   try {
     await manager.connectToDevice(id, { timeout: CONNECT_TIMEOUT_MS });
     await manager.discoverAllServicesAndCharacteristicsForDevice(id);
     const services = await manager.servicesForDevice(id);
-    if (!services.some(({ uuid }) => uuid === UART_SERVICE)) return void (await disconnect());
+    channels = CHANNELS.filter(({ service }) => services.some(({ uuid }) => uuid === service));
+    if (channels.length === 0) return void (await disconnect());
   } catch (error) {
     await disconnect();
     throw error;
   }
 
   let open = true;
+  let listening = channels.length;
   const subscriptions = [
     manager.onDeviceDisconnected(id, lose),
-    manager.monitorCharacteristicForDevice(id, UART_SERVICE, UART_NOTIFY, (error, characteristic) => {
-      if (error) lose();
-      else if (open && characteristic?.value) onText(new TextDecoder().decode(fromBase64(characteristic.value)));
-    }),
+    ...channels.map(({ service, notifies }) =>
+      manager.monitorCharacteristicForDevice(id, service, notifies, (error, characteristic) => {
+        if (error) listening--;
+        if (listening === 0) lose();
+        else if (open && characteristic?.value)
+          onText(new TextDecoder().decode(fromBase64(characteristic.value)), service);
+      }),
+    ),
   ];
   async function hangUp(): Promise<void> {
     open = false;

@@ -1,4 +1,7 @@
-import { openFileStore } from './file-store';
+import { File, Paths } from 'expo-file-system';
+import { sha256 } from './digest';
+import { disk } from './disk';
+import { inspectUri, openFileStore } from './file-store';
 
 test('a file is read in pieces, of which the last is short', async () => {
   const store = openFileStore('pieces');
@@ -14,4 +17,34 @@ test('a file of several steps comes back whole', async () => {
   for (let at = 0; at < bytes.length; at += 1000) bytes[at] = (at / 1000) % 251;
   await store.write('plan', bytes);
   expect(Buffer.compare(Buffer.from(await store.read('plan')), Buffer.from(bytes))).toBe(0);
+});
+
+test('the bytes are flushed before the file has its name, and its name before the write resolves', async () => {
+  const store = openFileStore('flushed');
+  const flushes = [];
+  const note = async (uri) => void flushes.push([uri.split('/').filter(Boolean).at(-1), await store.has('photo')]);
+  disk.flush.mockImplementationOnce(note).mockImplementationOnce(note);
+  await store.write('photo', Uint8Array.of(1));
+  expect(flushes).toEqual([
+    ['photo.partial', false],
+    ['flushed', true],
+  ]);
+});
+
+test('a file that cannot be flushed is refused, and leaves nothing', async () => {
+  const store = openFileStore('full');
+  disk.flush.mockRejectedValueOnce(new Error('ENOSPC'));
+  await expect(store.write('photo', Uint8Array.of(1))).rejects.toThrow('ENOSPC');
+  expect([await store.has('photo'), await store.has('photo.partial')]).toEqual([false, false]);
+});
+
+test('a picked file is hashed and copied with only its head loaded', async () => {
+  const bytes = Uint8Array.of(1, 2, 3, 4, 5);
+  const picked = new File(Paths.cache, 'plan.pdf');
+  picked.write(bytes);
+  const { key, size, head } = await inspectUri(picked.uri, 2);
+  expect([key, size, [...head]]).toEqual([await sha256(bytes), 5, [1, 2]]);
+  const store = openFileStore('picked');
+  await store.copyIn(key, picked.uri);
+  expect([...(await store.read(key))]).toEqual([...bytes]);
 });

@@ -1,6 +1,8 @@
 import type { FileStore } from '@forestry/sync/files/file-store';
 import { Directory, File, Paths } from 'expo-file-system';
+import pLimit from 'p-limit';
 import { sha256 } from './digest';
+import { disk } from './disk';
 import { readBytes, writeBytes } from './file-bytes';
 
 export interface AppFileStore extends FileStore {
@@ -14,13 +16,27 @@ export function openFileStore(name: string): AppFileStore {
   const folder = new Directory(Paths.document, name);
   folder.create({ idempotent: true });
   const fileOf = (key: string): File => new File(folder, key);
+  // Two writes of one file would share its partial copy.
+  const inTurn = pLimit(1);
+
+  /** The bytes reach the disk before the name, and the name before the record that will refer to it. */
+  async function place(key: string, fill: (partial: File) => void | Promise<void>): Promise<void> {
+    const partial = fileOf(`${key}.partial`);
+    try {
+      await fill(partial);
+      await disk.flush(partial.uri);
+    } catch (error) {
+      if (partial.exists) partial.delete();
+      throw error;
+    }
+    partial.moveSync(fileOf(key), { overwrite: true });
+    await disk.flush(folder.uri);
+  }
+
   return {
     digest: sha256,
-    async write(key, bytes) {
-      const partial = fileOf(`${key}.partial`);
-      writeBytes(partial, [bytes]);
-      partial.moveSync(fileOf(key), { overwrite: true });
-    },
+    write: (key, bytes) => inTurn(() => place(key, (partial) => writeBytes(partial, [bytes]))),
+    copyIn: (key, uri) => inTurn(() => place(key, (partial) => new File(uri).copy(partial, { overwrite: true }))),
     has: async (key) => fileOf(key).exists,
     read: async (key) => readBytes(fileOf(key)),
     sizeOf: async (key) => fileOf(key).size,
@@ -37,3 +53,16 @@ export function openFileStore(name: string): AppFileStore {
 
 /** The bytes at an address that a picker or the camera gave. */
 export const readUri = async (uri: string): Promise<Uint8Array> => readBytes(new File(uri));
+
+export interface Inspection {
+  key: string;
+  size: number;
+  /** The first bytes, which tell its type. */
+  head: Uint8Array;
+}
+
+/** What the app must know of the file at such an address. A phone loads only its first `headBytes`. */
+export async function inspectUri(uri: string, headBytes: number): Promise<Inspection> {
+  const file = new File(uri);
+  return { key: await disk.sha256(file.uri), size: file.size, head: readBytes(file, 0, headBytes) };
+}

@@ -1,4 +1,4 @@
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { clear, createStore, del, get, promisifyRequest } from 'idb-keyval';
 import { sha256 } from './digest';
 import type * as Phone from './file-store';
 
@@ -9,10 +9,18 @@ export const openFileStore: typeof Phone.openFileStore = (name) => {
     if (!blob) throw new Error('The file is not on this device');
     return blob;
   };
+  // With this type, a browser never shows the bytes as a page.
+  const write = (key: string, bytes: Uint8Array): Promise<void> =>
+    store('readwrite', ({ transaction: { db }, name: table }) => {
+      // By default a browser calls a transaction complete before it has reached the disk.
+      const transaction = db.transaction(table, 'readwrite', { durability: 'strict' });
+      transaction.objectStore(table).put(new Blob([bytes as BlobPart], { type: 'application/octet-stream' }), key);
+      return promisifyRequest<void>(transaction);
+    });
   return {
     digest: sha256,
-    // With this type, a browser never shows the bytes as a page.
-    write: (key, bytes) => set(key, new Blob([bytes as BlobPart], { type: 'application/octet-stream' }), store),
+    write,
+    copyIn: async (key, uri) => write(key, await readUri(uri)),
     has: async (key) => (await get(key, store)) !== undefined,
     read: async (key) => new Uint8Array(await (await blobOf(key)).arrayBuffer()),
     sizeOf: async (key) => (await blobOf(key)).size,
@@ -29,3 +37,9 @@ export const openFileStore: typeof Phone.openFileStore = (name) => {
 };
 
 export const readUri: typeof Phone.readUri = async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer());
+
+/** A browser hashes only whole files, but reads and hashes them off the page's thread. */
+export const inspectUri: typeof Phone.inspectUri = async (uri, headBytes) => {
+  const bytes = await readUri(uri);
+  return { key: await sha256(bytes), size: bytes.length, head: bytes.slice(0, headBytes) };
+};

@@ -6,6 +6,8 @@ const HANDOVER_MS = 400;
 
 export const DEFAULT_SERVER: typeof Phone.DEFAULT_SERVER = process.env.EXPO_PUBLIC_SERVER_URL ?? location.origin;
 
+export const PRIVACY_URL: typeof Phone.PRIVACY_URL = process.env.EXPO_PUBLIC_PRIVACY_URL;
+
 export const reloadApp: typeof Phone.reloadApp = () => location.reload();
 
 /** Their names change with each build. */

@@ -28,16 +28,25 @@ export function Layer({ onClose, covered, children }: LayerProps): ReactElement 
     return () => listener.remove();
   }, []);
   return (
-    <View aria-modal={!covered} aria-hidden={covered} style={StyleSheet.absoluteFill}>
+    <View
+      accessibilityViewIsModal={!covered}
+      onAccessibilityEscape={onClose}
+      aria-hidden={covered}
+      collapsable={false}
+      style={StyleSheet.absoluteFill}
+    >
       {children}
     </View>
   );
 }
 
-/** What lies under the layers, where a screen reader may not go. */
+/**
+ * What lies under the layers, where a screen reader may not go. React Native would leave this view out until it is
+ * hidden, and so move every screen to a new native parent each time that a sheet opens or closes.
+ */
 export function UnderLayers({ covered, children }: CoveredProps): ReactElement {
   return (
-    <View aria-hidden={covered} style={styles.fill}>
+    <View aria-hidden={covered} collapsable={false} style={styles.fill}>
       {children}
     </View>
   );

@@ -14,15 +14,28 @@ export interface DateInputProps {
   label: string;
   /** The value as the user's locale writes it. */
   shown: string;
+  /** The app's, such as `de`. Android's picker follows the system's alone. */
+  language: string;
   texts: { confirm: string; cancel: string };
   /** Its font size already follows the system's. */
   style: TextStyle;
 }
 
+/** Without this, the library's `Modal` turns an iPhone's screen upright. */
+const ANY_WAY_UP = { supportedOrientations: ['portrait', 'portrait-upside-down', 'landscape'] };
 const PRESSED = { opacity: 0.6 };
 
 /** The platform's own picker. */
-export function DateInput({ mode, value, onChange, label, shown, texts, style }: DateInputProps): ReactElement {
+export function DateInput({
+  mode,
+  value,
+  onChange,
+  label,
+  shown,
+  language,
+  texts,
+  style,
+}: DateInputProps): ReactElement {
   // The picker's own default is the moment at which the app started, which may be days ago.
   const [openAt, open] = useState<Date>();
   function onPress(): void {
@@ -43,6 +56,9 @@ export function DateInput({ mode, value, onChange, label, shown, texts, style }:
         mode={mode}
         date={openAt}
         is24Hour
+        // iOS takes the 24-hour clock from the locale, and every Swiss one has it.
+        locale={`${language}-CH`}
+        modalPropsIOS={ANY_WAY_UP}
         confirmTextIOS={texts.confirm}
         cancelTextIOS={texts.cancel}
         onCancel={() => open(undefined)}

@@ -1,4 +1,5 @@
 import { useRef, type PointerEvent, type ReactElement } from 'react';
+import { isSignature } from './ink';
 import type { SignaturePadProps } from './signature-pad';
 
 const PIXELS_PER_POINT = 2;
@@ -7,9 +8,11 @@ const STYLE = { width: '100%', height: '100%', background: 'white', touchAction:
 
 export function SignaturePad({ label, onDrawn }: SignaturePadProps): ReactElement {
   const sized = useRef(false);
+  const strokes = useRef<{ x: number; y: number }[][]>([]);
 
   function trace({ currentTarget: canvas, clientX, clientY, pointerId }: PointerEvent<HTMLCanvasElement>): void {
     if (!canvas.hasPointerCapture(pointerId)) return;
+    strokes.current.at(-1)?.push({ x: clientX, y: clientY });
     const { left, top, width, height } = canvas.getBoundingClientRect();
     const [x, y] = [((clientX - left) / width) * canvas.width, ((clientY - top) / height) * canvas.height];
     const context = canvas.getContext('2d')!;
@@ -29,9 +32,14 @@ export function SignaturePad({ label, onDrawn }: SignaturePadProps): ReactElemen
       Object.assign(context, PEN, { fillStyle: 'white' }).fillRect(0, 0, canvas.width, canvas.height);
       sized.current = true;
     }
+    strokes.current.push([]);
     canvas.setPointerCapture(event.pointerId);
     context.beginPath();
     trace(event);
+  }
+
+  function end({ currentTarget: canvas }: PointerEvent<HTMLCanvasElement>): void {
+    if (isSignature(strokes.current)) onDrawn(canvas.toDataURL('image/png'));
   }
 
   return (
@@ -41,7 +49,7 @@ export function SignaturePad({ label, onDrawn }: SignaturePadProps): ReactElemen
       style={STYLE}
       onPointerDown={begin}
       onPointerMove={trace}
-      onLostPointerCapture={({ currentTarget }) => onDrawn(currentTarget.toDataURL('image/png'))}
+      onLostPointerCapture={end}
     />
   );
 }

@@ -32,7 +32,7 @@ export interface Reminders {
   onOpen(open: (taskId: string | undefined) => void): () => void;
 }
 
-const CHANNEL = 'tasks';
+export const CHANNEL = 'tasks';
 const PREFIX = `${CHANNEL} `;
 /** Unless the user allows exact alarms, Android may ring this much later. */
 const LATEST_MS = HOUR_MS;

@@ -1,7 +1,7 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
-const TASK = 'sync';
+export const TASK = 'sync';
 const INTERVAL_MINUTES = 15;
 
 /** Must run as the bundle loads, since the system starts the task with no screen. */
