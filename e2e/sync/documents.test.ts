@@ -113,7 +113,7 @@ test('the words of a search may be in the title, the notes and the current file'
   expect(await list(phone, { search: 'liefer MUELLER montag' })).toMatchObject([
     { id: note.id, findings: { state: 'read' } },
   ]);
-  for (const search of ['[b]', '+41 34 555 01 01', 'CH5604835012345678009', '2480.50'])
+  for (const search of ['"fichte"', 'Müller.', '+41 34 555 01 01', 'CH5604835012345678009', '2480.50'])
     expect(await titles(phone, { search })).toEqual(['Lieferschein']);
   for (const search of ['fichte buche', 'f*e', 'f?chte', '[f]ichte', 'x'.repeat(60_000)])
     expect(await titles(phone, { search })).toEqual([]);
