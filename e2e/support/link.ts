@@ -23,6 +23,8 @@ export function linkTo(getApp) {
       }
       const request = { method: config.method.toUpperCase(), path: config.url, payload, config };
       if (headers['content-encoding'] === 'gzip') request.payload = gunzipSync(payload).toString();
+      // As React Native does on Android.
+      delete headers['content-encoding'];
       const deliver = async (part) => {
         await setImmediate();
         const reply = await getApp().inject({

@@ -10,7 +10,7 @@ import { passwordRoutes, signInRoutes } from './auth-routes';
 import { sendConnectionError, sendError } from './errors';
 import { healthRoute } from './health-route';
 import { mediaRoutes } from './media-routes';
-import { COMPRESSION } from './packing';
+import { COMPRESSION, restoreEncoding } from './packing';
 import { sessionOf } from './request';
 import { resumableRoutes } from './resumable-routes';
 import { syncRoutes } from './sync-routes';
@@ -86,6 +86,7 @@ export async function buildApp(
     });
     passwordRoutes(signedIn, storage);
     await signedIn.register(async (scope) => {
+      scope.addHook('onRequest', restoreEncoding);
       await scope.register(compress, COMPRESSION);
       syncRoutes(scope, storage);
     });

@@ -13,6 +13,11 @@ export const COMPRESSION: FastifyCompressOptions = {
   zlibOptions: { chunkSize: 256 * 1024, level: 1 },
 };
 
+/** The app says how it has packed a body in a second header too, since Android drops the standard one. */
+export async function restoreEncoding({ headers }: FastifyRequest): Promise<void> {
+  if (headers['body-encoding'] === 'gzip') headers['content-encoding'] = 'gzip';
+}
+
 const TIGHT_FROM = 1024;
 const TIGHT_UP_TO = 512 * 1024;
 const TIGHT = { params: { [constants.BROTLI_PARAM_QUALITY]: 5, [constants.BROTLI_PARAM_LGWIN]: 19 } };

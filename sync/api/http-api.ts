@@ -93,7 +93,8 @@ export class HttpApi implements Api {
   push({ items, ...envelope }: PushRequest, transfer?: Transfer): Promise<OutboxReply> {
     const data = (this.prepared.get(items) ?? new OutboxBody(items)).finish(envelope);
     this.prepared.delete(items);
-    const headers = { 'content-type': 'application/json', 'content-encoding': 'gzip' };
+    // On Android, React Native removes `Content-Encoding` from a request whose body is bytes.
+    const headers = { 'content-type': 'application/json', 'content-encoding': 'gzip', 'body-encoding': 'gzip' };
     const patience = { quietMs: drainMsOf(data.byteLength) };
     return this.call(
       { url: '/outbox', method: 'POST', data, headers },

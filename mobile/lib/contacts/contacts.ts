@@ -10,14 +10,16 @@ const FIELDS = [
   ContactField.PHONES,
   ContactField.EMAILS,
   ContactField.ADDRESSES,
+  ContactField.FAMILY_NAME,
 ] as const;
 
 async function read(): Promise<AddressValues[] | 'denied'> {
   if (!(await requestPermissionsAsync()).granted) return 'denied';
   const contacts = await Contact.getAllDetails(FIELDS, { sortOrder: ContactsSortOrder.UserDefault });
   const labelOf = ({ label }: { label?: string }): string => labelFrom(label ?? '');
-  return contacts.map(({ fullName, company, jobTitle, phones, emails, addresses }) => ({
+  return contacts.map(({ fullName, familyName, company, jobTitle, phones, emails, addresses }) => ({
     name: fullName ?? '',
+    familyName: familyName || undefined,
     organisation: company,
     role: jobTitle,
     morePhones: phones?.map((phone) => ({ label: labelOf(phone), value: phone.number ?? '' })),
