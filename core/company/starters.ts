@@ -25,6 +25,13 @@ const COST_CENTRES = [
   ['400', 'Work for others (example)', 90],
   ['900', 'Administration (example)', 60],
 ] as const;
+const RESOURCES = [
+  ['Chainsaw (example)', 'machine', 'h', 18],
+  ['Forestry tractor (example)', 'machine', 'h', 95],
+  ['Tree guard (example)', 'material', 'piece', 4.5],
+  ['Meal (example)', 'expense', 'piece', 16],
+  ['Own car (example)', 'expense', 'km', 0.7],
+] as const;
 const EMERGENCY_NUMBERS = [
   ['Ambulance', '144'],
   ['Air rescue', '1414'],
@@ -38,6 +45,8 @@ export type StarterName =
   | (typeof SPECIES)[number]
   | (typeof ASSORTMENTS)[number]
   | (typeof COST_CENTRES)[number][1]
+  | (typeof RESOURCES)[number][0]
+  | 'piece'
   | (typeof EMERGENCY_NUMBERS)[number][0];
 
 export type Starter = [entity: EntityName, values: Record<string, unknown>];
@@ -57,6 +66,7 @@ export function starterRecords(canton?: Canton): Starter[] {
     ...SPECIES.map((name, position): Starter => ['species', { name, position }]),
     ...ASSORTMENTS.map((name, position): Starter => ['assortment', { name, position }]),
     ...COST_CENTRES.map(([code, name, rate]): Starter => ['costCentre', { code, name, rate, active: true }]),
+    ...RESOURCES.map(([name, kind, unit, rate]): Starter => ['resource', { name, kind, unit, rate, active: true }]),
     ...starterEmergencyNumbers(canton).map((values): Starter => ['emergencyNumber', values]),
   ];
 }

@@ -50,6 +50,27 @@ const starters = phrases<StarterName>({
     'Administration (exemple)',
     'Amministrazione (esempio)',
   ],
+  'Chainsaw (example)': ['Chainsaw (example)', 'Motorsäge (Beispiel)', 'Tronçonneuse (exemple)', 'Motosega (esempio)'],
+  'Forestry tractor (example)': [
+    'Forestry tractor (example)',
+    'Forsttraktor (Beispiel)',
+    'Tracteur forestier (exemple)',
+    'Trattore forestale (esempio)',
+  ],
+  'Tree guard (example)': [
+    'Tree guard (example)',
+    'Einzelschutz (Beispiel)',
+    'Protection de plant (exemple)',
+    'Protezione per piantine (esempio)',
+  ],
+  'Meal (example)': ['Meal (example)', 'Mahlzeit (Beispiel)', 'Repas (exemple)', 'Pasto (esempio)'],
+  'Own car (example)': [
+    'Own car (example)',
+    'Privatauto (Beispiel)',
+    'Voiture privée (exemple)',
+    'Auto privata (esempio)',
+  ],
+  piece: ['piece', 'Stück', 'pièce', 'pezzo'],
   Ambulance: ['Ambulance', 'Sanität', 'Ambulance', 'Ambulanza'],
   'Air rescue': ['Air rescue', 'Flugrettung', 'Sauvetage aérien', 'Soccorso aereo'],
   'European emergency number': [

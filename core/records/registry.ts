@@ -11,6 +11,7 @@ import { projectEntities } from '../projects/entities';
 import { taskEntities } from '../tasks/entities';
 import { timberEntities } from '../timber/entities';
 import { timeEntities } from '../time/entities';
+import { usageEntities } from '../usage/entities';
 import type { Entity, Reference } from './entity';
 import type { EntityName } from './types';
 
@@ -23,6 +24,7 @@ export const ENTITIES: readonly Entity[] = [
   ...emergencyEntities,
   projectContact,
   ...timeEntities,
+  ...usageEntities,
   ...timberEntities,
   ...taskEntities,
   ...documentEntities,

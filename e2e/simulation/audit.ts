@@ -136,7 +136,7 @@ async function checkDevice(device, outbox, rows) {
   const held = visible((await heldBy(device)).map(({ entity, record }) => [keyOf(entity, record.id), record]));
   for (const [key, record] of Object.entries(held)) {
     const secret =
-      record.managersOnly || (/^(timeEntry|absence|month|refusedWork):/.test(key) && record.userId !== actor.id);
+      record.managersOnly || (/^(timeEntry|usage|absence|month|refusedWork):/.test(key) && record.userId !== actor.id);
     assert(!secret || actor.role === 'manager', `a worker holds ${key}, which they may not read`);
   }
   const due = rows.map((row) => [

@@ -9,13 +9,13 @@ import { checkLength, costOf, findOverlap } from '@forestry/core/time/span';
 
 // What must hold for the server's rows, worked out without its own rules where that can be done.
 
-/** For each submitted or approved month, by its id and version: its entries and absences. */
+/** For each submitted or approved month, by its id and version: its entries, bookings and absences. */
 export function lockedMonths(rows) {
   const live = rows.filter(({ deleted }) => !deleted);
   const isIn = ({ entity, record }, month) =>
     entity === 'absence'
       ? record.userId === month.userId && monthsOf(record.from, record.to).includes(month.yearMonth)
-      : entity === 'timeEntry' && record.monthId === month.id;
+      : ['timeEntry', 'usage'].includes(entity) && record.monthId === month.id;
   const locked = live.filter(
     ({ entity, record }) => entity === 'month' && ['submitted', 'approved'].includes(record.state),
   );
@@ -49,7 +49,9 @@ export function checkRules({ storage, firm }, rows, { hasGoneBack, mayLack }) {
     assert.equal(checkLength(entry) ?? findOverlap(entry, own), undefined, `${entry.id} breaks a time rule`);
     assert(own.filter(({ end, overrun }) => !end && !overrun).length <= 1, 'two timers run');
   }
-  for (const { projectId, cost } of all('projectTotal')) {
+  for (const { projectId, cost, usageCost = 0 } of all('projectTotal')) {
+    const usages = all('usage').filter((usage) => usage.projectId === projectId);
+    assert.equal(usageCost, sumHundredths(usages.map((usage) => usage.cost)), 'a total is off');
     assert.equal(
       cost,
       sumHundredths(entries.filter((entry) => entry.projectId === projectId).map(costOf)),

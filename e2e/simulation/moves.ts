@@ -7,12 +7,13 @@ import { projects } from './subjects/projects';
 import { tasks } from './subjects/tasks';
 import { timber } from './subjects/timber';
 import { time } from './subjects/time';
+import { usage } from './subjects/usage';
 
 /**
  * For each record type that people write: `make` gives a new record's fields, `edits` are changes, and `acts` are
  * whole actions. Text from `word()` is unique, and the audit follows it.
  */
-export const SUBJECTS = { ...projects, ...time, ...timber, ...addresses, ...tasks, ...documents };
+export const SUBJECTS = { ...projects, ...time, ...usage, ...timber, ...addresses, ...tasks, ...documents };
 
 const unplayed = ENTITIES.filter(({ name, computed, notice }) => !computed && !notice && !SUBJECTS[name]);
 if (unplayed.length > 0) throw new Error(`The simulation lacks ${unplayed.map(({ name }) => name).join(', ')}`);

@@ -32,6 +32,7 @@ import { Tabs } from './tabs';
 import { taskRoutes } from './tasks/routes';
 import { timberRoutes } from './timber/routes';
 import { timeRoutes } from './time/routes';
+import { usageRoutes } from './usage/routes';
 
 const useIsReady = (): boolean => useSession(({ phase }) => phase === 'ready');
 const useIsNotReady = (): boolean => !useIsReady();
@@ -65,6 +66,7 @@ const RootStack = createNativeStackNavigator({
         Settings: SettingsScreen,
         Check: CheckScreen,
         ...timeRoutes,
+        ...usageRoutes,
         ...peopleRoutes,
         ...timberRoutes,
         ...projectRoutes,

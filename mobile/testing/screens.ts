@@ -32,6 +32,9 @@ export function screensWith(idOf: (entity: string, index?: number) => string) {
     Person: of('user'),
     PersonForm: of('user'),
     OpeningBalanceForm: { userId: idOf('user') },
+    UsageForm: undefined,
+    Resources: undefined,
+    ResourceForm: of('resource'),
     CostCentreForm: of('costCentre'),
     QrCode: of('qrCode'),
   };

@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@forestry/core/calendar/zone';
+import { usage } from '@forestry/core/locales/usage';
 import { sumHundredths } from '@forestry/core/numbers/decimal';
 import type { Project } from '@forestry/core/projects/project';
 import { readProjectWork } from '@forestry/sync/projects/work';
@@ -30,7 +31,8 @@ export function ProjectSummary({ project }: { project: Project }): ReactElement 
     },
     piece: { value: project.pieceCount ?? 0, show: (n: number) => t(projects.pieces, { n, count: format.number(n) }) },
   }[project.outputUnit ?? 'm3'];
-  const excess = work && typeof budget === 'number' ? sumHundredths([work.cost, -budget]) : 0;
+  const cost = work && sumHundredths([work.cost, work.usageCost ?? 0]);
+  const excess = cost && typeof budget === 'number' ? sumHundredths([cost, -budget]) : 0;
   return (
     <Card>
       {project.status === 'closed' && <Badge icon="lock" label={t(projects.closed)} />}
@@ -38,8 +40,11 @@ export function ProjectSummary({ project }: { project: Project }): ReactElement 
       {period ? <Fact label={t(projects.period)} value={period} /> : null}
       <Columns min={130}>
         <Against label={t(projects.output)} limit={project.outputTarget} {...output} />
-        <Against label={t(projects.cost)} limit={budget} value={work?.cost} show={(francs) => format.money(francs)} />
+        <Against label={t(projects.cost)} limit={budget} value={cost} show={(francs) => format.money(francs)} />
       </Columns>
+      {work?.usageCost ? (
+        <Text variant="detail">{t(usage.ofWhich, { amount: format.money(work.usageCost) })}</Text>
+      ) : null}
       {excess > 0 && (
         <Badge tone="warning" icon="warning" label={t(projects.overBudget, { amount: format.money(excess) })} />
       )}

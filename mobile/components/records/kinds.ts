@@ -7,6 +7,7 @@ import { projectKinds } from '@/components/projects/kinds';
 import { taskKinds } from '@/components/tasks/kinds';
 import { timberKinds } from '@/components/timber/kinds';
 import { timeKinds } from '@/components/time/kinds';
+import { usageKinds } from '@/components/usage/kinds';
 import { photos } from '@forestry/core/locales/photos';
 import type { Kind, Kinds } from './kind';
 import type { Wording } from '@forestry/core/locales/wording';
@@ -18,6 +19,7 @@ type Unseen = 'company' | 'conflict' | 'documentText' | 'projectTotal' | 'refuse
 const KINDS: Required<Pick<Kinds, Exclude<EntityName, Unseen>>> = {
   ...peopleKinds,
   ...timeKinds,
+  ...usageKinds,
   ...timberKinds,
   ...projectKinds,
   ...emergencyKinds,

@@ -10,8 +10,8 @@ import { MonthNotice } from './month-state';
 
 interface Props {
   title: string;
-  entity: 'timeEntry' | 'absence';
-  record: Local<'timeEntry'> | Local<'absence'>;
+  entity: 'timeEntry' | 'absence' | 'usage';
+  record: Local<'timeEntry'> | Local<'absence'> | Local<'usage'>;
   month: Month;
   children?: ReactNode;
 }

@@ -5,6 +5,7 @@ import { useLive } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { months } from '@forestry/core/locales/time-months';
 import { office } from '@forestry/core/locales/time-office';
+import { usage } from '@forestry/core/locales/usage';
 import { useIsManager, useMe } from '@/stores/session';
 import { PasswordSheet } from '@/components/people/password-sheet';
 
@@ -36,6 +37,7 @@ function ManagerRows(): ReactElement {
       />
       <Row icon="groups" title={t(office.people)} onPress={() => navigation.navigate('People')} />
       <Row icon="account-balance" title={t(office.costCentres)} onPress={() => navigation.navigate('CostCentres')} />
+      <Row icon="agriculture" title={t(usage.title)} onPress={() => navigation.navigate('Resources')} />
       <Row icon="qr-code" title={t(office.qrCodes)} onPress={() => navigation.navigate('QrCodes')} />
       <Row icon="event" title={t(office.publicHolidays)} onPress={() => navigation.navigate('PublicHolidays')} />
     </>

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { roundedProduct } from '../numbers/decimal';
+import { projectTotalId } from '../projects/project-total';
+import { defineEntity, uses, type Change, type RuleContext, type Share } from '../records/entity';
+import { date, id, text } from '../records/fields';
+import type { RecordWith } from '../records/types';
+import { monthIdOf } from '../time/month';
+import { unitRateOn } from './resource';
+
+const fields = {
+  userId: id.nullish(),
+  projectId: id,
+  resourceId: id,
+  date,
+  /** In the resource's unit. */
+  quantity: z.number().positive().max(100_000),
+  note: text.nullish(),
+};
+
+type Derived = {
+  userId: string;
+  monthId: string;
+  /** The resource's rate on that day, as it was at the time of booking. */
+  rate: number;
+  cost: number;
+  /** Who last changed the booking, if that was not its owner. */
+  recordedBy?: string;
+};
+
+/** So much of a machine, a material or an expense on one day. It is no working time, and overlaps nothing. */
+export type Usage = RecordWith<typeof fields, Derived>;
+declare module '../records/types' {
+  interface Records {
+    usage: Usage;
+  }
+}
+
+const monthOf = ({ date }: Pick<Usage, 'date'>): string => date.slice(0, 7);
+
+function fillInCost({ before, after }: Change<Usage>, context: RuleContext): void {
+  const moved = before && (before.resourceId !== after.resourceId || before.date !== after.date);
+  if (moved || after.rate === undefined) {
+    const resource = context.get('resource', after.resourceId);
+    after.rate = resource ? unitRateOn(resource, after.date) : 0;
+  }
+  after.cost = roundedProduct([after.quantity, after.rate]);
+}
+
+/** The zeros make the total whole when a booking comes before the project's first hour. */
+function shareInProject({ projectId, cost }: Usage): Share {
+  const amounts = { workedMs: 0, cost: 0, usageCost: cost };
+  return { entity: 'projectTotal', id: projectTotalId(projectId), of: { projectId }, amounts };
+}
+
+export const usage = defineEntity('usage', {
+  fields,
+  // 6 hours of a saw must not become 6 litres of fuel.
+  together: [['resourceId', 'quantity']],
+  refs: { projectId: uses('project'), resourceId: uses('resource') },
+  lookups: ['monthId', 'projectId'],
+  inMonths: {
+    touchedBy: ({ before, after }) => [...new Set([monthOf(before ?? after), monthOf(after)])],
+    findIn: (month, context) => context.find('usage', 'monthId', month.id),
+  },
+  addsTo: shareInProject,
+  prefetch: ({ userId, date }, { actor }) =>
+    date ? [['month', 'id', monthIdOf(userId ?? actor.id, monthOf({ date }))]] : [],
+  derive(change, context) {
+    change.after.monthId = monthIdOf(change.after.userId, monthOf(change.after));
+    fillInCost(change, context);
+  },
+});

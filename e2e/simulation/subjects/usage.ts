@@ -1,0 +1,25 @@
+/** Days around the end of February, which is the month that the simulation submits. */
+const date = ({ pick }) => ({ date: pick(['2027-02-27', '2027-02-28', '2027-03-01']) });
+const amount = async ({ id, below }) => ({ resourceId: await id('resource'), quantity: (1 + below(40)) / 4 });
+const note = ({ word }) => ({ note: word() });
+
+export const usage = {
+  resource: {
+    make: ({ word }) => ({ name: word(), kind: 'machine', unit: 'h', rate: 18.35 }),
+    edits: [
+      ({ word }) => ({ name: word() }),
+      ({ below }) => ({ rate: 15 + below(10) }),
+      ({ below }) => ({ rates: [{ value: 18.35 }, { value: 20 + below(10), from: '2027-03-01' }] }),
+    ],
+  },
+  usage: {
+    make: async (hand) => ({
+      projectId: await hand.id('project'),
+      userId: hand.pick([hand.user.id, hand.firm.worker.id]),
+      ...(await amount(hand)),
+      ...date(hand),
+      ...note(hand),
+    }),
+    edits: [note, date, amount, async ({ id }) => ({ projectId: await id('project') })],
+  },
+};
