@@ -30,6 +30,8 @@ const fields = {
   kept: side,
   lost: side,
   code: text.nullish(),
+  /** It arose while only managers could read the record, so its values stay theirs if that is opened later. */
+  managersOnly: z.boolean().nullish(),
 };
 
 /** A value that lost, kept until someone settles it by deleting this record. */
@@ -43,8 +45,9 @@ declare module '../records/types' {
 export const conflict = defineEntity('conflict', {
   fields,
   notice: true,
+  fixed: ['managersOnly'],
   lookups: ['recordId'],
-  readers: ({ kept, lost }) => only(kept.userId, lost.userId, MANAGERS),
+  readers: ({ kept, lost, managersOnly }) => (managersOnly ? only(MANAGERS) : only(kept.userId, lost.userId, MANAGERS)),
   parent: ({ entity, recordId }) => ({ entity: entity as EntityName, id: recordId }),
   permit({ after }, { actor }) {
     const involved = actor.role === 'manager' || actor.id === after.kept.userId || actor.id === after.lost.userId;

@@ -112,7 +112,8 @@ export class Ledger implements EffectContext {
   keep({ entity, id }: RecordRef, clash: Clash): void {
     const conflictId = this.options.newId();
     const origin = { user: this.actor.id, version: this.nextVersion };
-    const record = { ...this.blank(conflictId, this.now), entity, recordId: id, ...clash };
+    const managersOnly = this.rows.row(entityOf(entity), id)?.audience === only(MANAGERS) || undefined;
+    const record = { ...this.blank(conflictId, this.now), entity, recordId: id, ...clash, managersOnly };
     this.place(conflict, record, { writers: { [CREATION]: origin } }, undefined, this.now);
   }
 

@@ -10,6 +10,22 @@ const statusForWorker = async (server, path) => (await server.as(server.worker).
 const sentToWorker = async (server) => (await server.as(server.worker).call('GET', '/sync?since=0')).body;
 const refusedAs = (code) => ({ problem: { code } });
 
+test('a conflict from the time when a document was closed does not open with it', async () => {
+  const { server, office, phone, settle, later } = await firm();
+  const plan = await file(phone, 'Plan.pdf');
+  await settle();
+  await phone.update('document', plan.id, { notes: 'Mine' });
+  await phone.sync.syncOnce();
+  later();
+  await office.update('document', plan.id, { notes: 'Geheim', managersOnly: true });
+  await settle();
+  later();
+  await office.update('document', plan.id, { notes: 'Open', managersOnly: false });
+  await settle();
+  expect(await office.count('conflict')).toBe(1);
+  expect(await sentToWorker(server)).not.toContain('Geheim');
+});
+
 test('opening a managers-only document opens its current file alone', async () => {
   const { server, office, phone, settle, later } = await firm();
   const contract = await file(office, 'Löhne.pdf', { title: 'Vertrag', managersOnly: true });
