@@ -7,6 +7,8 @@ import { heldRows } from '../support/held-rows';
 import { checkErasure, checkRules, lockedMonths } from './invariants';
 
 const wordsIn = (value) => new Set(JSON.stringify(value).match(/word\d+x/g));
+/** A task's next occurrence is made with copies of older words. */
+const COPIED = ['task', 'checklistItem'];
 const keyOf = (entity, id) => `${entity}:${id}`;
 /** A clock that is off by less than two seconds is taken to be right, and two such can be that far apart twice. */
 const CLOCK_DOUBT_MS = 5000;
@@ -25,7 +27,11 @@ async function heldBy({ engine }) {
 async function shownBy({ engine }) {
   const live = (await heldRows(engine.sql)).filter(({ entity, deleted }) => !deleted && !entityOf(entity).notice);
   const refused = await engine.sql.all('SELECT item FROM outbox WHERE problem IS NOT NULL');
-  return wordsIn([live.map(({ body }) => body), refused]);
+  // Each copy of a word is overwritten by itself.
+  const copies = live
+    .filter(({ entity }) => COPIED.includes(entity))
+    .flatMap(({ body }) => [...wordsIn(body)].map((word) => `${word} in ${JSON.parse(body).id}`));
+  return new Set([...wordsIn([live.map(({ body }) => body), refused]), ...copies]);
 }
 
 /** Where someone can still find a value: in a record, in the trash, or in a conflict that nobody has settled. */
@@ -53,9 +59,11 @@ export function openAudit(world) {
     /** What appears on the screen was saved. What leaves it by the user's own move was knowingly overwritten. */
     async watch(device, act) {
       const [first, before] = [count, await shownBy(device)];
+      // The fix of a refused change saves it anew, with a later stamp.
+      for (const word of wordsIn(await listOutbox(device.engine.sql, 'flagged'))) rewritten.add(word);
       await act();
       const after = await shownBy(device);
-      for (const word of before) if (!after.has(word)) excused.add(word);
+      for (const word of before) if (!after.has(word)) excuse(word);
       for (let n = first + 1; n <= count; n++) if (after.has(`word${n}x`)) owed.set(`word${n}x`, world.now);
     },
 
@@ -106,8 +114,7 @@ export function openAudit(world) {
       );
       const savedAt = (side) => [...wordsIn(side.values)].map((word) => (rewritten.has(word) ? NaN : owed.get(word)));
       for (const { record } of rows.filter(({ record }) => record.kind === 'edit' && !hasGoneBack)) {
-        // A task's next occurrence is made with copies of older words.
-        if (record.entity === 'task' || record.entity === 'checklistItem') continue;
+        if (COPIED.includes(record.entity)) continue;
         const [[winner], [loser]] = [savedAt(record.kept), savedAt(record.lost)];
         assert(!(winner + CLOCK_DOUBT_MS < loser), `the earlier write won in ${record.recordId}`);
       }
