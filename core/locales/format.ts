@@ -4,6 +4,7 @@ import { getOrInsert } from '../lists/get-or-insert';
 const DATE_STYLES = {
   short: { day: '2-digit', month: '2-digit', year: 'numeric' },
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  weekdayName: { weekday: 'short' },
   long: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   month: { month: 'long', year: 'numeric' },
 } as const;

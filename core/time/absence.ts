@@ -7,6 +7,15 @@ import type { RecordWith } from '../records/types';
 import { monthPeriod } from './periods';
 
 export const ABSENCE_TYPES = ['holiday', 'sick', 'training', 'other'] as const;
+export const ABSENCE_REASONS = ['accident', 'school', 'service', 'weather', 'parental'] as const;
+/** The type that each reason refines. */
+export const TYPE_OF_REASON = {
+  accident: 'sick',
+  school: 'training',
+  service: 'other',
+  weather: 'other',
+  parental: 'other',
+} as const;
 const MAX_ABSENCE_DAYS = 731;
 
 const fields = {
@@ -17,6 +26,9 @@ const fields = {
   halfDay: z.boolean().default(false),
   /** Time off in lieu: it meets no target, so it uses up flexitime. */
   inLieu: z.boolean().nullish(),
+  reason: z.enum(ABSENCE_REASONS).nullish(),
+  /** How far a sick person is unfit for work, if not wholly. */
+  percent: z.number().min(1).max(99).nullish(),
   note: text.nullish(),
 };
 
@@ -27,7 +39,14 @@ declare module '../records/types' {
   }
 }
 
-const overlaps = (a: Absence, b: Absence): boolean => a.id !== b.id && a.from <= b.to && b.from <= a.to;
+/** Sickness may lie over a holiday, and takes those days from it. */
+const isSickOnHoliday = (a: Absence, b: Absence): boolean => a.type === 'sick' && b.type === 'holiday';
+
+const overlaps = (a: Absence, b: Absence): boolean =>
+  a.id !== b.id && a.from <= b.to && b.from <= a.to && !isSickOnHoliday(a, b) && !isSickOnHoliday(b, a);
+
+const reasonFits = ({ type, reason }: Absence): boolean => !reason || TYPE_OF_REASON[reason] === type;
+const percentFits = ({ type, percent }: Absence): boolean => !percent || type === 'sick';
 
 /** Only two half days fit on one day. */
 function findExcess(absence: Absence, all: readonly Absence[]): Absence | undefined {
@@ -38,7 +57,7 @@ function findExcess(absence: Absence, all: readonly Absence[]): Absence | undefi
 /** The months in which a change shows. So a sick leave can be cut short although the month of its start is locked. */
 function changedMonths({ before, after }: Change<Absence>): string[] {
   const months = [before, after].flatMap((absence) => (absence ? monthsOf(absence.from, absence.to) : []));
-  const kept = ['type', 'halfDay', 'inLieu', 'note', 'deleted'] as const;
+  const kept = ['type', 'halfDay', 'inLieu', 'reason', 'percent', 'note', 'deleted'] as const;
   const onlyMoved = before && kept.every((field) => sameValue(before[field], after[field]));
   if (!onlyMoved || (before.from === after.from && before.to === after.to)) return months;
   return months.filter((month) => {
@@ -52,7 +71,7 @@ export const absence = defineEntity('absence', {
   fields,
   together: [
     ['from', 'to', 'halfDay'],
-    ['type', 'inLieu'],
+    ['type', 'inLieu', 'reason', 'percent'],
   ],
   lookups: ['userId'],
   essential: true,
@@ -63,7 +82,10 @@ export const absence = defineEntity('absence', {
         .find('absence', 'userId', userId)
         .filter(({ from, to }) => from.slice(0, 7) <= yearMonth && yearMonth <= to.slice(0, 7)),
   },
-  derive({ after }) {
+  derive({ before, after }) {
+    // What refined the old type goes with it.
+    if (!reasonFits(after) && after.reason === before?.reason) after.reason = null;
+    if (!percentFits(after) && after.percent === before?.percent) after.percent = null;
     if (after.inLieu && after.type !== 'other') after.inLieu = false;
   },
   /** It comes before the month lock, which looks at each month of the range. */
@@ -73,6 +95,8 @@ export const absence = defineEntity('absence', {
       : undefined,
   check({ after }, context) {
     if (after.to < after.from) return { code: 'end_before_start', field: 'to' };
+    if (!reasonFits(after)) return { code: 'invalid', field: 'reason' };
+    if (!percentFits(after)) return { code: 'invalid', field: 'percent' };
     const other = !after.deleted && findExcess(after, context.find('absence', 'userId', after.userId));
     return other ? { code: 'absence_overlap', field: 'from', otherId: other.id } : undefined;
   },

@@ -11,7 +11,7 @@ import { TimeAccount, type TimeRecords } from './time-account';
 
 type Basis = Pick<TimeRecords, 'user' | 'holidays'>;
 
-const TARGET_FIELDS = ['weeklyTargets', 'startDate', 'leavingDate'] as const;
+const TARGET_FIELDS = ['weeklyTargets', 'workingDays', 'workingWeeks', 'startDate', 'leavingDate'] as const;
 const ALWAYS = '1900-01-01';
 const NEVER = '2999-12-31';
 
@@ -36,7 +36,7 @@ function firstRecordedDay(user: User, context: RuleContext): string {
 const newestFirst = (months: readonly Month[]): Month[] =>
   [...months].sort((a, b) => b.yearMonth.localeCompare(a.yearMonth));
 
-/** Refuses a weekly target, a start date or a leaving date that would change an approved month. */
+/** Refuses a weekly target, working days, a start date or a leaving date that would change an approved month. */
 export function checkTermsAgainstApproved({ before, after }: Change<User>, context: RuleContext): Problem | undefined {
   if (!before || TARGET_FIELDS.every((field) => sameValue(before[field], after[field]))) return undefined;
   const approved = context.find('month', 'userId', after.id).filter(({ state }) => state === 'approved');

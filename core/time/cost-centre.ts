@@ -1,30 +1,44 @@
 import { z } from 'zod';
-import { defineEntity } from '../records/entity';
+import { dateIn } from '../calendar/zone';
+import { defineEntity, type Change, type RuleContext } from '../records/entity';
 import { name } from '../records/fields';
 import { managersOnly } from '../records/permissions';
+import type { Problem } from '../records/problem';
 import type { RecordWith } from '../records/types';
+import { deriveRate, hourlyRate, ratesField } from './rates';
 
-export const hourlyRate = z.number().min(0).max(10_000);
+const fields = { code: name, name, rate: hourlyRate.nullish(), rates: ratesField, active: z.boolean().default(true) };
 
-const fields = { code: name, name, rate: hourlyRate, active: z.boolean().default(true) };
-
-export type CostCentre = RecordWith<typeof fields, { pastRates?: number[] }>;
+export type CostCentre = RecordWith<typeof fields, { rate: number; pastRates?: number[] }>;
 declare module '../records/types' {
   interface Records {
     costCentre: CostCentre;
   }
 }
 
+/** Only a number that is being given is checked, so that two which already share one stay editable. */
+function findTakenCode({ before, after }: Change<CostCentre>, context: RuleContext): Problem | undefined {
+  if (after.deleted || before?.code === after.code) return undefined;
+  const twin = context.find('costCentre', 'code', after.code).find(({ id }) => id !== after.id);
+  return twin && { code: 'code_taken', field: 'code', otherId: twin.id };
+}
+
 export const costCentre = defineEntity('costCentre', {
   fields,
+  together: [['rate', 'rates']],
   essential: true,
   keepsHistory: true,
   search: (centre) => [centre.code, centre.name],
   sortName: (centre) => centre.code,
-  /** Past rates tell an entry recorded offline before a rise from one whose rate was typed in. */
-  complete({ before, after }) {
-    if (before && before.rate !== after.rate)
+  complete(change, { now, timeZone }) {
+    const { before, after } = change;
+    deriveRate(change, dateIn(after.updatedAt ?? now, timeZone));
+    // An entry may go back to a rate that `rates` no longer lists.
+    if (before && before.rate !== after.rate) {
       after.pastRates = [...new Set([...(before.pastRates ?? []), before.rate])];
+    }
   },
   permit: managersOnly,
+  checkStep: findTakenCode,
+  check: ({ after }) => (typeof after.rate === 'number' ? undefined : { code: 'required', field: 'rate' }),
 });

@@ -1,12 +1,19 @@
 import type { Absence } from './absence';
 
-export const ABSENCE_KINDS = ['holiday', 'training', 'other', 'inLieu', 'sick'] as const;
-/** An absence's type, with time off in lieu set apart from the other `other`s. */
+/** In the order in which they fill a day. Sickness comes last, since it only meets what is left of the target. */
+// prettier-ignore
+export const ABSENCE_KINDS = [
+  'holiday', 'training', 'school', 'other', 'service', 'weather', 'parental', 'inLieu', 'sick', 'accident',
+] as const;
+/** An absence's reason, or else its type, with time off in lieu set apart. */
 export type AbsenceKind = (typeof ABSENCE_KINDS)[number];
-export type AbsenceFacts = Pick<Absence, 'type' | 'from' | 'to' | 'halfDay' | 'inLieu'>;
+export type AbsenceFacts = Pick<Absence, 'type' | 'from' | 'to' | 'halfDay' | 'inLieu' | 'reason' | 'percent'>;
 
-export const absenceKindOf = ({ type, inLieu }: Pick<Absence, 'type' | 'inLieu'>): AbsenceKind =>
-  inLieu ? 'inLieu' : type;
+export const absenceKindOf = ({ type, inLieu, reason }: Pick<Absence, 'type' | 'inLieu' | 'reason'>): AbsenceKind =>
+  inLieu ? 'inLieu' : (reason ?? type);
+
+/** Takes the noise of binary fractions off a number of days. */
+export const roundedDays = (days: number): number => Math.round(days * 10_000) / 10_000;
 
 /** Minutes are exact, so they may have a fraction. They are rounded only where they are shown. */
 export interface DayFigures {
@@ -29,22 +36,29 @@ interface DayFacts {
   absences: readonly AbsenceFacts[];
 }
 
+/** The part of a whole day that these absences ask for. Partial sickness is a share of that day's own target. */
+function bookedShare(absences: readonly AbsenceFacts[], workingShare: number): number {
+  const shareOf = ({ halfDay, percent }: AbsenceFacts): number => {
+    const share = halfDay ? 0.5 : 1;
+    return percent ? (Math.min(share, workingShare) * percent) / 100 : share;
+  };
+  return absences.reduce((sum, absence) => sum + shareOf(absence), 0);
+}
+
 export function figuresOfDay({ fullMinutes, workingShare, workedMinutes, absences }: DayFacts): DayFigures {
   const targetMinutes = fullMinutes * workingShare;
   const taken: DayFigures['absences'] = {};
   let shareLeft = targetMinutes > 0 ? workingShare : 0;
   let absentMinutes = 0;
-  // Sickness comes last, since it only fills what is left of the target.
   for (const kind of absences.length > 0 ? ABSENCE_KINDS : []) {
     const booked = absences.filter((absence) => absenceKindOf(absence) === kind);
-    const share = Math.min(
-      shareLeft,
-      booked.reduce((sum, { halfDay }) => sum + (halfDay ? 0.5 : 1), 0),
-    );
-    if (share === 0) continue;
+    // Only sickness over a holiday makes more than a day, and the holiday gives way.
+    const excess = kind === 'holiday' ? Math.max(0, bookedShare(absences, workingShare) - 1) : 0;
+    const share = roundedDays(Math.min(shareLeft, bookedShare(booked, workingShare) - excess));
+    if (share <= 0) continue;
     shareLeft -= share;
     taken[kind] = share;
-    const room = kind === 'sick' ? Math.max(0, targetMinutes - workedMinutes - absentMinutes) : Infinity;
+    const room = booked[0]?.type === 'sick' ? Math.max(0, targetMinutes - workedMinutes - absentMinutes) : Infinity;
     if (kind !== 'inLieu') absentMinutes += Math.min(share * fullMinutes, room);
   }
   const differenceMinutes = workedMinutes + absentMinutes - targetMinutes;

@@ -7,6 +7,7 @@ import { publicHoliday } from './public-holiday';
 import { qrCode } from './qr-code';
 import { refusedWork } from './refused-work';
 import { timeEntry } from './time-entry';
+import { timeSettings } from './time-settings';
 
 export const timeEntities: readonly Entity[] = [
   costCentre,
@@ -17,4 +18,5 @@ export const timeEntities: readonly Entity[] = [
   refusedWork,
   publicHoliday,
   openingBalance,
+  timeSettings,
 ];

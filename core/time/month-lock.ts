@@ -1,7 +1,10 @@
 import type { Change, Entity, RuleContext } from '../records/entity';
+import { isManager } from '../records/permissions';
 import type { Problem } from '../records/problem';
 import type { RecordRef, StoredRecord } from '../records/types';
+import { isRepricing } from './entry-rate';
 import { isLocked, monthIdOf } from './month';
+import type { TimeEntry } from './time-entry';
 
 /** What a device finds says how far it has been sent. */
 type SyncMarked = { id: string; syncState?: string };
@@ -15,13 +18,18 @@ function isFix(monthId: string, { entity, id }: RecordRef, context: RuleContext)
   return waitsForFix(context.find('month', 'id', monthId)[0], context.find(entity, 'id', id)[0]);
 }
 
+/** A submitted month holds its hours still. Their price is the manager's affair until it is approved. */
+const mayReprice = (entity: Entity, change: Change<StoredRecord>, context: RuleContext): boolean =>
+  entity.name === 'timeEntry' && isManager(context.actor) && isRepricing(change as Change<TimeEntry>, context);
+
 /** The ids of the submitted or approved months in which a change would show. */
 export function findLockedMonths(entity: Entity, change: Change<StoredRecord>, context: RuleContext): string[] {
   const { id, userId } = change.after;
   const locked: string[] = [];
   for (const yearMonth of entity.inMonths?.touchedBy(change) ?? []) {
     const monthId = monthIdOf(userId as string, yearMonth);
-    const locks = isLocked(context.get('month', monthId)?.state);
+    const state = context.get('month', monthId)?.state;
+    const locks = isLocked(state) && !(state === 'submitted' && mayReprice(entity, change, context));
     if (locks && !isFix(monthId, { entity: entity.name, id }, context)) locked.push(monthId);
   }
   return locked;

@@ -10,6 +10,8 @@ const fields = {
   flexitimeMinutes: z.number().min(-MAX_FLEXITIME_MINUTES).max(MAX_FLEXITIME_MINUTES).default(0),
   /** Days on top of the year's allowance. */
   holidayDays: z.number().min(-366).max(366).default(0),
+  /** It follows last year's closing balances, and the two figures are only those of the day of carrying over. */
+  carriedOver: z.boolean().nullish(),
 };
 
 export type OpeningBalance = RecordWith<typeof fields, { userId: string; year: number }>;
@@ -21,6 +23,12 @@ declare module '../records/types' {
 
 export const openingBalanceId = (userId: string, year: number): string => `${userId}:${year}`;
 
+/** The first year whose work counts towards the balances of `year`. */
+export function firstYearBehind(openings: readonly Pick<OpeningBalance, 'year' | 'carriedOver'>[], year: number): number {
+  const carried = openings.some((opening) => opening.year === year && opening.carriedOver);
+  return carried ? firstYearBehind(openings, year - 1) : year;
+}
+
 export const openingBalance = defineEntity('openingBalance', {
   fields,
   refs: { userId: uses('user') },
@@ -28,6 +36,12 @@ export const openingBalance = defineEntity('openingBalance', {
   essential: true,
   keepsHistory: true,
   readers: (balance) => only(balance.userId, MANAGERS),
+  /** A figure that someone types stays as it is. */
+  complete({ op, before, after, given }) {
+    if (op !== 'update' || !before?.carriedOver || given.carriedOver) return;
+    const typed = before.flexitimeMinutes !== after.flexitimeMinutes || before.holidayDays !== after.holidayDays;
+    if (typed) after.carriedOver = false;
+  },
   derive({ after }) {
     after.userId = after.id.slice(0, -':YYYY'.length);
     after.year = Number(after.id.slice(-'YYYY'.length));

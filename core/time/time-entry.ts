@@ -4,8 +4,9 @@ import { projectTotalId } from '../projects/project-total';
 import { defineEntity, uses, type Change, type RuleContext, type Share } from '../records/entity';
 import { id, instant, latitude, longitude, text } from '../records/fields';
 import type { RecordWith } from '../records/types';
-import { hourlyRate } from './cost-centre';
+import { fillInRate } from './entry-rate';
 import { monthIdOf, splitMonthId } from './month';
+import { hourlyRate } from './rates';
 import { checkLength, costAt, findOverlap, MAX_ENTRY_MS, runningSpan, workedMs, type Span } from './span';
 
 const fields = {
@@ -17,7 +18,7 @@ const fields = {
   /** The timer was stopped, but nobody has said yet when the work really ended. */
   overrun: z.boolean().nullish(),
   rate: hourlyRate.nullish(),
-  /** The cost centre's rate at the time of recording. It differs from `rate` if someone changed that. */
+  /** The cost centre's rate for that day and person, as recorded. It differs from `rate` if someone changed that. */
   standardRate: hourlyRate.nullish(),
   lat: latitude.nullish(),
   lon: longitude.nullish(),
@@ -75,16 +76,6 @@ function nextTimerStart({ before, after }: Change<TimeEntry>, context: RuleConte
   );
   const starts = [...stopped, ...otherTimers(after, context)].map(({ start }) => start);
   return starts.filter((start) => start > after.start).sort()[0];
-}
-
-function fillInRate({ before, after, given }: Change<TimeEntry>, context: RuleContext): void {
-  const centre = context.get('costCentre', after.costCentreId);
-  if (!centre) return;
-  const moved = before?.costCentreId !== after.costCentreId;
-  const claimed = given.standardRate;
-  if (typeof claimed === 'number' && centre.pastRates?.includes(claimed)) after.standardRate = claimed;
-  else after.standardRate = moved || claimed === centre.rate ? centre.rate : before.standardRate;
-  after.rate = (moved ? given.rate : after.rate) ?? after.standardRate;
 }
 
 function shareInProject(entry: TimeEntry): Share | undefined {

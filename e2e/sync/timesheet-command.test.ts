@@ -20,10 +20,11 @@ inEachDeviceZone(() => {
       targetMinutes: 480,
       workedMinutes: 540,
       differenceMinutes: 60,
+      warnings: ['break_short'],
     });
     const { days, flexitimeMinutes, holidayDaysLeft } = await sheet('2026-05', '2026-05-06');
     expect({ days, flexitimeMinutes, holidayDaysLeft }).toMatchObject(printed);
-    expect((await run()).stdout).toMatch(/^2026-05-04 +8:00 +9:00 +0:00 +1:00$[^]*^Flexitime: -6:30$/m);
+    expect((await run()).stdout).toMatch(/^2026-05-04 +8:00 +9:00 +0:00 +1:00 +break_short$[^]*^Flexitime: -6:30$/m);
   });
 });
 

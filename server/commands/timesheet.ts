@@ -3,6 +3,7 @@ import { date, yearMonth } from '@forestry/core/records/fields';
 import type { EntityName, RecordOf } from '@forestry/core/records/types';
 import { hoursAndMinutes, wholeMinutes } from '@forestry/core/time/minutes';
 import { TimeAccount } from '@forestry/core/time/time-account';
+import { TIME_SETTINGS_ID } from '@forestry/core/time/time-settings';
 import { timesheetOf, type Timesheet } from '@forestry/core/time/timesheet';
 import { InvalidArgumentError, type Command } from 'commander';
 import { requireAccount } from '../accounts/accounts';
@@ -36,6 +37,7 @@ async function loadTimesheet(storage: Storage, email: string, month: string, tod
     absences: await find('absence', 'userId', userId),
     holidays: await find('publicHoliday', 'companyId', companyId),
     openings: await find('openingBalance', 'userId', userId),
+    settings: (await find('timeSettings', 'id', TIME_SETTINGS_ID))[0],
   };
   return timesheetOf(new TimeAccount(records, today ?? dateIn(storage.now(), timeZone)), month);
 }
@@ -47,6 +49,7 @@ function asJson({ days, flexitimeMinutes, holidayDaysLeft }: Timesheet): string 
       targetMinutes: wholeMinutes(day.targetMinutes),
       workedMinutes: wholeMinutes(day.workedMinutes),
       differenceMinutes: wholeMinutes(day.differenceMinutes),
+      warnings: day.warnings,
     })),
     flexitimeMinutes: wholeMinutes(flexitimeMinutes),
     holidayDaysLeft,
@@ -58,11 +61,11 @@ function asTable({ days, total, flexitimeMinutes, holidayDaysLeft }: Timesheet):
     label.padEnd(10) + cells.map((cell) => cell.padStart(12)).join('');
   return [
     line('Date', ['Target', 'Worked', 'Absent', 'Difference']),
-    ...[...days, { ...total, date: 'Total' }].map((day) =>
-      line(
+    ...[...days, { ...total, date: 'Total', warnings: [] }].map((day) =>
+      [line(
         day.date,
         [day.targetMinutes, day.workedMinutes, day.absentMinutes, day.differenceMinutes].map(hoursAndMinutes),
-      ),
+      ), ...day.warnings].join('  '),
     ),
     `Flexitime: ${hoursAndMinutes(flexitimeMinutes)}`,
     `Holiday days left: ${holidayDaysLeft}`,

@@ -121,7 +121,7 @@ test('no odd value in a sound record fails a request', async () => {
   const sound = {
     user: { name: 'Käthi', role: 'worker' },
     project: { name: 'Bäregg' },
-    costCentre: { code: '900', name: 'Seilkran', rate: 90 },
+    costCentre: { code: '910', name: 'Seilkran', rate: 90 },
     timeEntry: { projectId: 'project', costCentreId, start: '2026-03-02T06:00:00Z', end: '2026-03-02T07:00:00Z' },
     absence: { type: 'sick', from: '2026-04-01', to: '2026-04-01' },
     woodList: { projectId: 'project', name: 'Los 1' },

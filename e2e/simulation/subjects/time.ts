@@ -1,3 +1,4 @@
+import { setWorkingTimeChecks } from '@forestry/sync/time/settings';
 import { startTimer, stopTimer } from '@forestry/sync/time/timer';
 
 const HOUR = 3_600_000;
@@ -15,6 +16,8 @@ function range({ below, chance }) {
   return { from: `2027-02-0${day}`, to: `2027-02-0${day + below(2)}`, halfDay: chance(0.5) };
 }
 
+const sickness = ({ pick }) => ({ type: 'sick', reason: pick([null, 'accident']), percent: pick([null, 40]) });
+
 const step = ({ engine, firm, user, pick }) =>
   engine.update('month', `${pick([user.id, firm.worker.id])}:2027-02`, {
     state: pick(['submitted', 'submitted', 'approved', 'returned']),
@@ -22,8 +25,8 @@ const step = ({ engine, firm, user, pick }) =>
 
 export const time = {
   costCentre: {
-    make: ({ word }) => ({ code: '500', name: word(), rate: 80 }),
-    edits: [({ word }) => ({ name: word() }), ({ below }) => ({ rate: 60 + below(40) })],
+    make: ({ word, below }) => ({ code: `${500 + below(100_000)}`, name: word(), rate: 80 }),
+    edits: [({ word }) => ({ name: word() }), ({ below }) => ({ rate: 60 + below(40) }), ({ below }) => ({ rates: [{ value: 80 }, { value: 90 + below(9), from: '2027-03-01' }] })],
   },
   qrCode: { make: work },
   timeEntry: {
@@ -40,7 +43,7 @@ export const time = {
       step,
     ],
   },
-  absence: { make: (hand) => ({ type: 'holiday', ...range(hand), ...note(hand) }), edits: [note, range] },
+  absence: { make: (hand) => ({ type: 'holiday', ...range(hand), ...note(hand) }), edits: [note, range, sickness] },
   month: { acts: [step] },
   publicHoliday: {
     make: ({ word, below }) => ({ name: word(), dates: [`2027-02-0${1 + below(9)}`] }),
@@ -48,6 +51,7 @@ export const time = {
   },
   openingBalance: {
     make: ({ firm, below }) => ({ id: `${firm.worker.id}:${2026 + below(2)}`, flexitimeMinutes: below(600) - 300 }),
-    edits: [({ below }) => ({ holidayDays: below(10) })],
+    edits: [({ below }) => ({ holidayDays: below(10) }), () => ({ carriedOver: true })],
   },
+  timeSettings: { acts: [({ engine, chance }) => setWorkingTimeChecks(engine, chance(0.5))] },
 };

@@ -2,6 +2,7 @@ import { common } from '@forestry/core/locales/common';
 import { office } from '@forestry/core/locales/time-office';
 import type { Kinds } from '@/components/records/kind';
 import { session } from '@/locales/session';
+import { terms } from '@/locales/terms';
 
 export const peopleKinds = {
   user: {
@@ -14,6 +15,12 @@ export const peopleKinds = {
       holidayDaysPerYear: office.holidayDays,
       startDate: office.startDate,
       leavingDate: office.leavingDate,
+      workingDays: terms.workingDays,
+      staffCategory: terms.staffCategory,
+      minorUntil: terms.minorUntil,
+      holidayDaysAtStart: terms.daysAtStart,
+      proRataFromStart: terms.proRataFromStart,
+      proRataToLeaving: terms.proRataToLeaving,
       active: office.active,
     },
     values: { worker: session.worker, manager: session.manager },

@@ -1,5 +1,5 @@
 import type { DayFigures } from '@forestry/core/time/day';
-import { yearOf } from '@forestry/core/calendar/dates';
+import type { Balances } from '@forestry/core/time/time-account';
 import { carryOver } from '@forestry/sync/time/settings';
 import { readStanding, type Standing } from '@forestry/sync/time/timesheet';
 import type { ReactElement, ReactNode } from 'react';
@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useLive } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { time } from '@forestry/core/locales/time';
+import { terms } from '@/locales/terms';
 import { notify } from '@/stores/notices';
 import { useEngine, useIsManager } from '@/stores/session';
 import { absenceTexts, daysText, useWording } from './wording';
@@ -48,10 +49,9 @@ export function BalancesCard({ userId, standing }: { userId: string; standing: S
   const { t, format } = wording;
   const engine = useEngine();
   const manager = useIsManager();
-  const { flexitimeMinutes, holidayDaysLeft, lastYear, today } = standing;
-  const year = yearOf(today.date);
-  async function carry(): Promise<void> {
-    const { id } = await carryOver(engine, userId, year, lastYear!);
+  const { flexitimeMinutes, holidayDaysLeft, lastYear, earlierYears } = standing;
+  async function carry(closing: Balances & { year: number }): Promise<void> {
+    const { id } = await carryOver(engine, userId, closing.year + 1, closing);
     notify(t(time.carriedOver), () => engine.remove('openingBalance', id));
   }
   return (
@@ -63,13 +63,14 @@ export function BalancesCard({ userId, standing }: { userId: string; standing: S
       {lastYear && (
         <Text variant="detail">
           {t(time.closing, {
-            year: year - 1,
+            year: lastYear.year,
             flexitime: format.minutes(lastYear.flexitimeMinutes, true),
             holiday: daysText(wording, lastYear.holidayDaysLeft),
           })}
         </Text>
       )}
-      {lastYear && manager && <Button icon="redo" label={t(time.carryOver)} onPress={carry} />}
+      {earlierYears.length > 0 && <Text variant="detail">{t(terms.earlierYears, { years: earlierYears.join(', ') })}</Text>}
+      {lastYear && manager && <Button icon="redo" label={t(time.carryOver)} onPress={() => carry(lastYear)} />}
     </Card>
   );
 }

@@ -3,6 +3,8 @@ import { common } from '@forestry/core/locales/common';
 import { time } from '@forestry/core/locales/time';
 import { months } from '@forestry/core/locales/time-months';
 import { office } from '@forestry/core/locales/time-office';
+import { checks } from '@forestry/core/locales/time-checks';
+import { terms } from '@/locales/terms';
 import { holidayName } from './wording';
 import { costCentreName } from '@forestry/core/time/cost-centre-name';
 
@@ -25,7 +27,7 @@ export const timeKinds = {
   costCentre: {
     label: time.costCentre,
     title: (centre, { t }) => costCentreName(t, centre),
-    fields: { code: office.code, name: common.name, rate: time.rate, active: office.active },
+    fields: { code: office.code, name: common.name, rate: time.rate, rates: terms.rates, active: office.active },
     edit: (navigation, { id }) => navigation.navigate('CostCentreForm', { id }),
   },
   qrCode: {
@@ -42,9 +44,11 @@ export const timeKinds = {
       to: time.lastDay,
       halfDay: time.halfDay,
       inLieu: time.inLieu,
+      reason: terms.reason,
+      percent: terms.percent,
       note: common.note,
     },
-    values: { holiday: time.holiday, sick: time.sick, training: time.training, other: time.other },
+    values: { holiday: time.holiday, sick: time.sick, training: time.training, other: time.other, accident: time.accident, school: time.school, service: time.service, weather: time.weather, parental: time.parental },
     edit: (navigation, { id }) => navigation.navigate('AbsenceForm', { id }),
   },
   month: {
@@ -61,7 +65,9 @@ export const timeKinds = {
   openingBalance: {
     label: office.opening,
     title: ({ year }, { t }) => `${t(office.opening)} ${year}`,
-    fields: { flexitimeMinutes: office.flexitimeMinutes, holidayDays: office.extraHoliday },
+    fields: { flexitimeMinutes: office.flexitimeMinutes, holidayDays: office.extraHoliday, carriedOver: terms.follows },
     edit: (navigation, { id, userId }) => navigation.navigate('OpeningBalanceForm', { id, userId }),
   },
+  timeSettings: {
+ label: checks.title, title: (_, { t }) => t(checks.title), fields: { workingTimeChecks: checks.title } },
 } satisfies Kinds;

@@ -1,0 +1,28 @@
+import { phrases } from '@forestry/core/locales/phrase';
+
+export const terms = phrases({
+  workingDays: ['Working days', 'Arbeitstage', 'Jours de travail', 'Giorni di lavoro'],
+  workingDaysFrom: ['New working days from', 'Neue Arbeitstage ab', 'Nouveaux jours de travail dès le', 'Nuovi giorni di lavoro dal'],
+  further: ['Category and age', 'Kategorie und Alter', 'Catégorie et âge', 'Categoria ed età'],
+  staffCategory: ['Staff category', 'Personalkategorie', 'Catégorie de personnel', 'Categoria di personale'],
+  staffCategoryHint: ['Such as forester or apprentice. A cost centre can have a rate for each.', 'Etwa Förster oder Lernende. Eine Kostenstelle kann je einen Ansatz haben.', 'Par exemple garde forestier ou apprenti. Un centre de coûts peut avoir un tarif pour chacune.', 'Per esempio forestale o apprendista. Un centro di costo può avere una tariffa per ognuna.'],
+  minorUntil: ['Minor until', 'Minderjährig bis', 'Mineur jusqu’au', 'Minorenne fino al'],
+  daysAtStart: ['Holiday left on the first day', 'Feriensaldo am ersten Tag', 'Solde de vacances le premier jour', 'Saldo vacanze il primo giorno'],
+  daysAtStartHint: ['Only for someone who was with the firm before. Left empty, that year’s holiday is pro rata.', 'Nur für jemanden, der schon vorher im Betrieb war. Bleibt das Feld leer, gelten die Ferien jenes Jahres anteilig.', 'Seulement pour une personne déjà dans l’entreprise. Sinon, les vacances de cette année-là sont au prorata.', 'Solo per chi era già in azienda. Se vuoto, le vacanze di quell’anno sono pro rata.'],
+  proRataFromStart: ['Holiday pro rata in the first year', 'Ferien im ersten Jahr anteilig', 'Vacances au prorata la première année', 'Vacanze pro rata nel primo anno'],
+  proRataToLeaving: ['Holiday pro rata in the last year', 'Ferien im letzten Jahr anteilig', 'Vacances au prorata la dernière année', 'Vacanze pro rata nell’ultimo anno'],
+  proRataHint: ['Choose No if an opening balance already corrects it.', 'Wählen Sie Nein, wenn ein Anfangssaldo das schon korrigiert.', 'Choisissez Non si un solde initial le corrige déjà.', 'Scelga No se un saldo iniziale lo corregge già.'],
+  awaitsProRata: ['Joins or leaves this year, with a whole year’s holiday. Say in the details whether it is pro rata.', 'Tritt dieses Jahr ein oder aus und hat die Ferien eines ganzen Jahres. Legen Sie in den Angaben fest, ob sie anteilig gelten.', 'Arrive ou part cette année avec les vacances d’une année entière. Indiquez dans les détails si elles sont au prorata.', 'Entra o esce quest’anno con le vacanze di un anno intero. Indichi nei dati se sono pro rata.'],
+  checkHoliday: ['Check holiday', 'Ferien prüfen', 'Vérifier les vacances', 'Verificare le vacanze'],
+  earlierYears: ['Not carried over either: {years}.', 'Ebenfalls nicht übertragen: {years}.', 'Pas reporté non plus : {years}.', 'Non riportato nemmeno: {years}.'],
+  follows: ['Follows the year before', 'Folgt dem Vorjahr', 'Suit l’année précédente', 'Segue l’anno precedente'],
+  differs: ['Against the end of {year}: flexitime {flexitime}, holiday {holiday}', 'Gegenüber Ende {year}: Gleitzeit {flexitime}, Ferien {holiday}', 'Par rapport à fin {year} : heures {flexitime}, vacances {holiday}', 'Rispetto a fine {year}: ore {flexitime}, vacanze {holiday}'],
+  reason: ['Reason', 'Grund', 'Motif', 'Motivo'],
+  percent: ['Unfit for work (%)', 'Arbeitsunfähig (%)', 'Incapacité de travail (%)', 'Inabilità al lavoro (%)'],
+  percentHint: ['Leave it empty for 100 %.', 'Für 100 % leer lassen.', 'Laissez vide pour 100 %.', 'Lasci vuoto per il 100 %.'],
+  overdrawn: ['This is more holiday than is left. It leaves {days} for {year}.', 'Das sind mehr Ferien, als übrig sind. Für {year} bleiben {days}.', 'C’est plus que le solde de vacances. Il reste {days} pour {year}.', 'Sono più vacanze di quante ne restano. Per il {year} restano {days}.'],
+  rates: ['Rates', 'Ansätze', 'Tarifs', 'Tariffe'],
+  categoryRate: ['{category} (CHF/h)', '{category} (CHF/h)', '{category} (CHF/h)', '{category} (CHF/h)'],
+  ratesFrom: ['New rate from', 'Neuer Ansatz ab', 'Nouveau tarif dès le', 'Nuova tariffa dal'],
+  reprice: ['Reprice the entries since then, in months that are not approved?', 'Die Einträge seither neu bewerten, in nicht genehmigten Monaten?', 'Recalculer les saisies depuis lors, dans les mois non approuvés ?', 'Ricalcolare le registrazioni da allora, nei mesi non approvati?'],
+});
