@@ -15,6 +15,8 @@ export const checks = phrases({
   nightHours: ['Night', 'Nacht', 'Nuit', 'Notte'],
   sundayHours: ['Sunday', 'Sonntag', 'Dimanche', 'Domenica'],
   workingTime: ['Breaks, night and Sunday', 'Pausen, Nacht und Sonntag', 'Pauses, nuit et dimanche', 'Pause, notte e domenica'],
+  expenses: ['Expenses', 'Spesen', 'Frais', 'Spese'],
+  equipment: ['Machines and material', 'Maschinen und Material', 'Machines et matériel', 'Macchine e materiale'],
   weeks: ['Weeks', 'Wochen', 'Semaines', 'Settimane'],
   signatures: ['Date and signature', 'Datum und Unterschrift', 'Date et signature', 'Data e firma'],
   forTheFirm: ['For the firm', 'Für den Betrieb', 'Pour l’entreprise', 'Per l’azienda'],

@@ -2,9 +2,12 @@ import { dateIn, MINUTE_MS } from '../calendar/zone';
 import { exactSum } from '../numbers/decimal';
 import { summableMinutes } from './minutes';
 import type { Report, Table } from './report';
-import { ABSENCE_KINDS } from '../time/day';
+import { ABSENCE_REASONS } from '../time/absence';
+import { ABSENCE_KINDS, type AbsenceKind } from '../time/day';
+import type { Resource } from '../usage/resource';
+import type { Usage } from '../usage/usage';
+import { quantityText, resourceName } from '../usage/wording';
 import { workedMs } from '../time/span';
-import type { Day } from '../time/time-account';
 import type { TimeEntry } from '../time/time-entry';
 import type { Timesheet } from '../time/timesheet';
 import type { MonthState } from '../time/month';
@@ -13,25 +16,25 @@ import { common } from '../locales/common';
 import { reports } from '../locales/reports';
 import { time } from '../locales/time';
 import { months } from '../locales/time-months';
-import { office } from '../locales/time-office';
-import { days, duration } from './amounts';
+import { checks } from '../locales/time-checks';
+import { usage } from '../locales/usage';
+import { days, duration, hundredths } from './amounts';
+import { daysTable, weeksTable, workingTimeTable } from './month-days';
 import { workNames, type Named } from './work-names';
+
+type Booking = Usage & { resource: Resource | undefined; projectName: string };
 
 export interface PayrollMonth {
   name: string;
   state: MonthState;
   timesheet: Timesheet;
   entries: TimeEntry[];
+  usages: Booking[];
   /** How many entries have no end yet, or were refused by the server. They are not listed. */
   unsettled: number;
 }
 
-const DAY_FIGURES = [
-  ['targetMinutes', time.target],
-  ['workedMinutes', time.actual],
-  ['absentMinutes', time.absent],
-  ['flexitimeMinutes', time.flexitimeChange],
-] as const;
+const SIGNATURE_LINE = '_'.repeat(32);
 
 function balancesTable({ t, format }: Wording, { closing, yearMonth }: Timesheet): Table {
   return {
@@ -46,37 +49,13 @@ function balancesTable({ t, format }: Wording, { closing, yearMonth }: Timesheet
 }
 
 function absencesTable({ t, format }: Wording, { total: { absences } }: Timesheet): Table {
+  const isListed = (kind: AbsenceKind): boolean => kind in absences || !ABSENCE_REASONS.some((reason) => reason === kind);
   return {
     heading: t(time.absences),
     columns: [t(time.absence), t(reports.days)],
     textColumns: 1,
-    rows: ABSENCE_KINDS.map((kind) => [t(time[kind]), days(format, absences[kind] ?? 0)]),
+    rows: ABSENCE_KINDS.filter(isListed).map((kind) => [t(time[kind]), days(format, absences[kind] ?? 0)]),
     total: [t(common.total), days(format, exactSum(Object.values(absences)))],
-  };
-}
-
-function daysTable({ t, format }: Wording, sheet: Timesheet): Table {
-  const remarkOf = ({ publicHoliday, absences }: Day): string =>
-    [
-      ...(publicHoliday ? [office.publicHoliday] : []),
-      ...ABSENCE_KINDS.filter((kind) => absences[kind]).map((kind) => time[kind]),
-    ]
-      .map((remark) => t(remark))
-      .join(', ');
-  const figures = DAY_FIGURES.map(([figure]) => {
-    const minutes = summableMinutes(sheet.days.map((day) => day[figure]));
-    return [...minutes, exactSum(minutes)].map((value) => duration(format, value, figure === 'flexitimeMinutes'));
-  });
-  return {
-    heading: t(reports.days),
-    columns: [t(common.date), t(common.note), ...DAY_FIGURES.map(([, label]) => t(label))],
-    textColumns: 2,
-    rows: sheet.days.map((day, row) => [
-      format.date(day.date),
-      remarkOf(day),
-      ...figures.map((column) => column[row]!),
-    ]),
-    total: [t(common.total), '', ...figures.map((column) => column.at(-1)!)],
   };
 }
 
@@ -99,10 +78,38 @@ function entriesTable({ t, format }: Wording, entries: readonly TimeEntry[], nam
   };
 }
 
+/** There is no table for no bookings. */
+function bookingsTables(wording: Wording, heading: string, bookings: readonly Booking[]): Table[] {
+  const { t, format } = wording;
+  if (bookings.length === 0) return [];
+  const rows = bookings.map(({ date, resource, projectName, quantity, note, cost }) => [
+    format.date(date),
+    resourceName(t, resource),
+    quantityText(wording, quantity, resource?.unit),
+    projectName,
+    note ?? '',
+    hundredths(format, cost),
+  ]);
+  const sum = hundredths(format, exactSum(bookings.map(({ cost }) => cost)));
+  const columns = [t(common.date), t(common.name), t(usage.quantity), t(common.project), t(common.note), 'CHF'];
+  return [{ heading, columns, textColumns: 5, rows, total: [t(common.total), '', '', '', '', sum] }];
+}
+
+function signaturesTable({ t }: Wording, name: string): Table {
+  return {
+    heading: t(checks.signatures),
+    columns: [t(common.name), t(checks.signatures)],
+    textColumns: 2,
+    rows: [name, t(checks.forTheFirm)].map((signer) => [signer, SIGNATURE_LINE]),
+  };
+}
+
 /** One person's month, for payroll. */
 export function monthSheet(wording: Wording, month: PayrollMonth, named: Named): Report<Table> {
   const { t, format } = wording;
-  const { name, state, timesheet, entries, unsettled } = month;
+  const { name, state, timesheet, entries, usages, unsettled } = month;
+  const expenses = usages.filter(({ resource }) => resource?.kind === 'expense');
+  const equipment = usages.filter((booking) => !expenses.includes(booking));
   return {
     title: `${t(reports.monthSheet)} ${name}, ${format.date(timesheet.yearMonth, 'month')}`,
     lines: [`${t(common.status)}: ${t(months[state])}`, ...(unsettled ? [t(reports.unsettled, { n: unsettled })] : [])],
@@ -110,7 +117,12 @@ export function monthSheet(wording: Wording, month: PayrollMonth, named: Named):
       balancesTable(wording, timesheet),
       absencesTable(wording, timesheet),
       daysTable(wording, timesheet),
+      weeksTable(wording, timesheet),
+      workingTimeTable(wording, timesheet),
       entriesTable(wording, entries, named),
+      ...bookingsTables(wording, t(checks.expenses), expenses),
+      ...bookingsTables(wording, t(checks.equipment), equipment),
+      signaturesTable(wording, name),
     ],
   };
 }

@@ -89,7 +89,7 @@ test('reports are made offline, and what people typed stays text', async () => {
       'Status: Open',
       expect.stringMatching(/^Sick;[34]$/),
       expect.stringContaining(`;"'=1+1 <b>Los</b>";110 Seilkran;"'@Šimić; ""Seil""";0.5`),
-      expect.stringMatching(/^Total;;[\d.]+;4\.5;/),
+      expect.stringMatching(/^Total;;;[\d.]+;4\.5;/),
       'Total;;;;;4.5',
     ]),
   );

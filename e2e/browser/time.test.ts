@@ -65,10 +65,12 @@ test('a manager adds a person, who signs in, changes their password and is shut 
   await office.tap(/People/);
   await office.tap('Add person');
   await office.fill({ Name: 'Zoé', 'E-mail': 'zoe@example.ch', 'Target (h a week)': '40', 'Start date': '2025-12-31' });
+  await office.fill({ 'Holiday left on the first day': '25' });
   await office.tap('Save');
   await office.sees('End of 2025, not yet carried over: flexitime −8:00, holiday 25 days.');
   await office.tap('Carry over');
   await office.tap(/^2026.*−8:00/);
+  await office.page.getByLabel('Follows the year before').last().click();
   await office.fill({ Flexitime: '12:30', 'Holiday days': '-1,5' });
   await office.tap('Save');
   await office.tap(/Details and target/);

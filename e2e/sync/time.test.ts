@@ -49,6 +49,7 @@ inEachDeviceZone(() => {
     const setRate = (value) => office.update('costCentre', work.costCentreId, { rates: [{ value }] }).then(() => settle());
     await setRate(80);
     await log('2026-05-04 07:00 17:00');
+    await settle();
     await setRate(90);
     const short = await log('2026-05-05 07:00 09:00');
     await settle();
@@ -215,7 +216,7 @@ inEachDeviceZone(() => {
     expect(await sheet('2026-06', '2026-06-09')).toMatchObject({
       missingDays: ['2026-06-04', '2026-06-05', '2026-06-08'],
       flexitimeMinutes: -4 * 480,
-      holidayDaysLeft: 25,
+      holidayDaysLeft: 14.5,
     });
   });
 });

@@ -14,7 +14,7 @@ inEachDeviceZone(() => {
     const run = (...more) =>
       runCli(server.place, ['timesheet', 'Ueli@example.ch', '2026-05', '--today', '2026-05-06', ...more]);
     const printed = JSON.parse((await run('--json')).stdout);
-    expect(printed).toMatchObject({ flexitimeMinutes: -390, holidayDaysLeft: 22.5, days: { length: 31 } });
+    expect(printed).toMatchObject({ flexitimeMinutes: -390, holidayDaysLeft: 14, days: { length: 31 } });
     expect(printed.days[3]).toEqual({
       date: '2026-05-04',
       targetMinutes: 480,

@@ -22,6 +22,7 @@ export const terms = phrases({
   percentHint: ['Leave it empty for 100 %.', 'Für 100 % leer lassen.', 'Laissez vide pour 100 %.', 'Lasci vuoto per il 100 %.'],
   overdrawn: ['This is more holiday than is left. It leaves {days} for {year}.', 'Das sind mehr Ferien, als übrig sind. Für {year} bleiben {days}.', 'C’est plus que le solde de vacances. Il reste {days} pour {year}.', 'Sono più vacanze di quante ne restano. Per il {year} restano {days}.'],
   rates: ['Rates', 'Ansätze', 'Tarifs', 'Tariffe'],
+  rateForCategory: ['New rate for a staff category', 'Neuer Ansatz für eine Personalkategorie', 'Nouveau tarif pour une catégorie', 'Nuova tariffa per una categoria'],
   categoryRate: ['{category} (CHF/h)', '{category} (CHF/h)', '{category} (CHF/h)', '{category} (CHF/h)'],
   ratesFrom: ['New rate from', 'Neuer Ansatz ab', 'Nouveau tarif dès le', 'Nuova tariffa dal'],
   reprice: ['Reprice the entries since then, in months that are not approved?', 'Die Einträge seither neu bewerten, in nicht genehmigten Monaten?', 'Recalculer les saisies depuis lors, dans les mois non approuvés ?', 'Ricalcolare le registrazioni da allora, nei mesi non approvati?'],

@@ -4,6 +4,7 @@ import type { TimeEntry } from '@forestry/core/time/time-entry';
 import type { Reader } from '../local/reader';
 import { readRefused, withoutRefused } from '../time/refused';
 import { readTimesheet } from '../time/timesheet';
+import { readUsages } from '../usage/queries';
 
 export async function readPayrollMonth(
   read: Reader,
@@ -12,12 +13,13 @@ export async function readPayrollMonth(
   today: string,
 ): Promise<PayrollMonth> {
   const monthId = monthIdOf(userId, yearMonth);
-  const [user, month, timesheet, shown, refused] = await Promise.all([
+  const [user, month, timesheet, shown, refused, usages] = await Promise.all([
     read.get('user', userId),
     read.get('month', monthId),
     readTimesheet(read, userId, yearMonth, today),
     read.list('timeEntry', { where: { monthId } }),
     readRefused(read),
+    readUsages(read, { monthId }),
   ]);
   const entries = withoutRefused<TimeEntry, TimeEntry>(shown, refused.timeEntry, (entry) => entry.monthId === monthId)
     .filter(({ end }) => end)
@@ -27,6 +29,7 @@ export async function readPayrollMonth(
     state: month?.state ?? 'open',
     timesheet,
     entries,
+    usages,
     unsettled: shown.filter(({ id }) => !entries.some((entry) => entry.id === id)).length,
   };
 }

@@ -1,5 +1,6 @@
 import { monthsOf, plusDays, yearOf } from '@forestry/core/calendar/dates';
 import { DEFAULT_TIME_ZONE } from '@forestry/core/calendar/zone';
+import type { AbsenceFacts } from '@forestry/core/time/day';
 import { monthIdOf } from '@forestry/core/time/month';
 import { firstYearBehind, type OpeningBalance } from '@forestry/core/time/opening-balance';
 import { yearPeriod, type Period } from '@forestry/core/time/periods';
@@ -12,6 +13,9 @@ import { readRefused, withoutRefused } from './refused';
 
 const ENTRY_FIELDS = ['id', 'start', 'end'] as const;
 const ABSENCE_FIELDS = ['id', 'type', 'from', 'to', 'halfDay', 'inLieu', 'reason', 'percent'] as const;
+
+/** An absence as it stands in its form. */
+type Planned = AbsenceFacts & { id?: string };
 
 /** The checks of a day look back over its week. */
 export const withWeekBefore = ([from, to]: Period): Period => [plusDays(from, -7), to];
@@ -37,7 +41,7 @@ const periodBehind = (openings: readonly OpeningBalance[], year: number): Period
 ];
 
 /** Reads all but the entries. What it returns makes the account from some of those. */
-async function prepareAccount(read: Reader, userId: string, today: string): Promise<(spans: Span[]) => TimeAccount> {
+async function prepareAccount(read: Reader, userId: string, today: string, planned?: Planned): Promise<(spans: Span[]) => TimeAccount> {
   const [user, [company], absences, holidays, openings, settings, refused] = await Promise.all([
     read.get('user', userId),
     read.pluck('company', ['timeZone']),
@@ -50,11 +54,12 @@ async function prepareAccount(read: Reader, userId: string, today: string): Prom
   // The first entry that counts may come after some that were refused.
   const first = await readFirstSpans(read, userId, 1 + refused.timeEntry.size);
   const own = (record: { userId: string }): boolean => record.userId === userId;
+  const booked = withoutRefused(absences, refused.absence, own);
   const records = {
     // A worker's device has only the name of a colleague.
     user: { weeklyTargetHours: 0, holidayDaysPerYear: 0, ...user },
     timeZone: company?.timeZone ?? DEFAULT_TIME_ZONE,
-    absences: withoutRefused(absences, refused.absence, own),
+    absences: planned ? [...booked.filter(({ id }) => id !== planned.id), planned] : booked,
     holidays,
     openings,
     settings,
@@ -94,6 +99,18 @@ export async function readTimesheet(
 
 export async function readDays(read: Reader, userId: string, period: Period, today: string): Promise<Day[]> {
   return (await readTimeAccount(read, userId, [withWeekBefore(period)], today)).days(period);
+}
+
+/** The holiday that would be left in each year of an absence, once it is saved in place of the one with its id. */
+export async function readHolidayLeftWith(
+  read: Reader,
+  userId: string,
+  planned: Planned,
+  today: string,
+): Promise<{ year: number; holidayDaysLeft: number }[]> {
+  const account = (await prepareAccount(read, userId, today, planned))([]);
+  const years = [...new Set([planned.from, planned.to].map(yearOf))];
+  return years.map((year) => ({ year, holidayDaysLeft: account.closing(year).holidayDaysLeft }));
 }
 
 export interface Standing extends Balances {

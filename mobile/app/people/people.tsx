@@ -1,8 +1,12 @@
+import { yearOf } from '@forestry/core/calendar/dates';
+import { awaitsProRata } from '@forestry/core/people/holiday-allowance';
 import { termOn } from '@forestry/core/people/terms';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RecordList } from '@/components/records/record-list';
 import { useWording } from '@/components/time/wording';
+import { Badge } from '@/components/ui/badge';
+import { terms } from '@/locales/terms';
 import { useRecords } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { session } from '@/locales/session';
@@ -27,6 +31,7 @@ export function PeopleScreen(): ReactElement {
             ? t(office.perWeek, { hours: format.number(termOn(person, 'weeklyTargetHours', today)) })
             : t(office.inactive),
         ],
+        children: awaitsProRata(person, yearOf(today)) && <Badge tone="warning" icon="warning" label={t(terms.checkHoliday)} />,
       })}
       add={{ label: t(office.addPerson), onPress: () => navigation.navigate('PersonForm') }}
       detail={(id) => <PersonDetail id={id} />}

@@ -1,19 +1,24 @@
+import { yearOf } from '@forestry/core/calendar/dates';
+import { awaitsProRata } from '@forestry/core/people/holiday-allowance';
 import type { User } from '@forestry/core/people/user';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { RecordRow } from '@/components/records/record-row';
+import { OpeningRows } from '@/components/people/opening-rows';
 import { FlagNotice } from '@/components/sync/flag-notice';
 import { BalancesCard, useStanding } from '@/components/time/figures';
 import { PasswordSheet } from '@/components/people/password-sheet';
-import { daysText, useWording } from '@/components/time/wording';
+import { useWording } from '@/components/time/wording';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
 import { Row, SectionHeading } from '@/components/ui/row';
 import { AbsentScreen, Screen } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useRecord, useRecords } from '@/hooks/use-live';
+import { useRecord } from '@/hooks/use-live';
+import { useToday } from '@/hooks/use-now';
+import { terms } from '@/locales/terms';
 import { useText } from '@/hooks/use-text';
 import { common } from '@forestry/core/locales/common';
 import { session } from '@/locales/session';
@@ -26,13 +31,12 @@ export function PersonScreen({ route }: StaticScreenProps<{ id: string }>): Reac
 }
 
 export function PersonDetail({ id: userId }: { id: string }): ReactElement {
-  const wording = useWording();
-  const { t, format } = wording;
+  const { t, format } = useWording();
+  const today = useToday();
   const engine = useEngine();
   const navigation = useNavigation();
   const person = useRecord('user', userId);
   const standing = useStanding(userId);
-  const openings = useRecords('openingBalance', { where: { userId }, orderBy: ['-year'] });
   const [asking, ask] = useState<'password' | 'deactivate'>();
   if (!person) return <AbsentScreen title={t(common.person)} record={person} />;
   const close = (): void => ask(undefined);
@@ -41,6 +45,7 @@ export function PersonDetail({ id: userId }: { id: string }): ReactElement {
       <Column padded gap="sm">
         <FlagNotice entity="user" record={person} />
         {!person.active && <Badge icon="block" label={t(office.inactive)} />}
+        {awaitsProRata(person, yearOf(today)) && <Notice tone="warning" text={t(terms.awaitsProRata)} />}
         {standing && <BalancesCard userId={userId} standing={standing} />}
       </Column>
       <Row
@@ -68,19 +73,7 @@ export function PersonDetail({ id: userId }: { id: string }): ReactElement {
         </Column>
       )}
       <SectionHeading title={t(office.opening)} />
-      {openings?.map((opening) => (
-        <RecordRow
-          key={opening.id}
-          entity="openingBalance"
-          record={opening}
-          title={String(opening.year)}
-          detail={[
-            `${t(time.flexitime)} ${format.minutes(opening.flexitimeMinutes, true)}`,
-            `${t(time.holiday)} ${daysText(wording, opening.holidayDays)}`,
-          ]}
-          onPress={() => navigation.navigate('OpeningBalanceForm', { userId, id: opening.id })}
-        />
-      ))}
+      <OpeningRows userId={userId} />
       <Row
         icon="add"
         title={t(office.addOpening)}

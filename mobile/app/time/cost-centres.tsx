@@ -1,13 +1,16 @@
+import { rateOn } from '@forestry/core/time/rates';
+import { repriceEntries } from '@forestry/sync/time/settings';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { TextField, ToggleField } from '@/components/form/fields';
-import { NumberField } from '@/components/form/number-fields';
 import { RecordForm } from '@/components/form/record-form';
 import { RecordList } from '@/components/records/record-list';
+import { RateFields, ratesInput, rateValues } from '@/components/time/rate-fields';
 import { useWording } from '@/components/time/wording';
 import { costCentreName } from '@forestry/core/time/cost-centre-name';
 import { EmptyState } from '@/components/ui/notice';
 import { useRecords } from '@/hooks/use-live';
+import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
 import { common } from '@forestry/core/locales/common';
 import { starterName } from '@forestry/core/locales/starters';
@@ -17,6 +20,7 @@ import { office } from '@forestry/core/locales/time-office';
 export function CostCentresScreen(): ReactElement {
   const { t, format } = useWording();
   const navigation = useNavigation();
+  const today = useToday();
   const centres = useRecords('costCentre', { orderBy: ['sortName'] });
   return (
     <RecordList
@@ -25,7 +29,7 @@ export function CostCentresScreen(): ReactElement {
       rows={centres}
       row={(centre) => ({
         title: costCentreName(t, centre),
-        detail: [`${format.money(centre.rate)}/h`, !centre.active && t(office.inactive)],
+        detail: [`${format.money(rateOn(centre, today))}/h`, !centre.active && t(office.inactive)],
       })}
       empty={<EmptyState icon="account-balance" text={t(office.noCostCentres)} />}
       add={{ label: t(office.newCostCentre), onPress: () => navigation.navigate('CostCentreForm') }}
@@ -41,6 +45,7 @@ export function CostCentreFormScreen({ route }: StaticScreenProps<{ id?: string 
 
 function CostCentreForm({ id }: { id: string | undefined }): ReactElement {
   const t = useText();
+  const today = useToday();
   return (
     <RecordForm
       entity="costCentre"
@@ -48,14 +53,19 @@ function CostCentreForm({ id }: { id: string | undefined }): ReactElement {
       title={t(time.costCentre)}
       deletable
       defaults={{ active: true }}
-      toValues={(centre) => ({ ...centre, name: starterName(t, centre.name) })}
-      toInput={(values, seen) =>
-        seen && values.name === starterName(t, seen.name) ? { ...values, name: seen.name } : values
-      }
+      toValues={(centre) => ({ ...centre, ...rateValues(today), name: starterName(t, centre.name) })}
+      toInput={(values, seen) => ({
+        ...values,
+        ...ratesInput(values, seen, today),
+        name: seen && values.name === starterName(t, seen.name) ? seen.name : values.name,
+      })}
+      alsoSave={async (writer, centre, { reprice, ratesFrom }) => {
+        if (reprice && ratesFrom < today) await repriceEntries(writer, centre, ratesFrom);
+      }}
     >
       <TextField name="code" label={t(office.code)} />
       <TextField name="name" label={t(common.name)} />
-      <NumberField name="rate" label={t(time.rate)} hint={id && t(office.rateHint)} />
+      <RateFields id={id} />
       <ToggleField name="active" label={t(office.active)} />
     </RecordForm>
   );

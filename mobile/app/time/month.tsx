@@ -4,6 +4,7 @@ import { monthPeriod } from '@forestry/core/time/periods';
 import { totalOf } from '@forestry/core/time/timesheet';
 import { readAbsences } from '@forestry/sync/time/month';
 import { readTimesheet } from '@forestry/sync/time/timesheet';
+import { readUsages } from '@forestry/sync/usage/queries';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { HistoryButton } from '@/components/records/history-button';
@@ -11,6 +12,8 @@ import { FlagNotice } from '@/components/sync/flag-notice';
 import { AbsenceRow, EntryRow, readEntries } from '@/components/time/entry-rows';
 import { FiguresCard } from '@/components/time/figures';
 import { MonthActions } from '@/components/time/month-actions';
+import { MonthDays } from '@/components/time/month-days';
+import { UsageRow } from '@/components/usage/usage-row';
 import { MonthBadge, MonthNotice } from '@/components/time/month-state';
 import { PersonLine } from '@/components/people/person-line';
 import { RefusedRows } from '@/components/time/refused-rows';
@@ -19,13 +22,15 @@ import { usePerson } from '@/components/people/use-person';
 import { useWording } from '@/components/time/wording';
 import { Button } from '@/components/ui/button';
 import { Column, Inline } from '@/components/ui/layout';
-import { EmptyState } from '@/components/ui/notice';
+import { EmptyState, Notice } from '@/components/ui/notice';
 import { SectionHeading } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useLive } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { time } from '@forestry/core/locales/time';
+import { checks } from '@forestry/core/locales/time-checks';
+import { usage } from '@forestry/core/locales/usage';
 import { months } from '@forestry/core/locales/time-months';
 import { useIsManager } from '@/stores/session';
 import { dateParam } from './params';
@@ -53,16 +58,17 @@ export function MonthDetail({ person, yearMonth, onMonth }: Props): ReactElement
   const period = monthPeriod(yearMonth);
   const loaded = useLive([userId, yearMonth, today], async (read) => {
     const monthId = monthIdOf(userId, yearMonth);
-    const [sheet, month, entries, absences] = await Promise.all([
+    const [sheet, month, entries, absences, usages] = await Promise.all([
       readTimesheet(read, userId, yearMonth, today),
       read.get('month', monthId),
       readEntries(read, { monthId }),
       readAbsences(read, userId, period),
+      readUsages(read, { monthId }),
     ]);
-    return { sheet, month, entries, absences };
+    return { sheet, month, entries, absences, usages };
   });
   // The buttons must never act on the month that was on show before.
-  const { sheet, month, entries, absences } = loaded?.sheet.yearMonth === yearMonth ? loaded : {};
+  const { sheet, month, entries, absences, usages } = loaded?.sheet.yearMonth === yearMonth ? loaded : {};
   const state = month?.state ?? 'open';
   const current = today.startsWith(yearMonth);
   const openWeek = (): void => navigation.navigate('TimeWeek', { userId, date: current ? today : period[0] });
@@ -79,6 +85,7 @@ export function MonthDetail({ person, yearMonth, onMonth }: Props): ReactElement
         {sheet && <MonthBadge month={month} />}
         {month && <FlagNotice entity="month" record={month} />}
         <MonthNotice month={month} />
+        {month?.reviewerComment && state !== 'returned' ? <Notice icon="undo" text={t(checks.lastComment, { comment: month.reviewerComment })} /> : null}
         {sheet && (
           <FiguresCard figures={current ? totalOf(sheet.days.filter(({ date }) => date <= today)) : sheet.total}>
             {current && <Text variant="detail">{t(months.upToToday)}</Text>}
@@ -101,6 +108,7 @@ export function MonthDetail({ person, yearMonth, onMonth }: Props): ReactElement
           </Inline>
         </>
       )}
+      {sheet && <MonthDays sheet={sheet} />}
       {!!absences?.length && <SectionHeading title={t(time.absences)} />}
       {absences?.map((absence) => (
         <AbsenceRow key={absence.id} absence={absence} />
@@ -110,6 +118,8 @@ export function MonthDetail({ person, yearMonth, onMonth }: Props): ReactElement
         <EntryRow key={entry.id} entry={entry} dated />
       ))}
       {entries?.length === 0 && <EmptyState icon="timer" text={t(months.noEntries)} />}
+      {!!usages?.length && <SectionHeading title={t(usage.title)} />}
+      {usages?.map((booking) => (<UsageRow key={booking.id} usage={booking} dated />))}
     </Screen>
   );
 }

@@ -2,10 +2,11 @@ import type { Input } from '@forestry/core/records/types';
 import { hoursAndMinutes, readMinutes } from '@forestry/core/time/minutes';
 import { openingBalanceId } from '@forestry/core/time/opening-balance';
 import { yearOf } from '@forestry/core/calendar/dates';
+import { readYearsAccount } from '@forestry/sync/time/timesheet';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { FieldValues } from 'react-hook-form';
-import { TextField } from '@/components/form/fields';
+import { useWatch, type FieldValues } from 'react-hook-form';
+import { TextField, ToggleField } from '@/components/form/fields';
 import { NumberField } from '@/components/form/number-fields';
 import { RecordForm } from '@/components/form/record-form';
 import { PersonLine } from '@/components/people/person-line';
@@ -13,13 +14,17 @@ import { useRecord, useRecords } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
 import { Complaint } from '@/locales/problems';
+import { terms } from '@/locales/terms';
 import { time } from '@forestry/core/locales/time';
 import { office } from '@forestry/core/locales/time-office';
 import { typedYear } from './params';
 
-function toInput({ year, flexitimeMinutes, holidayDays }: FieldValues, userId: string): Input<'openingBalance'> {
+function toInput({ year, flexitimeMinutes, holidayDays, carriedOver }: FieldValues, userId: string): Input<'openingBalance'> {
+  const id = openingBalanceId(userId, typedYear(year, 'year'));
+  if (carriedOver) return { id, carriedOver };
   return {
-    id: openingBalanceId(userId, typedYear(year, 'year')),
+    id,
+    carriedOver: false,
     flexitimeMinutes: readMinutes(flexitimeMinutes ?? ''),
     holidayDays: holidayDays ?? 0,
   };
@@ -28,6 +33,7 @@ function toInput({ year, flexitimeMinutes, holidayDays }: FieldValues, userId: s
 export function OpeningBalanceFormScreen({ route }: StaticScreenProps<{ userId: string; id?: string }>): ReactElement {
   const t = useText();
   const { userId, id } = route.params;
+  const today = useToday();
   const person = useRecord('user', userId);
   const entered = useRecords('openingBalance', { where: { userId } });
   return (
@@ -37,8 +43,12 @@ export function OpeningBalanceFormScreen({ route }: StaticScreenProps<{ userId: 
       title={t(office.opening)}
       deletable
       scope={userId}
-      defaults={{ year: yearOf(useToday()) }}
-      toValues={(opening) => ({ ...opening, flexitimeMinutes: hoursAndMinutes(opening.flexitimeMinutes) })}
+      defaults={{ year: yearOf(today) }}
+      toValues={async (opening, read) => {
+        const account = await readYearsAccount(read, userId, [opening.year], today);
+        const { flexitimeMinutes, holidayDaysLeft } = account.opening(opening.year);
+        return { ...opening, flexitimeMinutes: hoursAndMinutes(flexitimeMinutes), holidayDays: holidayDaysLeft };
+      }}
       toInput={(values) => {
         // Saving would replace that year's balances unseen.
         if (!id && entered?.some(({ year }) => year === values.year)) throw new Complaint(office.yearTaken, 'year');
@@ -47,8 +57,19 @@ export function OpeningBalanceFormScreen({ route }: StaticScreenProps<{ userId: 
     >
       <PersonLine name={person?.name} />
       <NumberField name="year" label={t(office.year)} readOnly={!!id} />
+      <ToggleField name="carriedOver" label={t(terms.follows)} />
+      <TypedBalances />
+    </RecordForm>
+  );
+}
+
+function TypedBalances(): ReactElement | null {
+  const t = useText();
+  if (useWatch({ name: 'carriedOver' })) return null;
+  return (
+    <>
       <TextField name="flexitimeMinutes" label={t(time.flexitime)} hint={t(office.flexitimeHint)} />
       <NumberField name="holidayDays" label={t(office.extraHoliday)} hint={t(office.extraHolidayHint)} signed />
-    </RecordForm>
+    </>
   );
 }

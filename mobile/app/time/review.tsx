@@ -3,6 +3,7 @@ import { readReview } from '@forestry/sync/time/month';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { MonthBadge } from '@/components/time/month-state';
+import { ChecksToggle } from '@/components/time/checks';
 import { Stepper } from '@/components/time/stepper';
 import { useWording } from '@/components/time/wording';
 import { Badge } from '@/components/ui/badge';
@@ -17,6 +18,8 @@ import { useLive } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
 import { useText } from '@/hooks/use-text';
 import { time } from '@forestry/core/locales/time';
+import { checks } from '@forestry/core/locales/time-checks';
+import { usage } from '@forestry/core/locales/usage';
 import { months } from '@forestry/core/locales/time-months';
 import { MonthDetail } from './month';
 
@@ -52,11 +55,12 @@ function Review({ waiting }: { waiting: readonly string[] }): ReactElement {
                 onPress={() => setYearMonth(next)}
               />
             )}
+            <ChecksToggle />
           </Column>
           <List
             rows={lines}
             empty={<EmptyState icon="groups" text={t(months.nobody)} />}
-            renderRow={({ id, name, month, workedMinutes, longEntries, changedRates, refused }) => (
+            renderRow={({ id, name, month, workedMinutes, longEntries, changedRates, markedDays, twinUsages, refused }) => (
               <Row
                 title={name}
                 value={format.minutes(workedMinutes)}
@@ -70,6 +74,8 @@ function Review({ waiting }: { waiting: readonly string[] }): ReactElement {
                 {longEntries > 0 && (
                   <Badge tone="warning" icon="warning" label={`${t(time.overTenHours)}: ${longEntries}`} />
                 )}
+                {markedDays > 0 && <Badge tone="warning" icon="rule" label={`${t(checks.daysToCheck)}: ${markedDays}`} />}
+                {twinUsages > 0 && <Badge tone="warning" icon="content-copy" label={`${t(usage.bookedTwice)}: ${twinUsages}`} />}
                 {changedRates > 0 && (
                   <Badge tone="info" icon="sell" label={`${t(time.rateChanged)}: ${changedRates}`} />
                 )}

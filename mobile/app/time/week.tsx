@@ -6,6 +6,7 @@ import { readDays } from '@forestry/sync/time/timesheet';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { PersonLine } from '@/components/people/person-line';
+import { DayWarnings } from '@/components/time/checks';
 import { Stepper } from '@/components/time/stepper';
 import { usePerson } from '@/components/people/use-person';
 import { absenceTexts, holidayName, useWording } from '@/components/time/wording';
@@ -69,7 +70,7 @@ export function WeekScreen({ route }: StaticScreenProps<{ date?: string; userId?
               key={day.date}
               title={format.date(day.date, 'weekday')}
               detail={[...hoursTexts(wording, day), day.publicHoliday && holidayName(t, day.publicHoliday)]}
-              value={day.date <= today ? format.minutes(day.differenceMinutes, true) : undefined}
+              value={day.date <= today && !day.beforeStart ? format.minutes(day.differenceMinutes, true) : undefined}
               mark={
                 day.missing ? (
                   <Badge tone="warning" label={t(months.missing)} />
@@ -79,7 +80,9 @@ export function WeekScreen({ route }: StaticScreenProps<{ date?: string; userId?
               }
               selected={day.date === selected}
               onPress={() => open(day.date)}
-            />
+            >
+<DayWarnings day={day} />
+</Row>
           ))}
         </Screen>
       )}

@@ -1,0 +1,34 @@
+import { common } from '@forestry/core/locales/common';
+import { office } from '@forestry/core/locales/time-office';
+import type { User } from '@forestry/core/people/user';
+import { useState, type ReactElement } from 'react';
+import { ChoiceField, DateField, TextField } from '@/components/form/fields';
+import { NumberField } from '@/components/form/number-fields';
+import { Button } from '@/components/ui/button';
+import { useText } from '@/hooks/use-text';
+import { terms } from '@/locales/terms';
+
+/** When someone starts and leaves, what that means for their holiday, and what few people need. */
+export function EmploymentFields({ person }: { person: User | null | undefined }): ReactElement {
+  const t = useText();
+  const [opened, setOpened] = useState(false);
+  const answers = [{ value: true, label: t(common.yes) }, { value: false, label: t(common.no) }];
+  const question = { options: answers, hint: t(terms.proRataHint) };
+  return (
+    <>
+      <DateField name="startDate" label={t(office.startDate)} hint={t(office.startHint)} optional />
+      <NumberField name="holidayDaysAtStart" label={t(terms.daysAtStart)} hint={t(terms.daysAtStartHint)} signed />
+      {person?.startDate && !person.proRataFromStart ? <ChoiceField name="proRataFromStart" label={t(terms.proRataFromStart)} {...question} /> : null}
+      <DateField name="leavingDate" label={t(office.leavingDate)} optional />
+      {person?.leavingDate && !person.proRataToLeaving ? <ChoiceField name="proRataToLeaving" label={t(terms.proRataToLeaving)} {...question} /> : null}
+      {opened || person?.staffCategory || person?.minorUntil ? (
+        <>
+          <TextField name="staffCategory" label={t(terms.staffCategory)} hint={t(terms.staffCategoryHint)} />
+          <DateField name="minorUntil" label={t(terms.minorUntil)} optional />
+        </>
+      ) : (
+        <Button icon="expand-more" label={t(terms.further)} onPress={() => setOpened(true)} />
+      )}
+    </>
+  );
+}
