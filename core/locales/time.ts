@@ -41,7 +41,12 @@ export const time = phrases({
   ],
   accident: ['Accident', 'Unfall', 'Accident', 'Infortunio'],
   school: ['Vocational school', 'Berufsschule', 'École professionnelle', 'Scuola professionale'],
-  service: ['Military or civil service', 'Militär- oder Zivildienst', 'Service militaire ou civil', 'Servizio militare o civile'],
+  service: [
+    'Military or civil service',
+    'Militär- oder Zivildienst',
+    'Service militaire ou civil',
+    'Servizio militare o civile',
+  ],
   weather: ['Bad weather', 'Schlechtwetter', 'Intempéries', 'Maltempo'],
   parental: ['Parental leave', 'Elternurlaub', 'Congé parental', 'Congedo parentale'],
   absence: ['Absence', 'Abwesenheit', 'Absence', 'Assenza'],

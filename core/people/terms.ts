@@ -56,7 +56,12 @@ export function termOn<T extends Term>(terms: Terms, term: T, day: string): Valu
 }
 
 /** A term's history once `value` holds from that day on. It replaces the changes that were dated later. */
-export function historyWith<T extends Term>(terms: Terms, term: T, value: ValueOf<T>, from: string): Dated<ValueOf<T>>[] {
+export function historyWith<T extends Term>(
+  terms: Terms,
+  term: T,
+  value: ValueOf<T>,
+  from: string,
+): Dated<ValueOf<T>>[] {
   const history = historyOf(terms, term);
   const earlier = history.length
     ? history.filter((dated) => (dated.from ?? '') < from)

@@ -49,7 +49,8 @@ function balancesTable({ t, format }: Wording, { closing, yearMonth }: Timesheet
 }
 
 function absencesTable({ t, format }: Wording, { total: { absences } }: Timesheet): Table {
-  const isListed = (kind: AbsenceKind): boolean => kind in absences || !ABSENCE_REASONS.some((reason) => reason === kind);
+  const isListed = (kind: AbsenceKind): boolean =>
+    kind in absences || !ABSENCE_REASONS.some((reason) => reason === kind);
   return {
     heading: t(time.absences),
     columns: [t(time.absence), t(reports.days)],

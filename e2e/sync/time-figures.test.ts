@@ -18,7 +18,11 @@ inEachDeviceZone(() => {
     await log('2026-06-01 08:00 16:00');
     await away('holiday', '2026-06-02');
     await log('2026-06-03 08:00 16:00');
-    expect(await sheet('2026-06', '2026-06-08')).toMatchObject({ flexitimeMinutes: 0, holidayDaysLeft: 24, missingDays: [] });
+    expect(await sheet('2026-06', '2026-06-08')).toMatchObject({
+      flexitimeMinutes: 0,
+      holidayDaysLeft: 24,
+      missingDays: [],
+    });
     const workingWeeks = historyWith(await office.get('user', me), 'workingDays', [4, 5], '2026-06-08');
     const changed = await office.update('user', me, { workingWeeks });
     await office.update('user', me, { workingWeeks: historyRedated(changed, 'workingDays', '2026-06-15') });
@@ -33,7 +37,9 @@ inEachDeviceZone(() => {
     expect((await sheet('2026-07', '2026-07-01')).holidayDaysLeft).toBe(12.5);
     expect(await day('2026-06-30')).toMatchObject({ workedMinutes: 240, differenceMinutes: 0, beforeStart: true });
     const planned = { type: 'holiday', from: '2026-09-07', to: '2026-09-25', halfDay: false } as const;
-    expect(await readHolidayLeftWith(phone, me, planned, '2026-07-01')).toEqual([{ year: 2026, holidayDaysLeft: -2.5 }]);
+    expect(await readHolidayLeftWith(phone, me, planned, '2026-07-01')).toEqual([
+      { year: 2026, holidayDaysLeft: -2.5 },
+    ]);
   });
 
   test('sickness takes its days from a holiday, and partial sickness meets its share', async () => {
@@ -67,7 +73,11 @@ inEachDeviceZone(() => {
     expect(await office.update('costCentre', work.costCentreId, { rates })).toMatchObject({ rate: 95 });
     await settle();
     expect(await office.get('timeEntry', stale.id)).toMatchObject({ userId: me, rate: 80, standardRate: 80 });
-    const entries = [await log('2025-12-14 08:00 16:00'), await log('2026-01-01 00:00 01:00'), await log('2026-02-02 08:00 09:00')];
+    const entries = [
+      await log('2025-12-14 08:00 16:00'),
+      await log('2026-01-01 00:00 01:00'),
+      await log('2026-02-02 08:00 09:00'),
+    ];
     expect(entries.map(costOf)).toEqual([640, 95, 30]);
   });
 
@@ -83,10 +93,17 @@ inEachDeviceZone(() => {
       '2026-06-04 07:00 12:00',
       '2026-06-04 13:00 21:30',
       '2026-06-06 21:00 02:00',
-    ]) await log(typed);
+    ])
+      await log(typed);
     const warnings = async () => (await sheet('2026-06')).days.slice(0, 7).map((marked) => marked.warnings);
     expect(await warnings()).toEqual([
-      ['day_long', 'night'], ['break_short', 'rest_short'], [], ['day_long'], [], ['week_long', 'night', 'sunday'], [],
+      ['day_long', 'night'],
+      ['break_short', 'rest_short'],
+      [],
+      ['day_long'],
+      [],
+      ['week_long', 'night', 'sunday'],
+      [],
     ]);
     await settle();
     expect(await readReview(office, '2026-06')).toContainEqual(expect.objectContaining({ markedDays: 4 }));
@@ -116,13 +133,18 @@ test('a person from release 0.1.0 keeps a whole year of holiday, and is pointed 
   const joiner = { weeklyTargetHours: 40, holidayDaysPerYear: 25, startDate: '2026-07-01' };
   const leaver = { ...joiner, leavingDate: '2027-03-31', proRataToLeaving: true };
   expect([holidayAllowance(joiner, 2026), awaitsProRata(joiner, 2026)]).toEqual([25, true]);
-  expect([holidayAllowance(leaver, 2026), holidayAllowance(leaver, 2027), awaitsProRata(leaver, 2027)]).toEqual([25, 6, false]);
+  expect([holidayAllowance(leaver, 2026), holidayAllowance(leaver, 2027), awaitsProRata(leaver, 2027)]).toEqual([
+    25,
+    6,
+    false,
+  ]);
 });
 
 test('the server holds a client that skips the forms to the rules of figures', async () => {
   const { server, me, work } = await timeFirm();
   const day = { from: '2026-06-01', to: '2026-06-01' };
-  const verdicts = async (user, ...items) => (await server.as(user).push(items)).map(({ code, status }) => code ?? status);
+  const verdicts = async (user, ...items) =>
+    (await server.as(user).push(items)).map(({ code, status }) => code ?? status);
   expect(
     await verdicts(
       server.worker,

@@ -46,7 +46,8 @@ inEachDeviceZone(() => {
 
   test('an entry keeps its rate, and takes that of a cost centre that it is moved to', async () => {
     const { log, phone, office, settle, work } = await timeFirm();
-    const setRate = (value) => office.update('costCentre', work.costCentreId, { rates: [{ value }] }).then(() => settle());
+    const setRate = (value) =>
+      office.update('costCentre', work.costCentreId, { rates: [{ value }] }).then(() => settle());
     await setRate(80);
     await log('2026-05-04 07:00 17:00');
     await settle();
@@ -97,7 +98,10 @@ inEachDeviceZone(() => {
   });
 
   test("last year's balances stay on show until a manager carries them over or enters others", async () => {
-    const { log, away, phone, office, settle, me } = await timeFirm({ startDate: '2025-12-30', holidayDaysAtStart: 25 });
+    const { log, away, phone, office, settle, me } = await timeFirm({
+      startDate: '2025-12-30',
+      holidayDaysAtStart: 25,
+    });
     await log('2025-12-30 07:00 17:00');
     await away('holiday', '2025-12-31');
     const standing = () => readStanding(phone, me, '2026-01-05');

@@ -104,7 +104,12 @@ export const problems = phrases<ProblemCode>({
     'Cette adresse e-mail a déjà un compte.',
     'Questo indirizzo e-mail ha già un conto.',
   ],
-  code_taken: ['Another cost centre has this number.', 'Eine andere Kostenstelle hat diese Nummer.', 'Un autre centre de coûts porte ce numéro.', 'Un altro centro di costo ha questo numero.'],
+  code_taken: [
+    'Another cost centre has this number.',
+    'Eine andere Kostenstelle hat diese Nummer.',
+    'Un autre centre de coûts porte ce numéro.',
+    'Un altro centro di costo ha questo numero.',
+  ],
   last_manager: [
     'The company needs at least one active manager.',
     'Der Betrieb braucht mindestens eine aktive Leitung.',

@@ -62,10 +62,13 @@ function asTable({ days, total, flexitimeMinutes, holidayDaysLeft }: Timesheet):
   return [
     line('Date', ['Target', 'Worked', 'Absent', 'Difference']),
     ...[...days, { ...total, date: 'Total', warnings: [] }].map((day) =>
-      [line(
-        day.date,
-        [day.targetMinutes, day.workedMinutes, day.absentMinutes, day.differenceMinutes].map(hoursAndMinutes),
-      ), ...day.warnings].join('  '),
+      [
+        line(
+          day.date,
+          [day.targetMinutes, day.workedMinutes, day.absentMinutes, day.differenceMinutes].map(hoursAndMinutes),
+        ),
+        ...day.warnings,
+      ].join('  '),
     ),
     `Flexitime: ${hoursAndMinutes(flexitimeMinutes)}`,
     `Holiday days left: ${holidayDaysLeft}`,

@@ -67,13 +67,19 @@ interface CheckBasis {
 }
 
 /** There is none for a firm that has switched the checks off. */
-async function readCheckBasis(read: Reader, people: readonly { id: string }[], yearMonth: string): Promise<CheckBasis | undefined> {
+async function readCheckBasis(
+  read: Reader,
+  people: readonly { id: string }[],
+  yearMonth: string,
+): Promise<CheckBasis | undefined> {
   const [from] = withWeekBefore(monthPeriod(yearMonth));
   const monthIds = people.map(({ id }) => monthIdOf(id, from.slice(0, 7)));
   const [settings, [company], shown, refused] = await Promise.all([
     read.get('timeSettings', TIME_SETTINGS_ID),
     read.pluck('company', ['timeZone']),
-    read.pluck('timeEntry', ['id', 'userId', 'start', 'end'], { where: { monthId: { in: monthIds }, start: { gte: from } } }),
+    read.pluck('timeEntry', ['id', 'userId', 'start', 'end'], {
+      where: { monthId: { in: monthIds }, start: { gte: from } },
+    }),
     readRefused(read),
   ]);
   if (settings?.workingTimeChecks === false) return undefined;
@@ -93,7 +99,9 @@ export async function readReview(read: Reader, yearMonth: string): Promise<Revie
     }),
     readRefused(read),
     readRefusedWork(read, yearMonth),
-    read.pluck('usage', ['id', 'userId', 'resourceId', 'projectId', 'date', 'createdBy'], { where: { monthId: { in: monthIds } } }),
+    read.pluck('usage', ['id', 'userId', 'resourceId', 'projectId', 'date', 'createdBy'], {
+      where: { monthId: { in: monthIds } },
+    }),
     readCheckBasis(read, people, yearMonth),
   ]);
   const twins = findTwinUsages(usages);
@@ -114,7 +122,9 @@ export async function readReview(read: Reader, yearMonth: string): Promise<Revie
       workedMinutes: own.reduce((sum, entry) => sum + workedMs(entry), 0) / MINUTE_MS,
       longEntries: own.filter(isLong).length,
       changedRates: own.filter(({ rate, standardRate }) => rate !== standardRate).length,
-      markedDays: log ? log.dates().filter((date) => date >= first && log.check(date, minorUntil).warnings.length > 0).length : 0,
+      markedDays: log
+        ? log.dates().filter((date) => date >= first && log.check(date, minorUntil).warnings.length > 0).length
+        : 0,
       twinUsages: ownUsages.filter((usage) => twins.has(usage.id)).length,
       refused: ownWaiting,
     };

@@ -30,7 +30,9 @@ export async function repriceEntries(writer: Writer, centre: CostCentre, from: s
   const { read, context } = writer;
   const { timeZone } = context;
   const where = { costCentreId: centre.id, start: { gte: instantAt(from, '00:00', timeZone) } };
-  const entries = await read.pluck('timeEntry', ['id', 'userId', 'monthId', 'start', 'rate', 'standardRate'], { where });
+  const entries = await read.pluck('timeEntry', ['id', 'userId', 'monthId', 'start', 'rate', 'standardRate'], {
+    where,
+  });
   const approved = new Set((await read.pluck('month', ['id'], { where: { state: 'approved' } })).map(({ id }) => id));
   const categoryOf = new Map((await read.list('user')).map(({ id, staffCategory }) => [id, staffCategory]));
   for (const { id, userId, monthId, start, rate, standardRate } of entries) {

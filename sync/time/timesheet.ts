@@ -41,7 +41,12 @@ const periodBehind = (openings: readonly OpeningBalance[], year: number): Period
 ];
 
 /** Reads all but the entries. What it returns makes the account from some of those. */
-async function prepareAccount(read: Reader, userId: string, today: string, planned?: Planned): Promise<(spans: Span[]) => TimeAccount> {
+async function prepareAccount(
+  read: Reader,
+  userId: string,
+  today: string,
+  planned?: Planned,
+): Promise<(spans: Span[]) => TimeAccount> {
   const [user, [company], absences, holidays, openings, settings, refused] = await Promise.all([
     read.get('user', userId),
     read.pluck('company', ['timeZone']),
@@ -82,7 +87,12 @@ export async function readTimeAccount(
 }
 
 /** A person's account, good for the days and balances of these years. */
-export async function readYearsAccount(read: Reader, userId: string, years: readonly number[], today: string): Promise<TimeAccount> {
+export async function readYearsAccount(
+  read: Reader,
+  userId: string,
+  years: readonly number[],
+  today: string,
+): Promise<TimeAccount> {
   const openings = await readOpenings(read, userId);
   const periods = [...new Set(years)].map((year) => withWeekBefore(periodBehind(openings, year)));
   return readTimeAccount(read, userId, periods, today);

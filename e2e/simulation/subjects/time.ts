@@ -26,7 +26,11 @@ const step = ({ engine, firm, user, pick }) =>
 export const time = {
   costCentre: {
     make: ({ word, below }) => ({ code: `${500 + below(100_000)}`, name: word(), rate: 80 }),
-    edits: [({ word }) => ({ name: word() }), ({ below }) => ({ rate: 60 + below(40) }), ({ below }) => ({ rates: [{ value: 80 }, { value: 90 + below(9), from: '2027-03-01' }] })],
+    edits: [
+      ({ word }) => ({ name: word() }),
+      ({ below }) => ({ rate: 60 + below(40) }),
+      ({ below }) => ({ rates: [{ value: 80 }, { value: 90 + below(9), from: '2027-03-01' }] }),
+    ],
   },
   qrCode: { make: work },
   timeEntry: {

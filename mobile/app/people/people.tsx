@@ -31,7 +31,9 @@ export function PeopleScreen(): ReactElement {
             ? t(office.perWeek, { hours: format.number(termOn(person, 'weeklyTargetHours', today)) })
             : t(office.inactive),
         ],
-        children: awaitsProRata(person, yearOf(today)) && <Badge tone="warning" icon="warning" label={t(terms.checkHoliday)} />,
+        children: awaitsProRata(person, yearOf(today)) && (
+          <Badge tone="warning" icon="warning" label={t(terms.checkHoliday)} />
+        ),
       })}
       add={{ label: t(office.addPerson), onPress: () => navigation.navigate('PersonForm') }}
       detail={(id) => <PersonDetail id={id} />}

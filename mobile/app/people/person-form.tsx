@@ -30,7 +30,13 @@ export function PersonFormScreen({ route }: StaticScreenProps<{ id?: string } | 
       entity="user"
       id={id}
       title={t(common.person)}
-      defaults={{ role: 'worker', weeklyTargetHours: 42, holidayDaysPerYear: 25, workingDays: MONDAY_TO_FRIDAY, startDate: today }}
+      defaults={{
+        role: 'worker',
+        weeklyTargetHours: 42,
+        holidayDaysPerYear: 25,
+        workingDays: MONDAY_TO_FRIDAY,
+        startDate: today,
+      }}
       toValues={(person) => personValues(person, today)}
       toInput={personInput}
       onSaved={id ? undefined : onAdded}

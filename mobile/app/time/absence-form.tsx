@@ -32,7 +32,11 @@ const reasonsOf = (type: string): (typeof ABSENCE_REASONS)[number][] =>
 function toInput(values: FieldValues): Input<'absence'> {
   const { type, reason, percent, inLieu } = values;
   const keepsReason = reasonsOf(type).includes(reason) && !(type === 'other' && inLieu);
-  return { ...values, reason: keepsReason ? reason : null, percent: type === 'sick' && percent !== 100 ? percent : null };
+  return {
+    ...values,
+    reason: keepsReason ? reason : null,
+    percent: type === 'sick' && percent !== 100 ? percent : null,
+  };
 }
 
 export function AbsenceFormScreen({
@@ -113,7 +117,11 @@ function OverdrawnNotice({ id, userId }: { id: string | undefined; userId: strin
   return (
     <>
       {overdrawn?.map(({ year, holidayDaysLeft }) => (
-        <Notice key={year} tone="warning" text={wording.t(terms.overdrawn, { year, days: daysText(wording, holidayDaysLeft) })} />
+        <Notice
+          key={year}
+          tone="warning"
+          text={wording.t(terms.overdrawn, { year, days: daysText(wording, holidayDaysLeft) })}
+        />
       ))}
     </>
   );

@@ -85,7 +85,9 @@ export function MonthDetail({ person, yearMonth, onMonth }: Props): ReactElement
         {sheet && <MonthBadge month={month} />}
         {month && <FlagNotice entity="month" record={month} />}
         <MonthNotice month={month} />
-        {month?.reviewerComment && state !== 'returned' ? <Notice icon="undo" text={t(checks.lastComment, { comment: month.reviewerComment })} /> : null}
+        {month?.reviewerComment && state !== 'returned' ? (
+          <Notice icon="undo" text={t(checks.lastComment, { comment: month.reviewerComment })} />
+        ) : null}
         {sheet && (
           <FiguresCard figures={current ? totalOf(sheet.days.filter(({ date }) => date <= today)) : sheet.total}>
             {current && <Text variant="detail">{t(months.upToToday)}</Text>}
@@ -119,7 +121,9 @@ export function MonthDetail({ person, yearMonth, onMonth }: Props): ReactElement
       ))}
       {entries?.length === 0 && <EmptyState icon="timer" text={t(months.noEntries)} />}
       {!!usages?.length && <SectionHeading title={t(usage.title)} />}
-      {usages?.map((booking) => (<UsageRow key={booking.id} usage={booking} dated />))}
+      {usages?.map((booking) => (
+        <UsageRow key={booking.id} usage={booking} dated />
+      ))}
     </Screen>
   );
 }

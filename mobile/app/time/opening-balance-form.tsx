@@ -19,7 +19,10 @@ import { time } from '@forestry/core/locales/time';
 import { office } from '@forestry/core/locales/time-office';
 import { typedYear } from './params';
 
-function toInput({ year, flexitimeMinutes, holidayDays, carriedOver }: FieldValues, userId: string): Input<'openingBalance'> {
+function toInput(
+  { year, flexitimeMinutes, holidayDays, carriedOver }: FieldValues,
+  userId: string,
+): Input<'openingBalance'> {
   const id = openingBalanceId(userId, typedYear(year, 'year'));
   if (carriedOver) return { id, carriedOver };
   return {

@@ -60,7 +60,17 @@ function Review({ waiting }: { waiting: readonly string[] }): ReactElement {
           <List
             rows={lines}
             empty={<EmptyState icon="groups" text={t(months.nobody)} />}
-            renderRow={({ id, name, month, workedMinutes, longEntries, changedRates, markedDays, twinUsages, refused }) => (
+            renderRow={({
+              id,
+              name,
+              month,
+              workedMinutes,
+              longEntries,
+              changedRates,
+              markedDays,
+              twinUsages,
+              refused,
+            }) => (
               <Row
                 title={name}
                 value={format.minutes(workedMinutes)}
@@ -74,8 +84,12 @@ function Review({ waiting }: { waiting: readonly string[] }): ReactElement {
                 {longEntries > 0 && (
                   <Badge tone="warning" icon="warning" label={`${t(time.overTenHours)}: ${longEntries}`} />
                 )}
-                {markedDays > 0 && <Badge tone="warning" icon="rule" label={`${t(checks.daysToCheck)}: ${markedDays}`} />}
-                {twinUsages > 0 && <Badge tone="warning" icon="content-copy" label={`${t(usage.bookedTwice)}: ${twinUsages}`} />}
+                {markedDays > 0 && (
+                  <Badge tone="warning" icon="rule" label={`${t(checks.daysToCheck)}: ${markedDays}`} />
+                )}
+                {twinUsages > 0 && (
+                  <Badge tone="warning" icon="content-copy" label={`${t(usage.bookedTwice)}: ${twinUsages}`} />
+                )}
                 {changedRates > 0 && (
                   <Badge tone="info" icon="sell" label={`${t(time.rateChanged)}: ${changedRates}`} />
                 )}

@@ -81,8 +81,8 @@ export function WeekScreen({ route }: StaticScreenProps<{ date?: string; userId?
               selected={day.date === selected}
               onPress={() => open(day.date)}
             >
-<DayWarnings day={day} />
-</Row>
+              <DayWarnings day={day} />
+            </Row>
           ))}
         </Screen>
       )}

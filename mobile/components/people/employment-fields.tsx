@@ -12,15 +12,22 @@ import { terms } from '@/locales/terms';
 export function EmploymentFields({ person }: { person: User | null | undefined }): ReactElement {
   const t = useText();
   const [opened, setOpened] = useState(false);
-  const answers = [{ value: true, label: t(common.yes) }, { value: false, label: t(common.no) }];
+  const answers = [
+    { value: true, label: t(common.yes) },
+    { value: false, label: t(common.no) },
+  ];
   const question = { options: answers, hint: t(terms.proRataHint) };
   return (
     <>
       <DateField name="startDate" label={t(office.startDate)} hint={t(office.startHint)} optional />
       <NumberField name="holidayDaysAtStart" label={t(terms.daysAtStart)} hint={t(terms.daysAtStartHint)} signed />
-      {person?.startDate && !person.proRataFromStart ? <ChoiceField name="proRataFromStart" label={t(terms.proRataFromStart)} {...question} /> : null}
+      {person?.startDate && !person.proRataFromStart ? (
+        <ChoiceField name="proRataFromStart" label={t(terms.proRataFromStart)} {...question} />
+      ) : null}
       <DateField name="leavingDate" label={t(office.leavingDate)} optional />
-      {person?.leavingDate && !person.proRataToLeaving ? <ChoiceField name="proRataToLeaving" label={t(terms.proRataToLeaving)} {...question} /> : null}
+      {person?.leavingDate && !person.proRataToLeaving ? (
+        <ChoiceField name="proRataToLeaving" label={t(terms.proRataToLeaving)} {...question} />
+      ) : null}
       {opened || person?.staffCategory || person?.minorUntil ? (
         <>
           <TextField name="staffCategory" label={t(terms.staffCategory)} hint={t(terms.staffCategoryHint)} />

@@ -17,7 +17,12 @@ export function OpeningRows({ userId }: { userId: string }): ReactElement {
   const today = useToday();
   const rows = useLive([userId, today], async (read) => {
     const records = await read.list('openingBalance', { where: { userId }, orderBy: ['-year'] });
-    const account = await readYearsAccount(read, userId, records.map(({ year }) => year - 1), today);
+    const account = await readYearsAccount(
+      read,
+      userId,
+      records.map(({ year }) => year - 1),
+      today,
+    );
     return records.map((record) => ({
       record,
       opening: account.opening(record.year),
@@ -28,7 +33,11 @@ export function OpeningRows({ userId }: { userId: string }): ReactElement {
     const minutes = opening.flexitimeMinutes - closing.flexitimeMinutes;
     const days = opening.holidayDaysLeft - closing.holidayDaysLeft;
     if (minutes === 0 && days === 0) return undefined;
-    return t(terms.differs, { year: year - 1, flexitime: format.minutes(minutes, true), holiday: daysText(wording, days) });
+    return t(terms.differs, {
+      year: year - 1,
+      flexitime: format.minutes(minutes, true),
+      holiday: daysText(wording, days),
+    });
   }
   return (
     <>

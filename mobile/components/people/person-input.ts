@@ -1,5 +1,13 @@
 import { yearOf } from '@forestry/core/calendar/dates';
-import { HISTORY_OF, historyOf, historyRedated, historyWith, latestOf, TERM_VALUES, type Term } from '@forestry/core/people/terms';
+import {
+  HISTORY_OF,
+  historyOf,
+  historyRedated,
+  historyWith,
+  latestOf,
+  TERM_VALUES,
+  type Term,
+} from '@forestry/core/people/terms';
 import type { User } from '@forestry/core/people/user';
 import { isDate } from '@forestry/core/records/fields';
 import { sameValue } from '@forestry/core/records/parse';
@@ -13,7 +21,8 @@ export const FIRST_DAY_FIELDS = {
   workingDays: { next: 'workingDaysFrom', last: 'lastWorkingDaysFrom' },
 } as const;
 
-export const lastChangeOf = (person: User, term: Term): string | undefined => historyOf(person, term).at(-1)?.from ?? undefined;
+export const lastChangeOf = (person: User, term: Term): string | undefined =>
+  historyOf(person, term).at(-1)?.from ?? undefined;
 
 export const personValues = (person: User, today: string): FieldValues => ({
   ...person,
@@ -31,7 +40,8 @@ function checkedDate(date: string, field: string): string {
 }
 
 function firstDayOf(term: Term, values: FieldValues): string {
-  if (term === 'holidayDaysPerYear') return checkedDate(values.holidayFrom && `${values.holidayFrom}-01-01`, 'holidayFrom');
+  if (term === 'holidayDaysPerYear')
+    return checkedDate(values.holidayFrom && `${values.holidayFrom}-01-01`, 'holidayFrom');
   const field = FIRST_DAY_FIELDS[term].next;
   return checkedDate(values[field], field);
 }

@@ -23,7 +23,10 @@ const SOME_SUNDAY = '2023-12-31';
 export function TermFields({ person }: { person: User | null | undefined }): ReactElement {
   const { t, format } = useWording();
   const days = useWatch({ name: 'holidayDaysPerYear' });
-  function historyText(term: 'weeklyTargetHours' | 'holidayDaysPerYear', dateText: (from: string) => string): string | undefined {
+  function historyText(
+    term: 'weeklyTargetHours' | 'holidayDaysPerYear',
+    dateText: (from: string) => string,
+  ): string | undefined {
     const texts = (person ? historyOf(person, term) : []).map(({ from, value }) =>
       from ? t(office.since, { value: format.number(value), date: dateText(from) }) : format.number(value),
     );
@@ -31,11 +34,19 @@ export function TermFields({ person }: { person: User | null | undefined }): Rea
   }
   return (
     <>
-      <NumberField name="weeklyTargetHours" label={t(office.weeklyTarget)} hint={historyText('weeklyTargetHours', (from) => format.date(from))} />
+      <NumberField
+        name="weeklyTargetHours"
+        label={t(office.weeklyTarget)}
+        hint={historyText('weeklyTargetHours', (from) => format.date(from))}
+      />
       {person && <FirstDayField person={person} term="weeklyTargetHours" label={office.targetFrom} />}
       <WorkingDaysField />
       {person && <FirstDayField person={person} term="workingDays" label={terms.workingDaysFrom} />}
-      <NumberField name="holidayDaysPerYear" label={t(office.holidayDays)} hint={historyText('holidayDaysPerYear', (from) => String(yearOf(from)))} />
+      <NumberField
+        name="holidayDaysPerYear"
+        label={t(office.holidayDays)}
+        hint={historyText('holidayDaysPerYear', (from) => String(yearOf(from)))}
+      />
       {person && days !== person.holidayDaysPerYear && (
         <NumberField name="holidayFrom" label={t(office.holidayFrom)} hint={t(office.holidayFromHint)} />
       )}
@@ -62,12 +73,18 @@ function WorkingDaysField(): ReactElement {
   const { t, format } = useWording();
   const { value, onChange, error } = useField<number[]>('workingDays');
   const isWorked = (weekday: number): boolean => !!value?.includes(weekday);
-  const toggle = (tapped: number): void => onChange(WEEKDAYS.filter((weekday) => isWorked(weekday) !== (weekday === tapped)));
+  const toggle = (tapped: number): void =>
+    onChange(WEEKDAYS.filter((weekday) => isWorked(weekday) !== (weekday === tapped)));
   return (
     <Labelled label={t(terms.workingDays)} error={error}>
       <Inline wrap>
         {WEEKDAYS.map((weekday) => (
-          <Chip key={weekday} label={format.date(plusDays(SOME_SUNDAY, weekday), 'weekdayName')} selected={isWorked(weekday)} onPress={() => toggle(weekday)} />
+          <Chip
+            key={weekday}
+            label={format.date(plusDays(SOME_SUNDAY, weekday), 'weekdayName')}
+            selected={isWorked(weekday)}
+            onPress={() => toggle(weekday)}
+          />
         ))}
       </Inline>
     </Labelled>

@@ -18,7 +18,9 @@ export function DayWarnings({ day }: { day: Day }): ReactElement | null {
   if (labels.length === 0) return null;
   return (
     <Inline wrap gap="xs">
-      {labels.map((label) => (<Badge key={label} tone="warning" icon="warning" label={label} />))}
+      {labels.map((label) => (
+        <Badge key={label} tone="warning" icon="warning" label={label} />
+      ))}
     </Inline>
   );
 }
@@ -28,5 +30,11 @@ export function ChecksToggle(): ReactElement {
   const t = useText();
   const engine = useEngine();
   const settings = useRecord('timeSettings', TIME_SETTINGS_ID);
-  return <Toggle label={t(checks.title)} value={settings?.workingTimeChecks ?? true} onChange={(on) => void setWorkingTimeChecks(engine, on)} />;
+  return (
+    <Toggle
+      label={t(checks.title)}
+      value={settings?.workingTimeChecks ?? true}
+      onChange={(on) => void setWorkingTimeChecks(engine, on)}
+    />
+  );
 }

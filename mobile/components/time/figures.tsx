@@ -69,7 +69,9 @@ export function BalancesCard({ userId, standing }: { userId: string; standing: S
           })}
         </Text>
       )}
-      {earlierYears.length > 0 && <Text variant="detail">{t(terms.earlierYears, { years: earlierYears.join(', ') })}</Text>}
+      {earlierYears.length > 0 && (
+        <Text variant="detail">{t(terms.earlierYears, { years: earlierYears.join(', ') })}</Text>
+      )}
       {lastYear && manager && <Button icon="redo" label={t(time.carryOver)} onPress={() => carry(lastYear)} />}
     </Card>
   );

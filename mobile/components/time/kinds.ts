@@ -48,7 +48,17 @@ export const timeKinds = {
       percent: terms.percent,
       note: common.note,
     },
-    values: { holiday: time.holiday, sick: time.sick, training: time.training, other: time.other, accident: time.accident, school: time.school, service: time.service, weather: time.weather, parental: time.parental },
+    values: {
+      holiday: time.holiday,
+      sick: time.sick,
+      training: time.training,
+      other: time.other,
+      accident: time.accident,
+      school: time.school,
+      service: time.service,
+      weather: time.weather,
+      parental: time.parental,
+    },
     edit: (navigation, { id }) => navigation.navigate('AbsenceForm', { id }),
   },
   month: {
@@ -69,5 +79,8 @@ export const timeKinds = {
     edit: (navigation, { id, userId }) => navigation.navigate('OpeningBalanceForm', { id, userId }),
   },
   timeSettings: {
- label: checks.title, title: (_, { t }) => t(checks.title), fields: { workingTimeChecks: checks.title } },
+    label: checks.title,
+    title: (_, { t }) => t(checks.title),
+    fields: { workingTimeChecks: checks.title },
+  },
 } satisfies Kinds;

@@ -9,5 +9,11 @@ import { useWording } from './wording';
 export function MonthDays({ sheet }: { sheet: Timesheet }): ReactElement | null {
   const table = reviewTable(useWording(), sheet, useToday());
   if (table.rows.length === 0) return null;
-  return <>{linesOf(table, 0).map((line) => (<TableRow key={line.id} {...line} />))}</>;
+  return (
+    <>
+      {linesOf(table, 0).map((line) => (
+        <TableRow key={line.id} {...line} />
+      ))}
+    </>
+  );
 }

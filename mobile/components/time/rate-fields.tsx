@@ -15,8 +15,11 @@ import { Complaint, problems } from '@/locales/problems';
 import { terms } from '@/locales/terms';
 import { useWording } from './wording';
 
-
-export const rateValues = (today: string): FieldValues => ({ ratesFrom: today, rateCategory: null, categoryRate: null });
+export const rateValues = (today: string): FieldValues => ({
+  ratesFrom: today,
+  rateCategory: null,
+  categoryRate: null,
+});
 
 const changesRates = (values: FieldValues, seen: Priced): boolean => values.rate !== seen.rate || !!values.rateCategory;
 
@@ -25,7 +28,8 @@ export function ratesInput(values: FieldValues, seen: Priced | undefined, today:
   const { rate, rateCategory, categoryRate, ratesFrom: from, reprice } = values;
   if (!seen || !changesRates(values, seen) || !hourlyRate.safeParse(rate).success) return {};
   if (!isDate(from)) throw new Complaint(problems.required, 'ratesFrom');
-  if (rateCategory && !hourlyRate.safeParse(categoryRate).success) throw new Complaint(problems.invalid, 'categoryRate');
+  if (rateCategory && !hourlyRate.safeParse(categoryRate).success)
+    throw new Complaint(problems.invalid, 'categoryRate');
   if (from < today && typeof reprice !== 'boolean') throw new Complaint(problems.required, 'reprice');
   const general = rate === seen.rate ? seen.rates : ratesWith(seen, { value: rate, from });
   if (!rateCategory) return { rates: general && [...general] };
@@ -42,20 +46,36 @@ export function RateFields({ id }: { id: string | undefined }): ReactElement {
   const categories = [...new Set(people.flatMap(({ staffCategory }) => staffCategory ?? []))].sort();
   const historyText = (category?: string): string =>
     ratesOf(centre?.rates, category)
-      .map(({ value, from }) => from ? t(office.since, { value: format.money(value), date: format.date(from) }) : format.money(value))
+      .map(({ value, from }) =>
+        from ? t(office.since, { value: format.money(value), date: format.date(from) }) : format.money(value),
+      )
       .join(' → ');
   const changed = !!centre && changesRates({ rate, rateCategory }, centre);
-  const answers = [{ value: true, label: t(common.yes) }, { value: false, label: t(common.no) }];
+  const answers = [
+    { value: true, label: t(common.yes) },
+    { value: false, label: t(common.no) },
+  ];
   return (
     <>
       <NumberField name="rate" label={t(time.rate)} hint={historyText() || (id && t(office.rateHint))} />
-      {categories.filter((category) => historyText(category)).map((category) => (
-        <Text key={category} variant="detail">{category}: {historyText(category)}</Text>
-      ))}
+      {categories
+        .filter((category) => historyText(category))
+        .map((category) => (
+          <Text key={category} variant="detail">
+            {category}: {historyText(category)}
+          </Text>
+        ))}
       {centre && categories.length > 0 && (
-        <ChoiceField name="rateCategory" label={t(terms.rateForCategory)} options={categories.map((value) => ({ value, label: value }))} optional />
+        <ChoiceField
+          name="rateCategory"
+          label={t(terms.rateForCategory)}
+          options={categories.map((value) => ({ value, label: value }))}
+          optional
+        />
       )}
-      {rateCategory ? <NumberField name="categoryRate" label={t(terms.categoryRate, { category: rateCategory })} /> : null}
+      {rateCategory ? (
+        <NumberField name="categoryRate" label={t(terms.categoryRate, { category: rateCategory })} />
+      ) : null}
       {changed && <DateField name="ratesFrom" label={t(terms.ratesFrom)} />}
       {changed && ratesFrom < today && <ChoiceField name="reprice" label={t(terms.reprice)} options={answers} />}
     </>
