@@ -36,9 +36,9 @@ test('the server fills in what it knows, and keeps it from colleagues and other 
 test('an entry keeps its rate: 10 h at 80, a rise to 90, then 2 h', async () => {
   const { as, manager, costCentreId, entry } = await withProject();
   await as(manager).push([
-    update('costCentre', costCentreId, { rate: 80 }),
+    update('costCentre', costCentreId, { rates: [{ value: 80 }] }),
     entry('2026-03-02T06:00:00Z', '2026-03-02T16:00:00Z'),
-    update('costCentre', costCentreId, { rate: 90 }),
+    update('costCentre', costCentreId, { rates: [{ value: 90 }] }),
     entry('2026-03-03T06:00:00Z', '2026-03-03T08:00:00Z'),
   ]);
   expect(await as(manager).all('projectTotal')).toMatchObject([{ cost: 980 }]);
