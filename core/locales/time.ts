@@ -8,8 +8,8 @@ export const time = phrases({
   notRunning: ['No timer is running', 'Kein Timer läuft', 'Aucun minuteur en cours', 'Nessun timer in corso'],
   start: ['Start timer', 'Timer starten', 'Démarrer', 'Avvia il timer'],
   stop: ['Stop', 'Stopp', 'Arrêter', 'Ferma'],
-  resume: ['Resume', 'Weiterfahren', 'Reprendre', 'Riprendi'],
-  otherWork: ['Other project', 'Anderes Projekt', 'Autre projet', 'Altro progetto'],
+  resume: ['Resume', 'Weiterarbeiten', 'Reprendre', 'Riprendi'],
+  otherWork: ['Other project', 'Wechseln', 'Autre projet', 'Altro progetto'],
   costCentre: ['Cost centre', 'Kostenstelle', 'Centre de coûts', 'Centro di costo'],
   todaysEntries: ['Today’s entries', 'Heutige Einträge', 'Saisies du jour', 'Registrazioni di oggi'],
   noEntries: [

@@ -36,6 +36,25 @@ export const usage = phrases({
     'Ad esempio h, l, km o pezzo. Una macchina contata in h riprende le ore della registrazione.',
   ],
   add: ['Machine, material', 'Maschine, Material', 'Machine, matériel', 'Macchina, materiale'],
+  others: ['Others…', 'Weitere…', 'Autres…', 'Altri…'],
+  hoursOfEntry: [
+    '{hours} h, as the entry, unless you type others.',
+    '{hours} h wie der Eintrag, wenn Sie nichts anderes eingeben.',
+    '{hours} h comme la saisie, sauf autre indication.',
+    '{hours} h come la registrazione, salvo altra indicazione.',
+  ],
+  byResource: [
+    'Machines, material and expenses',
+    'Maschinen, Material und Spesen',
+    'Machines, matériel et frais',
+    'Macchine, materiale e spese',
+  ],
+  byProject: [
+    'Machines, material and expenses by project',
+    'Maschinen, Material und Spesen nach Projekt',
+    'Machines, matériel et frais par projet',
+    'Macchine, materiale e spese per progetto',
+  ],
   newResource: ['Add to the list', 'Zur Liste hinzufügen', 'Ajouter à la liste', 'Aggiungi all’elenco'],
   noResources: [
     'The list is empty. A manager adds machines, material and expenses under More.',

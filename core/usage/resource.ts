@@ -9,6 +9,8 @@ import type { RecordWith } from '../records/types';
 export const RESOURCE_KINDS = ['machine', 'material', 'expense'] as const;
 export type ResourceKind = (typeof RESOURCE_KINDS)[number];
 
+export const MAX_QUANTITY = 100_000;
+
 const unitRate = z.number().min(0).max(100_000);
 const datedRate = z.object({ value: unitRate, from: date.nullish() });
 type DatedRate = z.infer<typeof datedRate>;

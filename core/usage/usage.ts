@@ -5,7 +5,7 @@ import { defineEntity, uses, type Change, type RuleContext, type Share } from '.
 import { date, id, text } from '../records/fields';
 import type { RecordWith } from '../records/types';
 import { monthIdOf } from '../time/month';
-import { unitRateOn } from './resource';
+import { MAX_QUANTITY, unitRateOn } from './resource';
 
 const fields = {
   userId: id.nullish(),
@@ -13,7 +13,7 @@ const fields = {
   resourceId: id,
   date,
   /** In the resource's unit. */
-  quantity: z.number().positive().max(100_000),
+  quantity: z.number().positive().max(MAX_QUANTITY),
   note: text.nullish(),
 };
 

@@ -25,6 +25,7 @@ test("a worker far from the firm's time zone records time and holiday, and is to
     await phone.tap('Save');
     await phone.sees(reason);
   }
+  await phone.tap('Change rate');
   await phone.fill({ End: '15:00', 'Rate (CHF/h)': '92,5' });
   await phone.tap('Save');
   await phone.tap(/13:00–15:00.*92.50 in place of 85.00/);

@@ -14,10 +14,10 @@ export type Work = Pick<Input<'timeEntry'>, 'source' | 'lat' | 'lon' | 'note'> &
 };
 
 /** A timer always stops. If the time since its start is no valid entry, it gets no end, and its owner is asked. */
-async function stopRunning(writer: Writer): Promise<TimeEntry[]> {
-  const { actor, now } = writer.context;
+export async function stopFor(writer: Writer, userId: string): Promise<TimeEntry[]> {
+  const { now } = writer.context;
   const stopped: TimeEntry[] = [];
-  for (const { id, start } of await writer.read.list('timeEntry', { where: { runningFor: actor.id } })) {
+  for (const { id, start } of await writer.read.list('timeEntry', { where: { runningFor: userId } })) {
     const end = toInstant(now);
     const ending = end <= start || hasOverrun(start, now) ? { overrun: true } : { end };
     stopped.push(await writer.update('timeEntry', id, ending, { regardless: true }));
@@ -26,16 +26,19 @@ async function stopRunning(writer: Writer): Promise<TimeEntry[]> {
 }
 
 /** Ends the running timer at the instant that the new one starts. It starts even in a locked month. */
-export function startTimer(engine: Engine, work: Work): Promise<TimeEntry> {
-  return engine.write(async (writer) => {
-    await stopRunning(writer);
-    const { projectId, costCentreId } = work;
+export async function startFor(writer: Writer, userId: string, work: Work): Promise<TimeEntry> {
+  await stopFor(writer, userId);
+  const { projectId, costCentreId } = work;
+  if (userId === writer.context.actor.id) {
     for (const chooser of ['timer', 'timeEntry'] as const)
       await rememberChoices(writer, chooser, { projectId, costCentreId });
-    const entry = { ...work, source: work.source ?? 'timer', start: toInstant(writer.context.now) };
-    return writer.create('timeEntry', entry, { regardless: true });
-  });
+  }
+  const entry = { ...work, userId, source: work.source ?? 'timer', start: toInstant(writer.context.now) };
+  return writer.create('timeEntry', entry, { regardless: true });
 }
+
+export const startTimer = (engine: Engine, work: Work): Promise<TimeEntry> =>
+  engine.write((writer) => startFor(writer, writer.context.actor.id, work));
 
 /** The project and the cost centre of this device's last timer, each only if it can still be booked on. */
 export const readLastWork = (read: Reader): Promise<Partial<Work>> =>
@@ -43,7 +46,7 @@ export const readLastWork = (read: Reader): Promise<Partial<Work>> =>
 
 /** Returns the entry that was running, if any. */
 export async function stopTimer(engine: Engine): Promise<TimeEntry | undefined> {
-  return (await engine.write(stopRunning))[0];
+  return (await engine.write((writer) => stopFor(writer, writer.context.actor.id)))[0];
 }
 
 /** Starts the timer on the work that a scanned text names. Nothing starts if that cannot be booked on. */
@@ -54,6 +57,17 @@ export async function startScanned(engine: Engine, text: string): Promise<TimeEn
   const centre = await engine.get('costCentre', work.costCentreId);
   const bookable = project?.status === 'active' && !project.deleted && centre?.active && !centre.deleted;
   return bookable ? startTimer(engine, { ...work, source: 'qr' }) : undefined;
+}
+
+/** Why a code of the firm's own started nothing. */
+export async function whyNotBookable(
+  read: Reader,
+  text: string,
+): Promise<'closedProject' | 'inactiveCentre' | undefined> {
+  const work = readQrPayload(text);
+  if (!work) return undefined;
+  if ((await read.get('project', work.projectId))?.status === 'closed') return 'closedProject';
+  return (await read.get('costCentre', work.costCentreId))?.active === false ? 'inactiveCentre' : undefined;
 }
 
 /** A position can come long after the start, when the entry may be gone again. */

@@ -3,6 +3,10 @@ import { isLocked, monthIdOf } from '@forestry/core/time/month';
 import { readDays } from '@forestry/sync/time/timesheet';
 import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { usage } from '@forestry/core/locales/usage';
+import { CopyDayButton } from '@/components/time/copy-day';
+import { useWithRunningTime } from '@/components/time/use-timer';
+import { DayUsageRows } from '@/components/usage/day-usages';
 import { AbsenceRow, EntryRow } from '@/components/time/entry-rows';
 import { FiguresCard } from '@/components/time/figures';
 import { MonthNotice } from '@/components/time/month-state';
@@ -44,7 +48,8 @@ export function DayDetail({ date, onDate, person }: Props): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const { userId, name } = usePerson(person);
-  const day = useLive([userId, date, today], (read) => readDays(read, userId, [date, date], today))?.[0];
+  const stored = useLive([userId, date, today], (read) => readDays(read, userId, [date, date], today))?.[0];
+  const day = useWithRunningTime(userId, stored);
   const records = useDayRecords(userId, date);
   const month = useRecord('month', monthIdOf(userId, date.slice(0, 7)));
   const locked = isLocked(month?.state);
@@ -82,8 +87,21 @@ export function DayDetail({ date, onDate, person }: Props): ReactElement {
       {records?.entries.map((entry) => (
         <EntryRow key={entry.id} entry={entry} />
       ))}
+      <DayUsageRows userId={userId} date={date} />
+      {records?.entries.length === 0 && !locked && <CopyDayButton userId={userId} date={date} />}
       {records?.entries.length === 0 && records.absences.length === 0 && !locked && (
         <EmptyState icon="timer" text={t(time.emptyDay)} />
+      )}
+      {!locked && (
+        <Column padded>
+          <Button
+            icon="agriculture"
+            label={t(usage.title)}
+            onPress={() =>
+              navigation.navigate('UsageForm', { date, userId, projectId: records?.entries.at(-1)?.projectId })
+            }
+          />
+        </Column>
       )}
     </Screen>
   );

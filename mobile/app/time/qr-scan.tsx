@@ -1,4 +1,4 @@
-import { addPosition, startScanned } from '@forestry/sync/time/timer';
+import { addPosition, startScanned, whyNotBookable } from '@forestry/sync/time/timer';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Camera } from '@/components/photos/camera';
 import { StartSheet } from '@/components/time/start-form';
@@ -12,7 +12,10 @@ import { tapFeedback } from '@/lib/input/haptics';
 import { locate } from '@/lib/map/location';
 import { prepareQrDecoder } from '@/lib/input/qr-decoder';
 import { time } from '@forestry/core/locales/time';
+import { day } from '@forestry/core/locales/time-day';
 import { useEngine } from '@/stores/session';
+
+const REASONS = { closedProject: time.closedProject, inactiveCentre: day.inactiveCentre };
 
 export function QrScanScreen(): ReactElement {
   const t = useText();
@@ -21,6 +24,7 @@ export function QrScanScreen(): ReactElement {
   const [prepared, setPrepared] = useState(false);
   const [seeing, setSeeing] = useState(false);
   const [unknown, setUnknown] = useState(false);
+  const [reason, setReason] = useState<keyof typeof REASONS>();
   const [picking, setPicking] = useState(false);
   // The camera reports a code many times a second, and it must start one timer.
   const busy = useRef(false);
@@ -28,6 +32,7 @@ export function QrScanScreen(): ReactElement {
 
   async function start(text: string): Promise<void> {
     const entry = await startScanned(engine, text);
+    setReason(entry ? undefined : await whyNotBookable(engine, text));
     setUnknown(!entry);
     if (!entry) return void (busy.current = false);
     tapFeedback();
@@ -52,6 +57,7 @@ export function QrScanScreen(): ReactElement {
           ) : (
             seeing && <Notice icon="qr-code-scanner" text={t(time.aim)} />
           )}
+          {reason && <Notice text={t(REASONS[reason])} />}
           <Button icon="list" label={t(time.pickProject)} onPress={() => setPicking(true)} />
         </>
       }

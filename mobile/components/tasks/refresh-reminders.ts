@@ -1,4 +1,6 @@
 import { dateIn, DEFAULT_TIME_ZONE } from '@forestry/core/calendar/zone';
+import { day } from '@forestry/core/locales/time-day';
+import { timerReminderAt } from '@forestry/core/time/running-time';
 import { planReminders, type PlannedReminder } from '@forestry/core/tasks/reminders';
 import { currentText } from '@/hooks/use-text';
 import { reminders, type Reminder } from '@/lib/reminders/reminders';
@@ -27,16 +29,29 @@ async function planFor({ engine, user, company }: OpenSession): Promise<PlannedR
   return planReminders(tasks, now, timeZone);
 }
 
+async function timerReminders({ engine, user }: OpenSession, t: Translate): Promise<Reminder[]> {
+  const timers = await engine.pluck('timeEntry', ['start'], { where: { runningFor: user.id } });
+  return timers
+    .map(({ start }) => ({
+      at: timerReminderAt(start),
+      title: t(day.stillRunning),
+      body: t(day.stopIfDone),
+      timer: true,
+    }))
+    .filter(({ at }) => Date.parse(at) > Date.now());
+}
+
 function signedIn(): OpenSession | undefined {
   const { phase, session } = useSession.getState();
   return phase === 'ready' ? session : undefined;
 }
 
-/** Brings the phone's reminders in line with the user's open tasks. With nobody signed in there are none. */
+/** Brings the phone's reminders in line with the user's open tasks and running timer. With nobody signed in there are none. */
 export async function refreshReminders(): Promise<void> {
   if (!reminders) return;
   const session = signedIn();
   const t = currentText();
   const wanted = (session ? await planFor(session) : []).map((planned) => worded(planned, t));
+  if (session) wanted.push(...(await timerReminders(session, t)));
   if (signedIn()?.engine === session?.engine) await reminders.set(wanted, t(text.tasks));
 }

@@ -9,7 +9,7 @@ import { refreshReminders } from './refresh-reminders';
 
 const refresh = (): void => void attempt(refreshReminders);
 
-/** Keeps the reminders right for as long as someone is signed in, and opens the task of one that is tapped. */
+/** Keeps the reminders right for as long as someone is signed in, and opens the task or the timer of one that is tapped. */
 export function TaskReminders(): null {
   const engine = useEngine();
   const navigation = useNavigation();
@@ -18,7 +18,9 @@ export function TaskReminders(): null {
 
   useEffect(refresh, [language, timeZone]);
   useEffect(() => {
-    const unsubscribe = engine.subscribe((topics) => void (topics.has('task') && refresh()));
+    const unsubscribe = engine.subscribe((topics) => {
+      if (topics.has('task') || topics.has('timeEntry')) refresh();
+    });
     // Those that have rung make room for later ones, and permission may have been given in the settings.
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && refresh());
     return () => {
@@ -28,7 +30,11 @@ export function TaskReminders(): null {
     };
   }, [engine]);
   useEffect(
-    () => reminders?.onOpen((id) => (id ? navigation.navigate('Task', { id }) : navigation.navigate('Tasks'))),
+    () =>
+      reminders?.onOpen(
+        (id) => (id ? navigation.navigate('Task', { id }) : navigation.navigate('Tasks')),
+        () => navigation.navigate('Tabs', { screen: 'Time' }),
+      ),
     [navigation],
   );
   return null;

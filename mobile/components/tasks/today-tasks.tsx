@@ -9,7 +9,8 @@ import { tasks } from '@/locales/tasks';
 import { useMe } from '@/stores/session';
 import { TaskRow } from './task-row';
 
-const SHOWN = 6;
+/** The way to all tasks counts as one. More rows would push the day's entries off a small screen. */
+const ROWS = 3;
 
 /** The user's tasks for the day, the overdue ones included. */
 export function TodayTasks(): ReactElement | null {
@@ -17,15 +18,16 @@ export function TodayTasks(): ReactElement | null {
   const today = useToday();
   const navigation = useNavigation();
   const where = { assigneeId: useMe().id, ...dueBy(today) };
-  const rows = useLive([where], (read) => listOpen(read, { where }, SHOWN + 1));
+  const rows = useLive([where], (read) => listOpen(read, { where }, ROWS + 1));
   if (!rows?.length) return null;
+  const hasMore = rows.length > ROWS;
   return (
     <>
       <SectionHeading title={t(tasks.myTasks)} />
-      {rows.slice(0, SHOWN).map((task) => (
+      {rows.slice(0, hasMore ? ROWS - 1 : ROWS).map((task) => (
         <TaskRow key={task.id} task={task} today={today} without="assigneeId" />
       ))}
-      {rows.length > SHOWN && <Row icon="list" title={t(tasks.showAll)} onPress={() => navigation.navigate('Tasks')} />}
+      {hasMore && <Row icon="list" title={t(tasks.showAll)} onPress={() => navigation.navigate('Tasks')} />}
     </>
   );
 }

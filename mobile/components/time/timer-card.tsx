@@ -1,8 +1,10 @@
 import { stopTimer, type Work } from '@forestry/sync/time/timer';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card, Figure } from '@/components/ui/card';
+import { Column, Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useRecord } from '@/hooks/use-live';
 import { useNow } from '@/hooks/use-now';
@@ -14,8 +16,11 @@ import { costCentreName } from '@forestry/core/time/cost-centre-name';
 /** The running timer, or the work that Resume would start. */
 export function TimerCard({
   work,
+  action,
 }: {
   work: Partial<Pick<Work, 'projectId' | 'costCentreId'>> & { start?: string };
+  /** Stands beside the work's name. */
+  action?: ReactNode;
 }): ReactElement {
   const t = useText();
   const format = useFormat();
@@ -28,8 +33,15 @@ export function TimerCard({
       ) : (
         <Figure size="figure" label={t(time.notRunning)} value={format.stopwatch(0)} />
       )}
-      {project && <Text variant="name">{project.name}</Text>}
-      {project && centre && <Text variant="detail">{costCentreName(t, centre)}</Text>}
+      {project && (
+        <Inline wrap>
+          <Column style={styles.work}>
+            <Text variant="name">{project.name}</Text>
+            {centre && <Text variant="detail">{costCentreName(t, centre)}</Text>}
+          </Column>
+          {action}
+        </Inline>
+      )}
     </Card>
   );
 }
@@ -58,3 +70,5 @@ export function StopButton(): ReactElement {
   }
   return <Button kind="danger" icon="stop" label={t(time.stop)} onPress={stop} />;
 }
+
+const styles = StyleSheet.create({ work: { flexGrow: 1, flexShrink: 1, flexBasis: 150 } });

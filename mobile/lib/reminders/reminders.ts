@@ -23,13 +23,15 @@ export interface Reminder {
   body: string;
   /** The task that a tap opens, if it is about just one. */
   taskId?: string;
+  /** It is about the running timer, and not about tasks. */
+  timer?: boolean;
 }
 
 export interface Reminders {
   /** Makes these the pending reminders. `channelName` is what Android's settings call them. */
   set(reminders: readonly Reminder[], channelName: string): Promise<void>;
   /** Reports taps on a reminder, the one that started the app included. Returns the function that stops it. */
-  onOpen(open: (taskId: string | undefined) => void): () => void;
+  onOpen(open: (taskId: string | undefined) => void, openTimer?: () => void): () => void;
 }
 
 export const CHANNEL = 'tasks';
@@ -70,12 +72,12 @@ async function replace(reminders: readonly Reminder[], channelName: string): Pro
     else if (identifier.startsWith(PREFIX) && !isLate(identifier)) await cancelScheduledNotificationAsync(identifier);
   }
   if (missing.size === 0 || !(await mayNotify(channelName))) return;
-  for (const [identifier, { at, title, body, taskId }] of missing) {
+  for (const [identifier, { at, title, body, taskId, timer }] of missing) {
     // The question for permission can stay open for long, and iOS refuses an instant that has passed.
     if (Date.parse(at) <= Date.now()) continue;
     await scheduleNotificationAsync({
       identifier,
-      content: { title, body, sound: true, data: taskId ? { taskId } : {} },
+      content: { title, body, sound: true, data: { ...(taskId && { taskId }), ...(timer && { timer }) } },
       trigger: { type: SchedulableTriggerInputTypes.DATE, date: Date.parse(at), channelId: CHANNEL },
     });
     setSinceLaunch.add(identifier);
@@ -88,13 +90,14 @@ const inTurn = pLimit(1);
 export const reminders: Reminders | undefined = {
   set: (wanted, channelName) => inTurn(() => replace(wanted, channelName)),
 
-  onOpen(open) {
+  onOpen(open, openTimer) {
     setNotificationHandler({ handleNotification: async () => SHOWN });
     const handle = (response: NotificationResponse | null): void => {
       const request = response?.notification.request;
       if (!request?.identifier.startsWith(PREFIX)) return;
       clearLastNotificationResponse();
-      open(request.content.data?.taskId as string | undefined);
+      if (request.content.data?.timer) openTimer?.();
+      else open(request.content.data?.taskId as string | undefined);
     };
     handle(getLastNotificationResponse());
     const subscription = addNotificationResponseReceivedListener(handle);

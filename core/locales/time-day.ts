@@ -1,0 +1,78 @@
+import { phrases } from './phrase';
+
+export const day = phrases({
+  breakMinutes: ['Break (min)', 'Pause (Min.)', 'Pause (min)', 'Pausa (min)'],
+  breakStart: ['Break from', 'Pause ab', 'Pause dès', 'Pausa dalle'],
+  usualBreak: ['{time} if left empty', 'Leer: {time}', '{time} si vide', '{time} se vuoto'],
+  breakOutside: [
+    'The break must lie between the start and the end.',
+    'Die Pause muss zwischen Beginn und Ende liegen.',
+    'La pause doit se situer entre le début et la fin.',
+    'La pausa deve trovarsi tra l’inizio e la fine.',
+  ],
+  changeRate: ['Change rate', 'Ansatz ändern', 'Modifier le tarif', 'Modifica la tariffa'],
+  recentWork: ['Recent work', 'Zuletzt gearbeitet', 'Travaux récents', 'Lavori recenti'],
+  likeDay: ['Same as {day}', 'Wie {day}', 'Comme {day}', 'Come {day}'],
+  book: ['Book this day', 'Tag so erfassen', 'Saisir cette journée', 'Registra la giornata'],
+  booked: ['The day is booked', 'Der Tag ist erfasst', 'La journée est saisie', 'La giornata è registrata'],
+  leftOut: [
+    'Work on a closed project or an inactive cost centre is left out.',
+    'Arbeit auf abgeschlossenen Projekten oder inaktiven Kostenstellen fehlt hier.',
+    'Le travail sur un projet clôturé ou un centre de coûts inactif est omis.',
+    'Il lavoro su progetti chiusi o centri di costo inattivi è escluso.',
+  ],
+  forCrew: ['For the crew', 'Für die Equipe', 'Pour l’équipe', 'Per la squadra'],
+  crew: ['Crew', 'Equipe', 'Équipe', 'Squadra'],
+  tickSomeone: [
+    'Tick at least one name.',
+    'Wählen Sie mindestens einen Namen.',
+    'Cochez au moins un nom.',
+    'Spunti almeno un nome.',
+  ],
+  crewUsage: [
+    'A machine or material is booked once, and an expense for each person.',
+    'Maschinen und Material werden einmal gebucht, Spesen für jede Person.',
+    'Une machine ou du matériel est imputé une fois, des frais pour chaque personne.',
+    'Macchine e materiale sono registrati una volta, le spese per ogni persona.',
+  ],
+  bookedFor: ['Booked for {names}.', 'Erfasst für {names}.', 'Saisi pour {names}.', 'Registrato per {names}.'],
+  crewTimers: ['Crew’s timers', 'Timer der Equipe', 'Minuteurs de l’équipe', 'Timer della squadra'],
+  stopTicked: ['Stop these timers', 'Diese Timer stoppen', 'Arrêter ces minuteurs', 'Ferma questi timer'],
+  endsAsked: [
+    'A timer ran for too long to count. Its owner is asked when the work ended.',
+    'Ein Timer lief zu lange, um zu zählen. Die Person wird nach dem Ende gefragt.',
+    'Un minuteur a tourné trop longtemps. La personne devra indiquer la fin du travail.',
+    'Un timer è rimasto attivo troppo a lungo. Alla persona verrà chiesta la fine del lavoro.',
+  ],
+  fromEarlierDay: [
+    'This timer was started on {day}.',
+    'Dieser Timer läuft seit {day}.',
+    'Ce minuteur tourne depuis {day}.',
+    'Questo timer è attivo da {day}.',
+  ],
+  endThen: ['End at that time', 'Zu dieser Zeit beenden', 'Terminer à cette heure', 'Termina a quest’ora'],
+  endInFuture: [
+    'That time has not come yet.',
+    'Diese Zeit liegt in der Zukunft.',
+    'Cette heure n’est pas encore passée.',
+    'Quest’ora non è ancora passata.',
+  ],
+  stillRunning: [
+    'Your timer is still running',
+    'Ihr Timer läuft noch',
+    'Votre minuteur tourne encore',
+    'Il suo timer è ancora attivo',
+  ],
+  stopIfDone: [
+    'It was started 10 hours ago. Stop it if the work has ended.',
+    'Er läuft seit 10 Stunden. Stoppen Sie ihn, wenn die Arbeit zu Ende ist.',
+    'Il tourne depuis 10 heures. Arrêtez-le si le travail est terminé.',
+    'È attivo da 10 ore. Lo fermi se il lavoro è finito.',
+  ],
+  inactiveCentre: [
+    'This cost centre is no longer in use.',
+    'Diese Kostenstelle wird nicht mehr verwendet.',
+    'Ce centre de coûts n’est plus utilisé.',
+    'Questo centro di costo non è più in uso.',
+  ],
+});

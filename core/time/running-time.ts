@@ -1,0 +1,23 @@
+import { dateIn, HOUR_MS, MINUTE_MS, toInstant } from '../calendar/zone';
+import type { DayFigures } from './day';
+import { hasOverrun } from './span';
+
+const REMIND_AFTER_MS = 10 * HOUR_MS;
+
+/** When a phone reminds its owner of a timer that still runs. */
+export const timerReminderAt = (start: string): string => toInstant(Date.parse(start) + REMIND_AFTER_MS);
+
+/** A day's figures with the whole minutes of a timer that was started on it. One that has overrun counts nothing. */
+export function withRunningTime<Day extends DayFigures & { date: string }>(
+  day: Day,
+  start: string | undefined,
+  now: number,
+  timeZone: string,
+): Day {
+  if (!start || dateIn(start, timeZone) !== day.date || hasOverrun(start, now)) return day;
+  const workedMinutes = day.workedMinutes + Math.max(0, Math.floor((now - Date.parse(start)) / MINUTE_MS));
+  // Sickness only fills a day up to its target.
+  const room = day.absences.sick ? Math.max(0, day.targetMinutes - workedMinutes) : Infinity;
+  const absentMinutes = Math.min(day.absentMinutes, room);
+  return { ...day, workedMinutes, absentMinutes, differenceMinutes: workedMinutes + absentMinutes - day.targetMinutes };
+}

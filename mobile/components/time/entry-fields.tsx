@@ -1,0 +1,102 @@
+import { time } from '@forestry/core/locales/time';
+import { day } from '@forestry/core/locales/time-day';
+import { isDate } from '@forestry/core/records/fields';
+import { hoursOf, spansAroundBreak, usualBreakStart, type TypedDay } from '@forestry/core/time/break';
+import type { TimeEntry } from '@forestry/core/time/time-entry';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useFormContext, useWatch, type FieldValues } from 'react-hook-form';
+import { DateField } from '@/components/form/fields';
+import { NumberField } from '@/components/form/number-fields';
+import { Button } from '@/components/ui/button';
+import { Columns } from '@/components/ui/layout';
+import { UsageFields } from '@/components/usage/usage-fields';
+import { useRecord } from '@/hooks/use-live';
+import { useText } from '@/hooks/use-text';
+import { Complaint, problems } from '@/locales/problems';
+import { useTimeZone } from '@/stores/session';
+import { useWording } from './wording';
+
+const MINUTES_A_DAY = 24 * 60;
+
+/** Refuses a form's times at the first field that is missing. A running timer needs no end. */
+export function requireTimes({ date, start, end }: FieldValues, isRunning = false): void {
+  if (!date) throw new Complaint(problems.required, 'date');
+  if (!isDate(date)) throw new Complaint(problems.invalid, 'date');
+  if (!start) throw new Complaint(problems.required, 'start');
+  if (!end && !isRunning) throw new Complaint(problems.required, 'end');
+}
+
+/** The form's times, once they are complete. */
+function useTypedDay(): TypedDay | undefined {
+  const [date, start, end, minutes, breakStart] = useWatch({
+    name: ['date', 'start', 'end', 'breakMinutes', 'breakStart'],
+  });
+  const breakMinutes = typeof minutes === 'number' && minutes < MINUTES_A_DAY && minutes > 0 ? minutes : null;
+  return isDate(date) && start && end ? { date, start, end, breakMinutes, breakStart } : undefined;
+}
+
+export function SpanFields(): ReactElement {
+  const t = useText();
+  const [start, end] = useWatch({ name: ['start', 'end'] });
+  return (
+    <Columns>
+      <DateField name="start" mode="time" label={t(time.from)} />
+      <DateField name="end" mode="time" label={t(time.to)} hint={end && end < start ? t(time.nextDay) : undefined} />
+    </Columns>
+  );
+}
+
+export function BreakFields(): ReactElement {
+  const t = useText();
+  const zone = useTimeZone();
+  const typed = useTypedDay();
+  const usual = typed?.breakMinutes && t(day.usualBreak, { time: usualBreakStart(typed, zone) });
+  return (
+    <Columns>
+      <NumberField name="breakMinutes" label={t(day.breakMinutes)} />
+      {usual ? <DateField name="breakStart" mode="time" label={t(day.breakStart)} hint={usual} optional /> : null}
+    </Columns>
+  );
+}
+
+export function EntryUsageFields(): ReactElement {
+  const t = useText();
+  const zone = useTimeZone();
+  const typed = useTypedDay();
+  const crewIds: string[] | undefined = useWatch({ name: 'crewIds' });
+  const hours = hoursOf((typed && spansAroundBreak(typed, zone)) ?? []);
+  return <UsageFields hours={hours} hint={crewIds && t(day.crewUsage)} />;
+}
+
+/** Folded away, unless it holds a rate that someone typed. */
+export function RateField({ entry }: { entry?: TimeEntry }): ReactElement {
+  const { t, format } = useWording();
+  const { subscribe, setValue, getValues } = useFormContext();
+  const centreId: string | undefined = useWatch({ name: 'costCentreId' });
+  const centre = useRecord('costCentre', centreId);
+  const standard = entry && entry.costCentreId === centreId ? entry.standardRate : centre?.rate;
+  const rate: unknown = useWatch({ name: 'rate' });
+  const [open, setOpen] = useState(false);
+  if (!open && (rate ?? null) !== null) setOpen(true);
+  useEffect(() => {
+    let last: unknown = getValues('costCentreId');
+    return subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        if (values.costCentreId === last) return;
+        const moved = !!last;
+        last = values.costCentreId;
+        if (moved) setValue('rate', null);
+      },
+    });
+  }, [subscribe, setValue, getValues]);
+  if (!open) return <Button kind="quiet" icon="sell" label={t(day.changeRate)} onPress={() => setOpen(true)} />;
+  return (
+    <NumberField
+      name="rate"
+      label={t(time.rate)}
+      placeholder={standard === undefined ? undefined : format.number(standard, 2, 2)}
+      hint={standard === undefined ? undefined : t(time.standardRate, { rate: format.money(standard) })}
+    />
+  );
+}

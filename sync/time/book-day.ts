@@ -1,0 +1,69 @@
+import { RuleError, type Problem } from '@forestry/core/records/problem';
+import type { RecordRef } from '@forestry/core/records/types';
+import type { ClosedSpan } from '@forestry/core/time/break';
+import type { Engine } from '../engine';
+import type { Writer } from '../records';
+import { bookUsages, type PlannedUsage } from '../usage/commands';
+import { touchingStart } from './touching-start';
+
+export interface PlannedEntry extends ClosedSpan {
+  projectId: string;
+  costCentreId: string;
+  rate?: number;
+  note?: string | null;
+}
+
+export interface DayPlan {
+  entries: readonly PlannedEntry[];
+  usages: readonly PlannedUsage[];
+}
+
+async function writeDay(writer: Writer, userId: string, { entries, usages }: DayPlan): Promise<RecordRef[]> {
+  const written: RecordRef[] = [];
+  for (const entry of entries) {
+    const start = await touchingStart(writer.read, { userId, start: entry.start }, writer.context.timeZone);
+    const { id } = await writer.create('timeEntry', { ...entry, userId, start });
+    written.push({ entity: 'timeEntry', id });
+  }
+  return [...written, ...(await bookUsages(writer, userId, usages))];
+}
+
+/** Books all of one person's day or none of it. Resolves to its Undo. */
+export async function bookDay(engine: Engine, userId: string, plan: DayPlan): Promise<() => Promise<void>> {
+  const written = await engine.write((writer) => writeDay(writer, userId, plan));
+  return () =>
+    engine.write(async (writer) => {
+      for (const { entity, id } of written) {
+        if (await writer.get(entity, id)) await writer.remove(entity, id);
+      }
+    });
+}
+
+export interface CrewOutcome {
+  bookedIds: string[];
+  refused: { userId: string; problem: Problem }[];
+}
+
+/** What each person has for themselves, such as a meal. */
+export const isPersonal = ({ kind }: Pick<PlannedUsage, 'kind'>): boolean => kind === 'expense';
+
+/**
+ * Gives each person entries of their own, so one's overlap stops nobody else's. Machines and material go to the first
+ * person who can be booked, which is the author if they are among them.
+ */
+export async function bookCrew(engine: Engine, userIds: readonly string[], plan: DayPlan): Promise<CrewOutcome> {
+  const authorId = engine.device.user.id;
+  const inOrder = [...userIds.filter((id) => id === authorId), ...userIds.filter((id) => id !== authorId)];
+  const outcome: CrewOutcome = { bookedIds: [], refused: [] };
+  for (const userId of inOrder) {
+    const usages = outcome.bookedIds.length === 0 ? plan.usages : plan.usages.filter(isPersonal);
+    try {
+      await bookDay(engine, userId, { ...plan, usages });
+      outcome.bookedIds.push(userId);
+    } catch (error) {
+      if (!(error instanceof RuleError)) throw error;
+      outcome.refused.push({ userId, problem: error.problem });
+    }
+  }
+  return outcome;
+}
