@@ -10,6 +10,7 @@ import { starterName } from '../locales/starters';
 import { timber } from '../locales/timber';
 import { duration, hundredths } from './amounts';
 import { breakdown, type Dimension, type Measures } from './breakdown';
+import { usageTables, type UsageSum } from '../usage/report';
 import { workNames, type Named } from './work-names';
 
 /** Days of the company's time zone, both included. A missing end leaves the period open. */
@@ -34,7 +35,14 @@ function headOf({ t, format }: Wording, name: string, scope: Scope, named: Named
   };
 }
 
-export function hoursReport(wording: Wording, scope: Scope, rows: HoursRow[], named: Named, me: User): Report<Table> {
+export function hoursReport(
+  wording: Wording,
+  scope: Scope,
+  rows: HoursRow[],
+  named: Named,
+  me: User,
+  usages: readonly UsageSum[] = [],
+): Report<Table> {
   const { t, format } = wording;
   const { project, centre } = workNames(t, named);
   const { title, lines } = headOf(wording, t(reports.hoursTitle), scope, named);
@@ -52,6 +60,7 @@ export function hoursReport(wording: Wording, scope: Scope, rows: HoursRow[], na
       breakdown<HoursRow>(wording, t(reports.byProject), rows, [project], measures),
       breakdown<HoursRow>(wording, t(reports.byCostCentre), rows, [centre], measures),
       breakdown<HoursRow>(wording, t(reports.byProjectAndCentre), rows, [project, centre], measures),
+      ...usageTables(wording, usages),
     ],
   };
 }

@@ -1,7 +1,11 @@
+import { Format } from '@forestry/core/locales/format';
+import { translatorFor } from '@forestry/core/locales/phrase';
+import { usageTables } from '@forestry/core/usage/report';
+import { readUsageSums } from '@forestry/sync/usage/report';
 import { readProjectWork } from '@forestry/sync/projects/work';
 import { readResources, readUsages, rememberResource } from '@forestry/sync/usage/queries';
 import { expect, test } from 'vitest';
-import { inEachDeviceZone, timeFirm } from '../support/time-firm';
+import { inEachDeviceZone, timeFirm, ZONE } from '../support/time-firm';
 
 async function firmWithSaw() {
   const world = await timeFirm();
@@ -85,4 +89,20 @@ test('a new firm has marked examples, and the last one used comes first', async 
   await phone.write((writer) => rememberResource(writer, saw.id));
   const [first, second] = await readResources(phone);
   expect([first.name, second.name]).toEqual(['Saw', 'Chainsaw (example)']);
+});
+
+test("the report sums a period's rounded costs, and a worker's holds only their own", async () => {
+  const { phone, office, settle, book } = await firmWithSaw();
+  await book('2026-05-01', 6.5);
+  await book('2026-05-31', 6.5, {}, office);
+  await book('2026-06-01', 1);
+  await settle(phone, office);
+  const wording = { t: translatorFor('en'), format: new Format('en-CH', ZONE) };
+  async function rowsOn(device, scope) {
+    const [table] = usageTables(wording, await readUsageSums(device, device.device.user, { timeZone: ZONE, ...scope }));
+    return table?.rows.map((row) => row.map((cell) => cell.value ?? cell));
+  }
+  expect(await rowsOn(office, { from: '2026-05-01', to: '2026-05-31' })).toEqual([['Saw', 'h', 13, 238.56]]);
+  expect(await rowsOn(phone, {})).toEqual([['Saw', 'h', 7.5, 137.63]]);
+  expect(await rowsOn(phone, { from: '2026-07-01' })).toBeUndefined();
 });

@@ -1,4 +1,5 @@
 import { setWorkingTimeChecks } from '@forestry/sync/time/settings';
+import { startCrew, stopCrew } from '@forestry/sync/time/crew';
 import { startTimer, stopTimer } from '@forestry/sync/time/timer';
 
 const HOUR = 3_600_000;
@@ -44,6 +45,8 @@ export const time = {
     acts: [
       async (hand) => startTimer(hand.engine, { ...(await work(hand)), ...note(hand) }),
       ({ engine }) => stopTimer(engine),
+      async (hand) => startCrew(hand.engine, [hand.user.id, hand.firm.worker.id], await work(hand)),
+      ({ engine, firm }) => stopCrew(engine, [firm.worker.id]),
       step,
     ],
   },

@@ -2,6 +2,7 @@ import { plusMonths, yearOf } from '@forestry/core/calendar/dates';
 import { isDate } from '@forestry/core/records/fields';
 import { monthPeriod, yearPeriod } from '@forestry/core/time/periods';
 import { readHours, readNamed, readVolumes } from '@forestry/sync/reports/queries';
+import { readUsageSums } from '@forestry/sync/usage/report';
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DateField, SelectField } from '@/components/form/fields';
@@ -55,11 +56,18 @@ export function PeriodReport({ kind, tabs }: { kind: 'hours' | 'volume'; tabs: R
       const [scope, named] = [{ ...filter, timeZone: format.timeZone }, await readNamed(read)];
       const report =
         kind === 'hours'
-          ? hoursReport({ t, format }, scope, await readHours(read, me, scope), named, me)
+          ? hoursReport(
+              { t, format },
+              scope,
+              await readHours(read, me, scope),
+              named,
+              me,
+              await readUsageSums(read, me, scope),
+            )
           : volumeReport({ t, format }, scope, await readVolumes(read, scope), named);
       return { key, report };
     },
-    ['timeEntry', 'outbox', 'logStack', 'stem'],
+    ['timeEntry', 'usage', 'outbox', 'logStack', 'stem'],
   );
 
   function choose(preset: (typeof PRESETS)[number] | undefined): void {
