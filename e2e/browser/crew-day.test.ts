@@ -30,18 +30,17 @@ test('a whole day with its saw is one form, the next day two taps, and so is a s
   await expect.poll(() => figure(phone, 'Actual'), SOON).toBe('8:30');
   await expect.poll(() => firm.stored('usage'), SOON).toMatchObject([{ quantity: 8.5 }, { quantity: 8.5 }]);
 
+  const tapRecent = (name) => phone.page.getByRole('dialog').getByRole('button', { name }).click();
   await phone.tap('Start timer');
-  await phone.tap(/^Rämisgummen/);
+  await tapRecent(/^Rämisgummen/);
   await phone.tap('Other project');
   await phone.sees('Recent work');
   await phone.shot('crew-day/switch');
-  await phone.page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Bäregg/ })
-    .click();
+  await tapRecent(/^Bäregg/);
   await expect
     .poll(() => firm.stored('timeEntry'), SOON)
     .toContainEqual(expect.objectContaining({ projectId: firm.otherProjectId, end: null }));
+  await phone.seesNo('Recent work');
   await phone.shot('crew-day/today');
   const [newest, stop] = [await phone.button(/^Bäregg/).boundingBox(), await phone.button('Stop').boundingBox()];
   expect(newest.y + newest.height).toBeLessThan(stop.y);
