@@ -17,7 +17,8 @@ export function withRunningTime<Day extends DayFigures & { date: string }>(
   if (!start || dateIn(start, timeZone) !== day.date || hasOverrun(start, now)) return day;
   const workedMinutes = day.workedMinutes + Math.max(0, Math.floor((now - Date.parse(start)) / MINUTE_MS));
   // Sickness only fills a day up to its target.
-  const room = day.absences.sick ? Math.max(0, day.targetMinutes - workedMinutes) : Infinity;
+  const isUnfit = day.absences.sick || day.absences.accident;
+  const room = isUnfit ? Math.max(0, day.targetMinutes - workedMinutes) : Infinity;
   const absentMinutes = Math.min(day.absentMinutes, room);
   return { ...day, workedMinutes, absentMinutes, differenceMinutes: workedMinutes + absentMinutes - day.targetMinutes };
 }

@@ -5,7 +5,8 @@ import { defineEntity, uses, type Change, type RuleContext, type Share } from '.
 import { date, id, text } from '../records/fields';
 import type { RecordWith } from '../records/types';
 import { monthIdOf } from '../time/month';
-import { MAX_QUANTITY, unitRateOn } from './resource';
+import { rateOn } from '../time/rates';
+import { MAX_QUANTITY } from './resource';
 
 const fields = {
   userId: id.nullish(),
@@ -41,7 +42,7 @@ function fillInCost({ before, after }: Change<Usage>, context: RuleContext): voi
   const moved = before && (before.resourceId !== after.resourceId || before.date !== after.date);
   if (moved || after.rate === undefined) {
     const resource = context.get('resource', after.resourceId);
-    after.rate = resource ? unitRateOn(resource, after.date) : 0;
+    after.rate = resource ? rateOn(resource, after.date) : 0;
   }
   after.cost = roundedProduct([after.quantity, after.rate]);
 }

@@ -4,6 +4,7 @@ import { readDays } from '@forestry/sync/time/timesheet';
 import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { usage } from '@forestry/core/locales/usage';
+import { DayWarnings } from '@/components/time/checks';
 import { CopyDayButton } from '@/components/time/copy-day';
 import { useWithRunningTime } from '@/components/time/use-timer';
 import { DayUsageRows } from '@/components/usage/day-usages';
@@ -79,6 +80,7 @@ export function DayDetail({ date, onDate, person }: Props): ReactElement {
         />
         <MonthNotice month={month} />
         {day && <FiguresCard figures={day} />}
+        {day && <DayWarnings day={day} />}
       </Column>
       <SectionHeading title={t(time.entries)} />
       {records?.absences.map((absence) => (

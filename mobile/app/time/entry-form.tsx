@@ -92,7 +92,7 @@ function SavedEntry({ id }: { id: string }): ReactElement {
     return { entry, locked: entry && (await readLockedMonth(read, entry, [entry.monthId])) };
   });
   const { entry, locked } = loaded ?? {};
-  const { name } = usePerson(entry?.userId);
+  const { userId, name } = usePerson(entry?.userId);
   const title = t(time.entry);
   if (!loaded) return <Screen title={title} />;
   if (entry && locked) {
@@ -120,7 +120,7 @@ function SavedEntry({ id }: { id: string }): ReactElement {
       <SpanFields />
       <EntryUsageFields />
       <TextField name="note" label={t(common.note)} multiline />
-      <RateField entry={entry} />
+      <RateField userId={userId} entry={entry} />
       {typeof entry?.lat === 'number' && typeof entry.lon === 'number' && (
         <Text variant="detail" selectable>
           {t(time.position, { position: formatLatLon({ lat: entry.lat, lon: entry.lon }) })}

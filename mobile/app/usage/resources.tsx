@@ -5,7 +5,8 @@ import { time } from '@forestry/core/locales/time';
 import { office } from '@forestry/core/locales/time-office';
 import { usage } from '@forestry/core/locales/usage';
 import type { Input } from '@forestry/core/records/types';
-import { RESOURCE_KINDS, withUnitRate, type Resource } from '@forestry/core/usage/resource';
+import { ratesWith } from '@forestry/core/time/rates';
+import { RESOURCE_KINDS, type Resource } from '@forestry/core/usage/resource';
 import { resourceName } from '@forestry/core/usage/wording';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -63,7 +64,7 @@ function toInput({ rateFrom, ...values }: FieldValues, seen: Resource | undefine
   }
   if (values.rate === seen.rate) return values;
   if (!rateFrom) throw new Complaint(problems.required, 'rateFrom');
-  return { ...values, rates: withUnitRate(seen, values.rate, rateFrom) };
+  return { ...values, rates: ratesWith(seen, { value: values.rate, from: rateFrom }) };
 }
 
 function ResourceForm({ id }: { id: string | undefined }): ReactElement {

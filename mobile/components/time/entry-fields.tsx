@@ -2,6 +2,7 @@ import { time } from '@forestry/core/locales/time';
 import { day } from '@forestry/core/locales/time-day';
 import { isDate } from '@forestry/core/records/fields';
 import { hoursOf, spansAroundBreak, usualBreakStart, type TypedDay } from '@forestry/core/time/break';
+import { rateOn } from '@forestry/core/time/rates';
 import type { TimeEntry } from '@forestry/core/time/time-entry';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useFormContext, useWatch, type FieldValues } from 'react-hook-form';
@@ -69,12 +70,15 @@ export function EntryUsageFields(): ReactElement {
 }
 
 /** Folded away, unless it holds a rate that someone typed. */
-export function RateField({ entry }: { entry?: TimeEntry }): ReactElement {
+export function RateField({ userId, entry }: { userId: string; entry?: TimeEntry }): ReactElement {
   const { t, format } = useWording();
   const { subscribe, setValue, getValues } = useFormContext();
   const centreId: string | undefined = useWatch({ name: 'costCentreId' });
   const centre = useRecord('costCentre', centreId);
-  const standard = entry && entry.costCentreId === centreId ? entry.standardRate : centre?.rate;
+  const date: string | undefined = useWatch({ name: 'date' });
+  const owner = useRecord('user', userId);
+  const inForce = centre && date ? rateOn(centre, date, owner?.staffCategory) : undefined;
+  const standard = entry && entry.costCentreId === centreId ? entry.standardRate : inForce;
   const rate: unknown = useWatch({ name: 'rate' });
   const [open, setOpen] = useState(false);
   if (!open && (rate ?? null) !== null) setOpen(true);

@@ -132,7 +132,7 @@ function OpenForm(
         <BreakFields />
         <EntryUsageFields />
         <TextField name="note" label={t(common.note)} multiline />
-        <RateField />
+        <RateField userId={userId} />
       </Screen>
     </Form>
   );
