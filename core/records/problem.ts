@@ -30,6 +30,8 @@ export const PROBLEMS = {
   month_unfinished: 'The month has a running timer or an entry that needs attention',
   status_step: 'A stack starts as new and moves one step at a time',
   stack_not_new: 'A stack can only be deleted in status new',
+  stack_collected: 'Once a stack is collected, only a manager changes its measurements, stems or terms',
+  stack_has_stems: 'A stack that holds stems keeps its method',
   photo_limit: 'A stack has at most 10 photos',
 } as const;
 

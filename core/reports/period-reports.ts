@@ -25,6 +25,8 @@ export interface VolumeRow {
   species: string;
   assortment: string | null;
   volumeM3: number;
+  /** It is the sale volume, by a list's terms. */
+  byTerms?: boolean;
 }
 
 function headOf({ t, format }: Wording, name: string, scope: Scope, named: Named): Omit<Report, 'blocks'> {
@@ -75,8 +77,10 @@ export function volumeReport(wording: Wording, scope: Scope, rows: VolumeRow[], 
     labels: [t(timber.volumeM3)],
     sum: (group) => [hundredths(format, sumHundredths(group.map(({ volumeM3 }) => volumeM3)))],
   };
+  const { title, lines } = headOf(wording, t(reports.volumeTitle), scope, named);
   return {
-    ...headOf(wording, t(reports.volumeTitle), scope, named),
+    title,
+    lines: rows.some(({ byTerms }) => byTerms) ? [...lines, t(timber.byTerms)] : lines,
     blocks: [
       breakdown(wording, t(reports.bySpecies), rows, [species], measures),
       breakdown(wording, t(reports.byAssortment), rows, [assortment], measures),

@@ -1,13 +1,11 @@
 import { defineEntity } from '../records/entity';
-import { managersOnly } from '../records/permissions';
-import type { RecordWith } from '../records/types';
-import { listedName as fields } from './listed-name';
+import { listedNameRules, type ListedName } from './listed-name';
 
-export type Assortment = RecordWith<typeof fields>;
+export type Assortment = ListedName;
 declare module '../records/types' {
   interface Records {
     assortment: Assortment;
   }
 }
 
-export const assortment = defineEntity('assortment', { fields, essential: true, permit: managersOnly });
+export const assortment = defineEntity('assortment', listedNameRules);

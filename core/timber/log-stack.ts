@@ -1,20 +1,24 @@
 import { z } from 'zod';
 import { roundedProduct } from '../numbers/decimal';
 import { accuracyM } from '../places/accuracy';
-import { defineEntity, uses, type Change } from '../records/entity';
+import { defineEntity, uses, type Change, type RuleContext } from '../records/entity';
 import { latitude, listOf, longitude } from '../records/fields';
-import { crewWrites } from '../records/permissions';
+import { sameValue } from '../records/parse';
+import { crewWrites, isManager } from '../records/permissions';
 import type { Problem } from '../records/problem';
 import type { Actor, RecordWith } from '../records/types';
-import { allowedSteps, nextStatus, STACK_STATUSES } from './status';
+import { allowedSteps, isCollected, nextStatus, STACK_STATUSES } from './status';
 import { DEFAULT_CONVERSION_FACTOR, MAX_ESTIMATE_M3, sectionVolume } from './volume';
-import { timberFields } from './wood-list';
+import { STACK_COLLECTED, timberFields } from './wood-list';
 
 const metres = z.number().positive().max(1000);
 
+export const METHODS = ['section', 'estimate', 'stems'] as const;
+export const MEASUREMENTS = ['method', 'lengthM', 'widthM', 'heightsM', 'conversionFactor', 'volumeM3'] as const;
+
 const fields = {
   ...timberFields,
-  method: z.enum(['section', 'estimate']),
+  method: z.enum(METHODS),
   lengthM: metres.nullish(),
   widthM: metres.nullish(),
   heightsM: listOf(z.number().positive().max(20)).nullish(),
@@ -26,7 +30,15 @@ const fields = {
   status: z.enum(STACK_STATUSES).default('new'),
 };
 
-export type LogStack = RecordWith<typeof fields, { volumeM3: number; photoIds: string[] }>;
+type Derived = {
+  volumeM3: number;
+  photoIds: string[];
+  collectedAt?: string;
+  /** It had the method `stems` once, so a device that was offline may still bring some. */
+  wasOfStems?: true;
+};
+
+export type LogStack = RecordWith<typeof fields, Derived>;
 declare module '../records/types' {
   interface Records {
     logStack: LogStack;
@@ -37,15 +49,17 @@ type Measurements = Partial<Pick<LogStack, 'method' | 'lengthM' | 'widthM' | 'he
   volumeM3?: number | null;
 };
 
-/** The stack's solid volume, or nothing while a measurement is missing. */
+/** The stack's solid volume, or nothing while a measurement is missing. Stems count by themselves, and not again here. */
 export function stackVolume(stack: Measurements): number | undefined {
   const { method, lengthM, widthM, heightsM, conversionFactor, volumeM3 } = stack;
+  if (method === 'stems') return 0;
   if (method === 'estimate') return volumeM3 ? roundedProduct([volumeM3]) : (volumeM3 ?? undefined);
   if (!lengthM || !widthM || !heightsM?.length) return undefined;
   return sectionVolume(lengthM, widthM, heightsM, conversionFactor ?? DEFAULT_CONVERSION_FACTOR);
 }
 
 function checkMeasurements({ method, lengthM, widthM, heightsM, volumeM3 }: LogStack): Problem | undefined {
+  if (method === 'stems') return undefined;
   if (method === 'section') {
     const field = !lengthM ? 'lengthM' : !widthM ? 'widthM' : !heightsM?.length ? 'heightsM' : undefined;
     return field && { code: 'required', field };
@@ -64,26 +78,46 @@ function isValidStep({ before, after, unseen }: Change<LogStack>, actor: Actor):
   return allowedSteps(from, actor.role).includes(after.status);
 }
 
+/** Another list has other terms, so a move counts as a change of the figures. */
+function guardCollected({ before, after }: Change<LogStack>, { actor }: RuleContext): Problem | undefined {
+  if (!before || !isCollected(before.status) || isManager(actor)) return undefined;
+  const alters = [...MEASUREMENTS, 'woodListId' as const].some((field) => !sameValue(before[field], after[field]));
+  return alters ? STACK_COLLECTED : undefined;
+}
+
+const stopsBeingOfStems = ({ before, after }: Change<LogStack>): boolean =>
+  before?.method === 'stems' && after.method !== 'stems';
+
 export const logStack = defineEntity('logStack', {
   fields,
-  together: [
-    ['method', 'lengthM', 'widthM', 'heightsM', 'conversionFactor', 'volumeM3'],
-    ['lat', 'lon', 'accuracyM'],
-  ],
+  together: [MEASUREMENTS, ['lat', 'lon', 'accuracyM']],
   stepwise: ['status'],
   refs: { woodListId: uses('woodList') },
   lookups: ['woodListId'],
   indexes: [['createdAt'], ['woodListId', 'id', 'volumeM3'], ['status', 'woodListId', 'volumeM3']],
   keepsHistory: true,
+  complete(change) {
+    const { before, after } = change;
+    if (before?.status === 'ready' && after.status === 'collected') after.collectedAt = after.updatedAt;
+    if (stopsBeingOfStems(change)) after.wasOfStems = true;
+  },
   derive({ before, after }) {
     after.photoIds = before?.photoIds ?? [];
     after.conversionFactor ??= DEFAULT_CONVERSION_FACTOR;
     after.volumeM3 = stackVolume(after)!;
   },
-  permit: crewWrites,
+  permit: (change, context) => crewWrites(change, context) ?? guardCollected(change, context),
   check: ({ op, after }) => (op === 'delete' ? undefined : checkMeasurements(after)),
-  checkStep(change, { actor }) {
+  checkStep(change, context) {
     if (change.op === 'delete') return change.after.status === 'new' ? undefined : { code: 'stack_not_new' };
-    return isValidStep(change, actor) ? undefined : { code: 'status_step', field: 'status' };
+    if (stopsBeingOfStems(change) && context.has('stem', 'stackId', change.after.id)) {
+      return { code: 'stack_has_stems', field: 'method' };
+    }
+    return isValidStep(change, context.actor) ? undefined : { code: 'status_step', field: 'status' };
+  },
+  effects({ before, after }, context) {
+    if (!before || before.woodListId === after.woodListId) return;
+    const { woodListId } = after;
+    for (const stem of context.find('stem', 'stackId', after.id)) context.put('stem', stem.id, { woodListId });
   },
 });

@@ -13,3 +13,6 @@ export const previousStatus = (status: StackStatus): StackStatus | undefined =>
 export function allowedSteps(status: StackStatus, role: Actor['role']): StackStatus[] {
   return [role === 'manager' ? previousStatus(status) : undefined, nextStatus(status)].filter((step) => !!step);
 }
+
+/** The wood has left the forest, and its figures are what the buyer pays for. */
+export const isCollected = (status: StackStatus): boolean => status === 'collected' || status === 'delivered';

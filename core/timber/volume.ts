@@ -12,3 +12,12 @@ export function stemVolume(lengthM: number, diametersCm: readonly number[]): num
 export function sectionVolume(lengthM: number, widthM: number, heightsM: readonly number[], factor: number): number {
   return roundedProduct([lengthM, widthM, exactSum(heightsM), factor], heightsM.length);
 }
+
+const LOOSE_PER_SOLID = 2.8;
+
+/** Rm: the stack as it lies, with the air between the logs. */
+export const stackedVolume = (lengthM: number, widthM: number, heightsM: readonly number[]): number =>
+  sectionVolume(lengthM, widthM, heightsM, 1);
+
+/** Srm: the wood once it is chipped. */
+export const looseVolume = (solidM3: number): number => roundedProduct([solidM3, LOOSE_PER_SOLID]);

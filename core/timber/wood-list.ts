@@ -1,10 +1,15 @@
 import { z } from 'zod';
-import { defineEntity, uses } from '../records/entity';
-import { id, name, text } from '../records/fields';
-import { crewWrites } from '../records/permissions';
+import { defineEntity, links, uses, type Change, type RuleContext } from '../records/entity';
+import { id, listOf, name, text } from '../records/fields';
+import { sameValue } from '../records/parse';
+import { crewWrites, isManager } from '../records/permissions';
+import type { Problem } from '../records/problem';
 import type { RecordWith } from '../records/types';
+import { isCollected } from './status';
 
-export const GRADES = ['A', 'B', 'C', 'D'] as const;
+export const STACK_COLLECTED: Problem = { code: 'stack_collected' };
+
+export const GRADES = ['A', 'AB', 'B', 'BC', 'C', 'CD', 'D'] as const;
 
 /** What stacks and stems have in common. */
 export const timberFields = {
@@ -12,9 +17,24 @@ export const timberFields = {
   species: name,
   assortment: text.nullish(),
   grade: z.enum(GRADES).nullish(),
+  /** What is written on the wood, so only a person changes it. Two of one number are both kept. */
+  number: z.number().int().min(0).max(999_999_999).nullish(),
+  note: text.nullish(),
 };
 
-const fields = { projectId: id, name };
+const fields = {
+  projectId: id,
+  name,
+  number: text.nullish(),
+  note: text.nullish(),
+  buyerAddressId: id.nullish(),
+  haulierAddressId: id.nullish(),
+  /** For the haulier: how to get to the stacks, and whom to call. */
+  wayIn: text.nullish(),
+  contact: text.nullish(),
+  roundDown: z.boolean().nullish(),
+  barkPercent: listOf(z.object({ species: name, percent: z.number().min(0).max(99) })).nullish(),
+};
 
 export type WoodList = RecordWith<typeof fields>;
 declare module '../records/types' {
@@ -23,12 +43,20 @@ declare module '../records/types' {
   }
 }
 
+const termsOf = ({ roundDown, barkPercent }: WoodList): unknown[] => [!!roundDown, barkPercent ?? []];
+
+function guardTerms({ before, after }: Change<WoodList>, context: RuleContext): Problem | undefined {
+  if (!before || isManager(context.actor) || sameValue(termsOf(before), termsOf(after))) return undefined;
+  const stacks = context.find('logStack', 'woodListId', after.id);
+  return stacks.some(({ status }) => isCollected(status)) ? STACK_COLLECTED : undefined;
+}
+
 export const woodList = defineEntity('woodList', {
   fields,
-  refs: { projectId: uses('project') },
+  refs: { projectId: uses('project'), buyerAddressId: links('address'), haulierAddressId: links('address') },
   lookups: ['projectId'],
   keepsHistory: true,
-  search: (list) => [list.name],
+  search: (list) => [list.name, list.number],
   sortName: (list) => list.name,
-  permit: crewWrites,
+  permit: (change, context) => crewWrites(change, context) ?? guardTerms(change, context),
 });

@@ -170,6 +170,18 @@ export const problems = phrases<ProblemCode>({
     'Une pile ne peut être supprimée qu’au statut Nouveau.',
     'Una catasta si può eliminare solo finché è nuova.',
   ],
+  stack_collected: [
+    'The stack has been collected. Only a manager can change its measurements, its stems or the list’s terms.',
+    'Das Polter ist abgeholt. Nur die Leitung kann seine Masse, seine Stämme oder die Konditionen der Liste ändern.',
+    'La pile a été enlevée. Seul un responsable peut modifier ses mesures, ses billes ou les conditions de la liste.',
+    'La catasta è stata ritirata. Solo un responsabile può modificarne misure, tronchi o condizioni della lista.',
+  ],
+  stack_has_stems: [
+    'This stack holds stems, so it is measured by them. Move them out to choose another method.',
+    'Dieses Polter enthält Stämme und wird nach ihnen gemessen. Verschieben Sie sie, um das Verfahren zu wechseln.',
+    'Cette pile contient des billes et se mesure par elles. Déplacez-les pour changer de méthode.',
+    'Questa catasta contiene tronchi ed è misurata con essi. Li sposti per cambiare metodo.',
+  ],
   photo_limit: [
     'A stack has at most 10 photos.',
     'Ein Polter hat höchstens 10 Fotos.',

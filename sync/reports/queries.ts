@@ -10,6 +10,7 @@ import { workedMs } from '@forestry/core/time/span';
 import type { SqlValue } from '../local/database';
 import { columnOf, filterSql } from '../local/query';
 import type { Reader } from '../local/reader';
+import { readRecordedWood } from '../timber/volumes';
 import { acceptedOf, readRefused } from '../time/refused';
 
 export async function readNamed(read: Reader): Promise<Named> {
@@ -85,15 +86,6 @@ export async function readHours(read: Reader, user: Actor, scope: Scope): Promis
  * Stacks and stems, each summed by species and assortment. They count on the day on which they were recorded.
  * A live query must name the topics `logStack` and `stem`.
  */
-export async function readVolumes(read: Reader, scope: Scope): Promise<VolumeRow[]> {
-  const { projectId } = scope;
-  const lists = projectId ? await read.pluck('woodList', ['id'], { where: { projectId } }) : undefined;
-  const where = { woodListId: lists && { in: lists.map(({ id }) => id) }, createdAt: instantsOf(scope) };
-  const parameters: SqlValue[] = [];
-  const selects = (['logStack', 'stem'] as const).map(
-    (entity) => `SELECT ${columnOf('species')} AS species, ${columnOf('assortment')} AS assortment,
-      total(round(${columnOf('volumeM3')} * 100)) / 100 AS volumeM3
-      ${filterSql(entity, { where }, parameters)} GROUP BY 1, 2`,
-  );
-  return read.sql.all<VolumeRow>(selects.join(' UNION ALL '), parameters);
+export function readVolumes(read: Reader, scope: Scope): Promise<VolumeRow[]> {
+  return readRecordedWood(read, scope.projectId ?? undefined, instantsOf(scope));
 }

@@ -1,4 +1,5 @@
 import { fold } from '@forestry/core/search/fold';
+import { renaming, type ListedName } from '@forestry/core/timber/listed-name';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -44,15 +45,17 @@ function ListedNameForm({ list, id }: { list: NameList; id: string | undefined }
   const t = useText();
   const entries = useListedNames(list) ?? [];
 
-  function toInput(values: FieldValues, seen: { name: string } | undefined): FieldValues {
+  function toInput(values: FieldValues, seen: ListedName | undefined): FieldValues {
     const name: string = values.name?.trim() ?? '';
+    const { scientificName } = values;
     // A starting name is shown translated, and stays translatable unless it is changed.
-    if (seen && name === starterName(t, seen.name)) return {};
+    if (seen && name === starterName(t, seen.name)) return { scientificName };
     const taken = entries
       .filter((entry) => entry.id !== id)
       .flatMap((entry) => [entry.name, starterName(t, entry.name)]);
     if (taken.some((other) => fold(other) === fold(name))) throw new Complaint(timber.nameTaken, 'name');
-    return seen ? { name } : { name, position: Math.max(-1, ...entries.map(({ position }) => position ?? 0)) + 1 };
+    if (seen) return { ...renaming(seen, name), scientificName };
+    return { name, scientificName, position: Math.max(-1, ...entries.map(({ position }) => position ?? 0)) + 1 };
   }
 
   return (
@@ -60,11 +63,12 @@ function ListedNameForm({ list, id }: { list: NameList; id: string | undefined }
       entity={list}
       id={id}
       title={t(timber[list])}
-      toValues={({ name }) => ({ name: starterName(t, name) })}
+      toValues={({ name, scientificName }) => ({ name: starterName(t, name), scientificName })}
       toInput={toInput}
       deletable
     >
-      <TextField name="name" label={t(common.name)} hint={id && t(timber.namesStay)} autoFocus={!id} />
+      <TextField name="name" label={t(common.name)} hint={id && t(timber.namesFollow)} autoFocus={!id} />
+      {list === 'species' && <TextField name="scientificName" label={t(timber.scientificName)} />}
     </RecordForm>
   );
 }

@@ -1,12 +1,24 @@
 import { MAX_STACK_PHOTOS } from '@forestry/core/documents/photo';
-import { stackVolume } from '@forestry/core/timber/log-stack';
+import { METHODS, stackVolume, type LogStack } from '@forestry/core/timber/log-stack';
 import { allowedSteps, STACK_STATUSES } from '@forestry/core/timber/status';
 import { DEFAULT_CONVERSION_FACTOR } from '@forestry/core/timber/volume';
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
-import { ChoiceField } from '@/components/form/fields';
+import { ChoiceField, TextField } from '@/components/form/fields';
 import { filled, NumberField, NumberListField } from '@/components/form/number-fields';
+import { readNextNumber, rememberNumber } from '@forestry/sync/timber/numbers';
+import { MoreFields } from '@/components/timber/more-fields';
+import { useAskBack } from '@/components/timber/use-ask-back';
+import { AbsentScreen } from '@/components/ui/screen';
+import { pick, sameValue } from '@forestry/core/records/parse';
+import { isUnusualSection } from '@forestry/core/timber/doubts';
+import type { Writer } from '@forestry/sync/records';
+import { takeStemsAlong } from '@forestry/sync/timber/commands';
+import { readStackedStems } from '@forestry/sync/timber/queries';
+import { WoodListField } from '@/components/timber/whereabouts-fields';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import { RecordForm } from '@/components/form/record-form';
 import { PhotosField, savePhotos } from '@/components/photos/photos-field';
 import { LinkedRecords } from '@/components/projects/linked-records';
@@ -15,11 +27,13 @@ import { CLASS_FIELDS, ClassFields } from '@/components/timber/class-fields';
 import { PlaceField } from '@/components/form/place-field';
 import { areMeasurements, VolumeSummary } from '@/components/timber/volume-summary';
 import { Columns } from '@/components/ui/layout';
-import { useRecord } from '@/hooks/use-live';
+import { useLive, useRecord } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { common } from '@forestry/core/locales/common';
 import { timber } from '@forestry/core/locales/timber';
 import { useMe } from '@/stores/session';
+
+const SECTION_FIELDS = ['lengthM', 'widthM', 'heightsM'];
 
 /** Only the chosen method's measurements are saved. */
 function toInput(values: FieldValues): FieldValues {
@@ -42,23 +56,47 @@ export function StackFormScreen({ route }: StaticScreenProps<{ id?: string; wood
   const t = useText();
   const { id, woodListId } = route.params;
   const { role } = useMe();
-  const status = useRecord('logStack', id)?.status;
+  const stack = useRecord('logStack', id);
+  const status = stack?.status;
   const statuses = status
     ? STACK_STATUSES.filter((step) => step === status || allowedSteps(status, role).includes(step))
     : [];
   const mayDelete = useMayDelete('logStack', id);
+  const askBack = useAskBack();
+  const number = useLive([woodListId], async (read) =>
+    woodListId ? readNextNumber(read, 'logStack', woodListId) : null,
+  );
+  const stems = useLive([id], async (read) => (id ? (await readStackedStems(read, [id])).get(id) : undefined));
+
+  function toCheckedInput(values: FieldValues, seen: LogStack | undefined): FieldValues {
+    const input = toInput(values);
+    const volumeM3 = input.method === 'section' ? volumeOf(values) : undefined;
+    const measured = pick(input, SECTION_FIELDS);
+    const isNew = volumeM3 !== undefined && !(seen && sameValue(measured, pick(seen, SECTION_FIELDS)));
+    if (isNew && isUnusualSection([input.lengthM, input.widthM], input.heightsM, volumeM3)) askBack([measured]);
+    return input;
+  }
+
+  async function alsoSave(writer: Writer, saved: LogStack, values: FieldValues): Promise<void> {
+    await savePhotos(writer, saved, values);
+    await (id ? takeStemsAlong(writer, saved) : rememberNumber(writer, 'logStack', saved));
+  }
+
+  if (!id && number === undefined) return <AbsentScreen title={t(timber.stack)} record={undefined} />;
   return (
     <RecordForm
       entity="logStack"
       id={id}
       scope={woodListId}
       title={t(timber.stack)}
-      defaults={{ woodListId, method: 'section', conversionFactor: DEFAULT_CONVERSION_FACTOR }}
+      defaults={{ woodListId, number, method: 'section', conversionFactor: DEFAULT_CONVERSION_FACTOR }}
       remember={CLASS_FIELDS}
-      toInput={toInput}
-      alsoSave={savePhotos}
-      deletable={mayDelete && status === 'new'}
-      summary={<VolumeSummary volumeOf={volumeOf} />}
+      toInput={toCheckedInput}
+      alsoSave={alsoSave}
+      deletable={mayDelete && status === 'new' && !stems}
+      summary={
+        <VolumeSummary volumeOf={(values) => (values.method === 'stems' ? (stems?.sum ?? 0) : volumeOf(values))} />
+      }
     >
       {status && (
         <ChoiceField
@@ -68,27 +106,40 @@ export function StackFormScreen({ route }: StaticScreenProps<{ id?: string; wood
         />
       )}
       <ClassFields />
-      <Measurements />
+      <NumberField name="number" label={t(timber.number)} />
+      <Measurements saved={stack} />
       <PhotosField ownerId={id} max={MAX_STACK_PHOTOS} />
       <PlaceField automatic={!id} />
+      <MoreFields label={t(timber.moveOrNote)}>
+        <WoodListField />
+        <TextField name="note" label={t(common.note)} multiline />
+      </MoreFields>
       {id && <LinkedRecords link={{ stackId: id }} />}
     </RecordForm>
   );
 }
 
-function Measurements(): ReactElement {
+function AddStems({ saved }: { saved: LogStack | null | undefined }): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  if (saved?.method !== 'stems') return <Text variant="detail">{t(timber.saveThenStems)}</Text>;
+  const params = { woodListId: saved.woodListId, stackId: saved.id };
+  return <Button icon="add" label={t(timber.addStem)} onPress={() => navigation.navigate('StemForm', params)} />;
+}
+
+function Measurements({ saved }: { saved: LogStack | null | undefined }): ReactElement {
   const t = useText();
   const method = useWatch({ name: 'method' });
-  const methods = (['section', 'estimate'] as const).map((value) => ({ value, label: t(timber[value]) }));
+  const methods = METHODS.map((value) => ({ value, label: t(timber[value === 'stems' ? 'byStems' : value]) }));
   return (
     <>
       <ChoiceField name="method" label={t(timber.method)} options={methods} />
-      {method === 'estimate' ? (
-        <NumberField name="volumeM3" label={t(timber.volumeM3)} />
-      ) : (
+      {method === 'stems' && <AddStems saved={saved} />}
+      {method === 'estimate' && <NumberField name="volumeM3" label={t(timber.volumeM3)} />}
+      {method === 'section' && (
         <>
           <Columns>
-            <NumberField belowThousand name="lengthM" label={t(timber.lengthM)} />
+            <NumberField belowThousand name="lengthM" label={t(timber.stackLengthM)} />
             <NumberField belowThousand name="widthM" label={t(timber.widthM)} />
           </Columns>
           <NumberListField

@@ -5,6 +5,16 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { filled, NumberField } from '@/components/form/number-fields';
+import { readNextNumber, rememberNumber } from '@forestry/sync/timber/numbers';
+import { MoreFields } from '@/components/timber/more-fields';
+import { useAskBack } from '@/components/timber/use-ask-back';
+import { AbsentScreen } from '@/components/ui/screen';
+import { isUnusualStem } from '@forestry/core/timber/doubts';
+import { common } from '@forestry/core/locales/common';
+import { TextField } from '@/components/form/fields';
+import { StackField, WoodListField } from '@/components/timber/whereabouts-fields';
+import { Columns } from '@/components/ui/layout';
+import { useLive } from '@/hooks/use-live';
 import { RecordForm } from '@/components/form/record-form';
 import { useMayDelete } from '@/components/projects/use-may-delete';
 import { CLASS_FIELDS, ClassFields } from '@/components/timber/class-fields';
@@ -16,6 +26,8 @@ import { useFormat, useText } from '@/hooks/use-text';
 import { caliper } from '@/locales/caliper';
 import { timber } from '@forestry/core/locales/timber';
 import { setAutoNext, useCaliper } from '@/stores/caliper';
+
+const KEPT_FIELDS = [...CLASS_FIELDS, 'lengthM'];
 
 function volumeOf({ lengthM, diametersCm }: FieldValues): number | undefined {
   const diameters = filled(diametersCm);
@@ -30,37 +42,52 @@ function toInput({ readings = [], ...values }: FieldValues, seen: Stem | undefin
   return { ...values, diametersCm, source: diametersCm.every((cm) => measured.includes(cm)) ? 'caliper' : 'manual' };
 }
 
-export function StemFormScreen({ route }: StaticScreenProps<{ id?: string; woodListId?: string }>): ReactElement {
+export function StemFormScreen({
+  route,
+}: StaticScreenProps<{ id?: string; woodListId?: string; stackId?: string }>): ReactElement {
   const t = useText();
   const format = useFormat();
-  const { id, woodListId } = route.params;
+  const { id, woodListId, stackId } = route.params;
   const autoNext = useCaliper((state) => state.autoNext) && !id;
-  const [last, setLast] = useState<{ n: number; stem: Stem }>();
+  const [last, setLast] = useState<Stem>();
+  const askBack = useAskBack();
+  const number = useLive([woodListId], async (read) => (woodListId ? readNextNumber(read, 'stem', woodListId) : null));
+
+  function toCheckedInput(values: FieldValues, seen: Stem | undefined): FieldValues {
+    const input = toInput(values, seen);
+    const measured = [input.lengthM, input.diametersCm];
+    const isNew = volumeOf(values) !== undefined && !sameValue(measured, [seen?.lengthM, seen?.diametersCm]);
+    if (isNew && isUnusualStem(input.lengthM, input.diametersCm)) askBack(measured);
+    return input;
+  }
 
   function startNext(stem: Stem, values: FieldValues): FieldValues {
-    setLast((before) => ({ n: (before?.n ?? 0) + 1, stem }));
-    return { ...pick(values, ['woodListId', 'lengthM', ...CLASS_FIELDS]), diametersCm: [] };
+    setLast(stem);
+    const next = typeof stem.number === 'number' ? stem.number + 1 : null;
+    return { ...pick(values, ['woodListId', 'stackId', ...KEPT_FIELDS]), number: next, diametersCm: [] };
   }
 
   const saved = last && (
     <Text variant="strong" role="status">
       {t(caliper.saved, {
-        n: last.n,
-        diameter: last.stem.diametersCm.map((cm) => format.number(cm)).join('/'),
-        volume: format.volume(last.stem.volumeM3),
+        n: last.number ?? '–',
+        diameter: last.diametersCm.map((cm) => format.number(cm)).join('/'),
+        volume: format.volume(last.volumeM3),
       })}
     </Text>
   );
   const mayDelete = useMayDelete('stem', id);
+  if (!id && number === undefined) return <AbsentScreen title={t(timber.stem)} record={undefined} />;
   return (
     <RecordForm
       entity="stem"
       id={id}
-      scope={woodListId}
+      scope={stackId ?? woodListId}
       title={t(timber.stem)}
-      defaults={{ woodListId }}
-      remember={CLASS_FIELDS}
-      toInput={toInput}
+      defaults={{ woodListId, stackId, number }}
+      remember={KEPT_FIELDS}
+      toInput={toCheckedInput}
+      alsoSave={id ? undefined : (writer, stem) => rememberNumber(writer, 'stem', stem)}
       onSaved={autoNext ? startNext : undefined}
       deletable={mayDelete}
       summary={
@@ -71,9 +98,17 @@ export function StemFormScreen({ route }: StaticScreenProps<{ id?: string; woodL
       }
     >
       <ClassFields />
-      <NumberField belowThousand name="lengthM" label={t(timber.lengthM)} />
-      <DiametersField autoNext={autoNext} />
+      <Columns>
+        <NumberField name="number" label={t(timber.number)} />
+        <NumberField belowThousand name="lengthM" label={t(timber.lengthM)} />
+      </Columns>
+      <DiametersField autoNext={autoNext} lastSaved={last} />
       {!id && <Toggle label={t(caliper.autoNext)} value={autoNext} onChange={setAutoNext} />}
+      <MoreFields label={t(timber.moveOrNote)}>
+        <WoodListField />
+        <StackField />
+        <TextField name="note" label={t(common.note)} multiline />
+      </MoreFields>
     </RecordForm>
   );
 }

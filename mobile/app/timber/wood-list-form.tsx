@@ -1,10 +1,13 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { TextField } from '@/components/form/fields';
+import { AddressField } from '@/components/addresses/address-field';
+import { MoreFields } from '@/components/timber/more-fields';
+import { TermsFields } from '@/components/timber/terms-fields';
 import { RecordForm } from '@/components/form/record-form';
 import { ProjectField } from '@/components/projects/project-field';
 import { useMayDelete } from '@/components/projects/use-may-delete';
-import { readTotals } from '@/components/timber/totals';
+import { readTotals } from '@forestry/sync/timber/totals';
 import { Text } from '@/components/ui/text';
 import { useLive } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
@@ -33,6 +36,15 @@ export function WoodListFormScreen({
     >
       <TextField name="name" label={t(common.name)} autoFocus={!id} />
       <ProjectField />
+      <MoreFields label={t(timber.saleFields)}>
+        <TextField name="number" label={t(timber.number)} />
+        <AddressField name="buyerAddressId" label={t(timber.buyer)} optional />
+        <TermsFields />
+        <AddressField name="haulierAddressId" label={t(timber.haulier)} optional />
+        <TextField name="wayIn" label={t(timber.wayIn)} multiline />
+        <TextField name="contact" label={t(timber.contact)} />
+        <TextField name="note" label={t(common.note)} multiline />
+      </MoreFields>
       {inUse && <Text variant="detail">{t(timber.onlyEmpty)}</Text>}
     </RecordForm>
   );

@@ -1,7 +1,8 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StackRow, StemRow } from '@/components/timber/timber-rows';
-import { readTotals, type ListTotals } from '@/components/timber/totals';
+import { readTotals, type ListTotals } from '@forestry/sync/timber/totals';
+import { readPieces, readSaleVolume } from '@forestry/sync/timber/queries';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card, Figure } from '@/components/ui/card';
 import { Column, Columns } from '@/components/ui/layout';
@@ -22,10 +23,8 @@ export function WoodListDetail({ id: woodListId }: { id: string }): ReactElement
   const navigation = useNavigation();
   const list = useRecord('woodList', woodListId);
   const totals = useLive([woodListId], (read) => readTotals(read, [woodListId]))?.[0];
-  const { rows, loadMore } = usePaged([woodListId], async (read, limit) => {
-    const query = { where: { woodListId }, orderBy: ['-id'], limit } as const;
-    return [...(await read.list('logStack', query)), ...(await read.list('stem', query))].slice(0, limit);
-  });
+  const { rows, loadMore } = usePaged([woodListId], (read, limit) => readPieces(read, woodListId, limit));
+  const saleVolumeM3 = useLive([woodListId], (read) => readSaleVolume(read, woodListId));
   if (!list) return <AbsentScreen title={t(timber.woodList)} record={list} />;
   return (
     <Screen
@@ -57,7 +56,7 @@ export function WoodListDetail({ id: woodListId }: { id: string }): ReactElement
       <List
         rows={rows}
         loadMore={loadMore}
-        header={totals && <VolumeTotals totals={totals} />}
+        header={totals && <VolumeTotals totals={totals} saleVolumeM3={saleVolumeM3} />}
         empty={<EmptyState icon="forest" text={t(timber.emptyList)} />}
         renderRow={(piece) => ('method' in piece ? <StackRow stack={piece} /> : <StemRow stem={piece} />)}
       />
@@ -65,13 +64,20 @@ export function WoodListDetail({ id: woodListId }: { id: string }): ReactElement
   );
 }
 
-function VolumeTotals({ totals: { stacks, stems, volumeM3 } }: { totals: ListTotals }): ReactElement {
+function VolumeTotals({
+  totals: { stacks, stems, volumeM3 },
+  saleVolumeM3,
+}: {
+  totals: ListTotals;
+  saleVolumeM3: number | undefined;
+}): ReactElement {
   const t = useText();
   const format = useFormat();
   return (
     <Column padded>
       <Card>
         <Figure size="display" label={t(common.total)} value={format.volume(volumeM3)} />
+        {saleVolumeM3 !== undefined && <Figure label={t(timber.saleVolume)} value={format.volume(saleVolumeM3)} />}
         <Columns min={120}>
           <Figure size="figure" label={t(timber.stacks, { n: stacks.count })} value={format.volume(stacks.sum)} />
           <Figure size="figure" label={t(timber.stems, { n: stems.count })} value={format.volume(stems.sum)} />

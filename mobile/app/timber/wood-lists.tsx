@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useAllProjectOptions } from '@/components/projects/project-field';
 import { RecordList } from '@/components/records/record-list';
 import { ListFilterBar } from '@/components/timber/list-filter';
-import { readWoodLists, type ListFilter } from '@/components/timber/totals';
+import { readWoodLists, type ListFilter } from '@forestry/sync/timber/totals';
 import { Badge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/notice';
 import { usePaged } from '@/hooks/use-live';

@@ -26,7 +26,13 @@ interface NumberInputProps extends Omit<InputProps, 'value' | 'onChange'> {
   belowThousand?: boolean;
 }
 
-function NumberInput({ value = null, onChange, signed, belowThousand, ...props }: NumberInputProps): ReactElement {
+export function NumberInput({
+  value = null,
+  onChange,
+  signed,
+  belowThousand,
+  ...props
+}: NumberInputProps): ReactElement {
   const separator = useFormat().number(0.5)[1]!;
   const submit = useSubmit();
   const [typed, setTyped] = useState('');

@@ -4,7 +4,7 @@ import { sumHundredths } from '@forestry/core/numbers/decimal';
 import type { Project } from '@forestry/core/projects/project';
 import { readProjectWork } from '@forestry/sync/projects/work';
 import type { ReactElement } from 'react';
-import { readProjectVolume } from '@/components/timber/totals';
+import { readProjectVolume } from '@forestry/sync/timber/totals';
 import { Badge } from '@/components/ui/badge';
 import { Card, Figure } from '@/components/ui/card';
 import { Column, Columns } from '@/components/ui/layout';

@@ -1,4 +1,5 @@
 import { MAX_READING_CM, MIN_READING_CM, type Reading } from '@forestry/core/timber/caliper';
+import type { Stem } from '@forestry/core/timber/stem';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import pLimit from 'p-limit';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
@@ -19,13 +20,13 @@ import { CaliperState } from './caliper-state';
  * A stem's diameters, typed or from the caliper. A reading takes the next free box; with `autoNext` it is the whole
  * stem, and saves it. The form's `readings` tell afterwards which diameters came from the caliper.
  */
-export function DiametersField({ autoNext }: { autoNext: boolean }): ReactElement {
+export function DiametersField({ autoNext, lastSaved }: { autoNext: boolean; lastSaved?: Stem }): ReactElement {
   const t = useText();
   const format = useFormat();
   const navigation = useNavigation();
   const focused = useIsFocused();
   const isPaired = useCaliper(({ paired }) => !!paired);
-  const { getValues, setValue } = useFormContext();
+  const { getValues, setValue, setFocus } = useFormContext();
   const { onChange } = useField<Typed[]>('diametersCm');
   const submit = useSubmit();
 
@@ -43,6 +44,10 @@ export function DiametersField({ autoNext }: { autoNext: boolean }): ReactElemen
     const inTurn = pLimit(1);
     return onReading((reading) => void inTurn(() => take(reading)));
   }, [focused]);
+  // After a typed stem the next is typed too. After a caliper's, the keyboard stays shut.
+  useEffect(() => {
+    if (lastSaved?.source === 'manual') setFocus('diametersCm');
+  }, [lastSaved, setFocus]);
   useEffect(() => (isPaired ? seekCaliper() : undefined), [isPaired]);
   // A caliper's readings are no touches, so the screen would lock between two stems.
   useAwake(focused && (isPaired || autoNext));

@@ -9,15 +9,25 @@ import type { NameList } from './class-fields';
 
 const { species, assortment, grade, method, lengthM, widthM, heightsM, diametersCm, conversionFactor, volumeM3 } =
   timber;
-const shared = { woodListId: timber.woodList, species, assortment, grade, lengthM };
+const shared = {
+  woodListId: timber.woodList,
+  species,
+  assortment,
+  grade,
+  lengthM,
+  number: timber.number,
+  note: common.note,
+};
 
-const title = (piece: { species: string; volumeM3: number }, { t, format }: Wording): string =>
-  `${starterName(t, piece.species)} ${format.volume(piece.volumeM3)}`;
+const title = ({ number, species, volumeM3 }: RecordOf<'stem' | 'logStack'>, { t, format }: Wording): string =>
+  [number && t(timber.numbered, { n: number }), starterName(t, species), volumeM3 && format.volume(volumeM3)]
+    .filter(Boolean)
+    .join(' ');
 
 const listedName = (list: NameList): Kind<RecordOf<NameList>> => ({
   label: timber[list],
   title: ({ name }, { t }) => starterName(t, name),
-  fields: { name: common.name },
+  fields: { name: common.name, scientificName: timber.scientificName },
   edit: (navigation, { id }) => navigation.navigate('ListedNameForm', { list, id }),
 });
 
@@ -26,7 +36,18 @@ export const timberKinds = {
   assortment: listedName('assortment'),
   woodList: {
     label: timber.woodList,
-    fields: { name: common.name, projectId: common.project },
+    fields: {
+      name: common.name,
+      projectId: common.project,
+      number: timber.number,
+      note: common.note,
+      buyerAddressId: timber.buyer,
+      haulierAddressId: timber.haulier,
+      wayIn: timber.wayIn,
+      contact: timber.contact,
+      roundDown: timber.roundDown,
+      barkPercent: timber.barkPercent,
+    },
     edit: (navigation, { id }) => navigation.navigate('WoodListForm', { id }),
   },
   logStack: {
@@ -34,6 +55,7 @@ export const timberKinds = {
     title,
     fields: {
       ...shared,
+      lengthM: timber.stackLengthM,
       method,
       widthM,
       heightsM,
@@ -43,15 +65,18 @@ export const timberKinds = {
       lat: common.latitude,
       lon: common.longitude,
     },
-    values: Object.fromEntries(
-      [...STACK_STATUSES, 'section' as const, 'estimate' as const].map((code) => [code, timber[code]]),
-    ),
+    values: {
+      stems: timber.byStems,
+      ...Object.fromEntries(
+        [...STACK_STATUSES, 'section' as const, 'estimate' as const].map((code) => [code, timber[code]]),
+      ),
+    },
     edit: (navigation, { id }) => navigation.navigate('StackForm', { id }),
   },
   stem: {
     label: timber.stem,
     title,
-    fields: { ...shared, diametersCm },
+    fields: { ...shared, diametersCm, stackId: timber.stack },
     edit: (navigation, { id }) => navigation.navigate('StemForm', { id }),
   },
 } satisfies Kinds;

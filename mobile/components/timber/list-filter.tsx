@@ -6,7 +6,7 @@ import { Select } from '@/components/ui/select';
 import { useText } from '@/hooks/use-text';
 import { common } from '@forestry/core/locales/common';
 import { timber } from '@forestry/core/locales/timber';
-import type { ListFilter } from './totals';
+import type { ListFilter } from '@forestry/sync/timber/totals';
 
 export function ListFilterBar({
   filter,

@@ -1,4 +1,5 @@
-import type { Local } from '@forestry/sync/records';
+import { looseVolume, stackedVolume } from '@forestry/core/timber/volume';
+import type { ListedStack, ListedStem } from '@forestry/sync/timber/queries';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RecordRow } from '@/components/records/record-row';
@@ -10,14 +11,23 @@ import type { Translate } from '@forestry/core/locales/phrase';
 import { starterName } from '@forestry/core/locales/starters';
 import { timber } from '@forestry/core/locales/timber';
 
-const classOf = (t: Translate, { species, assortment, grade }: Local<'stem' | 'logStack'>): string =>
-  [starterName(t, species), assortment && starterName(t, assortment), grade].filter(Boolean).join(' · ');
+const classOf = (t: Translate, { number, species, assortment, grade }: ListedStack | ListedStem): string =>
+  [
+    typeof number === 'number' && t(timber.numbered, { n: number }),
+    starterName(t, species),
+    assortment && starterName(t, assortment),
+    grade,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
-export function StackRow({ stack }: { stack: Local<'logStack'> }): ReactElement {
+export function StackRow({ stack }: { stack: ListedStack }): ReactElement {
   const t = useText();
   const format = useFormat();
   const navigation = useNavigation();
   const shots = useRecords('photo', { where: { ownerId: stack.id } }) ?? [];
+  const { method, lengthM, widthM, heightsM } = stack;
+  const stacked = method === 'section' && lengthM && widthM && heightsM && stackedVolume(lengthM, widthM, heightsM);
   // A stack has not arrived until its photos have.
   const waits = stack.syncState === 'synced' && shots.some(({ syncState }) => syncState !== 'synced');
   return (
@@ -25,7 +35,14 @@ export function StackRow({ stack }: { stack: Local<'logStack'> }): ReactElement 
       entity="logStack"
       record={waits ? { id: stack.id, syncState: 'pending' } : stack}
       title={classOf(t, stack)}
-      detail={[t(timber.stack), t(timber[stack.method]), shots.length > 0 && t(photos.count, { n: shots.length })]}
+      detail={[
+        t(timber.stack),
+        method === 'stems' ? t(timber.stems, { n: stack.stemCount }) : t(timber[method]),
+        !!stacked && t(timber.stackedVolume, { n: format.number(stacked) }),
+        stack.isEnergyWood && t(timber.looseVolume, { n: format.number(looseVolume(stack.volumeM3)) }),
+        shots.length > 0 && t(photos.count, { n: shots.length }),
+        stack.note,
+      ]}
       value={format.volume(stack.volumeM3)}
       onPress={() => navigation.navigate('StackForm', { id: stack.id })}
     >
@@ -33,11 +50,12 @@ export function StackRow({ stack }: { stack: Local<'logStack'> }): ReactElement 
         tone={stack.status === 'new' ? 'neutral' : stack.status === 'delivered' ? 'success' : 'info'}
         label={t(timber[stack.status])}
       />
+      {stack.isDouble && <Badge tone="warning" label={t(timber.doubleNumber)} />}
     </RecordRow>
   );
 }
 
-export function StemRow({ stem }: { stem: Local<'stem'> }): ReactElement {
+export function StemRow({ stem }: { stem: ListedStem }): ReactElement {
   const t = useText();
   const format = useFormat();
   const navigation = useNavigation();
@@ -47,9 +65,18 @@ export function StemRow({ stem }: { stem: Local<'stem'> }): ReactElement {
       entity="stem"
       record={stem}
       title={classOf(t, stem)}
-      detail={[t(timber.stem), `${format.number(stem.lengthM)} m`, `Ø ${diameters} cm`]}
+      detail={[
+        t(timber.stem),
+        `${format.number(stem.lengthM)} m`,
+        `Ø ${diameters} cm`,
+        t(timber.classNamed, { name: stem.diameterClass }),
+        typeof stem.stackNumber === 'number' && t(timber.inStack, { n: stem.stackNumber }),
+        stem.note,
+      ]}
       value={format.volume(stem.volumeM3)}
       onPress={() => navigation.navigate('StemForm', { id: stem.id })}
-    />
+    >
+      {stem.isDouble && <Badge tone="warning" label={t(timber.doubleNumber)} />}
+    </RecordRow>
   );
 }

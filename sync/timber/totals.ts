@@ -1,6 +1,6 @@
 import { sumHundredths } from '@forestry/core/numbers/decimal';
 import type { StackStatus } from '@forestry/core/timber/status';
-import type { Local, Reader } from '@forestry/sync/records';
+import type { Local, Reader } from '../local/reader';
 
 export interface Subtotal {
   count: number;

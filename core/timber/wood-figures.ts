@@ -1,0 +1,73 @@
+import { groupBy } from '../lists/group-by';
+import { sumHundredths } from '../numbers/decimal';
+import type { Assortment } from './assortment';
+import { currentNames } from './listed-name';
+import type { LogStack } from './log-stack';
+import { saleOf, type Sale } from './sale';
+import type { Species } from './species';
+import type { Stem } from './stem';
+import type { WoodList } from './wood-list';
+
+/** One wood list with all that is in it, none of it deleted. */
+export interface WoodRecords {
+  list: WoodList;
+  stacks: readonly LogStack[];
+  stems: readonly Stem[];
+  species: readonly Species[];
+  assortments: readonly Assortment[];
+}
+
+export interface Volumes {
+  volumeM3: number;
+  saleVolumeM3: number;
+}
+
+export type SoldStem = Stem & Sale & { stackNumber: number | null };
+/** A stack of stems has its stems' sums. */
+export type SoldStack = LogStack & Volumes;
+
+/** The list as it is sold: by number, and under today's names. The totals count each piece of wood once. */
+export interface WoodFigures extends Volumes {
+  list: WoodList;
+  stacks: SoldStack[];
+  stems: SoldStem[];
+  species: readonly Species[];
+}
+
+export const sumVolumes = (pieces: readonly Volumes[]): Volumes => ({
+  volumeM3: sumHundredths(pieces.map(({ volumeM3 }) => volumeM3)),
+  saleVolumeM3: sumHundredths(pieces.map(({ saleVolumeM3 }) => saleVolumeM3)),
+});
+
+/** The stacks whose wood is not listed stem by stem. */
+export const wholeStacks = (stacks: readonly SoldStack[]): SoldStack[] =>
+  stacks.filter(({ method }) => method !== 'stems');
+
+function byNumber(a: Stem | LogStack, b: Stem | LogStack): number {
+  const unnumbered = Number.MAX_SAFE_INTEGER;
+  return (a.number ?? unnumbered) - (b.number ?? unnumbered) || (a.id < b.id ? -1 : 1);
+}
+
+export function woodFigures(records: WoodRecords): WoodFigures {
+  const { list, species } = records;
+  const speciesName = currentNames(species);
+  const assortmentName = currentNames(records.assortments);
+  const namesOf = (piece: Stem | LogStack): Pick<Stem, 'species' | 'assortment'> => ({
+    species: speciesName(piece.species),
+    assortment: piece.assortment && assortmentName(piece.assortment),
+  });
+  const stackNumbers = new Map(records.stacks.map(({ id, number }) => [id, number]));
+  const stems = [...records.stems].sort(byNumber).map((stem) => ({
+    ...stem,
+    ...namesOf(stem),
+    ...saleOf(stem, list, speciesName),
+    stackNumber: stackNumbers.get(stem.stackId ?? '') ?? null,
+  }));
+  const stemsByStack = groupBy(stems, ({ stackId }) => stackId ?? '');
+  const stacks = [...records.stacks].sort(byNumber).map((stack) => ({
+    ...stack,
+    ...namesOf(stack),
+    ...(stack.method === 'stems' ? sumVolumes(stemsByStack.get(stack.id) ?? []) : { saleVolumeM3: stack.volumeM3 }),
+  }));
+  return { list, species, stacks, stems, ...sumVolumes([...wholeStacks(stacks), ...stems]) };
+}

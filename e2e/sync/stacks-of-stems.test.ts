@@ -1,0 +1,102 @@
+import { renaming } from '@forestry/core/timber/listed-name';
+import { readVolumes } from '@forestry/sync/reports/queries';
+import { readNextNumber, rememberNumber } from '@forestry/sync/timber/numbers';
+import { readPieces, readSaleVolume, readWoodFigures } from '@forestry/sync/timber/queries';
+import { expect, test } from 'vitest';
+import { firm } from '../support/firm';
+
+const outcome = (change) =>
+  change.then(
+    () => 'ok',
+    ({ problem }) => problem.code,
+  );
+
+async function withStack() {
+  const world = await firm();
+  const { woodListId } = world.stem;
+  const { id: stackId } = await world.office.create('logStack', { woodListId, species: 'Spruce', method: 'stems' });
+  await world.settle();
+  const collect = async (id) => {
+    for (const status of ['measured', 'ready', 'collected']) await world.office.update('logStack', id, { status });
+  };
+  return { ...world, woodListId, stackId, collect, stacked: { ...world.stem, stackId } };
+}
+
+test('two devices that measure into one stack offline lose nothing and count nothing twice', async () => {
+  const { phone, tablet, office, settle, stacked, woodListId } = await withStack();
+  const measure = (device, number) =>
+    device.write(async (writer) => rememberNumber(writer, 'stem', await writer.create('stem', { ...stacked, number })));
+  for (const number of [1, 2]) await measure(phone, number);
+  for (const number of [2, 101]) await measure(tablet, number);
+  await settle();
+  const figures = await readWoodFigures(office, await office.get('woodList', woodListId));
+  expect(figures).toMatchObject({ volumeM3: 2.52, stacks: [{ volumeM3: 2.52 }] });
+  const doubles = (await readPieces(office, woodListId, 40)).filter(({ isDouble }) => isDouble);
+  expect([doubles.map(({ number }) => number), await office.count('conflict')]).toEqual([[2, 2], 0]);
+  const next = [phone, tablet, office].map((device) => readNextNumber(device, 'stem', woodListId));
+  expect(await Promise.all(next)).toEqual([3, 102, 102]);
+});
+
+test('a stack takes its stems to another list, also those that arrive later', async () => {
+  const { phone, office, settle, stacked, stackId, work } = await withStack();
+  await office.create('stem', stacked);
+  await phone.create('stem', stacked);
+  const { id: woodListId } = await office.create('woodList', { projectId: work.projectId, name: 'Los 2' });
+  await office.update('logStack', stackId, { woodListId });
+  await settle();
+  expect(await phone.list('stem')).toMatchObject([{ woodListId }, { woodListId }]);
+});
+
+test.each([
+  ['deleted', (office, id) => office.remove('logStack', id), 'in_use'],
+  ['estimated', (office, id) => office.update('logStack', id, { method: 'estimate', volumeM3: 9 }), 'stack_has_stems'],
+])('a late stem brings back a stack that was %s, flagged, and then holds it', async (_, change, code) => {
+  const { phone, office, settle, stacked, stackId } = await withStack();
+  await phone.create('stem', stacked);
+  await change(office, stackId);
+  await settle();
+  expect(await office.list('logStack')).toMatchObject([{ method: 'stems', volumeM3: 0, syncState: 'conflict' }]);
+  expect(await outcome(change(office, stackId))).toBe(code);
+});
+
+test('from Collected on, only a manager changes measurements, stems and terms', async () => {
+  const { phone, office, settle, stack, stacked, stackId, woodListId, collect } = await withStack();
+  const section = await office.create('logStack', stack);
+  const stem = await phone.create('stem', stacked);
+  expect(await outcome(phone.create('stem', { ...stacked, stackId }))).toBe('ok');
+  await settle();
+  expect(await outcome(phone.create('stem', { ...stacked, stackId: section.id }))).toBe('invalid');
+  for (const id of [stackId, section.id]) await collect(id);
+  await settle();
+  const changes = (device) => [
+    device.update('logStack', section.id, { lengthM: 1 }),
+    device.update('stem', stem.id, { lengthM: 1 }),
+    device.create('stem', stacked),
+    device.remove('stem', stem.id),
+    device.update('woodList', woodListId, { roundDown: true }),
+  ];
+  expect(await Promise.all(changes(phone).map(outcome))).toEqual(Array(5).fill('stack_collected'));
+  expect(await outcome(phone.update('logStack', section.id, { note: 'Wet', status: 'delivered' }))).toBe('ok');
+  expect(await Promise.all(changes(office).map(outcome))).toEqual(Array(5).fill('ok'));
+});
+
+test('a stem recorded offline before the stack was collected arrives, flagged', async () => {
+  const { phone, office, settle, later, stacked, stackId, collect } = await withStack();
+  await phone.create('stem', stacked);
+  later();
+  await collect(stackId);
+  await settle();
+  expect(await office.list('stem')).toMatchObject([{ stackId, syncState: 'conflict' }]);
+});
+
+test('the report has the sale volume, under the name that the species has today', async () => {
+  const { office, stacked, woodListId } = await withStack();
+  await office.create('stem', { ...stacked, diametersCm: [41.9, 42.6] });
+  await office.update('woodList', woodListId, { roundDown: true, barkPercent: [{ species: 'Spruce', percent: 12 }] });
+  const [spruce] = await office.list('species', { where: { name: 'Spruce' } });
+  await office.update('species', spruce.id, renaming(spruce, 'Rottanne'));
+  expect(await readSaleVolume(office, woodListId)).toBe(0.58);
+  expect(await readVolumes(office, { timeZone: 'Europe/Zurich' })).toEqual([
+    { species: 'Rottanne', assortment: 'Sawlog', volumeM3: 0.58, byTerms: true },
+  ]);
+});

@@ -1,0 +1,77 @@
+import { sumHundredths } from '@forestry/core/numbers/decimal';
+import { currentNames, type CurrentName } from '@forestry/core/timber/listed-name';
+import { hasTerms, saleOf } from '@forestry/core/timber/sale';
+import { woodFigures, type WoodFigures } from '@forestry/core/timber/wood-figures';
+import type { WoodList } from '@forestry/core/timber/wood-list';
+import type { Local, Reader } from '../local/reader';
+import { readDoubleNumbers } from './numbers';
+import { readTotals, type Subtotal } from './totals';
+
+export const readCurrentNames = async (read: Reader, list: 'species' | 'assortment'): Promise<CurrentName> =>
+  currentNames(await read.pluck(list, ['name', 'formerNames']));
+
+export async function readWoodFigures(read: Reader, list: WoodList): Promise<WoodFigures> {
+  const where = { woodListId: list.id };
+  return woodFigures({
+    list,
+    stacks: await read.list('logStack', { where }),
+    stems: await read.list('stem', { where }),
+    species: await read.list('species'),
+    assortments: await read.list('assortment'),
+  });
+}
+
+/** The whole list by its terms, or nothing if it has none. */
+export async function readSaleVolume(read: Reader, woodListId: string): Promise<number | undefined> {
+  const list = await read.get('woodList', woodListId);
+  if (!list || !hasTerms(list)) return undefined;
+  const speciesName = await readCurrentNames(read, 'species');
+  const stems = await read.pluck('stem', ['species', 'lengthM', 'diametersCm'], { where: { woodListId } });
+  const [totals] = await readTotals(read, [woodListId]);
+  return sumHundredths([totals?.stacks.sum ?? 0, ...stems.map((stem) => saleOf(stem, list, speciesName).saleVolumeM3)]);
+}
+
+/** The stems in each of these stacks. A stack with none is left out. */
+export const readStackedStems = (read: Reader, stackIds: readonly string[]): Promise<Map<string, Subtotal>> =>
+  read.totals('stem', { sum: 'volumeM3', by: 'stackId', where: { stackId: { in: stackIds } } });
+
+export type ListedStack = Local<'logStack'> & { isDouble: boolean; stemCount: number; isEnergyWood: boolean };
+export type ListedStem = Local<'stem'> & { isDouble: boolean; stackNumber?: number | null; diameterClass: string };
+
+/** A list's stacks and then its stems, the newest first, as the screen shows them. */
+export async function readPieces(
+  read: Reader,
+  woodListId: string,
+  limit: number,
+): Promise<(ListedStack | ListedStem)[]> {
+  const query = { where: { woodListId }, orderBy: ['-id'] } as const;
+  const terms = (await read.get('woodList', woodListId)) ?? {};
+  const stacks = await read.list('logStack', { ...query, limit });
+  const stems = await read.list('stem', { ...query, limit: limit - stacks.length });
+  const stackIds = stacks.filter(({ method }) => method === 'stems').map(({ id }) => id);
+  const stacked = await readStackedStems(read, stackIds);
+  const doubleStacks = await readDoubleNumbers(read, 'logStack', woodListId, stacks);
+  const doubleStems = await readDoubleNumbers(read, 'stem', woodListId, stems);
+  const speciesName = await readCurrentNames(read, 'species');
+  const assortmentName = await readCurrentNames(read, 'assortment');
+  const pieces = [
+    ...stacks.map((stack) => ({
+      ...stack,
+      isDouble: doubleStacks.has(stack.number ?? NaN),
+      isEnergyWood: assortmentName(stack.assortment ?? '') === assortmentName('Energy wood'),
+      stemCount: stacked.get(stack.id)?.count ?? 0,
+      volumeM3: stacked.get(stack.id)?.sum ?? stack.volumeM3,
+    })),
+    ...stems.map((stem) => ({
+      ...stem,
+      isDouble: doubleStems.has(stem.number ?? NaN),
+      stackNumber: stacks.find(({ id }) => id === stem.stackId)?.number,
+      diameterClass: saleOf(stem, terms, speciesName).diameterClass,
+    })),
+  ];
+  return pieces.map((piece) => ({
+    ...piece,
+    species: speciesName(piece.species),
+    assortment: piece.assortment && assortmentName(piece.assortment),
+  }));
+}
