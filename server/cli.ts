@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { backupCommands } from './commands/backup';
 import { companyCommands } from './commands/company';
+import { exportWoodListCommand } from './commands/export-wood-list';
 import { importCommand } from './commands/import';
 import { serveCommand } from './commands/serve';
 import { timesheetCommand } from './commands/timesheet';
@@ -21,6 +22,7 @@ importCommand(program);
 timesheetCommand(program);
 upkeepCommands(program);
 backupCommands(program);
+exportWoodListCommand(program);
 
 try {
   await program.parseAsync();

@@ -2,6 +2,7 @@ import { phrases } from './phrase';
 
 export const timber = phrases({
   woodList: ['Wood list', 'Holzliste', 'Liste de bois', 'Lista del legname'],
+  woodLists: ['Wood lists', 'Holzlisten', 'Listes de bois', 'Liste del legname'],
   addList: ['New wood list', 'Neue Holzliste', 'Nouvelle liste', 'Nuova lista'],
   noLists: [
     'No wood lists yet. Add one, then record its stacks and stems.',

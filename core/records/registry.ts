@@ -1,6 +1,7 @@
 import { addressEntities } from '../addresses/entities';
 import { projectContact } from '../addresses/project-contact';
 import { company } from '../company/company';
+import { letterhead } from '../company/letterhead';
 import { user } from '../people/user';
 import { documentEntities } from '../documents/entities';
 import { photo } from '../documents/photo';
@@ -19,6 +20,7 @@ import type { EntityName } from './types';
 export const ENTITIES: readonly Entity[] = [
   company,
   user,
+  letterhead,
   ...addressEntities,
   ...projectEntities,
   ...emergencyEntities,

@@ -1,5 +1,5 @@
 import { html, type Html } from './html';
-import { barsOf, textOf, type Block, type Cell, type Picture, type Report, type Table } from './report';
+import { barsOf, textOf, type Block, type Cell, type Picture, type QrCode, type Report, type Table } from './report';
 
 const STYLE = html`<style>
   body {
@@ -63,6 +63,28 @@ const STYLE = html`<style>
     margin: 0 1% 6pt 0;
     vertical-align: top;
   }
+  header {
+    display: flex;
+    justify-content: space-between;
+    align-items: flex-start;
+    margin-bottom: 16pt;
+  }
+  header p {
+    font-size: 9pt;
+  }
+  header p:first-child {
+    font-weight: bold;
+  }
+  header img {
+    max-width: 50mm;
+    max-height: 20mm;
+  }
+  .figures img,
+  .figures svg {
+    height: 42mm;
+    margin-top: 6pt;
+    object-fit: contain;
+  }
 </style>`;
 
 /** Dates and times are no longer than this, and are not broken to make room for a note. */
@@ -85,8 +107,11 @@ function tableHtml(table: Table): Html {
   </table>`;
 }
 
+const qrCodeHtml = ({ size, path }: QrCode): Html =>
+  html`<svg viewBox="0 0 ${size} ${size}"><path d="${path}" /></svg>`;
+
 /** A report as the body of a page. `toBase64` comes from the platform, since pictures must be inline. */
-export function reportHtml({ title, lines, blocks }: Report, toBase64: (bytes: Uint8Array) => string): Html {
+export function reportHtml({ sender, title, lines, blocks }: Report, toBase64: (bytes: Uint8Array) => string): Html {
   const picture = ({ type, bytes }: Picture): Html => html`<img src="data:${type};base64,${toBase64(bytes)}" />`;
   const blockHtml = (block: Block): Html => {
     const heading = html`<h2>${block.heading}</h2>`;
@@ -95,9 +120,23 @@ export function reportHtml({ title, lines, blocks }: Report, toBase64: (bytes: U
       return html`<div class="together">${heading}${first}${second}</div>
         ${others}`;
     }
+    if ('text' in block && (block.qrCode || block.picture)) {
+      const figures = [block.qrCode && qrCodeHtml(block.qrCode), block.picture && picture(block.picture)];
+      return html`<div class="together">
+        ${heading}
+        <p>${block.text}</p>
+        <div class="figures">${figures}</div>
+      </div>`;
+    }
     return html`${heading}${'text' in block ? html`<p>${block.text}</p>` : tableHtml(block)}`;
   };
-  return html`${STYLE}
+  const letterhead =
+    sender &&
+    html`<header>
+      <div>${sender.lines.map((line) => html`<p>${line}</p>`)}</div>
+      ${sender.logo && picture(sender.logo)}
+    </header>`;
+  return html`${STYLE}${letterhead}
     <h1>${title}</h1>
     ${lines.map((line) => html`<p>${line}</p>`)}${blocks.map(blockHtml)}`;
 }

@@ -1,6 +1,16 @@
-import { grayscale, PageSizes, PDFDocument, rgb, type PDFPage } from '@cantoo/pdf-lib';
+import { grayscale, PageSizes, PDFDocument, rgb, type PDFImage, type PDFPage } from '@cantoo/pdf-lib';
 import { Typesetter, type FontFiles, type Style } from './pdf-type';
-import { barsOf, textOf, type Cell, type Pictures, type Report, type Table } from './report';
+import {
+  barsOf,
+  textOf,
+  type Cell,
+  type Passage,
+  type Picture,
+  type Pictures,
+  type Report,
+  type Sender,
+  type Table,
+} from './report';
 
 const MARGIN = 45;
 const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
@@ -11,6 +21,8 @@ const LEADING = 1.35;
 const UNSPLIT_LINES = 8;
 const BAR_WIDTH = 120;
 const PICTURE = { width: (WIDTH - GAP) / 2, height: 185 };
+const LOGO = { width: 140, height: 56 };
+const FIGURE_HEIGHT = 120;
 const TITLE = { size: 18, bold: true };
 const HEADING = { size: 12, bold: true };
 const BODY = { size: 10 };
@@ -40,12 +52,50 @@ class Pages {
     private readonly type: Typesetter,
   ) {}
 
-  text(text: string, style: Style): void {
-    for (const line of this.type.wrap(text, WIDTH, style)) {
+  text(text: string, style: Style, width = WIDTH): void {
+    for (const line of this.type.wrap(text, width, style)) {
       this.makeRoom(style.size * LEADING);
       this.type.draw(this.page, line, MARGIN, this.y - style.size, style);
       this.y -= style.size * LEADING;
     }
+  }
+
+  async letterhead({ lines, logo }: Sender): Promise<void> {
+    this.makeRoom(LOGO.height);
+    const firstPage = this.page;
+    let logoBottom = this.y;
+    if (logo) {
+      const image = await this.embed(logo);
+      const size = image.scaleToFit(LOGO.width, LOGO.height);
+      logoBottom -= size.height;
+      this.page.drawImage(image, { x: MARGIN + WIDTH - size.width, y: logoBottom, ...size });
+    }
+    for (const [index, line] of lines.entries())
+      this.text(line, index === 0 ? STRONG_CELL : CELL, WIDTH - LOGO.width - GAP);
+    if (this.page === firstPage) this.y = Math.min(this.y, logoBottom);
+    this.y -= 2 * GAP;
+  }
+
+  async passage({ heading, text, qrCode, picture }: Passage): Promise<void> {
+    const hasFigures = !!qrCode || !!picture;
+    const lines = Math.min(this.type.wrap(text, WIDTH, BODY).length, UNSPLIT_LINES);
+    this.heading(heading, hasFigures ? lines * BODY.size * LEADING + FIGURE_HEIGHT + GAP : 2 * GAP);
+    this.text(text, BODY);
+    if (!hasFigures) return;
+    this.makeRoom(FIGURE_HEIGHT + GAP);
+    const top = this.y - GAP;
+    this.y = top - FIGURE_HEIGHT;
+    if (qrCode)
+      this.page.drawSvgPath(qrCode.path, {
+        x: MARGIN,
+        y: top,
+        scale: FIGURE_HEIGHT / qrCode.size,
+        color: grayscale(0),
+      });
+    if (!picture) return;
+    const image = await this.embed(picture);
+    const size = image.scaleToFit(PICTURE.width, FIGURE_HEIGHT);
+    this.page.drawImage(image, { x: MARGIN + (qrCode ? FIGURE_HEIGHT + GAP : 0), y: top - size.height, ...size });
   }
 
   /** It stays on one page with the first `following` points under it. */
@@ -96,8 +146,8 @@ class Pages {
   /** Two side by side. */
   async pictures({ heading, pictures }: Pictures): Promise<void> {
     this.heading(heading, PICTURE.height + GAP);
-    for (const [index, { type, bytes }] of pictures.entries()) {
-      const image = await (type === 'image/png' ? this.pdf.embedPng(bytes) : this.pdf.embedJpg(bytes));
+    for (const [index, picture] of pictures.entries()) {
+      const image = await this.embed(picture);
       const size = image.scaleToFit(PICTURE.width, PICTURE.height);
       if (index % 2 === 0) {
         this.makeRoom(PICTURE.height + GAP);
@@ -106,6 +156,10 @@ class Pages {
       const x = MARGIN + (index % 2) * (PICTURE.width + GAP);
       this.page.drawImage(image, { x, y: this.y + PICTURE.height - size.height, ...size });
     }
+  }
+
+  private embed({ type, bytes }: Picture): Promise<PDFImage> {
+    return type === 'image/png' ? this.pdf.embedPng(bytes) : this.pdf.embedJpg(bytes);
   }
 
   /** Returns whether it took a new page. */
@@ -118,20 +172,18 @@ class Pages {
 }
 
 /** A report on A4 pages, for where the system cannot turn HTML into a file. */
-export async function reportPdf({ title, lines, blocks }: Report, fonts: FontFiles): Promise<Uint8Array> {
+export async function reportPdf({ sender, title, lines, blocks }: Report, fonts: FontFiles): Promise<Uint8Array> {
   const pdf = await PDFDocument.create();
   pdf.setTitle(title);
   const type = await Typesetter.embed(pdf, fonts);
   const pages = new Pages(pdf, type);
+  if (sender) await pages.letterhead(sender);
   pages.text(title, TITLE);
   for (const line of lines) pages.text(line, BODY);
   for (const block of blocks) {
     if ('pictures' in block) await pages.pictures(block);
     else if ('rows' in block) pages.table(block);
-    else {
-      pages.heading(block.heading, 2 * GAP);
-      pages.text(block.text, BODY);
-    }
+    else await pages.passage(block);
   }
   for (const [index, page] of pdf.getPages().entries())
     type.draw(page, `${index + 1} / ${pdf.getPageCount()}`, MARGIN, MARGIN / 2, CELL);

@@ -19,6 +19,21 @@ export interface Table {
 export interface Passage {
   heading: string;
   text: string;
+  /** These two stand side by side under the text, on its page. */
+  qrCode?: QrCode;
+  picture?: Picture;
+}
+
+/** An SVG path in a square of that size. */
+export interface QrCode {
+  size: number;
+  path: string;
+}
+
+/** The firm's letterhead. */
+export interface Sender {
+  lines: readonly string[];
+  logo?: Picture;
 }
 
 export interface Picture {
@@ -35,12 +50,28 @@ export type Block = Table | Passage | Pictures;
 
 /** What a report says, in the reader's language. The screen, the PDF and the CSV are all made from this. */
 export interface Report<B extends Block = Block> {
+  sender?: Sender;
   title: string;
   lines: readonly string[];
   blocks: readonly B[];
 }
 
 export const textOf = (cell: Cell): string => (typeof cell === 'string' ? cell : cell.text);
+
+/** For a spreadsheet: the title and its lines, then each table after an empty row. */
+export function rowsOf({ sender, title, lines, blocks }: Report<Table>): (string | number)[][] {
+  const tables = blocks.flatMap(({ heading, columns, rows, total }) => [
+    [],
+    [heading],
+    columns,
+    ...rows,
+    ...(total ? [total] : []),
+  ]);
+  return [
+    ...[...(sender?.lines ?? []), title, ...lines].map((line) => [line]),
+    ...tables.map((row) => row.map((cell) => (typeof cell === 'string' ? cell : cell.value))),
+  ];
+}
 
 /** Each row's bar as a share of the longest, or none for a table without bars. */
 export function barsOf({ bars, rows, textColumns }: Table): number[] {

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import type { Phrase } from '../locales/phrase';
+import { timber } from '../locales/timber';
 import { roundedProduct } from '../numbers/decimal';
 import { accuracyM } from '../places/accuracy';
 import { defineEntity, uses, type Change, type RuleContext } from '../records/entity';
@@ -44,6 +46,8 @@ declare module '../records/types' {
     logStack: LogStack;
   }
 }
+
+export const methodLabel = (method: LogStack['method']): Phrase => timber[method === 'stems' ? 'byStems' : method];
 
 type Measurements = Partial<Pick<LogStack, 'method' | 'lengthM' | 'widthM' | 'heightsM' | 'conversionFactor'>> & {
   volumeM3?: number | null;

@@ -12,6 +12,7 @@ import { OfflineKeeper } from '@/components/documents/offline-keeper';
 import { ErrorBoundary } from '@/components/session/error-boundary';
 import { FlagSheet } from '@/components/sync/flag-sheet';
 import { TaskReminders } from '@/components/tasks/task-reminders';
+import { LetterheadKeeper } from '@/components/timber/letterhead-keeper';
 import { common } from '@forestry/core/locales/common';
 import { SheetHost } from '@/components/ui/sheet-host';
 import { Toast } from '@/components/ui/toast';
@@ -47,6 +48,7 @@ function Frame({ children }: { children: ReactNode }): ReactElement {
           <FlagSheet />
           <TaskReminders />
           <OfflineKeeper />
+          <LetterheadKeeper />
         </ErrorBoundary>
       )}
     </SheetHost>

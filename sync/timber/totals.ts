@@ -37,7 +37,7 @@ export type ListSummary = Local<'woodList'> & ListTotals & { inStatus?: Subtotal
 export async function readWoodLists(
   read: Reader,
   { projectId, status }: ListFilter,
-  limit: number,
+  limit?: number,
 ): Promise<ListSummary[]> {
   const inStatus = status && (await read.totals('logStack', { sum: 'volumeM3', by: 'woodListId', where: { status } }));
   const where = { projectId, id: inStatus && { in: [...inStatus.keys()] } };

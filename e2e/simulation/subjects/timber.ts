@@ -11,6 +11,7 @@ const reclassify = [
 const lengthen = ({ below }) => ({ lengthM: 1 + below(9) });
 
 export const timber = {
+  letterhead: { make: rename, edits: [rename, ({ word }) => ({ certificate: word() })] },
   species: { make: rename, edits: [rename] },
   assortment: { make: rename, edits: [rename] },
   woodList: {

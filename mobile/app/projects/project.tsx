@@ -1,3 +1,5 @@
+import { common } from '@forestry/core/locales/common';
+import { timber } from '@forestry/core/locales/timber';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ProjectContacts } from '@/components/addresses/project-contacts';
@@ -8,6 +10,7 @@ import { ProjectSummary } from '@/components/projects/project-summary';
 import { ProjectAcceptances } from '@/components/reports/project-acceptances';
 import { FlagNotice } from '@/components/sync/flag-notice';
 import { LinkedTasks } from '@/components/tasks/linked-tasks';
+import { ProjectWoodLists } from '@/components/timber/project-wood-lists';
 import { ProjectTimer } from '@/components/time/project-timer';
 import { IconButton } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
@@ -15,11 +18,10 @@ import { AbsentScreen, Screen } from '@/components/ui/screen';
 import { Tabs } from '@/components/ui/tabs';
 import { useRecord } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { common } from '@forestry/core/locales/common';
 import { projects } from '@/locales/projects';
 import { useIsManager } from '@/stores/session';
 
-const TABS = ['timer', 'sites', 'contacts', 'documents', 'acceptances', 'tasks'] as const;
+const TABS = ['timer', 'sites', 'contacts', 'documents', 'acceptances', 'tasks', 'woodLists'] as const;
 type Tab = (typeof TABS)[number];
 
 export function ProjectScreen({ route }: StaticScreenProps<{ id: string }>): ReactElement {
@@ -42,7 +44,11 @@ export function ProjectDetail({ id }: { id: string }): ReactElement {
         <FlagNotice entity="project" record={project} />
         <ProjectSummary project={project} />
       </Column>
-      <Tabs<Tab> tabs={TABS.map((value) => ({ value, label: t(projects[value]) }))} value={tab} onChange={setTab} />
+      <Tabs<Tab>
+        tabs={TABS.map((value) => ({ value, label: t(value === 'woodLists' ? timber.woodLists : projects[value]) }))}
+        value={tab}
+        onChange={setTab}
+      />
       {tab === 'timer' && <ProjectTimer project={project} />}
       {tab === 'sites' && <ProjectSites projectId={id} />}
       {tab === 'contacts' && <ProjectContacts projectId={id} />}
@@ -56,6 +62,7 @@ export function ProjectDetail({ id }: { id: string }): ReactElement {
       )}
       {tab === 'acceptances' && <ProjectAcceptances projectId={id} />}
       {tab === 'tasks' && <LinkedTasks link={{ projectId: id }} />}
+      {tab === 'woodLists' && <ProjectWoodLists projectId={id} />}
     </Screen>
   );
 }

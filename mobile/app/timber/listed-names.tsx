@@ -1,3 +1,6 @@
+import { common } from '@forestry/core/locales/common';
+import { starterName } from '@forestry/core/locales/starters';
+import { timber } from '@forestry/core/locales/timber';
 import { fold } from '@forestry/core/search/fold';
 import { renaming, type ListedName } from '@forestry/core/timber/listed-name';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
@@ -9,10 +12,7 @@ import { RecordList } from '@/components/records/record-list';
 import { useListedNames, type NameList } from '@/components/timber/class-fields';
 import { EmptyState } from '@/components/ui/notice';
 import { useText } from '@/hooks/use-text';
-import { common } from '@forestry/core/locales/common';
 import { Complaint } from '@/locales/problems';
-import { starterName } from '@forestry/core/locales/starters';
-import { timber } from '@forestry/core/locales/timber';
 
 /** The route's value may have been typed into the browser's address bar. */
 const listOf = (params: { list: string } | undefined): NameList =>

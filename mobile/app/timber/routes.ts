@@ -1,8 +1,11 @@
 import { anId, forManagers, needing } from '../guards';
 import { CaliperScreen } from './caliper';
+import { LetterheadFormScreen } from './letterhead-form';
 import { ListedNameFormScreen, ListedNamesScreen } from './listed-names';
+import { MeasureScreen } from './measure';
 import { StackFormScreen } from './stack-form';
 import { StemFormScreen } from './stem-form';
+import { StockScreen } from './stock';
 import { WoodListScreen } from './wood-list';
 import { WoodListFormScreen } from './wood-list-form';
 
@@ -13,6 +16,9 @@ export const timberRoutes = {
   WoodListForm: WoodListFormScreen,
   StackForm: needing(StackFormScreen, ({ id, woodListId }) => id ?? woodListId),
   StemForm: needing(StemFormScreen, ({ id, woodListId }) => id ?? woodListId),
+  LetterheadForm: forManagers(LetterheadFormScreen),
+  Measure: needing(MeasureScreen, ({ woodListId }) => woodListId),
+  Stock: StockScreen,
   Caliper: CaliperScreen,
   ListedNames: forManagers(needing(ListedNamesScreen, aList)),
   ListedNameForm: forManagers(needing(ListedNameFormScreen, aList)),

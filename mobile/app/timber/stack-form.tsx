@@ -1,36 +1,37 @@
 import { MAX_STACK_PHOTOS } from '@forestry/core/documents/photo';
-import { METHODS, stackVolume, type LogStack } from '@forestry/core/timber/log-stack';
+import { common } from '@forestry/core/locales/common';
+import { timber } from '@forestry/core/locales/timber';
+import { pick, sameValue } from '@forestry/core/records/parse';
+import { isUnusualSection } from '@forestry/core/timber/doubts';
+import { methodLabel, METHODS, stackVolume, type LogStack } from '@forestry/core/timber/log-stack';
 import { allowedSteps, STACK_STATUSES } from '@forestry/core/timber/status';
 import { DEFAULT_CONVERSION_FACTOR } from '@forestry/core/timber/volume';
+import type { Writer } from '@forestry/sync/records';
+import { takeStemsAlong } from '@forestry/sync/timber/commands';
+import { readNextNumber, rememberNumber } from '@forestry/sync/timber/numbers';
+import { readStackedStems } from '@forestry/sync/timber/queries';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { ChoiceField, TextField } from '@/components/form/fields';
 import { filled, NumberField, NumberListField } from '@/components/form/number-fields';
-import { readNextNumber, rememberNumber } from '@forestry/sync/timber/numbers';
-import { MoreFields } from '@/components/timber/more-fields';
-import { useAskBack } from '@/components/timber/use-ask-back';
-import { AbsentScreen } from '@/components/ui/screen';
-import { pick, sameValue } from '@forestry/core/records/parse';
-import { isUnusualSection } from '@forestry/core/timber/doubts';
-import type { Writer } from '@forestry/sync/records';
-import { takeStemsAlong } from '@forestry/sync/timber/commands';
-import { readStackedStems } from '@forestry/sync/timber/queries';
-import { WoodListField } from '@/components/timber/whereabouts-fields';
-import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
+import { PlaceField } from '@/components/form/place-field';
 import { RecordForm } from '@/components/form/record-form';
 import { PhotosField, savePhotos } from '@/components/photos/photos-field';
 import { LinkedRecords } from '@/components/projects/linked-records';
 import { useMayDelete } from '@/components/projects/use-may-delete';
 import { CLASS_FIELDS, ClassFields } from '@/components/timber/class-fields';
-import { PlaceField } from '@/components/form/place-field';
+import { MoreFields } from '@/components/timber/more-fields';
+import { useAskBack } from '@/components/timber/use-ask-back';
 import { areMeasurements, VolumeSummary } from '@/components/timber/volume-summary';
+import { WoodListField } from '@/components/timber/whereabouts-fields';
+import { Button } from '@/components/ui/button';
 import { Columns } from '@/components/ui/layout';
+import { AbsentScreen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import { useLive, useRecord } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { common } from '@forestry/core/locales/common';
-import { timber } from '@forestry/core/locales/timber';
+import { measuring } from '@/locales/measuring';
 import { useMe } from '@/stores/session';
 
 const SECTION_FIELDS = ['lengthM', 'widthM', 'heightsM'];
@@ -124,13 +125,13 @@ function AddStems({ saved }: { saved: LogStack | null | undefined }): ReactEleme
   const navigation = useNavigation();
   if (saved?.method !== 'stems') return <Text variant="detail">{t(timber.saveThenStems)}</Text>;
   const params = { woodListId: saved.woodListId, stackId: saved.id };
-  return <Button icon="add" label={t(timber.addStem)} onPress={() => navigation.navigate('StemForm', params)} />;
+  return <Button icon="dialpad" label={t(measuring.measure)} onPress={() => navigation.navigate('Measure', params)} />;
 }
 
 function Measurements({ saved }: { saved: LogStack | null | undefined }): ReactElement {
   const t = useText();
   const method = useWatch({ name: 'method' });
-  const methods = METHODS.map((value) => ({ value, label: t(timber[value === 'stems' ? 'byStems' : value]) }));
+  const methods = METHODS.map((value) => ({ value, label: t(methodLabel(value)) }));
   return (
     <>
       <ChoiceField name="method" label={t(timber.method)} options={methods} />

@@ -1,33 +1,32 @@
+import { common } from '@forestry/core/locales/common';
+import { timber } from '@forestry/core/locales/timber';
 import { pick, sameValue } from '@forestry/core/records/parse';
+import { isUnusualStem } from '@forestry/core/timber/doubts';
 import type { Stem } from '@forestry/core/timber/stem';
 import { stemVolume } from '@forestry/core/timber/volume';
+import { KEPT_FIELDS } from '@forestry/sync/timber/measuring';
+import { readNextNumber, rememberNumber } from '@forestry/sync/timber/numbers';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { filled, NumberField } from '@/components/form/number-fields';
-import { readNextNumber, rememberNumber } from '@forestry/sync/timber/numbers';
-import { MoreFields } from '@/components/timber/more-fields';
-import { useAskBack } from '@/components/timber/use-ask-back';
-import { AbsentScreen } from '@/components/ui/screen';
-import { isUnusualStem } from '@forestry/core/timber/doubts';
-import { common } from '@forestry/core/locales/common';
 import { TextField } from '@/components/form/fields';
-import { StackField, WoodListField } from '@/components/timber/whereabouts-fields';
-import { Columns } from '@/components/ui/layout';
-import { useLive } from '@/hooks/use-live';
+import { filled, NumberField } from '@/components/form/number-fields';
 import { RecordForm } from '@/components/form/record-form';
 import { useMayDelete } from '@/components/projects/use-may-delete';
-import { CLASS_FIELDS, ClassFields } from '@/components/timber/class-fields';
+import { ClassFields } from '@/components/timber/class-fields';
 import { DiametersField } from '@/components/timber/diameters-field';
+import { MoreFields } from '@/components/timber/more-fields';
+import { useAskBack } from '@/components/timber/use-ask-back';
 import { areMeasurements, VolumeSummary } from '@/components/timber/volume-summary';
+import { StackField, WoodListField } from '@/components/timber/whereabouts-fields';
 import { Toggle } from '@/components/ui/chips';
+import { Columns } from '@/components/ui/layout';
+import { AbsentScreen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { useLive } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
 import { caliper } from '@/locales/caliper';
-import { timber } from '@forestry/core/locales/timber';
 import { setAutoNext, useCaliper } from '@/stores/caliper';
-
-const KEPT_FIELDS = [...CLASS_FIELDS, 'lengthM'];
 
 function volumeOf({ lengthM, diametersCm }: FieldValues): number | undefined {
   const diameters = filled(diametersCm);
@@ -42,12 +41,10 @@ function toInput({ readings = [], ...values }: FieldValues, seen: Stem | undefin
   return { ...values, diametersCm, source: diametersCm.every((cm) => measured.includes(cm)) ? 'caliper' : 'manual' };
 }
 
-export function StemFormScreen({
-  route,
-}: StaticScreenProps<{ id?: string; woodListId?: string; stackId?: string }>): ReactElement {
+export function StemFormScreen({ route }: StaticScreenProps<{ id?: string; woodListId?: string }>): ReactElement {
   const t = useText();
   const format = useFormat();
-  const { id, woodListId, stackId } = route.params;
+  const { id, woodListId } = route.params;
   const autoNext = useCaliper((state) => state.autoNext) && !id;
   const [last, setLast] = useState<Stem>();
   const askBack = useAskBack();
@@ -82,9 +79,9 @@ export function StemFormScreen({
     <RecordForm
       entity="stem"
       id={id}
-      scope={stackId ?? woodListId}
+      scope={woodListId}
       title={t(timber.stem)}
-      defaults={{ woodListId, stackId, number }}
+      defaults={{ woodListId, number }}
       remember={KEPT_FIELDS}
       toInput={toCheckedInput}
       alsoSave={id ? undefined : (writer, stem) => rememberNumber(writer, 'stem', stem)}

@@ -1,18 +1,18 @@
+import { common } from '@forestry/core/locales/common';
+import { timber } from '@forestry/core/locales/timber';
+import { readTotals } from '@forestry/sync/timber/totals';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { TextField } from '@/components/form/fields';
 import { AddressField } from '@/components/addresses/address-field';
-import { MoreFields } from '@/components/timber/more-fields';
-import { TermsFields } from '@/components/timber/terms-fields';
+import { TextField } from '@/components/form/fields';
 import { RecordForm } from '@/components/form/record-form';
 import { ProjectField } from '@/components/projects/project-field';
 import { useMayDelete } from '@/components/projects/use-may-delete';
-import { readTotals } from '@forestry/sync/timber/totals';
+import { MoreFields } from '@/components/timber/more-fields';
+import { TermsFields } from '@/components/timber/terms-fields';
 import { Text } from '@/components/ui/text';
 import { useLive } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { common } from '@forestry/core/locales/common';
-import { timber } from '@forestry/core/locales/timber';
 
 export function WoodListFormScreen({
   route,

@@ -1,8 +1,12 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { StackRow, StemRow } from '@/components/timber/timber-rows';
-import { readTotals, type ListTotals } from '@forestry/sync/timber/totals';
+import { common } from '@forestry/core/locales/common';
+import { timber } from '@forestry/core/locales/timber';
+import { woodPapers } from '@forestry/core/locales/wood-papers';
 import { readPieces, readSaleVolume } from '@forestry/sync/timber/queries';
+import { readTotals, type ListTotals } from '@forestry/sync/timber/totals';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { SendSheet } from '@/components/timber/send-sheet';
+import { StackRow, StemRow } from '@/components/timber/timber-rows';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card, Figure } from '@/components/ui/card';
 import { Column, Columns } from '@/components/ui/layout';
@@ -11,8 +15,7 @@ import { EmptyState } from '@/components/ui/notice';
 import { AbsentScreen, Screen } from '@/components/ui/screen';
 import { useLive, usePaged, useRecord } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
-import { common } from '@forestry/core/locales/common';
-import { timber } from '@forestry/core/locales/timber';
+import { measuring } from '@/locales/measuring';
 
 export function WoodListScreen({ route }: StaticScreenProps<{ id: string }>): ReactElement {
   return <WoodListDetail id={route.params.id} />;
@@ -25,6 +28,7 @@ export function WoodListDetail({ id: woodListId }: { id: string }): ReactElement
   const totals = useLive([woodListId], (read) => readTotals(read, [woodListId]))?.[0];
   const { rows, loadMore } = usePaged([woodListId], (read, limit) => readPieces(read, woodListId, limit));
   const saleVolumeM3 = useLive([woodListId], (read) => readSaleVolume(read, woodListId));
+  const [sending, setSending] = useState(false);
   if (!list) return <AbsentScreen title={t(timber.woodList)} record={list} />;
   return (
     <Screen
@@ -32,25 +36,28 @@ export function WoodListDetail({ id: woodListId }: { id: string }): ReactElement
       typedTitle
       layout="fill"
       actions={
-        <IconButton
-          icon="edit"
-          label={t(common.edit)}
-          onPress={() => navigation.navigate('WoodListForm', { id: woodListId })}
-        />
+        <>
+          <IconButton icon="share" label={t(woodPapers.send)} onPress={() => setSending(true)} />
+          <IconButton
+            icon="edit"
+            label={t(common.edit)}
+            onPress={() => navigation.navigate('WoodListForm', { id: woodListId })}
+          />
+        </>
       }
       footer={
-        <Columns>
+        <>
+          <Columns>
+            <Button label={t(timber.addStack)} onPress={() => navigation.navigate('StackForm', { woodListId })} />
+            <Button label={t(timber.addStem)} onPress={() => navigation.navigate('StemForm', { woodListId })} />
+          </Columns>
           <Button
             kind="primary"
-            label={t(timber.addStack)}
-            onPress={() => navigation.navigate('StackForm', { woodListId })}
+            icon="dialpad"
+            label={t(measuring.measure)}
+            onPress={() => navigation.navigate('Measure', { woodListId })}
           />
-          <Button
-            kind="primary"
-            label={t(timber.addStem)}
-            onPress={() => navigation.navigate('StemForm', { woodListId })}
-          />
-        </Columns>
+        </>
       }
     >
       <List
@@ -60,6 +67,7 @@ export function WoodListDetail({ id: woodListId }: { id: string }): ReactElement
         empty={<EmptyState icon="forest" text={t(timber.emptyList)} />}
         renderRow={(piece) => ('method' in piece ? <StackRow stack={piece} /> : <StemRow stem={piece} />)}
       />
+      {sending && <SendSheet list={list} onClose={() => setSending(false)} />}
     </Screen>
   );
 }

@@ -1,15 +1,17 @@
+import { common } from '@forestry/core/locales/common';
+import { timber } from '@forestry/core/locales/timber';
+import { readWoodLists, type ListFilter } from '@forestry/sync/timber/totals';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useAllProjectOptions } from '@/components/projects/project-field';
 import { RecordList } from '@/components/records/record-list';
 import { ListFilterBar } from '@/components/timber/list-filter';
-import { readWoodLists, type ListFilter } from '@forestry/sync/timber/totals';
 import { Badge } from '@/components/ui/badge';
+import { IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/notice';
 import { usePaged } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
-import { common } from '@forestry/core/locales/common';
-import { timber } from '@forestry/core/locales/timber';
+import { measuring } from '@/locales/measuring';
 import { WoodListDetail } from './wood-list';
 
 export function WoodListsScreen(): ReactElement {
@@ -23,6 +25,7 @@ export function WoodListsScreen(): ReactElement {
   return (
     <RecordList
       title={t(common.timber)}
+      actions={<IconButton icon="warehouse" label={t(measuring.stock)} onPress={() => navigation.navigate('Stock')} />}
       entity="woodList"
       rows={rows}
       loadMore={loadMore}

@@ -1,3 +1,6 @@
+import { common } from '@forestry/core/locales/common';
+import { starterName } from '@forestry/core/locales/starters';
+import { timber } from '@forestry/core/locales/timber';
 import { currentNames } from '@forestry/core/timber/listed-name';
 import { GRADES } from '@forestry/core/timber/wood-list';
 import type { Local } from '@forestry/sync/records';
@@ -5,13 +8,10 @@ import type { ReactElement } from 'react';
 import { ChoiceField } from '@/components/form/fields';
 import { useField } from '@/components/form/form';
 import { Labelled } from '@/components/ui/input';
-import { Select } from '@/components/ui/select';
 import { Columns } from '@/components/ui/layout';
+import { Select, type SelectProps } from '@/components/ui/select';
 import { useRecords } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
-import { common } from '@forestry/core/locales/common';
-import { starterName } from '@forestry/core/locales/starters';
-import { timber } from '@forestry/core/locales/timber';
 
 export const CLASS_FIELDS = ['species', 'assortment', 'grade'] as const;
 
@@ -21,27 +21,33 @@ export const useListedNames = (list: NameList): Local<NameList>[] | undefined =>
   useRecords(list, { orderBy: ['position', 'id'] });
 
 /** A value that was recorded or remembered under a former name shows as today's. */
-export function ListedField({ name }: { name: NameList }): ReactElement {
+export function ListedSelect({
+  name,
+  value,
+  ...props
+}: { name: NameList } & Pick<SelectProps, 'value' | 'onChange' | 'invalid'>): ReactElement {
   const t = useText();
-  const { value: recorded, onChange, error } = useField<string>(name);
   const entries = useListedNames(name) ?? [];
-  const current = recorded && currentNames(entries)(recorded);
-  const listed = entries.map((entry) => entry.name);
-  const options = [...new Set(current ? [...listed, current] : listed)].map((value) => ({
-    value,
-    label: starterName(t, value),
-  }));
+  const current = value && currentNames(entries)(value);
+  const names = new Set([...entries.map((entry) => entry.name), ...(current ? [current] : [])]);
+  return (
+    <Select
+      {...props}
+      label={t(timber[name])}
+      value={current}
+      options={[...names].map((listed) => ({ value: listed, label: starterName(t, listed) }))}
+      none={name === 'assortment' ? t(common.none) : undefined}
+      empty={t(timber.noNames)}
+    />
+  );
+}
+
+function ListedField({ name }: { name: NameList }): ReactElement {
+  const t = useText();
+  const { value, onChange, error } = useField<string>(name);
   return (
     <Labelled label={t(timber[name])} error={error}>
-      <Select
-        value={current}
-        onChange={onChange}
-        invalid={!!error}
-        label={t(timber[name])}
-        options={options}
-        none={name === 'assortment' ? t(common.none) : undefined}
-        empty={t(timber.noNames)}
-      />
+      <ListedSelect name={name} value={value} onChange={onChange} invalid={!!error} />
     </Labelled>
   );
 }

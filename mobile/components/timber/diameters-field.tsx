@@ -1,20 +1,17 @@
-import { MAX_READING_CM, MIN_READING_CM, type Reading } from '@forestry/core/timber/caliper';
+import { timber } from '@forestry/core/locales/timber';
 import type { Stem } from '@forestry/core/timber/stem';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import pLimit from 'p-limit';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useField, useSubmit } from '@/components/form/form';
 import { filled, NumberListField, type Typed } from '@/components/form/number-fields';
 import { Button } from '@/components/ui/button';
-import { useFormat, useText } from '@/hooks/use-text';
-import { useAwake } from '@/lib/host/keep-awake';
+import { useText } from '@/hooks/use-text';
 import { tapFeedback } from '@/lib/input/haptics';
 import { caliper } from '@/locales/caliper';
-import { timber } from '@forestry/core/locales/timber';
-import { onReading, seekCaliper, useCaliper } from '@/stores/caliper';
-import { notify } from '@/stores/notices';
+import { useCaliper } from '@/stores/caliper';
 import { CaliperState } from './caliper-state';
+import { useCaliperReadings } from './use-caliper-readings';
 
 /**
  * A stem's diameters, typed or from the caliper. A reading takes the next free box; with `autoNext` it is the whole
@@ -22,35 +19,22 @@ import { CaliperState } from './caliper-state';
  */
 export function DiametersField({ autoNext, lastSaved }: { autoNext: boolean; lastSaved?: Stem }): ReactElement {
   const t = useText();
-  const format = useFormat();
   const navigation = useNavigation();
-  const focused = useIsFocused();
   const isPaired = useCaliper(({ paired }) => !!paired);
   const { getValues, setValue, setFocus } = useFormContext();
   const { onChange } = useField<Typed[]>('diametersCm');
   const submit = useSubmit();
 
-  const take = useEffectEvent(async ({ diameterCm, inRange }: Reading) => {
-    const limits = { min: MIN_READING_CM, max: MAX_READING_CM };
-    if (!inRange) return notify(t(caliper.outOfRange, { value: format.number(diameterCm), ...limits }));
+  useCaliperReadings(async (diameterCm) => {
     setValue('readings', [...(getValues('readings') ?? []), diameterCm]);
     onChange([...(autoNext ? [] : filled(getValues('diametersCm'))), diameterCm]);
     tapFeedback();
     if (autoNext) await submit();
-  });
-  useEffect(() => {
-    if (!focused) return;
-    // A reading that comes while the last is being saved waits its turn.
-    const inTurn = pLimit(1);
-    return onReading((reading) => void inTurn(() => take(reading)));
-  }, [focused]);
+  }, autoNext);
   // After a typed stem the next is typed too. After a caliper's, the keyboard stays shut.
   useEffect(() => {
     if (lastSaved?.source === 'manual') setFocus('diametersCm');
   }, [lastSaved, setFocus]);
-  useEffect(() => (isPaired ? seekCaliper() : undefined), [isPaired]);
-  // A caliper's readings are no touches, so the screen would lock between two stems.
-  useAwake(focused && (isPaired || autoNext));
 
   return (
     <>

@@ -1,10 +1,11 @@
-import type { RecordOf } from '@forestry/core/records/types';
-import { STACK_STATUSES } from '@forestry/core/timber/status';
-import type { Kind, Kinds } from '@/components/records/kind';
-import type { Wording } from '@forestry/core/locales/wording';
 import { common } from '@forestry/core/locales/common';
 import { starterName } from '@forestry/core/locales/starters';
 import { timber } from '@forestry/core/locales/timber';
+import { woodPapers } from '@forestry/core/locales/wood-papers';
+import type { Wording } from '@forestry/core/locales/wording';
+import type { RecordOf } from '@forestry/core/records/types';
+import { STACK_STATUSES } from '@forestry/core/timber/status';
+import type { Kind, Kinds } from '@/components/records/kind';
 import type { NameList } from './class-fields';
 
 const { species, assortment, grade, method, lengthM, widthM, heightsM, diametersCm, conversionFactor, volumeM3 } =
@@ -32,6 +33,16 @@ const listedName = (list: NameList): Kind<RecordOf<NameList>> => ({
 });
 
 export const timberKinds = {
+  letterhead: {
+    label: woodPapers.letterhead,
+    fields: {
+      name: woodPapers.firmName,
+      address: woodPapers.address,
+      certificate: woodPapers.certificate,
+      logoKey: woodPapers.logo,
+    },
+    edit: (navigation) => navigation.navigate('LetterheadForm'),
+  },
   species: listedName('species'),
   assortment: listedName('assortment'),
   woodList: {

@@ -1,12 +1,12 @@
+import { common } from '@forestry/core/locales/common';
+import { timber } from '@forestry/core/locales/timber';
 import { STACK_STATUSES, type StackStatus } from '@forestry/core/timber/status';
+import type { ListFilter } from '@forestry/sync/timber/totals';
 import type { ReactElement } from 'react';
 import type { Option } from '@/components/ui/chips';
 import { Column, Columns } from '@/components/ui/layout';
 import { Select } from '@/components/ui/select';
 import { useText } from '@/hooks/use-text';
-import { common } from '@forestry/core/locales/common';
-import { timber } from '@forestry/core/locales/timber';
-import type { ListFilter } from '@forestry/sync/timber/totals';
 
 export function ListFilterBar({
   filter,

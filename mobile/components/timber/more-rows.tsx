@@ -1,10 +1,11 @@
+import { common } from '@forestry/core/locales/common';
+import { timber } from '@forestry/core/locales/timber';
+import { woodPapers } from '@forestry/core/locales/wood-papers';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Row, SectionHeading } from '@/components/ui/row';
 import { useText } from '@/hooks/use-text';
 import { caliper } from '@/locales/caliper';
-import { common } from '@forestry/core/locales/common';
-import { timber } from '@forestry/core/locales/timber';
 import { useIsManager } from '@/stores/session';
 
 export function TimberMoreRows(): ReactElement {
@@ -27,6 +28,7 @@ export function TimberMoreRows(): ReactElement {
             title={t(timber.assortmentList)}
             onPress={() => navigation.navigate('ListedNames', { list: 'assortment' })}
           />
+          <Row icon="badge" title={t(woodPapers.letterhead)} onPress={() => navigation.navigate('LetterheadForm')} />
         </>
       )}
     </>

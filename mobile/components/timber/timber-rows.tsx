@@ -1,3 +1,9 @@
+import { photos } from '@forestry/core/locales/photos';
+import type { Translate } from '@forestry/core/locales/phrase';
+import { starterName } from '@forestry/core/locales/starters';
+import { timber } from '@forestry/core/locales/timber';
+import type { LogStack } from '@forestry/core/timber/log-stack';
+import type { Stem } from '@forestry/core/timber/stem';
 import { looseVolume, stackedVolume } from '@forestry/core/timber/volume';
 import type { ListedStack, ListedStem } from '@forestry/sync/timber/queries';
 import { useNavigation } from '@react-navigation/native';
@@ -6,12 +12,8 @@ import { RecordRow } from '@/components/records/record-row';
 import { Badge } from '@/components/ui/badge';
 import { useRecords } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
-import { photos } from '@forestry/core/locales/photos';
-import type { Translate } from '@forestry/core/locales/phrase';
-import { starterName } from '@forestry/core/locales/starters';
-import { timber } from '@forestry/core/locales/timber';
 
-const classOf = (t: Translate, { number, species, assortment, grade }: ListedStack | ListedStem): string =>
+export const classOf = (t: Translate, { number, species, assortment, grade }: LogStack | Stem): string =>
   [
     typeof number === 'number' && t(timber.numbered, { n: number }),
     starterName(t, species),

@@ -1,3 +1,4 @@
+import { withLetterhead } from './letterhead';
 import type * as Phone from './print-report';
 
 const bytesOf = async (asset: string): Promise<ArrayBuffer> => (await fetch(asset)).arrayBuffer();
@@ -5,7 +6,7 @@ const bytesOf = async (asset: string): Promise<ArrayBuffer> => (await fetch(asse
 /** A browser can print HTML, but hands no file back. */
 export const printReport: typeof Phone.printReport = async (report) => {
   const { reportPdf } = await import('./pdf-writers');
-  return reportPdf(report, {
+  return reportPdf(await withLetterhead(report), {
     regular: await bytesOf(require('@expo-google-fonts/arimo/400Regular/Arimo_400Regular.ttf')),
     bold: await bytesOf(require('@expo-google-fonts/arimo/700Bold/Arimo_700Bold.ttf')),
   });

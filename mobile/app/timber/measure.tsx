@@ -1,0 +1,121 @@
+import { common } from '@forestry/core/locales/common';
+import { timber } from '@forestry/core/locales/timber';
+import type { Stem } from '@forestry/core/timber/stem';
+import { GRADES } from '@forestry/core/timber/wood-list';
+import { readNextStem, type NextStem } from '@forestry/sync/timber/measuring';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { CaliperState } from '@/components/timber/caliper-state';
+import { ListedSelect } from '@/components/timber/class-fields';
+import { Keypad } from '@/components/timber/keypad';
+import { useMeasuring, type Box } from '@/components/timber/use-measuring';
+import { Button } from '@/components/ui/button';
+import { Choice } from '@/components/ui/chips';
+import { Input, Labelled } from '@/components/ui/input';
+import { Column, Columns, Inline } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { AbsentScreen, Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useLive, useRecord } from '@/hooks/use-live';
+import { useFormat, useText } from '@/hooks/use-text';
+import { measuring } from '@/locales/measuring';
+import { useCaliper } from '@/stores/caliper';
+
+const SHOWN_STEMS = 2;
+const BOXES = [
+  ['number', timber.number],
+  ['length', timber.lengthM],
+  ['diameter', measuring.diameterCm],
+] as const;
+
+type Place = { woodListId: string; stackId?: string };
+
+export function MeasureScreen({ route }: StaticScreenProps<Place>): ReactElement {
+  const t = useText();
+  const { woodListId, stackId } = route.params;
+  const list = useRecord('woodList', woodListId);
+  const first = useLive([woodListId], (read) => readNextStem(read, woodListId));
+  if (!list || !first) return <AbsentScreen title={t(measuring.measure)} record={list ? undefined : list} />;
+  return <Measuring place={{ woodListId, stackId }} first={first} />;
+}
+
+function Measuring({ place, first }: { place: Place; first: NextStem }): ReactElement {
+  const t = useText();
+  const isPaired = useCaliper(({ paired }) => !!paired);
+  const { entry, change, type, erase, enter, undo } = useMeasuring(place, first);
+  const activeBox = useRef<TextInput>(null);
+  // After any key or choice, a keyboard's next digits must still land in the box.
+  useEffect(() => activeBox.current?.focus(), [entry]);
+
+  function choose(box: Box): void {
+    if (box !== entry.box) change({ box, replaces: true });
+  }
+
+  return (
+    <Screen
+      title={t(measuring.measure)}
+      layout="rows"
+      footer={<Keypad onDigit={type} onErase={erase} onSave={enter} />}
+    >
+      <Column padded gap="sm">
+        {entry.error ? (
+          <Notice tone="danger" text={entry.error} />
+        ) : (
+          <Tally place={place} saved={entry.saved} onUndo={undo} />
+        )}
+        <Columns min={88}>
+          {BOXES.map(([box, label]) => (
+            <Labelled key={box} label={t(label)}>
+              <Input
+                ref={box === entry.box ? activeBox : undefined}
+                label={t(label)}
+                inputMode="none"
+                value={entry[box]}
+                onFocus={() => choose(box)}
+                onChangeText={(text) => change({ [box]: text, replaces: false })}
+                onSubmitEditing={enter}
+                selectTextOnFocus={entry.replaces}
+                submitBehavior="submit"
+                blurOnSubmit={false}
+              />
+            </Labelled>
+          ))}
+        </Columns>
+        <Columns>
+          <ListedSelect name="species" value={entry.species} onChange={(species) => change({ species })} />
+          <ListedSelect name="assortment" value={entry.assortment} onChange={(assortment) => change({ assortment })} />
+        </Columns>
+        <Choice<string | null | undefined>
+          label={t(timber.grade)}
+          options={GRADES.map((grade) => ({ value: grade, label: grade }))}
+          value={entry.grade}
+          onChange={(grade) => change({ grade: grade === entry.grade ? null : grade })}
+        />
+        {isPaired && <CaliperState />}
+      </Column>
+    </Screen>
+  );
+}
+
+/** The count and the running total of the stack, or else of the list, and the last stems. */
+function Tally({ place, saved, onUndo }: { place: Place; saved: readonly Stem[]; onUndo(): unknown }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const total = useLive([place], async (read) =>
+    (await read.totals('stem', { sum: 'volumeM3', by: 'woodListId', where: place })).get(place.woodListId),
+  );
+  const lineOf = ({ number, diametersCm, volumeM3 }: Stem): string =>
+    [t(timber.numbered, { n: number ?? '–' }), `${diametersCm.join('/')} cm`, format.volume(volumeM3)].join(' · ');
+  return (
+    <Inline>
+      <Column grow>
+        <Text variant="figure">{`${t(timber.stems, { n: total?.count ?? 0 })} · ${format.volume(total?.sum ?? 0)}`}</Text>
+        <Text variant="detail" role="status">
+          {Array.from({ length: SHOWN_STEMS }, (_, index) => (saved[index] ? lineOf(saved[index]) : ' ')).join('\n')}
+        </Text>
+      </Column>
+      <Button label={t(common.undo)} disabled={saved.length === 0} onPress={onUndo} />
+    </Inline>
+  );
+}

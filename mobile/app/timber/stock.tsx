@@ -1,0 +1,156 @@
+import { daysBetween } from '@forestry/core/calendar/dates';
+import { dateIn } from '@forestry/core/calendar/zone';
+import { common } from '@forestry/core/locales/common';
+import { starterName } from '@forestry/core/locales/starters';
+import { timber } from '@forestry/core/locales/timber';
+import { sumHundredths } from '@forestry/core/numbers/decimal';
+import { nextStatus, STACK_STATUSES, type StackStatus } from '@forestry/core/timber/status';
+import { advanceStacks, readStock, type StockedStack } from '@forestry/sync/timber/stock';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { RecordRow } from '@/components/records/record-row';
+import { classOf } from '@/components/timber/timber-rows';
+import { Badge } from '@/components/ui/badge';
+import { Button, IconButton } from '@/components/ui/button';
+import { Card, Figure } from '@/components/ui/card';
+import { Labelled } from '@/components/ui/input';
+import { Column, Columns } from '@/components/ui/layout';
+import { List } from '@/components/ui/list';
+import { EmptyState } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Select } from '@/components/ui/select';
+import { useLive } from '@/hooks/use-live';
+import { useToday } from '@/hooks/use-now';
+import { useFormat, useText } from '@/hooks/use-text';
+import { measuring } from '@/locales/measuring';
+import { notify } from '@/stores/notices';
+import { useEngine } from '@/stores/session';
+
+const FACETS = ['buyer', 'species', 'assortment'] as const;
+
+type Filter = Partial<Record<(typeof FACETS)[number], string | null>> & { status?: StackStatus };
+
+export function StockScreen(): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const engine = useEngine();
+  const [filter, setFilter] = useState<Filter>({});
+  /** Each ticked stack with the status that it had then. A colleague's step unticks it. */
+  const [ticked, setTicked] = useState<Record<string, StackStatus | undefined>>({});
+  const stock = useLive([filter.status], (read) => readStock(read, filter.status));
+  const rows = stock?.filter((stack) => FACETS.every((facet) => !filter[facet] || filter[facet] === stack[facet]));
+  const isTicked = ({ id, status }: StockedStack): boolean => ticked[id] === status;
+  const chosen = rows?.filter(isTicked) ?? [];
+  const [step, otherStep] = new Set(chosen.map(({ status }) => nextStatus(status)));
+  const n = chosen.length;
+
+  async function advance(): Promise<void> {
+    const moved = await advanceStacks(engine, chosen);
+    setTicked({});
+    notify(t(measuring.moved, { n: moved }));
+  }
+
+  const label = step && !otherStep ? t(measuring.moveTo, { n, status: t(timber[step]) }) : t(measuring.moveOn, { n });
+  const volumeM3 = sumHundredths(rows?.map((stack) => stack.volumeM3) ?? []);
+  return (
+    <Screen
+      title={t(measuring.stock)}
+      layout="fill"
+      footer={n > 0 && <Button kind="primary" label={label} onPress={advance} />}
+    >
+      <List
+        rows={rows}
+        extraData={ticked}
+        empty={<EmptyState icon="forest" text={t(measuring.noStock)} />}
+        header={
+          <Column padded gap="md">
+            <Card>
+              <Figure label={t(timber.stacks, { n: rows?.length ?? 0 })} value={format.volume(volumeM3)} />
+            </Card>
+            <StockFilter stock={stock ?? []} filter={filter} onChange={setFilter} />
+          </Column>
+        }
+        renderRow={(stack) => (
+          <StockRow
+            stack={stack}
+            ticked={isTicked(stack)}
+            onTick={() => setTicked({ ...ticked, [stack.id]: isTicked(stack) ? undefined : stack.status })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+function StockFilter({
+  stock,
+  filter,
+  onChange,
+}: {
+  stock: readonly StockedStack[];
+  filter: Filter;
+  onChange(filter: Filter): void;
+}): ReactElement {
+  const t = useText();
+  const statuses = STACK_STATUSES.filter(nextStatus).map((value) => ({ value, label: t(timber[value]) }));
+  const status = (
+    <Labelled key="status" label={t(common.status)}>
+      <Select
+        label={t(common.status)}
+        none={t(measuring.inForest)}
+        options={statuses}
+        value={filter.status}
+        onChange={(value) => onChange({ ...filter, status: (value as StackStatus | null) ?? undefined })}
+      />
+    </Labelled>
+  );
+  const facets = FACETS.map((facet) => {
+    const values = new Set([...stock, filter].flatMap((stack) => stack[facet] || []));
+    return (
+      <Labelled key={facet} label={t(timber[facet])}>
+        <Select
+          label={t(timber[facet])}
+          none={t(common.all)}
+          options={[...values].sort().map((value) => ({ value, label: starterName(t, value) }))}
+          value={filter[facet]}
+          onChange={(value) => onChange({ ...filter, [facet]: value })}
+        />
+      </Labelled>
+    );
+  });
+  const [buyer, ...wood] = facets;
+  return (
+    <>
+      <Columns>{[status, buyer]}</Columns>
+      <Columns>{wood}</Columns>
+    </>
+  );
+}
+
+function StockRow({ stack, ticked, onTick }: { stack: StockedStack; ticked: boolean; onTick(): void }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const days = Math.max(0, daysBetween(dateIn(stack.createdAt, format.timeZone), useToday()));
+  return (
+    <RecordRow
+      entity="logStack"
+      record={stack}
+      icon={ticked ? 'check-box' : 'check-box-outline-blank'}
+      selected={ticked}
+      title={classOf(t, stack)}
+      detail={[stack.listName, stack.buyer, t(measuring.days, { n: days })]}
+      value={format.volume(stack.volumeM3)}
+      onPress={onTick}
+      after={
+        <IconButton
+          icon="edit"
+          label={t(common.edit)}
+          onPress={() => navigation.navigate('StackForm', { id: stack.id })}
+        />
+      }
+    >
+      <Badge tone="info" label={t(timber[stack.status])} />
+    </RecordRow>
+  );
+}

@@ -1,0 +1,12 @@
+import type { Report, Sender } from '@forestry/core/reports/report';
+
+let loadSender: (() => Promise<Sender | undefined>) | undefined;
+
+/** The session says where the firm's letterhead comes from, so that no maker of a PDF has to think of it. */
+export function setLetterheadSource(source: typeof loadSender): void {
+  loadSender = source;
+}
+
+export async function withLetterhead<R extends Report>(report: R): Promise<R> {
+  return { ...report, sender: await loadSender?.() };
+}

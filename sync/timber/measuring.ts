@@ -1,0 +1,36 @@
+import { pick } from '@forestry/core/records/parse';
+import type { Input } from '@forestry/core/records/types';
+import type { Stem } from '@forestry/core/timber/stem';
+import type { Engine } from '../engine';
+import { readLastChoices, rememberChoices } from '../forms/last-choices';
+import type { Reader } from '../local/reader';
+import { readNextNumber, rememberNumber } from './numbers';
+
+/** What a new stem takes from the one before. */
+export const KEPT_FIELDS = ['species', 'assortment', 'grade', 'lengthM'] as const;
+
+export type NextStem = Partial<Record<(typeof KEPT_FIELDS)[number], string>> & { number: number };
+
+export async function readNextStem(read: Reader, woodListId: string): Promise<NextStem> {
+  return {
+    ...(await readLastChoices(read, 'stem', KEPT_FIELDS)),
+    number: await readNextNumber(read, 'stem', woodListId),
+  };
+}
+
+export function recordStem(engine: Engine, input: Input<'stem'>): Promise<Stem> {
+  return engine.write(async (writer) => {
+    const stem = await writer.create('stem', input);
+    await rememberChoices(writer, 'stem', pick(stem, KEPT_FIELDS));
+    await rememberNumber(writer, 'stem', stem);
+    return stem;
+  });
+}
+
+/** Deletes a stem that was just recorded, and frees its number. */
+export function takeBackStem(engine: Engine, { id, woodListId, number }: Stem): Promise<void> {
+  return engine.write(async (writer) => {
+    await writer.remove('stem', id);
+    if (typeof number === 'number') await rememberNumber(writer, 'stem', { woodListId, number: number - 1 });
+  });
+}
