@@ -2,6 +2,7 @@ import { renaming } from '@forestry/core/timber/listed-name';
 import { readVolumes } from '@forestry/sync/reports/queries';
 import { readNextNumber, rememberNumber } from '@forestry/sync/timber/numbers';
 import { readPieces, readSaleVolume, readWoodFigures } from '@forestry/sync/timber/queries';
+import { advanceStacks, readStock } from '@forestry/sync/timber/stock';
 import { expect, test } from 'vitest';
 import { firm } from '../support/firm';
 
@@ -87,6 +88,16 @@ test('a stem recorded offline before the stack was collected arrives, flagged', 
   await collect(stackId);
   await settle();
   expect(await office.list('stem')).toMatchObject([{ stackId, syncState: 'conflict' }]);
+});
+
+test('the stock has a stack with its stems’ sum, and a step that is asked for twice is taken once', async () => {
+  const { office, stack, stacked, collect } = await withStack();
+  await office.create('stem', stacked);
+  await collect((await office.create('logStack', stack)).id);
+  const stock = await readStock(office);
+  expect(stock).toMatchObject([{ volumeM3: 0.63, listName: 'Los 1', status: 'new' }]);
+  expect([await advanceStacks(office, stock), await advanceStacks(office, stock)]).toEqual([1, 0]);
+  expect(await readStock(office)).toMatchObject([{ status: 'measured' }]);
 });
 
 test('the report has the sale volume, under the name that the species has today', async () => {

@@ -11,11 +11,11 @@ export const KEPT_FIELDS = ['species', 'assortment', 'grade', 'lengthM'] as cons
 
 export type NextStem = Partial<Record<(typeof KEPT_FIELDS)[number], string>> & { number: number };
 
+/** A device's first stem is of the wood of its last stack. */
 export async function readNextStem(read: Reader, woodListId: string): Promise<NextStem> {
-  return {
-    ...(await readLastChoices(read, 'stem', KEPT_FIELDS)),
-    number: await readNextNumber(read, 'stem', woodListId),
-  };
+  const own = await readLastChoices(read, 'stem', KEPT_FIELDS);
+  const choices = own.species ? own : await readLastChoices(read, 'logStack', ['species', 'assortment', 'grade']);
+  return { ...choices, number: await readNextNumber(read, 'stem', woodListId) };
 }
 
 export function recordStem(engine: Engine, input: Input<'stem'>): Promise<Stem> {

@@ -17,12 +17,14 @@ import { Column, Columns, Inline } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { AbsentScreen, Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { OUTLINE, SPACE } from '@/constants/tokens';
 import { useLive, useRecord } from '@/hooks/use-live';
 import { useFormat, useText } from '@/hooks/use-text';
 import { measuring } from '@/locales/measuring';
 import { useCaliper } from '@/stores/caliper';
 
 const SHOWN_STEMS = 2;
+const ACTIVE_BOX = { borderWidth: OUTLINE.thick, paddingVertical: SPACE.xs, fontWeight: '900' } as const;
 const BOXES = [
   ['number', timber.number],
   ['length', timber.lengthM],
@@ -78,6 +80,7 @@ function Measuring({ place, first }: { place: Place; first: NextStem }): ReactEl
                 selectTextOnFocus={entry.replaces}
                 submitBehavior="submit"
                 blurOnSubmit={false}
+                style={box === entry.box && ACTIVE_BOX}
               />
             </Labelled>
           ))}

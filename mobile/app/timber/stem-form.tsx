@@ -4,8 +4,8 @@ import { pick, sameValue } from '@forestry/core/records/parse';
 import { isUnusualStem } from '@forestry/core/timber/doubts';
 import type { Stem } from '@forestry/core/timber/stem';
 import { stemVolume } from '@forestry/core/timber/volume';
-import { KEPT_FIELDS } from '@forestry/sync/timber/measuring';
-import { readNextNumber, rememberNumber } from '@forestry/sync/timber/numbers';
+import { KEPT_FIELDS, readNextStem } from '@forestry/sync/timber/measuring';
+import { rememberNumber } from '@forestry/sync/timber/numbers';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -48,7 +48,7 @@ export function StemFormScreen({ route }: StaticScreenProps<{ id?: string; woodL
   const autoNext = useCaliper((state) => state.autoNext) && !id;
   const [last, setLast] = useState<Stem>();
   const askBack = useAskBack();
-  const number = useLive([woodListId], async (read) => (woodListId ? readNextNumber(read, 'stem', woodListId) : null));
+  const first = useLive([woodListId], async (read) => (woodListId ? readNextStem(read, woodListId) : null));
 
   function toCheckedInput(values: FieldValues, seen: Stem | undefined): FieldValues {
     const input = toInput(values, seen);
@@ -74,14 +74,14 @@ export function StemFormScreen({ route }: StaticScreenProps<{ id?: string; woodL
     </Text>
   );
   const mayDelete = useMayDelete('stem', id);
-  if (!id && number === undefined) return <AbsentScreen title={t(timber.stem)} record={undefined} />;
+  if (!id && first === undefined) return <AbsentScreen title={t(timber.stem)} record={undefined} />;
   return (
     <RecordForm
       entity="stem"
       id={id}
       scope={woodListId}
       title={t(timber.stem)}
-      defaults={{ woodListId, number }}
+      defaults={{ woodListId, ...first }}
       remember={KEPT_FIELDS}
       toInput={toCheckedInput}
       alsoSave={id ? undefined : (writer, stem) => rememberNumber(writer, 'stem', stem)}

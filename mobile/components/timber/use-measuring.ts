@@ -59,7 +59,7 @@ export function useMeasuring(place: Pick<Stem, 'woodListId' | 'stackId'>, first:
     const [lengthM, number] = [readNumber(typed.length), readNumber(typed.number)];
     if (!species || !lengthM || !diameterCm) throw new Complaint(measuring.incomplete);
     if (isUnusualStem(lengthM, [diameterCm])) askBack([lengthM, diameterCm]);
-    change({ diameter: '', box: 'diameter', number: number === null ? '' : String(number + 1) });
+    change({ diameter: '', box: 'diameter', replaces: false, number: number === null ? '' : String(number + 1) });
     const kind = { species, assortment, grade: grade as Stem['grade'] };
     return recordStem(engine, { ...place, ...kind, number, lengthM, diametersCm: [diameterCm], source });
   }
@@ -83,8 +83,8 @@ export function useMeasuring(place: Pick<Stem, 'woodListId' | 'stackId'>, first:
 
   function enter(): void {
     const { box, diameter } = store.getState();
-    if (box !== 'diameter') change({ box: 'diameter', replaces: false });
-    else if (diameter) void save(diameter, 'manual');
+    if (box === 'diameter' && diameter) void save(diameter, 'manual');
+    else change({ box: 'diameter', replaces: false });
   }
 
   async function undo(): Promise<void> {
