@@ -67,7 +67,7 @@ export async function offlineTimber() {
     .poll(() => phone.page.evaluate('document.querySelector("video")?.readyState'), { timeout: 30_000 })
     .toBe(4);
   await phone.tap('Take photo');
-  await phone.sees('Photos 2/10', '46.88600, 7.86200');
+  await phone.sees('Photos 2/10', '46.88600 N, 7.86200 E');
   await phone.shot('stack-form');
   await phone.tap('Save');
   await phone.tap('Add stem');
