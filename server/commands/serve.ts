@@ -27,6 +27,8 @@ function mapTiles(): MapTiles | undefined {
 
 async function serve({ port, host, sample }: ServeOptions, command: Command): Promise<void> {
   const map = mapTiles();
+  const { MAP_FILE, MAP_ATTRIBUTION } = process.env;
+  const mapFile = MAP_FILE ? (await import('../map/map-file')).openMapFile(MAP_FILE, MAP_ATTRIBUTION) : undefined;
   const storage = await storageOf(command, { create: true });
   if (sample) await (await import('../sample/sample-company')).offerSample(storage);
   const webRoot = fileURLToPath(new URL('../web', import.meta.url));
@@ -34,6 +36,7 @@ async function serve({ port, host, sample }: ServeOptions, command: Command): Pr
   const app = await buildApp(storage, {
     webRoot: existsSync(webRoot) ? webRoot : undefined,
     map,
+    mapFile,
     trustProxy: process.env.TRUST_PROXY,
   });
   const { startJobs } = await import('../upkeep/jobs');
@@ -41,6 +44,7 @@ async function serve({ port, host, sample }: ServeOptions, command: Command): Pr
   app.addHook('onClose', async () => {
     await stopJobs?.();
     await storage.close();
+    mapFile?.close();
   });
   await storage.database.listen((company) => storage.wakeUps.wake(company));
   // The first use of a time zone loads its data, which would otherwise hold up the first write.

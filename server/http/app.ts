@@ -5,10 +5,12 @@ import { LIMITS } from '@forestry/core/wire/limits';
 import type { MapTiles } from '@forestry/core/wire/messages';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { Failure } from '../failure';
+import type { OpenMapFile } from '../map/map-file';
 import type { Storage } from '../storage/storage';
 import { passwordRoutes, signInRoutes } from './auth-routes';
 import { sendConnectionError, sendError } from './errors';
 import { healthRoute } from './health-route';
+import { mapRoutes } from './map-routes';
 import { mediaRoutes } from './media-routes';
 import { COMPRESSION, restoreEncoding } from './packing';
 import { sessionOf } from './request';
@@ -24,6 +26,7 @@ const STOPPING_MS = 3000;
 export interface AppOptions {
   webRoot?: string;
   map?: MapTiles;
+  mapFile?: OpenMapFile;
   /** The addresses of proxies whose `X-Forwarded-For` is believed. */
   trustProxy?: string;
 }
@@ -52,7 +55,7 @@ function hangUpWhenStopping(app: FastifyInstance): void {
 
 export async function buildApp(
   storage: Storage,
-  { webRoot, map, trustProxy }: AppOptions = {},
+  { webRoot, map, mapFile, trustProxy }: AppOptions = {},
 ): Promise<FastifyInstance> {
   const app = Fastify({
     logger: { level: 'warn', stream: process.stderr },
@@ -85,6 +88,7 @@ export async function buildApp(
       request.session = await sessionOf(storage, request);
     });
     passwordRoutes(signedIn, storage);
+    mapRoutes(signedIn, map, mapFile);
     await signedIn.register(async (scope) => {
       scope.addHook('onRequest', restoreEncoding);
       await scope.register(compress, COMPRESSION);
