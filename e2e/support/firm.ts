@@ -19,8 +19,8 @@ export const refusals = async (device) => (await listOutbox(device.sql, 'flagged
 export const bytesOf = (text) => new TextEncoder().encode(text);
 
 /** The real server, with a project, a wood list and an address, and three real engines that have downloaded them. */
-export async function firm() {
-  const server = await testServer();
+export async function firm(serverOptions = {}) {
+  const server = await testServer(serverOptions);
   const project = create('project', { name: 'Rämisgummen' });
   const woodList = create('woodList', { projectId: project.recordId, name: 'Los 1' });
   const sawmill = create('address', { name: 'Sägerei Bärtschi', town: 'Langnau' });

@@ -1,3 +1,5 @@
+import type { Tile } from '@forestry/core/places/tiles';
+import type { MapSettings } from '@forestry/core/wire/map';
 import type {
   EpochChange,
   HistoryChange,
@@ -51,6 +53,9 @@ export interface Api {
   download(key: string, start: number, length: number, transfer?: Transfer): Promise<Piece>;
   /** The keys of the files that records name and the server lacks. */
   missingFiles(transfer?: Transfer): Promise<string[]>;
+  mapSettings(): Promise<MapSettings>;
+  /** A tile of the firm's own map file. */
+  tile(tile: Tile, transfer?: Transfer): Promise<Uint8Array>;
 }
 
 /**

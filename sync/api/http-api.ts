@@ -1,3 +1,6 @@
+import { tileTypeOf } from '@forestry/core/places/tile-image';
+import type { Tile } from '@forestry/core/places/tiles';
+import type { MapSettings } from '@forestry/core/wire/map';
 import type {
   HistoryChange,
   OutboxReply,
@@ -160,6 +163,19 @@ export class HttpApi implements Api {
 
   async missingFiles(transfer?: Transfer): Promise<string[]> {
     return (await this.call({ url: '/media/missing' }, replyWith<{ keys: string[] }>('keys'), transfer)).keys;
+  }
+
+  mapSettings(): Promise<MapSettings> {
+    return this.call({ url: '/map' }, replyWith<MapSettings>('file'));
+  }
+
+  tile({ z, x, y }: Tile, transfer?: Transfer): Promise<Uint8Array> {
+    const read = (data: ArrayBuffer): Uint8Array => {
+      const bytes = new Uint8Array(data);
+      if (!tileTypeOf(bytes)) throw new SyntaxError('The reply is no tile');
+      return bytes;
+    };
+    return this.call({ url: `/tiles/${z}/${x}/${y}`, responseType: 'arraybuffer' }, read, transfer);
   }
 
   private async call<T>(

@@ -1,3 +1,4 @@
+import type { MapSettings } from '@forestry/core/wire/map';
 import { toInstant } from '@forestry/core/calendar/zone';
 import { findSizeProblem } from '@forestry/core/documents/file-size';
 import { getOrInsert } from '@forestry/core/lists/get-or-insert';
@@ -154,6 +155,16 @@ export class MemoryApi implements Api {
   async missingFiles(): Promise<string[]> {
     await this.enter();
     return [];
+  }
+
+  async mapSettings(): Promise<MapSettings> {
+    await this.enter();
+    return { file: null, tiles: null };
+  }
+
+  async tile(): Promise<Uint8Array> {
+    await this.enter();
+    throw new ApiError('refused', 'not_found', 404);
   }
 
   private nextChange(seconds: number, { signal }: Transfer): Promise<boolean> {

@@ -6,6 +6,7 @@ import { ApiError } from '../api/api';
 import type { Device } from '../device';
 import { type SqlValue } from '../local/database';
 import { DiskFullError, explainStorageError } from '../errors';
+import { IS_CURRENT_TILE } from '../map/settings';
 import { downloadInPieces, dropPieces, findAbandoned } from './download';
 import { IS_UNSETTLED, isNamedSql } from './in-use';
 
@@ -80,7 +81,7 @@ export class Files {
 
   /** Removes the files that nothing here refers to any more, such as those of records this user may no longer see. */
   async sweep(): Promise<void> {
-    const unused = `(state <> 'draft' OR used_at < ?) AND NOT ${isNamedSql('files.key')}`;
+    const unused = `(state <> 'draft' OR used_at < ?) AND NOT ${IS_CURRENT_TILE} AND NOT ${isNamedSql('files.key')}`;
     await this.removeWhere(unused, [this.device.clock.now() - DRAFT_DAYS * DAY_MS]);
     await this.dropDownloads();
   }

@@ -1,12 +1,13 @@
 import { ApiError } from '../api/api';
 import type { Engine } from '../engine';
 import type { Topic } from '../local/database';
+import { prefetchTile } from '../map/tiles';
 import { Lane } from '../network/lane';
-import { planOffline } from './offline-plan';
+import { keysOf, planOffline } from './offline-plan';
 import { Paused } from './paused';
 import { findMissing, trimToBudget } from './space';
 
-const PLAN_TOPICS: readonly Topic[] = ['document', 'documentText', 'project'];
+const PLAN_TOPICS: readonly Topic[] = ['document', 'documentText', 'project', 'site', 'woodList', 'logStack'];
 /** Changes often come in bursts, and one new plan serves them all. */
 const SETTLE_MS = 500;
 
@@ -22,10 +23,11 @@ export async function keepOffline(engine: Engine, { signal, isStale }: Round = {
   const plan = await planOffline(sql);
   await trimToBudget(engine, plan);
   let failure: unknown;
-  for (const key of await findMissing(sql, [...plan.pinned, ...plan.thumbnails, ...plan.automatic])) {
+  for (const key of await findMissing(sql, keysOf(plan))) {
     if (!device.mayMoveFiles()) break;
     try {
-      await files.prefetch(key, signal);
+      const tile = plan.tiles.get(key);
+      await (tile ? prefetchTile(device, key, tile, signal) : files.prefetch(key, signal));
     } catch (error) {
       if (error instanceof Paused) break;
       if (!(error instanceof ApiError)) throw error;

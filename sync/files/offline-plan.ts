@@ -1,6 +1,8 @@
+import type { Tile } from '@forestry/core/places/tiles';
 import type { Reading } from '../local/database';
 import { readKept } from '../local/kept';
 import { columnOf } from '../local/query';
+import { planTiles } from '../map/tile-plan';
 import { pinnedSql } from './pins';
 
 export const DEFAULT_BUDGET_BYTES = 2 ** 30;
@@ -17,8 +19,10 @@ export interface OfflinePlan {
   /** The one that the plan was made for. The user may have changed it since. */
   choice: StorageChoice;
   pinned: string[];
+  /** The maps of active projects, by key. They have the room that the pinned files leave. */
+  tiles: Map<string, Tile>;
   thumbnails: string[];
-  /** Of active projects: the newest that fit into what the pinned files leave of the budget. */
+  /** Of active projects: the newest that fit into what the pinned files and the maps leave of the budget. */
   automatic: string[];
   /** How many files of active projects do not fit. */
   overBudget: number;
@@ -48,13 +52,16 @@ export async function planOffline(sql: Reading): Promise<OfflinePlan> {
   const { budgetBytes, freedUpTo = 0 } = choice;
   const [row] = await sql.all<{ list: string }>(CANDIDATES);
   const candidates: Candidate[] = JSON.parse(row!.list);
-  const plan: OfflinePlan = { choice, pinned: [], thumbnails: [], automatic: [], overBudget: 0 };
+  const isFreed = (version: number): boolean => version > 0 && version <= freedUpTo;
+  const pinnedSizes = new Map(candidates.flatMap(([key, size, , pinned]) => (pinned ? [[key, size ?? 0]] : [])));
+  const pinnedBytes = [...pinnedSizes.values()].reduce((sum, size) => sum + size, 0);
+  const maps = await planTiles(sql, budgetBytes - pinnedBytes, isFreed);
+  const plan: OfflinePlan = { choice, pinned: [], tiles: maps.tiles, thumbnails: [], automatic: [], overBudget: 0 };
   const seen = new Set<string>();
-  let room = budgetBytes;
+  let room = budgetBytes - maps.bytes;
   for (const [key, size, thumbnailKey, pinned, version] of candidates.sort((a, b) => b[3] - a[3])) {
-    const freed = version > 0 && version <= freedUpTo;
     // A file whose sender gave no size waits until the server has measured it.
-    if (seen.has(key) || (!pinned && (freed || size === null))) continue;
+    if (seen.has(key) || (!pinned && (isFreed(version) || size === null))) continue;
     seen.add(key);
     if (!pinned && size! > room) {
       plan.overBudget++;
@@ -66,3 +73,11 @@ export async function planOffline(sql: Reading): Promise<OfflinePlan> {
   }
   return plan;
 }
+
+/** Everything in the plan, in the order in which to fetch it. */
+export const keysOf = ({ pinned, tiles, thumbnails, automatic }: OfflinePlan): string[] => [
+  ...pinned,
+  ...tiles.keys(),
+  ...thumbnails,
+  ...automatic,
+];

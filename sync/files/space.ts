@@ -5,7 +5,14 @@ import { readProgress, writeKept } from '../local/kept';
 import { USE_PRECISION_MS } from './files';
 import { IS_UNSETTLED } from './in-use';
 import { resendMissingFiles } from './missing';
-import { planOffline, readStorageChoice, STORAGE_CHOICE, type OfflinePlan, type StorageChoice } from './offline-plan';
+import {
+  keysOf,
+  planOffline,
+  readStorageChoice,
+  STORAGE_CHOICE,
+  type OfflinePlan,
+  type StorageChoice,
+} from './offline-plan';
 
 const AMONG = 'key IN (SELECT value FROM json_each(?))';
 /** A draft that no form holds is left over, such as a page of a scan that has become a PDF. */
@@ -76,10 +83,6 @@ export async function trimToBudget({ files, sql, device }: Engine, plan: Offline
     `key IN (SELECT key FROM (
        SELECT key, total(size) OVER (ORDER BY used_at, key) - size AS freed FROM files
        WHERE state = 'stored' AND used_at < ? AND NOT ${AMONG} AND NOT ${IS_UNSETTLED}) WHERE freed < ?)`,
-    [
-      device.clock.now() - 2 * USE_PRECISION_MS,
-      JSON.stringify([...plan.pinned, ...plan.thumbnails, ...plan.automatic]),
-      used!.bytes - budgetBytes,
-    ],
+    [device.clock.now() - 2 * USE_PRECISION_MS, JSON.stringify(keysOf(plan)), used!.bytes - budgetBytes],
   );
 }
