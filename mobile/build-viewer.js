@@ -22,6 +22,19 @@ function write(path, text) {
   writeFileSync(path, text);
 }
 
+const inlineScript = (script) => `<script>${script.replaceAll('<!--', '\\x3C!--')}</script>`;
+
+/** The page that draws the map on an Android phone with no Google Maps key. */
+function buildMapPage() {
+  const source = join(__dirname, 'lib/map/page');
+  const style = bundle(require.resolve('leaflet/dist/leaflet.css'), { loader: { '.png': 'empty' } });
+  const page = `<!doctype html><html dir="ltr"><meta charset="utf-8"><title>Map</title>
+<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
+<style>${style}html,body,#map{height:100%;margin:0}</style><div id="map"></div>
+${inlineScript(bundle(join(source, 'page.ts')))}</html>`;
+  write(join(source, 'dist/map.html'), page);
+}
+
 /**
  * Bundles the page that shows PDFs and pictures. Phones get it as one HTML asset for a WebView. The browser gets the
  * script as a file of its own, since the server's policy allows no inline script.
@@ -37,5 +50,6 @@ exports.buildViewer = function buildViewer() {
 
   write(join(__dirname, 'public/dist/viewer.js'), script);
   write(join(__dirname, 'public/dist/viewer.html'), page('<script src="viewer.js"></script>'));
-  write(join(SOURCE, 'dist/viewer.html'), page(`<script>${script.replaceAll('<!--', '\\x3C!--')}</script>`));
+  write(join(SOURCE, 'dist/viewer.html'), page(inlineScript(script)));
+  buildMapPage();
 };

@@ -96,6 +96,21 @@ test('the map shows its markers, adds a site on a long press, and keeps its tile
   await offline.button('Work site Seilbahn').waitFor();
 });
 
+test('a tile address that is set later arrives without a sign-in, with Mapbox’s credits, and a refusal is told', async () => {
+  const env = {};
+  const { firm, app } = await onMap(env);
+  await app.sees('No map is set up');
+  await firm.stopServer();
+  // Our own server refuses a tile that is asked for with no sign-in.
+  Object.assign(env, { MAP_TILE_URL: `${firm.url}/tiles/{z}/{x}/{y}`, MAP_ATTRIBUTION: '© Mapbox' });
+  await firm.startServer();
+  await app.open();
+  await openMap(app);
+  await app.sees('The map service refused tiles (error 401)');
+  await app.page.getByRole('link', { name: 'Improve this map' }).waitFor();
+  await app.shot('map-refused');
+});
+
 test('with no tiles set up, the map is the list of sites with their coordinates', async () => {
   const { firm, app } = await onMap({});
   await app.sees('No map is set up', '46.88600 N, 7.86200 E');

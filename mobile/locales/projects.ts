@@ -49,7 +49,7 @@ export const projects = phrases({
     'Un progetto chiuso mantiene i suoi dati e non avvia timer. Un progetto in uso non si può eliminare.',
   ],
   timer: ['Timer', 'Timer', 'Minuteur', 'Timer'],
-  sites: ['Sites', 'Orte', 'Chantiers', 'Cantieri'],
+  sites: ['Sites', 'Arbeitsorte', 'Chantiers', 'Cantieri'],
   contacts: ['Contacts', 'Kontakte', 'Contacts', 'Contatti'],
   documents: ['Documents', 'Dokumente', 'Documents', 'Documenti'],
   acceptances: ['Acceptance', 'Abnahmen', 'Réceptions', 'Collaudi'],

@@ -25,7 +25,7 @@ export const tasks = phrases({
   high: ['High', 'Hoch', 'Haute', 'Alta'],
   normal: ['Normal', 'Normal', 'Normale', 'Normale'],
   low: ['Low', 'Tief', 'Basse', 'Bassa'],
-  site: ['Site', 'Einsatzort', 'Chantier', 'Cantiere'],
+  site: ['Site', 'Arbeitsort', 'Chantier', 'Cantiere'],
   stack: ['Log stack', 'Polter', 'Pile', 'Catasta'],
   address: ['Address', 'Adresse', 'Adresse', 'Indirizzo'],
   exportsAll: [

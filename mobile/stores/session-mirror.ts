@@ -1,9 +1,14 @@
 import { nearestFirst } from '@forestry/core/places/distance';
 import { inCallOrder } from '@forestry/core/emergency/emergency-number';
+import { filledCardFields } from '@forestry/core/emergency/site-card';
+import { CARD_FIELDS } from '@forestry/core/projects/site';
 import type { Engine } from '@forestry/sync/engine';
+import { readActiveProjectIds } from '@forestry/sync/map/places';
+import { followMapSettings } from '@forestry/sync/map/settings';
 import { readLastWork } from '@forestry/sync/time/timer';
 import { useSession } from './session';
 import { useSettings } from './settings';
+import { useSiteCards } from './site-cards';
 
 async function mirrorUser(engine: Engine): Promise<void> {
   const { id, companyId } = engine.device.user;
@@ -12,10 +17,26 @@ async function mirrorUser(engine: Engine): Promise<void> {
   if (session?.engine === engine) useSession.setState({ session: { ...session, user: user ?? session.user, company } });
 }
 
+async function readTimerProjectId(engine: Engine): Promise<string | undefined> {
+  const [timer] = await engine.pluck('timeEntry', ['projectId'], { where: { runningFor: engine.device.user.id } });
+  return timer?.projectId;
+}
+
 /** The project of the running timer, or else of the last one. */
 async function currentProjectId(engine: Engine): Promise<string | undefined> {
-  const [timer] = await engine.pluck('timeEntry', ['projectId'], { where: { runningFor: engine.device.user.id } });
-  return timer?.projectId ?? (await readLastWork(engine)).projectId;
+  return (await readTimerProjectId(engine)) ?? (await readLastWork(engine)).projectId;
+}
+
+/** A project may be closed while someone's timer still runs on it. */
+async function mirrorSiteCards(engine: Engine): Promise<void> {
+  const timerProjectId = await readTimerProjectId(engine);
+  const projectIds = [...(await readActiveProjectIds(engine)), ...(timerProjectId ? [timerProjectId] : [])];
+  const sites = await engine.pluck('site', ['id', 'projectId', 'name', 'lat', 'lon', ...CARD_FIELDS], {
+    where: { projectId: { in: projectIds } },
+    orderBy: ['sortName'],
+  });
+  const cards = sites.filter((site) => filledCardFields(site).length > 0);
+  if (useSession.getState().session?.engine === engine) useSiteCards.setState({ cards, timerProjectId });
 }
 
 async function mirrorEmergency(engine: Engine, projectId = ''): Promise<void> {
@@ -36,6 +57,7 @@ async function mirrorEmergency(engine: Engine, projectId = ''): Promise<void> {
 /** Keeps the few records that every screen needs in the stores. Returns the function that stops it. */
 export async function mirrorRecords(engine: Engine): Promise<() => void> {
   await mirrorUser(engine);
+  await mirrorSiteCards(engine);
   let projectId = await currentProjectId(engine);
   if (!engine.status.current.download) await mirrorEmergency(engine, projectId);
 
@@ -43,10 +65,18 @@ export async function mirrorRecords(engine: Engine): Promise<() => void> {
     const current = await currentProjectId(engine);
     if (current !== projectId) await mirrorEmergency(engine, (projectId = current));
   }
-  return engine.subscribe((topics) => {
+  const stopFollowingMap = followMapSettings(engine.device);
+  const unsubscribe = engine.subscribe((topics) => {
+    if (topics.has('site') || topics.has('project') || topics.has('timeEntry'))
+      mirrorSiteCards(engine).catch(console.warn);
     if (topics.has('user') || topics.has('company')) mirrorUser(engine).catch(console.warn);
     if (topics.has('timeEntry')) followProject().catch(console.warn);
     if (topics.has('emergencyNumber') || topics.has('rescuePoint') || topics.has('site'))
       mirrorEmergency(engine, projectId).catch(console.warn);
   });
+  return () => {
+    unsubscribe();
+    stopFollowingMap();
+    useSiteCards.setState({ cards: [], timerProjectId: undefined });
+  };
 }

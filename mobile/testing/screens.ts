@@ -20,6 +20,7 @@ export function screensWith(idOf: (entity: string, index?: number) => string) {
     Project: of('project'),
     ProjectForm: of('project'),
     ProjectMap: { projectId },
+    ProjectsMap: undefined,
     SiteForm: of('site'),
     AcceptanceForm: { projectId },
     WoodList: of('woodList'),

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/notice';
 import { useRecords } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { emergency } from '@/locales/emergency';
-import { starterName } from '@forestry/core/locales/starters';
+import { callLabel } from '@forestry/core/emergency/call-label';
 import { EmergencyNumberForm } from './emergency-number-form';
 
 export function EmergencyNumbersScreen(): ReactElement {
@@ -19,7 +19,7 @@ export function EmergencyNumbersScreen(): ReactElement {
       title={t(emergency.numbers)}
       entity="emergencyNumber"
       rows={numbers && inCallOrder(numbers)}
-      row={({ label, number }) => ({ title: starterName(t, label), value: number })}
+      row={({ label, number }) => ({ title: callLabel(t, { label, number }), value: number })}
       empty={<EmptyState icon="call" text={t(emergency.noNumbers)} />}
       add={{ label: t(emergency.addNumber), onPress: () => edit() }}
       detail={(id) => <EmergencyNumberForm id={id} />}

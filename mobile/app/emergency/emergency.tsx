@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { CallButtons } from '@/components/emergency/call-buttons';
 import { NearbyPoints } from '@/components/emergency/nearby-points';
 import { PositionCard } from '@/components/emergency/position-card';
+import { RescueQuestions } from '@/components/emergency/rescue-questions';
+import { SiteCards } from '@/components/emergency/site-cards';
 import { usePosition } from '@/components/emergency/use-position';
 import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
@@ -18,7 +20,9 @@ export function EmergencyScreen(): ReactElement {
         <CallButtons />
         <PositionCard {...position} />
       </Column>
+      <SiteCards position={position.fix} />
       <NearbyPoints from={position.fix} />
+      <RescueQuestions />
     </Screen>
   );
 }

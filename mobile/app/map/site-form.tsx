@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { CardFields } from '@/components/emergency/card-fields';
 import { TextField } from '@/components/form/fields';
 import { RecordForm } from '@/components/form/record-form';
 import { LinkedRecords } from '@/components/projects/linked-records';
@@ -28,6 +29,7 @@ export function SiteFormScreen({ route }: StaticScreenProps<Params>): ReactEleme
       <TextField name="name" label={t(common.name)} autoFocus={!id} />
       <PlaceField />
       <TextField name="note" label={t(common.note)} multiline />
+      <CardFields />
       {id && <LinkedRecords link={{ siteId: id }} />}
     </RecordForm>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { AllProjectsButton } from '@/components/map/all-projects-button';
 import { RecordList } from '@/components/records/record-list';
 import { EmptyState } from '@/components/ui/notice';
 import { usePaged } from '@/hooks/use-live';
@@ -29,6 +30,7 @@ export function ProjectsScreen(): ReactElement {
       })}
       empty={<EmptyState icon="assignment" text={t(isManager ? projects.emptyManager : projects.emptyWorker)} />}
       add={isManager && { label: t(projects.add), onPress: () => navigation.navigate('ProjectForm') }}
+      actions={<AllProjectsButton />}
       detail={(id) => <ProjectDetail id={id} />}
       navigate={(id) => navigation.navigate('Project', { id })}
     />

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { useText } from '@/hooks/use-text';
-import { starterName } from '@forestry/core/locales/starters';
+import { callLabel } from '@forestry/core/emergency/call-label';
 import { useSettings } from '@/stores/settings';
 
 export function CallButtons(): ReactElement {
@@ -17,7 +17,7 @@ export function CallButtons(): ReactElement {
           key={index}
           kind={index === 0 ? 'danger' : 'outline'}
           icon="call"
-          label={`${number} ${starterName(t, label)}`}
+          label={`${number} ${callLabel(t, { label, number })}`}
           onPress={() => openURL(callUrl(number))}
         />
       ))}

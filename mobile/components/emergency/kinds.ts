@@ -2,7 +2,7 @@ import { rescuePointTitle } from '@forestry/core/emergency/rescue-point';
 import type { Kinds } from '@/components/records/kind';
 import { common } from '@forestry/core/locales/common';
 import { emergency } from '@/locales/emergency';
-import { starterName } from '@forestry/core/locales/starters';
+import { callLabel } from '@forestry/core/emergency/call-label';
 
 const { code, accessNote, number } = emergency;
 
@@ -15,7 +15,7 @@ export const emergencyKinds = {
   },
   emergencyNumber: {
     label: emergency.emergencyNumber,
-    title: ({ label }, { t }) => starterName(t, label),
+    title: (record, { t }) => callLabel(t, record),
     fields: { label: common.name, number },
     edit: (navigation, { id }) => navigation.navigate('EmergencyNumberForm', { id }),
   },

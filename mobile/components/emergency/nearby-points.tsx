@@ -7,16 +7,11 @@ import { EmptyState } from '@/components/ui/notice';
 import { Row, SectionHeading } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useFormat, useText } from '@/hooks/use-text';
-import type { Format } from '@forestry/core/locales/format';
+import { distanceText } from '@forestry/core/places/distance-text';
 import { emergency } from '@/locales/emergency';
 import { useSettings } from '@/stores/settings';
 
 const FIRST_SHOWN = 5;
-
-function distanceText(metres: number, format: Format): string {
-  const rounded = Math.round(metres / 10) * 10;
-  return rounded < 1000 ? `${rounded}\u00a0m` : `${format.number(metres / 1000, 1, 1)}\u00a0km`;
-}
 
 /** With a position, the nearest come first. Without one, those of the project do, and no distance is given. */
 export function NearbyPoints({ from }: { from: Point | undefined }): ReactElement {

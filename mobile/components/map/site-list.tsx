@@ -10,8 +10,8 @@ import { useRecords } from '@/hooks/use-live';
 import { useText } from '@/hooks/use-text';
 import { map } from '@/locales/map';
 
-export const useSites = (projectId: string): Local<'site'>[] | undefined =>
-  useRecords('site', { where: { projectId }, orderBy: ['sortName'] });
+export const useSites = (projectIds: readonly string[]): Local<'site'>[] | undefined =>
+  useRecords('site', { where: { projectId: { in: projectIds } }, orderBy: ['sortName'] });
 
 /** Sites with their coordinates. */
 export function SiteList({ sites }: { sites: readonly Local<'site'>[] | undefined }): ReactElement {

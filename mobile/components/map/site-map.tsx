@@ -1,64 +1,91 @@
+import { timber } from '@forestry/core/locales/timber';
 import { nearestFirst, type Point } from '@forestry/core/places/distance';
-import { formatCoordinates } from '@forestry/core/places/lv95';
-import { rescuePointTitle, type RescuePoint } from '@forestry/core/emergency/rescue-point';
-import type { Site } from '@forestry/core/projects/site';
-import type { MapTiles } from '@forestry/core/wire/messages';
+import type { Tile } from '@forestry/core/places/tiles';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
 import { IconButton } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
-import { Sheet } from '@/components/ui/sheet';
+import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { OUTLINE, RADIUS, SPACE } from '@/constants/tokens';
-import { useRecords } from '@/hooks/use-live';
-import { useText } from '@/hooks/use-text';
+import { useFormat, useText } from '@/hooks/use-text';
 import { themedStyles } from '@/hooks/use-theme';
+import { dropExpiredTiles, TileRefusal } from '@/lib/map/address-tiles';
 import { areaAround, type MapHandle, type MapMarker, type MapViewProps } from '@/lib/map/map-scene';
 import { map as text } from '@/locales/map';
-import { timber } from '@forestry/core/locales/timber';
 import { notify } from '@/stores/notices';
+import { MapboxCredits } from './map-credits';
+import { PlaceSheet } from './place-sheet';
+import { showPlaces, type Place, type Places } from './places';
+import type { MapSource } from './use-map-source';
 import { useOwnPosition } from './use-own-position';
 
 interface Props {
   MapView: ComponentType<MapViewProps>;
-  tiles: MapTiles;
-  projectId: string;
-  sites: readonly Site[];
+  source: MapSource;
+  /** Without one, no site can be added. */
+  projectId?: string;
+  places: Places;
 }
 
-/** A project's sites, the rescue points and the user's position. */
-export function SiteMap({ MapView, tiles, projectId, sites }: Props): ReactElement | null {
+/** About 50 m around a group that is opened. */
+const GROUP_MARGIN_DEGREES = 0.0005;
+
+function firstInView({ sites, stacks, points }: Places): readonly Point[] {
+  const work = [...sites, ...stacks];
+  if (work.length === 0) return points;
+  return [...work, ...nearestFirst(points, work.slice(0, 1)).slice(0, 1)];
+}
+
+/** Sites, stacks, the rescue points and the user's position. */
+export function SiteMap({ MapView, source, projectId, places }: Props): ReactElement {
   const t = useText();
+  const format = useFormat();
   const styles = useStyles();
   const navigation = useNavigation();
   const map = useRef<MapHandle>(null);
-  const points = useRecords('rescuePoint');
   const { position, obstacle } = useOwnPosition();
-  const [shownPoint, showPoint] = useState<RescuePoint>();
-  if (!points) return null;
+  const [start] = useState(() => areaAround(firstInView(places)));
+  const [area, setArea] = useState(start);
+  const [opened, setOpened] = useState<Place>();
+  const [refusal, setRefusal] = useState<number>();
+  useEffect(() => void dropExpiredTiles().catch(console.warn), []);
 
-  const markers: MapMarker[] = [
-    ...points.map((point): MapMarker => {
-      const { id, lat, lon, code, name } = point;
-      const label = `${t(text.rescuePoint)} ${rescuePointTitle(point)}`;
-      return { id, lat, lon, kind: 'rescuePoint', caption: code || name!, label, onPress: () => showPoint(point) };
-    }),
-    ...sites.map(({ id, lat, lon, name }): MapMarker => {
-      const onPress = (): void => navigation.navigate('SiteForm', { id });
-      return { id, lat, lon, kind: 'site', caption: name, label: `${t(text.site)} ${name}`, onPress };
-    }),
-    ...(position ? [{ id: 'me', kind: 'me' as const, ...position, label: t(text.me) }] : []),
-  ];
-  const start = areaAround(sites.length > 0 ? [...sites, ...nearestFirst(points, sites).slice(0, 1)] : points);
-  const addSite = ({ lat, lon }: Point): void =>
-    navigation.navigate('SiteForm', { projectId, lat: lat.toFixed(6), lon: lon.toFixed(6) });
+  const shown = showPlaces({ t, format }, places, area);
+  const me: MapMarker[] = position
+    ? [{ id: 'me', kind: 'me', lat: position.lat, lon: position.lon, label: t(text.me) }]
+    : [];
+  const markers = [...shown.map(({ marker }) => marker), ...me];
+
+  const load = (tile: Tile): Promise<Uint8Array | undefined> =>
+    source.load(tile).catch((error: unknown) => {
+      if (error instanceof TileRefusal) setRefusal(error.status);
+      throw error;
+    });
+  function press(markerId: string): void {
+    const stands = shown.find(({ marker }) => marker.id === markerId)?.stands;
+    if (Array.isArray(stands)) map.current?.show(areaAround(stands, GROUP_MARGIN_DEGREES));
+    else setOpened(stands);
+  }
+  function addSite({ lat, lon }: Point): void {
+    if (projectId) navigation.navigate('SiteForm', { projectId, lat: lat.toFixed(6), lon: lon.toFixed(6) });
+  }
   const toMe = (): void =>
     position ? map.current?.centreOn(position) : notify(t(obstacle ? timber[obstacle] : text.locating));
 
   return (
     <Column grow>
+      {refusal && <Notice tone="warning" text={t(text.refused, { status: refusal })} />}
       <Column grow>
-        <MapView ref={map} tiles={tiles} start={start} markers={markers} onLongPress={addSite} />
+        <MapView
+          ref={map}
+          source={{ ...source, load }}
+          start={start}
+          markers={markers}
+          onPress={press}
+          onLongPress={addSite}
+          onMoved={setArea}
+        />
         <Column style={styles.controls}>
           <IconButton repeats icon="add" label={t(text.zoomIn)} onPress={() => map.current?.zoomBy(1)} />
           <IconButton repeats icon="remove" label={t(text.zoomOut)} onPress={() => map.current?.zoomBy(-1)} />
@@ -66,15 +93,20 @@ export function SiteMap({ MapView, tiles, projectId, sites }: Props): ReactEleme
         </Column>
       </Column>
       <Column style={styles.legend}>
-        <Text>{t(text.holdToAdd)}</Text>
-        {tiles.attribution ? <Text variant="detail">{tiles.attribution}</Text> : null}
+        {projectId ? <Text>{t(text.holdToAdd)}</Text> : null}
+        {source.attribution ? <Text variant="detail">{source.attribution}</Text> : null}
+        {source.isMapbox && <MapboxCredits />}
       </Column>
-      {shownPoint && (
-        <Sheet title={t(text.rescuePoint)} onClose={() => showPoint(undefined)}>
-          <Text variant="name">{rescuePointTitle(shownPoint)}</Text>
-          <Text variant="figure">{formatCoordinates(shownPoint)}</Text>
-          {shownPoint.accessNote ? <Text>{shownPoint.accessNote}</Text> : null}
-        </Sheet>
+      {opened && (
+        <PlaceSheet
+          place={opened}
+          me={position}
+          onOpen={(form) => {
+            setOpened(undefined);
+            navigation.navigate(form, { id: opened.id });
+          }}
+          onClose={() => setOpened(undefined)}
+        />
       )}
     </Column>
   );

@@ -1,5 +1,6 @@
 import type { Kinds } from '@/components/records/kind';
 import { common } from '@forestry/core/locales/common';
+import { siteCard } from '@forestry/core/locales/site-card';
 import { map } from '@/locales/map';
 import { projects } from '@/locales/projects';
 
@@ -30,6 +31,12 @@ export const projectKinds = {
       lat: common.latitude,
       lon: common.longitude,
       note: common.note,
+      wayIn: siteCard.wayIn,
+      meetingPoint: siteCard.meetingPoint,
+      helicopterSpot: siteCard.helicopterSpot,
+      hazards: siteCard.hazards,
+      signal: siteCard.signal,
+      inCharge: siteCard.inCharge,
     },
     edit: (navigation, { id }) => navigation.navigate('SiteForm', { id }),
   },

@@ -1,0 +1,20 @@
+import { phrases } from './phrase';
+
+export const workOrder = phrases({
+  title: ['Work order', 'Arbeitsauftrag', 'Ordre de travail', 'Ordine di lavoro'],
+  customer: ['Customer', 'Kunde', 'Client', 'Cliente'],
+  period: ['Period', 'Zeitraum', 'Période', 'Periodo'],
+  target: ['Output target', 'Sollmenge', 'Quantité prévue', 'Quantità prevista'],
+  pieces: ['{count} pieces', '{count} Stück', '{count} pièces', '{count} pezzi'],
+  tasks: ['Open tasks', 'Offene Aufgaben', 'Tâches ouvertes', 'Compiti aperti'],
+  contacts: ['Contacts', 'Kontakte', 'Contacts', 'Contatti'],
+  numbers: ['Emergency numbers', 'Notrufnummern', 'Numéros d’urgence', 'Numeri d’emergenza'],
+  site: ['Work site {name}', 'Arbeitsort {name}', 'Chantier {name}', 'Cantiere {name}'],
+  points: [
+    'Nearest rescue points to {name}',
+    'Nächste Rettungspunkte bei {name}',
+    'Points de sauvetage les plus proches de {name}',
+    'Punti di soccorso più vicini a {name}',
+  ],
+  qrCode: ['Time QR code: {name}', 'Zeit-QR-Code: {name}', 'Code QR du temps : {name}', 'Codice QR del tempo: {name}'],
+});
