@@ -18,6 +18,15 @@ jest.mock('react-native-maps', () => {
     Polygon: part('sheet'),
   };
 });
+jest.mock('react-native-webview', () => {
+  const { createElement, useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
+  function WebView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ injectJavaScript: () => undefined }));
+    return createElement(View, props);
+  }
+  return { __esModule: true, default: WebView, WebView };
+});
 // Jest runs no dynamic import.
 jest.mock('@/lib/map/map-library', () => ({ loadMapLibrary: async () => jest.requireActual('@/lib/map/map-view') }));
 jest.mock('@/lib/map/page/read-page', () => ({ readMapPage: async () => '<html></html>' }));
