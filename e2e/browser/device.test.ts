@@ -108,7 +108,6 @@ test('from a damaged database, unsent work is saved and sent', async () => {
   );
   expect(damaged).toContain(true);
   await app.open();
-  await app.tab('Projects');
   await app.sees('The data on this device is damaged');
   await app.shot('damaged');
   await app.tap('Save what can be read');

@@ -82,6 +82,23 @@ describe.for(['restore', 'snapshot'])(
       },
     );
 
+    test('someone who was a manager only in the lost history drops what they could read then', async () => {
+      const { server, phone, tablet, office, entry, settle, backUp, later } = await firm();
+      await phone.create('timeEntry', entry('08:00', '12:00'));
+      await settle();
+      const goBack = await backUp(way);
+      later();
+      await office.update('user', server.colleague.id, { role: 'manager' });
+      await settle();
+      expect(await tablet.count('timeEntry')).toBe(1);
+      await office.update('user', server.colleague.id, { role: 'worker' });
+      await settle(office);
+      later();
+      await goBack();
+      await settle(office, tablet);
+      expect(await tablet.count('timeEntry')).toBe(0);
+    });
+
     test('a record that was acknowledged but never pulled comes back, though others have written since', async () => {
       const { server, phone, stem, settle, backUp, later } = await firm();
       const goBack = await backUp(way);

@@ -1,3 +1,4 @@
+import { startTimer, stopTimer } from '@forestry/sync/time/timer';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from '@/stores/session-actions';
 import { centre } from '@/testing/notification-centre';
@@ -24,5 +25,15 @@ test('a reminder follows its task from the sync to the next occurrence, and ends
   await expectPending(['Depot check', '2099-01-12T08:30:00.000Z']);
 
   await act(signOut);
+  await expectPending();
+});
+
+test('a running timer has a reminder after 10 hours, until it is stopped', async () => {
+  centre.status = 'granted';
+  const { engine } = await openApp();
+  const entry = await act(() => startTimer(engine, { projectId: 'project', costCentreId: 'centre' }));
+  const at = new Date(Date.parse(entry.start) + 10 * 3_600_000).toISOString();
+  await expectPending([expect.stringContaining('10 hours ago'), at]);
+  await act(() => stopTimer(engine));
   await expectPending();
 });
