@@ -32,7 +32,9 @@ export class AppPage {
 
   /** Two taps on one spot, a fifth of a second apart, as a gloved finger makes them. */
   async tapTwice(control: Locator): Promise<void> {
-    await control.click({ trial: true });
+    await control.scrollIntoViewIfNeeded();
+    // The spot may still be covered after the tap before.
+    await sleep(600);
     const { x, y, width, height } = (await control.boundingBox())!;
     await this.page.evaluate('window.gloves = true');
     // The events bear their own times, which a busy machine does not stretch.
