@@ -105,7 +105,10 @@ test('the command line previews, imports once, completes on request, and refuses
   const report = async (...given) => JSON.parse((await run(...given)).stdout);
 
   const windows = Buffer.from('Name;Natel\r\nD\x92Amico \x8cuvray;795550102\r\n', 'latin1');
-  const result = { records: [{ id: expect.any(String), name: 'D’Amico Œuvray', phone: '0795550102' }], skipped: [] };
+  const result = {
+    records: [{ id: expect.any(String), name: 'D’Amico Œuvray', phone: '0795550102', phoneLabel: 'Mobile' }],
+    skipped: [],
+  };
   expect(await report('addresses', windows, '--dry-run')).toEqual(result);
   expect(await report('addresses', windows, '--dry-run', ...company)).toEqual(result);
   expect(await report('addresses', windows, ...company)).toEqual(result);
